@@ -1,0 +1,156 @@
+id: frequent_arguments
+quiz_slugs:
+- conflict_management
+- communication
+trait_tags:
+- conflict_pace
+- forgiveness
+
+en:
+  name: Arguing a lot
+  examples:
+  - we argue constantly
+  - always fighting
+  - endless bickering
+  - another huge row
+  - my husband and I fight over the smallest things
+  - we have the same argument over and over
+  - every conversation with my wife turns into a fight
+  - me and my gf can't go one day without arguing
+  - how do we stop fighting all the time
+  - my boyfriend picks fights over nothing
+  - little disagreements escalate so fast
+  - we both need to have the last word
+  - my fiancé and I have been at each other's throats lately
+  - we fight, make up, then fight again
+  - old stuff gets dragged into every quarrel
+  - we had a massive fight last night about something stupid
+  - we're both stubborn and nobody backs down
+  - our arguments go round in circles and nothing gets resolved
+  - I'm exhausted by all the conflict
+  - we even squabbled the whole holiday
+  - how can we disagree without it becoming a shouting match
+  - she always has to be right so we clash daily
+  - we keep falling out
+  - every weekend ends in a blazing row
+  - how do couples fight fair
+  - we butt heads about absolutely everything
+  - so much petty drama between us lately
+  - My boyfriend and I have been together for two years and for the last six months we have argued almost daily. It starts with something tiny like which route to drive and ends with us both yelling. We love each other but we're worn out.
+  - My wife and I used to be a great team. Now we bicker from breakfast until bedtime, and afterwards neither of us can remember what started it. Our friends have begun to comment. How do we break this cycle?
+  - I am getting married in the spring and my fiancée and I cannot stop fighting. We have a few good days, then one comment sets it off and we bring up every grievance from the last four years. Nothing is ever settled.
+  - After twelve years, my husband and I have the same three arguments on a loop. I know what he will say, he knows what I will say, and we both blame each other anyway. I would love one peaceful week.
+  - My girlfriend and I are both strong willed and competitive, so any difference of opinion becomes a battle to win. Last night we were up until three fighting about a film. Is this much conflict going to wreck us?
+  reflections:
+  - Arguments take a lot out of you, even the ones that start small.
+  - When rows come close together, it’s hard to relax in the calm between them.
+  - It’s possible to love someone and be thoroughly tired of arguing with them.
+  - In most rows, two people are trying hard to be heard at the same moment.
+  - The subject of an argument often fades long before the feeling does.
+  questions:
+  - text: Is it usually the same argument, or something new each time?
+    quick_replies:
+    - The same one
+    - Always something new
+  - text: When are you two most likely to clash?
+    quick_replies:
+    - When we’re tired
+    - It can be any time
+  - text: How do your arguments tend to end?
+    quick_replies:
+    - One of us walks off
+    - We make up eventually
+  - text: Once things are calm, do you go back over what happened?
+    quick_replies:
+    - Sometimes
+    - We just move on
+  - text: In the middle of it, what do you most want them to understand?
+    quick_replies:
+    - That I’m hurt
+    - That I’m trying
+  steps:
+  - On a calm day, agree on a word that pauses any argument for 30 minutes. Whoever uses it says when you’ll pick things up again.
+  - Next time, sum up their point until they agree you’ve got it. Only then make yours.
+  - Jot down how your last three arguments began, including the time and the first sentence. Look for what they share.
+  - Keep the next disagreement to one subject. If an old one comes up, write it down for another day.
+  scripts:
+  - I don’t want to win this, I want us to be okay.
+  - We’re getting heated, so can we take half an hour and come back to it?
+  - I think we keep missing each other, so tell me the one thing you most want me to hear.
+  explanation: Repeated rows often carry a bigger question, like whether I matter to you. Each person’s way of defending themselves sets off the other’s, so the pattern returns whatever the subject.
+  normality: All couples disagree, and many go through stretches of arguing more. What counts most is whether you stay respectful, both feel safe and find your way back afterwards.
+
+tr:
+  name: Sık tartışmak
+  examples:
+  - sürekli kavga ediyoruz
+  - her gun tartisiyoruz
+  - yine kapıştık
+  - kavgasız günümüz yok
+  - kocamla incir çekirdeğini doldurmayan şeylerden kavga çıkıyor
+  - ayni konuyu donup dolasip tartisiyoruz
+  - karımla iki laf etsek kavgaya dönüyor
+  - manitayla kedi köpek gibiyiz
+  - kavgaları nasıl azaltırız
+  - sevgilim durduk yere kavga cikariyo
+  - ufacık şey büyüyor büyüyor olay oluyor
+  - ikimiz de inatçıyız kimse alttan almıyo
+  - nişanlımla son zamanlarda çok didişiyoruz
+  - bi barisiyoruz bi kavga ediyoruz yoruldum
+  - her tartışmada eski defterler açılıyor
+  - dün gece saçma sapan bi sebepten birbirimize girdik
+  - son sözü söylemeden ikimiz de duramıyoruz
+  - tartismalarimiz hic bi yere varmiyor
+  - evde hır gür bitmiyor huzur kalmadı
+  - tatilde bile atıştık durduk
+  - eşimle karşılıklı bağrışmadan tartışamıyoruz
+  - hep o hakli olacak yoksa kavga bitmiyo
+  - kız arkadaşımla her şeye zıtlaşıyoruz
+  - her hafta sonu bi tatsızlık bi gerginlik
+  - birbirimizi yiyoruz resmen
+  - erkek arkadasimla cok kotu kavga ettik
+  - pireyi deve yapıp sabaha kadar tartışıyoz
+  - kavga etmekten bıktım usandım
+  - esimle surekli bi surtusme halindeyiz
+  - üç gün iyiyiz dördüncü gün kıyamet kopuyor
+  - ağız dalaşı hiç eksik olmuyo bizde
+  - yine papaz olduk sebebini bile hatırlamıyorum
+  - cok sık kavga etmek iliskiyi bitirir mi
+  reflections:
+  - Küçük bir şeyden çıksa bile tartışmak insanı çok yoruyor.
+  - Kavgalar sıklaşınca aradaki sakin günlerin de tadı kaçıyor.
+  - İnsan hem çok sevip hem de tartışmaktan bıkmış olabilir.
+  - Çoğu kavgada iki kişi aynı anda sesini duyurmaya çalışır.
+  - Tartışmanın konusu unutuluyor da bıraktığı his kolay geçmiyor.
+  questions:
+  - text: Hep aynı konu mu, yoksa her seferinde başka bir şey mi?
+    quick_replies:
+    - Hep aynı konu
+    - Her seferinde başka
+  - text: En çok hangi zamanlarda ters düşüyorsunuz?
+    quick_replies:
+    - Yorgunken
+    - Hiç belli olmuyor
+  - text: Tartışmalarınız genelde nasıl bitiyor?
+    quick_replies:
+    - Birimiz çekip gidiyor
+    - Sonunda barışıyoruz
+  - text: Ortalık yatışınca olanları konuşuyor musunuz?
+    quick_replies:
+    - Bazen
+    - Üstünü kapatıyoruz
+  - text: O anda en çok neyi anlamasını istiyorsun?
+    quick_replies:
+    - Kırıldığımı
+    - Çabaladığımı
+  steps:
+  - Sakin bir günde, tartışmayı yarım saat durduracak bir mola sözcüğü seçin. Molayı isteyen, ne zaman devam edeceğinizi de söylesin.
+  - Bir dahaki sefere önce onun ne dediğini kendi sözlerinle özetle. Doğru anladığını söyleyince sıra sana gelsin.
+  - Son üç tartışmanın ne zaman ve hangi cümleyle başladığını yaz. Ortak noktalarına bak.
+  - Sıradaki tartışmada tek konuda kalın. Eski bir mesele açılırsa not edip başka güne bırakın.
+  scripts:
+  - Derdim haklı çıkmak değil, aramızın iyi olması.
+  - İkimiz de gerildik; yarım saat ara verip sonra devam edelim mi?
+  - Galiba birbirimizi duyamıyoruz, en çok neyi anlamamı istiyorsun?
+  explanation: Tekrarlayan kavgaların altında çoğu zaman “Senin için önemli miyim?” sorusu yatar. Birinin savunması ötekininkini tetikler; konu değişse de döngü aynı kalır.
+  normality: Her çift tartışır, bazı dönemlerde daha da sık. Asıl önemli olan saygının korunması, ikinizin de güvende hissetmesi ve sonrasında barışabilmeniz.

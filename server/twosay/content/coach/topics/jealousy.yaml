@@ -1,0 +1,225 @@
+id: jealousy
+quiz_slugs:
+- jealousy
+- social_boundaries
+trait_tags:
+- exclusivity
+- reassurance
+- benefit_of_doubt
+
+en:
+  name: Jealousy
+  examples:
+  - I'm so jealous
+  - jealous boyfriend
+  - jealousy is ruining us
+  - she's really possessive
+  - my husband gets jealous whenever I talk to another man
+  - I hate it when other girls flirt with him
+  - my gf sulks if a waitress smiles at me
+  - how do I stop being the jealous type
+  - my wife accuses me of flirting with everyone
+  - I get a knot in my stomach when guys give her attention
+  - he checks out other women in front of me and it drives me mad
+  - my fiancé is jealous of my colleagues
+  - I made a scene at a party because she danced with someone
+  - he asks who was there every time I go out
+  - I can't stand seeing my partner laugh with somebody attractive
+  - is a bit of jealousy a sign of love
+  - she tries to make me jealous on purpose
+  - I'm envious of anyone who gets his attention
+  - my partner never gets jealous and I wonder why
+  - he thinks every guy is hitting on me
+  - I keep getting accused when I've done nothing wrong
+  - my girlfriend is even jealous of actresses on tv
+  - I turn into a green eyed monster on his nights out
+  - I feel threatened by the pretty new girl at his work
+  - I'm too possessive and territorial about my wife
+  - he got moody because my personal trainer is male
+  - someone complimented me and my bf was annoyed all evening
+  - My girlfriend works in a bar and gets chatted up constantly. She always turns them down and tells me about it, but I still burn with jealousy and ask a hundred questions when she gets home. I don't want to be like this.
+  - I have been married for nine years and have never looked at anyone else. Even so, my husband gets jealous of other dads at school, my boss, even the neighbour. I am tired of explaining every innocent conversation I have.
+  - We went to a wedding last weekend and my fiancé spent ten minutes talking to a bridesmaid. I knew it was harmless but I got so jealous that I ruined the night. This happens at nearly every event we go to.
+  - My wife is wonderful in most ways, but if a woman so much as says hello to me she wants to know who she is and whether I find her attractive. Her jealousy has got worse since I started a new job.
+  - I (22F) have been with my boyfriend for a year. He is naturally charming and a bit of a flirt, and women love him. Watching them crowd around him makes me feel possessive and sick. How do I handle the envy?
+  reflections:
+  - Jealousy can turn an ordinary moment into something you feel you have to explain.
+  - You can care about your partner’s worry and still want to be trusted.
+  - It’s tiring when reassurance only seems to last until the next time.
+  - Their feeling can be real without meaning you did something wrong.
+  - Jealousy takes up room that you’d probably both rather give to enjoying each other.
+  questions:
+  - text: When does their jealousy tend to show up?
+    quick_replies:
+    - Around one person
+    - In all sorts of situations
+  - text: How do you usually respond when it does?
+    quick_replies:
+    - I explain and reassure
+    - I get annoyed
+  - text: Have you started giving things up to keep the peace?
+    quick_replies:
+    - Yes, a few things
+    - No, not really
+  - text: On a calm day, can they talk about the worry underneath?
+    quick_replies:
+    - Sometimes
+    - They say it’s my fault
+  - text: What would being trusted look like in an ordinary week?
+    quick_replies:
+    - Fewer questions
+    - Going out without guilt
+  steps:
+  - Pick a calm moment and ask what they fear when the jealousy hits. Hear the whole answer before explaining your side.
+  - Choose one reassurance you’re glad to give and one thing you won’t give up. Tell them both in the same conversation.
+  - Write down anything you’ve stopped doing to avoid a reaction. If the list is growing, show it to someone you trust.
+  - Next time, answer the question once, kindly and honestly. If it comes round again, talk about the worry instead of offering more proof.
+  scripts:
+  - I choose you, and I need to be able to talk to other people without defending it.
+  - When you feel jealous, could you tell me what you’re worried about instead of asking for proof?
+  - I’m happy to reassure you, but I’m not going to make my life smaller.
+  explanation: Jealousy is usually a fear of losing someone, dressed as suspicion or irritation. Questioning brings a moment of relief, which is why it can become a habit.
+  normality: A pang of jealousy is very common. It’s a different matter if it starts deciding who you see, what you wear or where you go.
+  role_question:
+    text: So I don’t get this backwards, who tends to feel the jealousy?
+    self_reply: Mostly me
+    partner_reply: Mostly my partner
+  self_role:
+    reflections:
+    - Jealousy can hit hard even when part of you sees things quite calmly.
+    - It isn’t an easy feeling to own up to, and you just have.
+    - That sting often points to something you’d hate to lose.
+    - You can’t always choose the feeling, but you do get a say in what follows it.
+    questions:
+    - text: What tends to set it off?
+      quick_replies:
+      - One particular person
+      - All sorts of things
+    - text: What do you usually do when it hits?
+      quick_replies:
+      - Ask lots of questions
+      - Go quiet and stew
+    - text: Once it passes, does the worry still seem to fit the facts?
+      quick_replies:
+      - Usually not
+      - Sometimes it does
+    - text: What’s the fear underneath, if you had to name it?
+      quick_replies:
+      - Being replaced
+      - Not being enough
+    steps:
+    - When it next hits, wait 20 minutes before you ask or text. Write down what you saw and, separately, what you imagined.
+    - Ask for something that brings you closer, like a hug or an evening together, in place of an account of who was there.
+    - For a week, note each pang and how your day had been before it. Look for what makes you more vulnerable to it.
+    scripts:
+    - I felt jealous earlier, and I’m telling you so it doesn’t come out sideways.
+    - I’m not accusing you of anything, I could just use a little reassurance tonight.
+
+tr:
+  name: Kıskançlık
+  examples:
+  - çok kıskancım
+  - sevgilim asiri kiskanc
+  - kıskançlık krizi
+  - deli gibi kıskanıyorum
+  - kocam bi erkekle konuşsam hemen surat yapıyor
+  - kızlar ona yazınca yürüyünce kuduruyorum
+  - karim garsona tesekkur etsem kiskaniyor
+  - kıskançlığımı nasıl yenerim
+  - manitam beni uçan kuştan kıskanıyo
+  - esim is arkadaslarimi kiskaniyor
+  - yanımda başka kızlara bakıyor sinir oluyorum
+  - nişanlım düğünde başkasıyla oynadı diye olay çıkardım
+  - her çıktığımda kim vardı erkek var mıydı diye soruyo
+  - baskasiyla gulerken gorunce icim icimi yiyor
+  - seven kıskanır mı gerçekten
+  - beni bilerek kıskandırmaya çalışıyor
+  - onu kimseyle paylaşamıyorum
+  - sevgilim beni hic kiskanmiyo
+  - herkesin bana asıldığını sanıyor
+  - o kıza niye baktın diye trip yiyorum sürekli
+  - kız arkadaşım dizideki oyuncuyu bile kıskanıyor
+  - ofise yeni gelen guzel kizi cok kiskaniyorum
+  - fazla sahipleniciyim biliyorum ama elimde değil
+  - spor hocam erkek diye bozuldu
+  - biri bana iltifat etti diye bütün gece burnumdan getirdi
+  - kiskancligi yuzunden bunaldim artik
+  - eşimi herkesten kıskanıyorum kendimi tutamıyom
+  - erkek arkadaşım kuzenimden bile kıskanıyo yok artık
+  - karıma biri bakınca kan beynime sıçrıyor
+  - bosu bosuna kiskanclik yapip geceyi mahvettim
+  - kocamın etrafında kadınlar olunca çatlıyorum
+  - hiçbir şey yapmadığım halde millete pas veriyosun diyor
+  - kıskanç biriyle nasıl baş edilir
+  reflections:
+  - Kıskançlık, sıradan bir anı bile açıklaman gereken bir şeye çevirebiliyor.
+  - Hem onun kaygısını önemseyip hem de sana güvenmesini isteyebilirsin.
+  - İçini rahatlatıp bir süre sonra yine başa dönmek insanı yorar.
+  - Onun böyle hissetmesi, senin yanlış bir şey yaptığın anlamına gelmez.
+  - Kıskançlık araya girince birlikte keyif almaya daha az yer kalıyor.
+  questions:
+  - text: Kıskançlığı en çok ne zaman ortaya çıkıyor?
+    quick_replies:
+    - Belli biri olunca
+    - Hemen her durumda
+  - text: O anlarda sen genelde ne yapıyorsun?
+    quick_replies:
+    - Açıklama yapıyorum
+    - Sinirleniyorum
+  - text: Tatsızlık çıkmasın diye vazgeçtiğin şeyler oldu mu?
+    quick_replies:
+    - Evet, oldu
+    - Pek olmadı
+  - text: Sakin bir gününde asıl kaygısını konuşabiliyor mu?
+    quick_replies:
+    - Bazen
+    - Suçu bende buluyor
+  - text: Sana güvendiğini günlük hayatta nereden anlardın?
+    quick_replies:
+    - Daha az soru sorardı
+    - Rahatça dışarı çıkardım
+  steps:
+  - Sakin bir anda, kıskandığında aklından ne geçtiğini sor. Kendini anlatmadan önce sonuna kadar dinle.
+  - İçini rahatlatmak için seve seve yapacağın bir şeyi ve vazgeçmeyeceğin bir şeyi seç. İkisini aynı konuşmada söyle.
+  - Tepki görmemek için bıraktığın şeyleri yaz. Liste uzuyorsa güvendiğin biriyle paylaş.
+  - Bir dahaki sefere sorusunu bir kez, dürüstçe yanıtla. Yine sorarsa kanıt sunmak yerine kaygısını konuşmayı öner.
+  scripts:
+  - Ben seni seçtim; başkalarıyla konuşurken kendimi savunmak zorunda kalmak istemiyorum.
+  - Kıskandığında beni sorgulamak yerine neden kaygılandığını söyler misin?
+  - İçini rahatlatmaya varım ama hayatımı daraltmak istemiyorum.
+  explanation: Kıskançlığın altında çoğu zaman kaybetme korkusu yatar. Sorup öğrenmek kısa bir süre rahatlattığı için kolayca alışkanlığa dönüşür.
+  normality: Ara sıra kıskanmak çok yaygın. Ama kiminle görüşeceğini, ne giyeceğini, nereye gideceğini belirlemeye başladıysa durum başkadır.
+  role_question:
+    text: Yanlış anlamayayım, kıskanan daha çok hanginiz?
+    self_reply: Daha çok ben
+    partner_reply: Daha çok o
+  self_role:
+    reflections:
+    - Mantığın başka şey söylese de kıskançlık insanı bir anda sarabiliyor.
+    - Kıskandığını kabul etmek kolay değil, sen bunu açıkça söyledin.
+    - O sızı çoğu zaman kaybetmek istemediğin bir şeyi gösterir.
+    - Duyguyu seçemesen de ardından ne yapacağını seçebilirsin.
+    questions:
+    - text: Seni en çok ne tetikliyor?
+      quick_replies:
+      - Belli bir kişi
+      - Pek çok şey
+    - text: O an genelde ne yapıyorsun?
+      quick_replies:
+      - Soru yağdırıyorum
+      - İçime atıyorum
+    - text: Sakinleşince kaygın hâlâ yerinde görünüyor mu?
+      quick_replies:
+      - Genelde hayır
+      - Bazen evet
+    - text: Altındaki korkuya bir ad versen ne derdin?
+      quick_replies:
+      - Yerimin dolması
+      - Yetememek
+    steps:
+    - Bir dahaki sefere sormadan ya da yazmadan önce 20 dakika bekle. Gördüğünü ve kafanda kurduğunu ayrı ayrı yaz.
+    - 'Kim vardı diye sormak yerine sizi yakınlaştıracak bir şey iste: bir sarılma ya da baş başa bir akşam.'
+    - Bir hafta boyunca kıskandığın anları ve o günün nasıl geçtiğini not et. Hangi günlerde daha hassas olduğuna bak.
+    scripts:
+    - Az önce kıskandım; tribe dönüşmesin diye açıkça söylemek istedim.
+    - Seni suçlamıyorum, sadece bu akşam içimi rahatlatmana ihtiyacım var.
