@@ -1,0 +1,81 @@
+import asyncio
+import json
+from collections.abc import Awaitable, Callable
+from pathlib import Path
+from typing import Annotated, TypeVar
+
+import typer
+import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from twosay.config import DatabaseSettings, Settings
+from twosay.database import migrate_database, open_db_session
+from twosay.main import create_http_api
+from twosay.quizzes.content_files import load_content
+from twosay.quizzes.content_import import import_content
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+ResultT = TypeVar("ResultT")
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
+    """Exits with status 2 and the name of each missing or invalid environment variable."""
+    try:
+        return settings_type()
+    except ValidationError as validation_error:
+        for error in validation_error.errors():
+            variable = "_".join(map(str, ("twosay", *error["loc"]))).upper()
+            typer.echo(f"{variable}: {error['msg']}", err=True)
+        raise typer.Exit(2) from None
+
+
+def run_in_transaction(
+    settings: DatabaseSettings, operation: Callable[[AsyncSession], Awaitable[ResultT]]
+) -> ResultT:
+    async def run_operation() -> ResultT:
+        async with open_db_session(settings) as db_session:
+            return await operation(db_session)
+
+    return asyncio.run(run_operation())
+
+
+@app.command("serve")
+def serve_api(workers: Annotated[int, typer.Option(min=1)] = 1) -> None:
+    """Serve the API on TWOSAY_HOST and TWOSAY_PORT."""
+    settings = load_settings(Settings)
+    if workers > 1 and not settings.redis_url:
+        raise typer.BadParameter(f"{workers=} requires TWOSAY_REDIS_URL")
+    uvicorn.run(
+        "twosay.main:create_production_app",
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        workers=workers,
+        # Uvicorn's access log prints paths, which contain invitation codes.
+        access_log=False,
+    )
+
+
+@app.command("migrate")
+def apply_migrations() -> None:
+    """Upgrade the database schema to this release."""
+    migrate_database(load_settings(DatabaseSettings).database_url)
+
+
+@app.command("import-content")
+def import_bundled_content() -> None:
+    """Import this release's question bank, keeping rows that were edited in the database."""
+    settings = load_settings(DatabaseSettings)
+    content = load_content()
+    counts = run_in_transaction(settings, lambda db_session: import_content(db_session, content))
+    typer.echo(", ".join(f"{count} {outcome}" for outcome, count in counts.items()))
+
+
+@app.command("export-openapi")
+def export_openapi(output_path: Annotated[Path, typer.Argument()] = Path("openapi.json")) -> None:
+    """Write the OpenAPI document from which the app's client is generated."""
+    document = json.dumps(create_http_api().openapi(), indent=2, ensure_ascii=False)
+    output_path.write_text(document + "\n", encoding="utf-8")

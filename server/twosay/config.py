@@ -1,0 +1,37 @@
+from typing import Literal
+
+from pydantic import Field, HttpUrl, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of settings that maintenance commands need."""
+
+    model_config = SettingsConfigDict(
+        env_prefix="TWOSAY_", env_ignore_empty=True, hide_input_in_errors=True
+    )
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_pool_size: int = Field(default=20, ge=1)
+
+
+class Settings(DatabaseSettings):
+    token_secret: SecretStr = Field(min_length=32)
+    public_url: HttpUrl
+
+    host: str = "127.0.0.1"
+    port: int = 8000
+    redis_url: str | None = Field(default=None, repr=False)
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str
+
+    # Mobile carriers put many users behind one address, so these exceed the per-user limits.
+    code_sends_per_ip_per_hour: int = 60
+    failed_sign_ins_per_ip_per_hour: int = 100
+    wrong_invitation_codes_per_ip_per_hour: int = 50
+    partner_texts_per_user_per_hour: int = 120

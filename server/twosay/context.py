@@ -1,0 +1,68 @@
+"""The unit of work: one transaction per request, job or socket event."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable, Mapping
+from contextlib import asynccontextmanager
+from functools import partial
+from uuid import UUID
+
+import structlog
+from pydantic_core import to_jsonable_python
+
+from twosay.errors import FailedAttemptError
+from twosay.events import Event, get_user_room
+from twosay.runtime import Runtime
+from twosay.schemas import Schema
+
+logger = structlog.get_logger()
+
+
+class Context:
+    """The first parameter of every service function. Services flush and never commit."""
+
+    def __init__(self, runtime: Runtime) -> None:
+        self.runtime = runtime
+        self.settings = runtime.settings
+        self.adapters = runtime.adapters
+        self.now = runtime.adapters.clock()
+        self.random = runtime.adapters.random
+        self.db_session = runtime.create_db_session()
+        self._commit_callbacks: list[Callable[[], Awaitable[object]]] = []
+
+    def call_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
+        self._commit_callbacks.append(callback)
+
+    def emit_event(
+        self, event: Event, user_ids: Iterable[UUID], payload: Mapping[str, object] | Schema
+    ) -> None:
+        """Sends `event` to every connected device of `user_ids` after the commit."""
+        data = to_jsonable_python(payload)
+        for user_id in user_ids:
+            self.call_after_commit(
+                partial(self.runtime.socket_server.emit, event, data, to=get_user_room(user_id))
+            )
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[None]:
+        async with self.db_session:
+            try:
+                yield
+            except FailedAttemptError:
+                await self.db_session.commit()
+                raise
+            await self.db_session.commit()
+
+    async def run_commit_callbacks(self) -> None:
+        for callback in self._commit_callbacks:
+            try:
+                await callback()
+            except Exception:
+                # The data is committed and clients also poll, so the remaining callbacks still run.
+                logger.exception("commit_callback_failed")
+
+
+@asynccontextmanager
+async def open_context(runtime: Runtime) -> AsyncIterator[Context]:
+    context = Context(runtime)
+    async with context.begin_transaction():
+        yield context
+    await context.run_commit_callbacks()

@@ -1,0 +1,46 @@
+"""Scheduled jobs. Each is idempotent, and no read depends on one having run."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import func, select
+
+from twosay.auth.auth_sessions import delete_expired_auth_sessions
+from twosay.context import Context, open_context
+from twosay.rate_limits import delete_expired_counters
+from twosay.runtime import Runtime
+
+
+@dataclass(frozen=True)
+class Job:
+    run: Callable[[Context], Awaitable[None]]
+    interval: timedelta
+
+
+JOBS = [
+    Job(delete_expired_auth_sessions, timedelta(hours=1)),
+    Job(delete_expired_counters, timedelta(minutes=10)),
+]
+
+
+def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job in JOBS:
+        scheduler.add_job(
+            run_job,
+            "interval",
+            args=(runtime, job),
+            name=job.run.__name__,
+            seconds=job.interval.total_seconds(),
+        )
+    return scheduler
+
+
+async def run_job(runtime: Runtime, job: Job) -> None:
+    """Every worker schedules every job; an advisory lock keeps their runs from overlapping."""
+    async with open_context(runtime) as context:
+        lock_query = select(func.pg_try_advisory_xact_lock(func.hashtext(job.run.__name__)))
+        if await context.db_session.scalar(lock_query):
+            await job.run(context)

@@ -1,0 +1,69 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+from typing import Any
+
+import socketio
+from fastapi import FastAPI
+
+from twosay.adapters import Adapters
+from twosay.config import Settings
+from twosay.error_handlers import register_error_handlers
+from twosay.errors import ErrorResponse
+from twosay.health.router import router as health_router
+from twosay.jobs import create_scheduler
+from twosay.realtime import SocketHandler, register_socket_handlers
+from twosay.runtime import Runtime
+from twosay.users.router import router as users_router
+
+# Routes are matched in order, so the most frequently requested come first.
+ROUTERS = [
+    users_router,
+    health_router,
+]
+SOCKET_HANDLERS: list[SocketHandler[Any]] = []
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    runtime = Runtime(settings, adapters)
+    register_socket_handlers(runtime, SOCKET_HANDLERS)
+    app = create_http_api()
+    app.state.runtime = runtime
+    app.mount("/socket.io", socketio.ASGIApp(runtime.socket_server))
+    return app
+
+
+def create_production_app() -> FastAPI:
+    """The factory that each worker of `twosay serve` calls."""
+    return create_app(Settings(), Adapters())
+
+
+def create_http_api() -> FastAPI:
+    """The routes without a runtime, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Twosay",
+        version=version("twosay"),
+        lifespan=_manage_lifespan,
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "Refused request"},
+            "5XX": {"model": ErrorResponse, "description": "Server fault"},
+        },
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    scheduler = create_scheduler(runtime)
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    await runtime.socket_server.shutdown()
+    await runtime.engine.dispose()

@@ -1,0 +1,43 @@
+import asyncio
+
+import socketio
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from twosay.adapters import Adapters
+from twosay.config import Settings
+from twosay.database import create_engine
+
+MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
+MAX_CONCURRENT_EMAILS = 8
+REDIS_CONNECT_TIMEOUT_SECONDS = 2
+
+
+class Runtime:
+    """The resources that one server process shares between requests."""
+
+    def __init__(self, settings: Settings, adapters: Adapters) -> None:
+        self.settings = settings
+        self.adapters = adapters
+        self.engine = create_engine(settings)
+        self.create_db_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.socket_server = _create_socket_server(settings)
+        # A send holds a database connection, so a stalled SMTP server could exhaust the pool.
+        self.email_semaphore = asyncio.Semaphore(MAX_CONCURRENT_EMAILS)
+
+
+def _create_socket_server(settings: Settings) -> socketio.AsyncServer:
+    client_manager = None
+    if settings.redis_url:
+        client_manager = socketio.AsyncRedisManager(
+            settings.redis_url,
+            channel="twosay",
+            redis_options={"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
+        )
+    return socketio.AsyncServer(
+        async_mode="asgi",
+        client_manager=client_manager,
+        transports=["websocket"],
+        max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Sockets authenticate with a token, never a cookie, so the origin grants nothing.
+        cors_allowed_origins="*",
+    )
