@@ -1,0 +1,153 @@
+id: breakup_recovery
+quiz_slugs: []
+trait_tags: []
+
+en:
+  name: Getting over a breakup
+  examples:
+  - we broke up
+  - I got dumped
+  - totally heartbroken
+  - she left me
+  - how do I get over my ex
+  - my boyfriend ended things last week and I can't stop crying
+  - it's been a year and I still think about her every day
+  - how do I move on from someone I still love
+  - my gf dumped me by text with no explanation
+  - my fiancé called off the engagement and I'm devastated
+  - everything reminds me of him since the breakup
+  - my ex already has someone new and it hurts so much
+  - I keep looking at our old photos and can't let go
+  - I never got any closure
+  - can't eat or sleep since we split up
+  - how long does heartbreak last
+  - I ended it so why do I feel this sad
+  - the flat feels so empty and lonely now he's gone
+  - I keep dreaming about my ex girlfriend and I just want to forget her
+  - no contact is so hard, I want to heal
+  - my wife walked out and I don't know how to get through the days
+  - I can't accept that it's really over
+  - I have to see my ex at work and the pain starts again
+  - my first love broke my heart
+  - I blame myself for the relationship ending
+  - how do I stop missing my ex husband
+  - I lost my best friend when my partner left
+  - grieving the future we planned before he broke it off
+  - My boyfriend of five years broke up with me out of the blue a month ago. He said he wasn't happy and moved his things out the same day. I cry every morning and can't concentrate on anything. When does it get easier?
+  - It has been eighteen months since my girlfriend left and everyone says I should be over it. I have tried the gym, travelling and keeping busy. Then I heard she is engaged and I fell apart all over again.
+  - I ended a relationship that was not good for me and I know it was the right decision. I don't want him back, but I miss him terribly and keep replaying the memories. How do I get him out of my head?
+  - We were together since school and I have never been an adult without her. She finished it in June and blocked my number. I feel lost, worthless and empty, and I have no idea how to start my life over.
+  - My fiancé left three months before the wedding. He seems completely fine and has moved on, while I am stuck going over what I did wrong. I just want to stop hurting and feel like myself again.
+  reflections:
+  - A breakup takes the little daily things with it as well as the person.
+  - You can know something is over and still miss it very much.
+  - This is a real loss, and there’s no schedule you’re meant to be keeping.
+  - Feelings don’t end on the day a relationship does.
+  - A bad day after a few better ones doesn’t put you back at the start.
+  questions:
+  - text: How long ago did it end?
+    quick_replies:
+    - It’s very recent
+    - A while ago
+  - text: Which part of the day is hardest?
+    quick_replies:
+    - Mornings
+    - Evenings and nights
+  - text: Are you still in touch, or seeing what they post?
+    quick_replies:
+    - Yes, quite a bit
+    - No contact at all
+  - text: Is there someone you can be honest with about how you’re doing?
+    quick_replies:
+    - Yes, there is
+    - Not really
+  - text: What do you find yourself missing most?
+    quick_replies:
+    - The person
+    - The life we had
+  steps:
+  - Mute their accounts and move your photos somewhere out of sight for two weeks. You don’t have to delete anything.
+  - Give your hardest hour of the day a plan, such as a walk, a shower or a call with a friend.
+  - Write them a letter you won’t send. Include what you miss and what you don’t.
+  - Choose one friend to message whenever you want to message your ex, and tell that friend today.
+  scripts:
+  - I’m finding the breakup hard, so could you keep me company this week?
+  - I don’t need advice right now, I just need to talk about it for a bit.
+  - I need some time without contact so I can heal, and I hope you’ll respect that.
+  explanation: Your routines and your sense of the future were built around one person, and they take time to catch up. That’s why a song or a street can bring it all back.
+  normality: Yes, sadness, anger, relief and longing can all turn up in one day. If eating, sleeping or working stays hard for weeks, a doctor or counsellor can help.
+
+tr:
+  name: Ayrılığı atlatmak
+  examples:
+  - ayrıldık
+  - terk edildim
+  - ayrılık acısı
+  - onu unutamiyorum
+  - eski sevgilimi nasıl unuturum
+  - sevgilim geçen hafta benden ayrıldı ağlamaktan gözlerim şişti
+  - bir yil oldu hala aklimdan cikmiyor
+  - hâlâ severken nasıl yoluma devam edicem
+  - manitam tek mesajla bitirdi sebep bile söylemedi
+  - nişanlım yüzüğü attı yıkıldım
+  - her sarki her sokak onu hatirlatiyo
+  - ayrılır ayrılmaz başkasını bulmuş çok koydu
+  - eski fotoğraflarımıza bakıp bakıp ağlıyorum
+  - bi veda bile etmeden cekip gitti
+  - ayrıldığımızdan beri yemek yiyemiyorum uyuyamıyorum
+  - aşk acısı ne zaman geçer
+  - ben bitirdim ama niye bu kadar canim yaniyor
+  - o gidince ev bomboş kaldı boşluktayım
+  - eski kız arkadaşım her gece rüyama giriyor unutmak istiyorum
+  - karım beni bırakıp gitti toparlanamıyorum
+  - bittigini kabullenemiyorum bir turlu
+  - ayrıldık ama aynı okuldayız her gördüğümde yaram deşiliyor
+  - ilk aşkımdı kalbim paramparça
+  - ayrilik icin hep kendimi sucluyorum
+  - kocam terk etti günler geçmek bilmiyor
+  - 5 yıllık ilişkim bitti napıcam bilmiyorum
+  - eski sevgilim evleniyormuş duyunca mahvoldum
+  - o hayatina devam ediyo ben atlatamadim
+  - tekmeyi yedim kendime gelemiyom
+  - eski eşimi özlemekten nasıl kurtulurum
+  - erkek arkadasim beni birakti icim aciyor
+  - ayrılık sonrası nasıl iyileşilir
+  - exi kafamdan atamıyorum ya
+  reflections:
+  - Ayrılıkta yalnızca bir insan gitmiyor, onunla kurduğun küçük alışkanlıklar da gidiyor.
+  - Bittiğini bilmek özlemeye engel olmuyor.
+  - Bu gerçek bir kayıp ve atlatmak için yetişmen gereken bir tarih yok.
+  - İlişkinin bittiği gün duygular da bitmiyor.
+  - Birkaç iyi günün ardından kötü bir gün gelmesi başa döndüğünü göstermez.
+  questions:
+  - text: Ayrılalı ne kadar oldu?
+    quick_replies:
+    - Daha çok yeni
+    - Epey oldu
+  - text: Günün en zor geçen vakti hangisi?
+    quick_replies:
+    - Sabahlar
+    - Akşamlar ve geceler
+  - text: Hâlâ konuşuyor ya da paylaşımlarını görüyor musun?
+    quick_replies:
+    - Evet, sık sık
+    - Hiç temasımız yok
+  - text: Nasıl olduğunu saklamadan anlatabildiğin biri var mı?
+    quick_replies:
+    - Evet, var
+    - Pek yok
+  - text: En çok neyi özlüyorsun?
+    quick_replies:
+    - Kendisini
+    - Birlikteki hayatımızı
+  steps:
+  - İki haftalığına hesaplarını sessize al, fotoğrafları da gözünün önünden kaldır. Hiçbir şeyi silmek zorunda değilsin.
+  - 'Günün en zor saatine önceden bir plan koy: bir yürüyüş, bir duş ya da bir arkadaşla telefon.'
+  - Ona göndermeyeceğin bir mektup yaz. Özlediklerini de özlemediklerini de ekle.
+  - Ona yazmak istediğinde onun yerine yazacağın bir arkadaş seç ve bugün haber ver.
+  scripts:
+  - Ayrılık bana ağır geldi, bu hafta biraz yanımda olur musun?
+  - Şu an akıl almaya değil, biraz içimi dökmeye ihtiyacım var.
+  - Toparlanmak için bir süre görüşmemeye ihtiyacım var, anlayış göstereceğini umuyorum.
+  explanation: Günlük düzenin de gelecek hayallerin de bir kişiye göre şekillenmişti; yeni duruma alışmaları zaman alır. Bir şarkının her şeyi geri getirmesi bundandır.
+  normality: Evet; üzüntü, öfke, rahatlama ve özlem aynı güne sığabilir. Yemek, uyku ya da iş haftalarca düzelmezse bir doktordan veya psikologdan destek almak iyi gelir.

@@ -1,0 +1,157 @@
+id: cheating_suspicion
+quiz_slugs:
+- trust
+- loyalty
+trait_tags:
+- benefit_of_doubt
+- privacy
+- candor
+
+en:
+  name: Suspecting cheating
+  examples:
+  - is he cheating
+  - I suspect an affair
+  - signs of cheating
+  - is there someone else
+  - I think my wife might be seeing another man
+  - my husband suddenly works late and guards his phone
+  - I found flirty texts from a girl I don't know
+  - my gf smiles at her messages and turns the screen away
+  - he came home smelling of perfume
+  - I have a gut feeling my boyfriend is cheating but no proof
+  - my friend saw my fiancé on tinder
+  - there was a hotel receipt in his pocket
+  - she gets calls at night and leaves the room
+  - should I confront him about my suspicions
+  - I found an earring in the car that isn't mine
+  - he denies it but things don't add up
+  - my partner started dressing up and disappearing for hours
+  - someone told me they saw her with another guy
+  - how can I tell if she's being unfaithful
+  - he deletes his chats with one woman
+  - condoms are missing from the drawer
+  - I think something is going on between my wife and her boss
+  - a heart emoji popped up from an unknown number
+  - I suspect he's talking to other women behind my back
+  - she said she was at her sister's but she wasn't, is she cheating
+  - he has a second phone
+  - a dating app notification appeared on his screen
+  - For the last two months my husband has been staying late at the office, showering as soon as he gets in and taking his phone to the bathroom. He says I am imagining things. I have no evidence but I think he is having an affair.
+  - My girlfriend has a new colleague she used to mention constantly and now never does. She changed her passcode and came home at three last Friday with a vague story. Am I paranoid or could she be cheating on me?
+  - I got an anonymous message saying that my fiancé is seeing somebody else. He swears it is nonsense, but I have since noticed a woman's name saved under a man's in his contacts. How do I find out the truth?
+  - We have been married for ten years and my wife has suddenly bought new underwear, joined a gym and started going on weekend trips alone. She is often unreachable. I am scared there is another man and I don't know whether to ask.
+  - I borrowed my boyfriend's laptop and a dating site was in the recent history. He claims it was a pop up. Then I found a long blonde hair on his pillow. It all looks suspicious but I can't prove anything.
+  reflections:
+  - Not knowing can be exhausting, because every small thing starts to look like a clue.
+  - It’s a hard spot, wanting the truth and dreading it at once.
+  - I can’t tell from here what’s going on, but your unease deserves attention.
+  - Asking can feel risky, and so can saying nothing.
+  - It’s difficult to act as usual with a question like this in your head.
+  questions:
+  - text: Is this coming from something you saw or heard, or more of a feeling?
+    quick_replies:
+    - Something specific
+    - More of a feeling
+  - text: Have you said anything to them yet?
+    quick_replies:
+    - Yes, I asked
+    - Not yet
+  - text: Is this worry new for you?
+    quick_replies:
+    - Completely new
+    - I’ve felt it before
+  - text: Could anything else explain what you’ve noticed?
+    quick_replies:
+    - Possibly
+    - I can’t see how
+  - text: What would it take for you to feel settled?
+    quick_replies:
+    - An honest conversation
+    - Seeing things change
+  steps:
+  - 'Make two lists: what you know first-hand and what you’re guessing. Take only the first into a conversation.'
+  - Choose a private, sober moment and ask once, directly. Then leave room for the whole answer.
+  - Hold off on searching their phone or setting tests. Those rarely settle the doubt, and they give you a second problem to talk about.
+  - Before you ask, think through what you’d need after a yes and after a no. Have a friend you can ring either way.
+  scripts:
+  - I’ve noticed some changes that worry me, and I’d rather ask than guess.
+  - This is hard to ask, but is there someone else?
+  - I may have this wrong, and I need you to take the worry seriously all the same.
+  explanation: When something doesn’t add up, the mind fills the gap with what it fears most. Sometimes that’s right, and sometimes stress or another secret looks just the same from outside.
+  normality: Many people have this worry at some point, and having it proves nothing either way. If it’s with you most days, it needs a conversation.
+
+tr:
+  name: Aldatılma şüphesi
+  examples:
+  - aldatıyor mu acaba
+  - aldatildigimdan supheleniyorum
+  - başkası mı var
+  - aldatma belirtileri
+  - karımın hayatında biri var gibi geliyor
+  - kocam birden mesaiye kalmaya başladı telefonu elinden bırakmıyor
+  - tanimadigim bi kizdan kalpli mesaj gelmis
+  - kız arkadaşım mesajlaşırken gülüyor ekranı çeviriyor
+  - eve geldiğinde üstünde kadın parfümü kokuyordu
+  - icimde bi his var aldatiyo ama kanitim yok
+  - arkadaşım nişanlımı tinderda görmüş
+  - cebinden otel fişi çıktı
+  - gece telefonu caliyor baska odaya gidip konusuyor
+  - şüphelerimi yüzüne söylesem mi
+  - arabada bana ait olmayan toka buldum
+  - inkar ediyor ama bi işler çeviriyo kesin biri var
+  - esim birden suslenmeye basladi saatlerce ortadan kayboluyor
+  - manitamı başka biriyle görmüşler doğru mu bilmiyorum
+  - aldatıp aldatmadığını nasıl anlarım
+  - bi kadinla yazismalarini siliyor
+  - gömleğinde ruj izi vardı
+  - karımla patronu arasında bir şey olduğundan kuşkulanıyorum
+  - telefonu hep ters koyuyo tuvalete bile goturuyo
+  - sevgilim galiba başkasıyla konuşuyor
+  - ablamdayım dedi orda değilmiş biriyle mi buluştu
+  - ikinci bir hatti varmis killandim
+  - rehberde kadını erkek adıyla kaydetmiş
+  - erkek arkadaşım gece üçte çevrimiçi kimle yazışıyor
+  - kocamin beni aldattigini dusunuyorum
+  - içime kurt düştü başka biri olabilir mi
+  - boynunda morluk gördüm sinek ısırdı diyo aldatıyor olabilir
+  - sevgilimin telefonunda flört uygulaması gördüm
+  - sanırım aldatılıyorum ama emin değilim
+  reflections:
+  - Bilmemek çok yorar, çünkü her küçük şey bir ipucu gibi görünmeye başlar.
+  - Gerçeği hem öğrenmek isteyip hem de duymaktan çekinmek zor.
+  - Ne olduğunu buradan bilemem ama huzursuzluğun ciddiye alınmayı hak ediyor.
+  - Sormak da susmak da riskli gelebiliyor.
+  - Aklında böyle bir soru varken her şey yolundaymış gibi davranmak kolay değil.
+  questions:
+  - text: Gördüğün ya da duyduğun bir şey mi var, yoksa daha çok bir his mi?
+    quick_replies:
+    - Somut bir şey var
+    - Daha çok his
+  - text: Ona bundan hiç söz ettin mi?
+    quick_replies:
+    - Evet, sordum
+    - Henüz etmedim
+  - text: Bu kaygı senin için yeni mi?
+    quick_replies:
+    - İlk kez oluyor
+    - Daha önce de oldu
+  - text: Fark ettiklerinin başka bir açıklaması olabilir mi?
+    quick_replies:
+    - Olabilir
+    - Aklıma gelmiyor
+  - text: İçinin rahatlaması için ne gerekirdi?
+    quick_replies:
+    - Dürüst bir konuşma
+    - Davranışlarının değişmesi
+  steps:
+  - 'İki liste yap: kesin bildiklerin ve tahmin ettiklerin. Konuşurken yalnızca ilkinden yola çık.'
+  - Baş başa ve sakin olduğunuz bir anda, bir kez ve açıkça sor. Sonra yanıtını sonuna kadar dinle.
+  - Telefonunu karıştırmaktan ya da onu denemekten uzak dur. Bunlar şüpheyi pek gidermez, üstüne yeni bir sorun ekler.
+  - Sormadan önce, evet derse de hayır derse de neye ihtiyacın olacağını düşün. Sonrasında arayabileceğin bir arkadaşın olsun.
+  scripts:
+  - Beni kaygılandıran bazı değişiklikler fark ettim; kafamda kurmak yerine sana sormak istiyorum.
+  - Bunu sormak benim için zor ama hayatında başka biri var mı?
+  - Yanılıyor olabilirim, yine de bu kaygımı ciddiye almana ihtiyacım var.
+  explanation: Bir şeyler yerine oturmayınca zihin boşluğu en korktuğu ihtimalle doldurur. Bu bazen doğru çıkar, bazen de stres ya da başka bir dert dışarıdan aynı görünür.
+  normality: Pek çok kişi bir dönem bu şüpheyi yaşar; şüphe tek başına hiçbir şeyi kanıtlamaz. Çoğu gün aklındaysa konuşmanın vakti gelmiştir.

@@ -1,0 +1,157 @@
+id: emotional_distance
+quiz_slugs:
+- communication
+- romance
+trait_tags:
+- expressiveness
+- attentiveness
+- contact_frequency
+
+en:
+  name: Feeling distant
+  examples:
+  - we've grown apart
+  - he's so distant
+  - feeling disconnected
+  - we're like roommates
+  - I feel lonely in my marriage
+  - my wife has become cold and withdrawn
+  - my boyfriend doesn't seem interested in me any more
+  - we're drifting and I don't know why
+  - my gf has been pulling away lately
+  - we sit in the same room like strangers
+  - I miss how close we used to be
+  - my husband seems emotionally checked out
+  - I feel invisible to my partner
+  - we have nothing to say to each other these days
+  - my fiancé has changed, he's just not there
+  - how do we reconnect
+  - there's a wall between us
+  - she never asks about my day any more
+  - we only talk about logistics, nothing deep
+  - I feel alone even when he's right next to me
+  - our emotional connection has gone
+  - he says he feels numb about us
+  - we live parallel lives
+  - she's indifferent to everything I do
+  - I feel unloved and neglected
+  - something shifted and the warmth is gone
+  - he used to tell me everything and now he's a closed book
+  - My husband and I have been married for eleven years. We don't fight, but we don't really share anything either. He comes home, eats and watches television, and I feel more like a housemate than a wife. How do we get close again?
+  - Over the last few months my girlfriend has gone flat with me. She says nothing is wrong, but she no longer lights up when I come in or tells me what she is thinking. I can feel her slipping away.
+  - Since our youngest left home I have realised that my wife and I barely know each other. We are polite and we run the house well, but the bond has faded. I have never felt so lonely in my life.
+  - My boyfriend used to be my best friend and we would talk until two in the morning. Three years in, he is detached and somewhere else in his head. I don't think there is anyone else, we have just drifted apart.
+  - I am engaged to a man I love, but lately there is a gap between us that I can't explain. We go through the motions and it all feels hollow. I want to feel that we are a couple again.
+  reflections:
+  - Feeling far from someone so close to you is its own kind of lonely.
+  - Distance is hard to bring up, because there’s often no single thing to point to.
+  - Noticing the gap says something about how much closeness matters to you.
+  - Everyday life can keep running smoothly while you quietly miss each other.
+  - Reaching out feels riskier when you aren’t sure what you’ll get back.
+  questions:
+  - text: Did the distance creep in, or arrive quite suddenly?
+    quick_replies:
+    - It crept in
+    - Quite suddenly
+  - text: Do you think your partner feels it too?
+    quick_replies:
+    - I think so
+    - They don’t seem to
+  - text: Was anything else changing in your lives around then?
+    quick_replies:
+    - Yes, a lot of stress
+    - Nothing obvious
+  - text: When you reach out in a small way, what comes back?
+    quick_replies:
+    - A little warmth
+    - Not much
+  - text: What do you miss most about being close?
+    quick_replies:
+    - Really talking
+    - Laughing together
+  steps:
+  - Take ten minutes tonight with no screens and no logistics. Ask what’s been on their mind lately, and share one thing of your own.
+  - Think of something you did together when you felt closest. Suggest a small version of it this week.
+  - For three days, stop and respond whenever they share something, however trivial. See whether anything softens.
+  - Tell them one specific memory of the two of you that you still think about. Ask which one they’d pick.
+  scripts:
+  - I miss you, even though you’re right here.
+  - I’ve felt some distance between us, and I’m wondering how it’s been for you.
+  - I’d love to know what life is like for you at the moment, so could we go for a walk?
+  explanation: Closeness is made of many small moments of attention, and stress or an unspoken hurt can crowd them out. Then each person waits for the other to reach out first.
+  normality: Most long relationships have closer and more distant seasons. It’s worth naming when it lasts, because distance seldom closes on its own.
+
+tr:
+  name: Uzaklaşmak
+  examples:
+  - birbirimizden uzaklaştık
+  - bana soguk davraniyor
+  - aramız soğudu
+  - ev arkadaşı gibiyiz
+  - evliyim ama yapayalnız hissediyorum
+  - karım son zamanlarda buz gibi içine kapandı
+  - sevgilim eskisi gibi degil cok ilgisiz
+  - yavaş yavaş kopuyoruz nedenini bilmiyorum
+  - manitam benden uzaklaşıyo hissediyorum
+  - ayni evde iki yabanci olduk
+  - eski yakınlığımızı özlüyorum
+  - kocam yanımda ama aklı başka yerde ruh gibi
+  - eşim için görünmez oldum sanki
+  - konusacak bisey bulamiyoruz artik
+  - nişanlım çok değişti mesafeli davranıyor
+  - yeniden nasıl yakınlaşırız
+  - aramizda duvar var sanki
+  - günün nasıl geçti diye bile sormuyor artık
+  - fatura market dışında hiçbir şey paylaşmıyoruz
+  - yanindayken bile yalnizim
+  - duygusal bağımız koptu
+  - benden soğudu galiba eski sıcaklığı yok
+  - herkes kendi köşesinde kendi hayatını yaşıyo
+  - varligimla yoklugum bir onun icin
+  - kız arkadaşımın ilgisi azaldı umursamaz oldu
+  - kavga bile etmiyoruz öyle bi kopukluk var
+  - erkek arkadasim eskiden her seyini anlatirdi simdi kapali kutu
+  - eşimle yabancılaştık
+  - aramıza bi soğukluk girdi
+  - kocam beni ihmal ediyor sevilmiyor gibiyim
+  - gozlerindeki o isik yok artik bana bakarken
+  - muhabbetimiz bitti öylece oturuyoruz
+  - karımla aramızda uçurum oluştu
+  reflections:
+  - En yakınındaki insana uzak hissetmek bambaşka bir yalnızlık.
+  - Ortada gösterilecek tek bir olay olmayınca uzaklığı dile getirmek de zorlaşır.
+  - Bu mesafeyi fark etmen, yakınlığı ne kadar önemsediğini gösteriyor.
+  - Hayat her zamanki gibi akarken insan yanındakini özleyebiliyor.
+  - Nasıl karşılanacağını bilmeyince ilk adımı atmak zor gelir.
+  questions:
+  - text: Bu uzaklık yavaş yavaş mı oluştu, birden mi?
+    quick_replies:
+    - Yavaş yavaş
+    - Birden oldu
+  - text: Sence o da bunu hissediyor mu?
+    quick_replies:
+    - Bence hissediyor
+    - Farkında değil gibi
+  - text: O sıralar hayatınızda değişen başka bir şey var mıydı?
+    quick_replies:
+    - Stresli bir dönemdi
+    - Belirgin bir şey yok
+  - text: Küçük bir adım attığında nasıl karşılık veriyor?
+    quick_replies:
+    - Biraz yumuşuyor
+    - Pek karşılık yok
+  - text: Yakın olduğunuz günlerden en çok neyi özlüyorsun?
+    quick_replies:
+    - Uzun sohbetleri
+    - Birlikte gülmeyi
+  steps:
+  - Bu akşam ekransız, iş güç konuşmadan on dakika ayırın. Bu aralar aklında ne olduğunu sor, sen de bir şey anlat.
+  - En yakın olduğunuz dönemde birlikte yaptığınız bir şeyi hatırla. Bu hafta küçük bir benzerini öner.
+  - Üç gün boyunca, ne kadar önemsiz olursa olsun bir şey anlattığında durup karşılık ver. Bir şey değişiyor mu, bak.
+  - Hâlâ aklına gelen bir anınızı ona anlat. Onun hangisini seçeceğini sor.
+  scripts:
+  - Hayatımdasın ama seni özlüyorum.
+  - Aramızda bir mesafe hissediyorum, sana da öyle geliyor mu?
+  - Bu aralar neler yaşadığını merak ediyorum, biraz yürüyelim mi?
+  explanation: Yakınlık küçük ilgi anlarıyla beslenir; stres ya da konuşulmamış bir kırgınlık bunları azaltır. Sonra iki taraf da ilk adımı ötekinden bekler.
+  normality: Uzun ilişkilerin çoğunda yakın ve uzak dönemler olur. Uzun sürüyorsa konuşmaya değer, çünkü mesafe kendiliğinden pek kapanmaz.

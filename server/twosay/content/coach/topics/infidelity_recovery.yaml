@@ -1,0 +1,225 @@
+id: infidelity_recovery
+quiz_slugs:
+- trust
+- loyalty
+trait_tags:
+- forgiveness
+- candor
+- reassurance
+
+en:
+  name: After cheating
+  examples:
+  - he cheated on me
+  - I cheated
+  - her affair
+  - I was unfaithful
+  - my husband had an affair and I can't get past it
+  - my wife admitted she slept with a coworker
+  - I caught my boyfriend in bed with another woman
+  - can a relationship survive infidelity
+  - my gf kissed another guy and confessed
+  - I had a drunken one night stand and the guilt is awful
+  - my fiancé was sexting someone for months and owned up
+  - how do I trust him again after he cheated
+  - I keep picturing the two of them together
+  - I cheated on my wife and want to earn her trust back
+  - should I confess that I slept with someone else
+  - he ended it with his mistress but I'm still furious
+  - I keep comparing myself to the other woman
+  - she's cheated twice and swears it won't happen again
+  - we're trying to rebuild after the betrayal
+  - I want every detail about the affair and he won't give them
+  - she still works with her affair partner
+  - he got another girl pregnant while we were together
+  - I forgave the cheating but I still get triggered
+  - just found out my partner has been seeing someone for a year
+  - my boyfriend found out about my fling
+  - being cheated on has destroyed my confidence
+  - he confessed to paying escorts on work trips
+  - Six months ago I discovered that my husband of fifteen years had been having an affair with a woman from his office. He has ended it and says he is sorry. I want to save our marriage but I can't stop thinking about it.
+  - I made the worst mistake of my life and slept with someone at a conference. I told my girlfriend straight away. She has decided to stay but she is in so much pain. What can I do to repair the damage?
+  - My wife had an emotional affair that turned physical last summer. We have two kids and agreed to work on things. She thinks I should be over it by now, but some days it feels like I only just found out.
+  - My boyfriend cheated on me several times while I was pregnant with our daughter. I took him back and he has been faithful since, as far as I know. I still feel betrayed and angry. Will I ever heal?
+  - A woman contacted me last week with proof that she has been sleeping with my fiancé. When I confronted him he admitted everything and begged for another chance. I am in shock and I don't know how couples come back from this.
+  reflections:
+  - Being cheated on can shake your picture of the past as well as the future.
+  - Love and anger can sit side by side after something like this.
+  - Whatever else was going on between you, their choice wasn’t your doing.
+  - You don’t have to know yet what this means for the relationship.
+  - A hurt like this tends to come in waves, often without warning.
+  questions:
+  - text: When did you find out?
+    quick_replies:
+    - Very recently
+    - Some time ago
+  - text: How have they been since it came out?
+    quick_replies:
+    - Truly sorry
+    - Defensive
+  - text: As far as you know, has it completely ended?
+    quick_replies:
+    - Yes, it has
+    - I can’t be sure
+  - text: Which part hurts most right now?
+    quick_replies:
+    - That it happened
+    - Being deceived
+  - text: If nobody were rushing you, what would you want?
+    quick_replies:
+    - To try to rebuild
+    - Time to think
+  steps:
+  - Give yourself a few weeks in which you don’t have to decide anything. Tell one steady person who won’t push you either way.
+  - Write down your questions and wait a day. Ask the ones that would help you understand, and think twice about details you can’t unhear.
+  - Name three things you’d need to see from them to feel steadier. Watch what they do with those over the next month.
+  - Agree on a regular half hour to talk about it, away from bedtime. If those talks keep stalling, a couples counsellor can help.
+  scripts:
+  - I don’t know yet what I want, and I need you not to hurry me.
+  - If there’s anything I still don’t know, I need to hear it from you now.
+  - When the hurt comes back, I need you to stay and listen without defending yourself.
+  explanation: People cheat for many reasons, and none makes it the other person’s fault. Your mind replays it because it’s trying to make sense of a story that suddenly changed.
+  normality: Shock, anger, numbness and changing your mind daily are all common after cheating. Some couples rebuild and some part, and neither choice is weak.
+  role_question:
+    text: So I respond to the right thing, who was unfaithful?
+    self_reply: It was me
+    partner_reply: It was my partner
+  self_role:
+    reflections:
+    - It takes something to say that plainly.
+    - You can take full responsibility without deciding this is all you are.
+    - Facing the effect of your own choice on someone close is heavy.
+    - What happened can’t be undone, but what you do next is still open.
+    questions:
+    - text: Does your partner know?
+      quick_replies:
+      - Yes, they know
+      - Not yet
+    - text: Has it completely ended with the other person?
+      quick_replies:
+      - Yes, completely
+      - Not entirely
+    - text: Looking back, what were you reaching for?
+      quick_replies:
+      - Feeling wanted
+      - An escape
+    - text: Setting guilt aside, what do you want now?
+      quick_replies:
+      - To repair things
+      - I’m still working it out
+    steps:
+    - Write an honest account of what happened with no sentence that blames your partner. Truth that comes out in pieces tends to hurt afresh each time.
+    - If you want to repair things, end the other involvement clearly. If there was any sexual health risk, get tested and make sure your partner can too.
+    - When it’s in the open, ask what would help them feel steadier. Keep to what you agree without asking when they’ll be over it.
+    scripts:
+    - I broke your trust, and that was my choice and not your fault.
+    - I’ll answer your questions honestly, and I won’t rush you to forgive me.
+
+tr:
+  name: Aldatma sonrası
+  examples:
+  - aldatıldım
+  - beni aldatti
+  - eşimi aldattım
+  - ihanete uğradım
+  - kocamın başka bir kadınla ilişkisi varmış itiraf etti
+  - karim is arkadasiyla beni aldatmis
+  - sevgilimi başkasıyla yakaladım gözümle gördüm
+  - aldatmadan sonra ilişki düzelir mi
+  - kız arkadaşım başka çocukla öpüşmüş kendisi söyledi
+  - sarhosken tek gecelik bisey yasadim vicdan azabi cekiyorum
+  - nişanlım aylarca ikimizi birden idare etmiş
+  - aldatan birine tekrar nasıl güvenilir
+  - ikisini birlikte hayal etmekten kafayı yicem
+  - karımı aldattım çok pişmanım nasıl telafi ederim
+  - baskasiyla yattigimi itiraf etmeli miyim
+  - metresinden ayrıldı ama öfkem geçmiyor
+  - kendimi sürekli beni aldattığı kadınla kıyaslıyorum
+  - ikinci kez aldatti yine yemin ediyo
+  - ihanetten sonra evliliğimizi toparlamaya çalışıyoruz
+  - boynuzu yedik iyi mi
+  - beni aldattığı adamla hala aynı yerde çalışıyor
+  - hamileyken aldatildim sindiremiyorum
+  - aldatmasını affettim ama unutamıyorum
+  - eşimin iki yıldır sevgilisi varmış yeni öğrendim
+  - manitam kaçamağımı öğrendi
+  - bir kere aldatan yine aldatir mi
+  - en yakın arkadaşımla aldatmış beni
+  - erkek arkadaşım başka kızla birlikte olmuş kabul etti
+  - kocami aldattim yuzune bakamiyorum
+  - yasak ilişkisi ortaya çıktı dünyam başıma yıkıldı
+  - sadakatsizliğini hazmedemiyorum her gün yüzüne vuruyorum
+  - sevgilimi aldattım kendimden utanıyom
+  - ihanetin acisi gecmiyor aylar oldu
+  reflections:
+  - Aldatılmak yalnızca geleceği değil, geçmişe bakışını da sarsabiliyor.
+  - Böyle bir şeyden sonra sevgiyle öfke yan yana durabilir.
+  - Aranızda ne yaşanmış olursa olsun, bu seçimi sen yapmadın.
+  - İlişkinin ne olacağını hemen bilmek zorunda değilsin.
+  - Böyle bir acı dalga dalga, çoğu zaman da habersiz gelir.
+  questions:
+  - text: Ne zaman öğrendin?
+    quick_replies:
+    - Daha çok yeni
+    - Bir süre oldu
+  - text: Ortaya çıktığından beri nasıl davranıyor?
+    quick_replies:
+    - Gerçekten pişman
+    - Kendini savunuyor
+  - text: Bildiğin kadarıyla o kişiyle tamamen bitti mi?
+    quick_replies:
+    - Evet, bitti
+    - Emin olamıyorum
+  - text: Şu an canını en çok hangisi yakıyor?
+    quick_replies:
+    - Bunu yapmış olması
+    - Kandırılmış olmak
+  - text: Kimse seni acele ettirmese ne isterdin?
+    quick_replies:
+    - Yeniden denemek
+    - Düşünmek için zaman
+  steps:
+  - Kendine hiçbir karar vermek zorunda olmadığın birkaç hafta tanı. Olanları, seni bir yöne itmeyecek birine anlat.
+  - Sorularını yaz ve bir gün beklet. Anlamana yardım edecek olanları sor; aklından çıkmayacak ayrıntılar için iki kez düşün.
+  - Biraz olsun rahatlamak için ondan görmen gereken üç şeyi söyle. Bir ay boyunca ne yaptığına bak.
+  - Bu konuyu konuşmak için uyku saatinden uzak, düzenli bir yarım saat belirleyin. Hep tıkanıyorsanız bir çift terapisti yardımcı olabilir.
+  scripts:
+  - Ne istediğimi henüz bilmiyorum, lütfen beni acele ettirme.
+  - Bilmediğim başka bir şey varsa şimdi ve senden duymak istiyorum.
+  - Acım tazelendiğinde kendini savunmadan beni dinlemene ihtiyacım var.
+  explanation: Aldatmanın pek çok nedeni olabilir ama hiçbiri suçu aldatılana yüklemez. Zihnin, bir anda değişen hikâyeyi anlamaya çalıştığı için olanları başa sarıp durur.
+  normality: Şok, öfke, hissizlik, her gün fikir değiştirmek; hepsi sık görülür. Kimi çift yeniden başlar, kimi ayrılır; ikisi de zayıflık değildir.
+  role_question:
+    text: Doğru anlamak için soruyorum, aldatan hanginizdi?
+    self_reply: Bendim
+    partner_reply: Oydu
+  self_role:
+    reflections:
+    - Bunu açıkça söylemek kolay değil.
+    - Kendini bundan ibaret görmeden de sorumluluğunu alabilirsin.
+    - Kendi seçiminin yakınındaki birine ne yapabileceğiyle yüzleşmek ağırdır.
+    - Olanı geri alamazsın ama bundan sonra ne yapacağın senin elinde.
+    questions:
+    - text: Onun bundan haberi var mı?
+      quick_replies:
+      - Evet, biliyor
+      - Henüz yok
+    - text: Diğer kişiyle tamamen bitti mi?
+      quick_replies:
+      - Evet, tamamen
+      - Tam sayılmaz
+    - text: Geriye bakınca, aradığın neydi sence?
+      quick_replies:
+      - İstendiğimi hissetmek
+      - Bir kaçış
+    - text: Suçluluğu bir an kenara koysan, şimdi ne istiyorsun?
+      quick_replies:
+      - İlişkimi onarmak
+      - Henüz çözemedim
+    steps:
+    - Olanları, onu suçlayan tek bir cümle kurmadan dürüstçe yaz. Parça parça ortaya çıkan gerçek her seferinde yeniden yaralar.
+    - Onarmak istiyorsan diğer kişiyle bağını açıkça bitir. Cinsel sağlık riski olduysa test yaptır, onun da yaptırabilmesini sağla.
+    - Konu açığa çıktığında ona neyin iyi geleceğini sor. Ne zaman unutacağını sormadan, verdiğin sözleri tut.
+    scripts:
+    - Güvenini kırdım; bu benim seçimimdi, senin suçun değil.
+    - Sorularını dürüstçe yanıtlayacağım ve affetmen için seni sıkıştırmayacağım.

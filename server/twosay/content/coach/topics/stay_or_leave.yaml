@@ -1,0 +1,156 @@
+id: stay_or_leave
+quiz_slugs:
+- dealbreakers
+- future_planning
+trait_tags:
+- forgiveness
+- risk_tolerance
+
+en:
+  name: Stay or leave
+  examples:
+  - should I leave
+  - stay or go
+  - thinking of breaking up
+  - is it over
+  - I don't know if I still love my husband
+  - should I break up with my boyfriend or keep trying
+  - I love my wife but I'm not in love any more
+  - how do you know when it's time to end a relationship
+  - I'm only staying out of habit
+  - part of me wants out and part of me can't imagine life without her
+  - having serious doubts about my fiancé
+  - is this relationship worth saving
+  - I want to end it but I don't want to hurt my gf
+  - I feel stuck and unhappy with my partner
+  - am I settling
+  - we're only together for the kids, should I stay
+  - I keep going back and forth about leaving him
+  - I think I've fallen out of love
+  - I'm scared I'll regret it if I walk away
+  - I daydream about being single again
+  - I think I've outgrown my girlfriend
+  - should I give it one last chance or call it quits
+  - we've been together so long that leaving feels like a waste
+  - he's a good man but I'm not sure he's the one
+  - would taking a break help me decide
+  - I stay because I feel guilty
+  - how do I tell him I want to break up
+  - I have been with my boyfriend for seven years and nothing is really wrong, but I have not been happy for a long time. I keep making lists of pros and cons. Is it a rough patch or is it time to let go?
+  - My wife is kind and a great mother, yet I feel nothing when I look at her. I have thought about leaving every day for two years. I can't tell whether I should keep working at it or be honest and go.
+  - I am 28 and engaged, and I wake up most nights wondering whether I am with the wrong person. Some days I am sure I want to end things and other days he is lovely. How do I make a decision?
+  - My girlfriend and I have tried counselling, date nights and time apart, and nothing changes. I am tired and I think I am done, but we share a lease and a dog and I am afraid of making a mistake.
+  - After twenty years with my husband I no longer know whether I am here from love or from fear of starting over. My friends say I deserve better. I feel torn and I can't keep living in limbo like this.
+  reflections:
+  - Not knowing whether to stay can be more tiring than either answer.
+  - You can care about someone and still wonder whether this is right for you.
+  - Asking the question doesn’t commit you to anything.
+  - Either path means giving something up, so no wonder it’s hard.
+  - It can be lonely to carry this question through ordinary days together.
+  questions:
+  - text: How long has this question been with you?
+    quick_replies:
+    - It’s fairly new
+    - A long time
+  - text: Does your partner know how unsure you feel?
+    quick_replies:
+    - They have some idea
+    - Not at all
+  - text: Imagine a year from now with nothing changed. How does that feel?
+    quick_replies:
+    - I could live with it
+    - Really heavy
+  - text: What is mostly keeping you there?
+    quick_replies:
+    - I still love them
+    - Fear of what’s next
+  - text: If the biggest problem were solved tomorrow, would you want to stay?
+    quick_replies:
+    - Yes, I would
+    - Maybe not even then
+  steps:
+  - For two weeks, write one line each night about how you felt in the relationship that day. Then read them all in one sitting.
+  - Name the two things that would have to change for you to stay gladly. Choose a date to look at them again.
+  - Spend one day imagining you’ve decided to stay, and another imagining you’ve decided to go. Notice where relief and sadness show up.
+  - Talk it through with one person who has no stake in your answer. A counsellor can do this with you alone.
+  scripts:
+  - I’ve been feeling unsure about us, and I think you deserve to know.
+  - Something needs to change for me, and I’d like to know whether you want to work on it too.
+  - I need some time to think clearly, and I’ll be honest with you about where I get to.
+  explanation: People get stuck when the good and the painful are both real. Shared history and fear of regret then make it harder to hear what you want now.
+  normality: Many people have doubts at some point, even in good relationships. Doubts that last for months, and stay through the good days, deserve a closer look.
+
+tr:
+  name: Kalmak mı, gitmek mi
+  examples:
+  - ayrılmalı mıyım
+  - tamam mı devam mı
+  - bitirsem mi
+  - ayrilmayi dusunuyorum
+  - kocamı hâlâ seviyor muyum bilmiyorum
+  - sevgilimden ayrılsam mı biraz daha mı denesem
+  - karimi seviyorum ama artik asik degilim
+  - bir ilişkinin bitmesi gerektiği nasıl anlaşılır
+  - sevgi mi alışkanlık mı çözemiyorum
+  - ne onunla ne onsuz oluyor
+  - nisanlimdan emin degilim yuzugu atsam mi
+  - bu ilişki için çabalamaya değer mi
+  - ayrılmak istiyorum ama kıyamıyorum üzülür diye
+  - mutsuzum ama gidemiyorum sıkışıp kaldım
+  - sirf cocuklar icin katlaniyorum kalmali miyim
+  - bi gün bitireyim diyorum ertesi gün vazgeçiyorum
+  - manitadan soğudum galiba devam etsem mi
+  - ayrılırsam pişman olur muyum
+  - bekar olsam daha mutlu olurdum gibi geliyo
+  - son bi şans mı versem yoksa yol mu versem
+  - bunca yılın emeği boşa gidecek diye ayrılamıyorum
+  - iyi biri ama dogru insan mi emin olamiyorum
+  - ara versek karar vermem kolaylaşır mı
+  - vicdan yaptığım için ilişkiyi sürdürüyorum
+  - ayrılmak istediğimi nasıl söylerim
+  - esime karsi hislerim bitti gitsem mi kalsam mi
+  - iki arada bi derede kaldım sürdürsem mi
+  - kız arkadaşımla yürümüyor ama karar veremiyorum
+  - kalbim kal diyor mantığım git
+  - erkek arkadasimdan ayrilmaya cesaret edemiyom
+  - uzatmaları oynuyoruz sanki noktayı koysam mı
+  - eşimle devam etmek konusunda çok kararsızım
+  - bu iliski bana iyi gelmiyor birakmali miyim
+  reflections:
+  - Kalmakla gitmek arasında beklemek bazen iki karardan da yorucudur.
+  - Birine değer verirken de bu ilişkinin sana uygun olup olmadığını sorgulayabilirsin.
+  - Bu soruyu sorman, karar verdiğin anlamına gelmiyor.
+  - İki yolda da vazgeçeceğin bir şey var, zorlanman boşuna değil.
+  - Günlük hayat sürerken bu soruyu içinde taşımak insanı yalnızlaştırabiliyor.
+  questions:
+  - text: Bu soru ne zamandır aklında?
+    quick_replies:
+    - Yeni sayılır
+    - Uzun zamandır
+  - text: Kararsız olduğunu o biliyor mu?
+    quick_replies:
+    - Biraz seziyor
+    - Hiç bilmiyor
+  - text: Bir yıl sonra her şeyin aynı kaldığını düşün. İçinden ne geçiyor?
+    quick_replies:
+    - İdare ederim
+    - İçim daralıyor
+  - text: Seni bu ilişkide en çok ne tutuyor?
+    quick_replies:
+    - Hâlâ seviyorum
+    - Sonrasının belirsizliği
+  - text: En büyük sorun yarın çözülse kalmak ister miydin?
+    quick_replies:
+    - Evet, isterdim
+    - Belki yine istemezdim
+  steps:
+  - İki hafta boyunca her gece, o gün ilişkide nasıl hissettiğini tek cümleyle yaz. Sonra hepsini bir oturuşta oku.
+  - Gönül rahatlığıyla kalman için değişmesi gereken iki şeyi belirle. Yeniden değerlendireceğin bir tarih seç.
+  - Bir günü kalmaya, bir günü de gitmeye karar verdiğini düşünerek geçir. Nerede rahatladığına, nerede üzüldüğüne bak.
+  - Kararından etkilenmeyecek biriyle konuş. Bunun için bir terapiste tek başına da gidebilirsin.
+  scripts:
+  - Bir süredir bizimle ilgili kafam karışık ve bunu bilmeye hakkın var.
+  - Benim için bir şeylerin değişmesi gerekiyor; sen de uğraşmak ister misin?
+  - Sağlıklı düşünmek için zamana ihtiyacım var, vardığım yeri sana dürüstçe söyleyeceğim.
+  explanation: Güzel yanlar da acıtan yanlar da gerçek olunca insan arada kalır. Verilen emek ve pişmanlık korkusu, bugün ne istediğini duymayı zorlaştırır.
+  normality: İyi giden ilişkilerde bile zaman zaman tereddüt olur. Aylarca sürüyor ve güzel günlerde de geçmiyorsa üzerinde durmaya değer.
