@@ -1,0 +1,154 @@
+id: ex_reconciliation
+quiz_slugs: []
+trait_tags:
+- past_ties
+- forgiveness
+
+en:
+  name: Getting back with an ex
+  examples:
+  - I want my ex back
+  - getting back together
+  - my ex texted me
+  - second chance with ex
+  - should I take my ex boyfriend back
+  - how do I win her back
+  - my ex wants to try again and says he's changed
+  - I regret breaking up with my gf
+  - we keep breaking up and getting back together
+  - should I reach out to my ex after months of no contact
+  - will he ever come back to me
+  - my ex wife and I are thinking of reconciling
+  - she messaged saying she misses me after dumping me
+  - can it work the second time around
+  - we've started seeing each other again after a year apart
+  - my former fiancé showed up asking for another go
+  - I'm meeting my ex for coffee and hoping we rekindle things
+  - we're on again off again
+  - how do I convince him to give us another shot
+  - I still love my ex and think we could fix it
+  - we just got back together and I don't want the same mistakes
+  - my ex husband wants to come home
+  - is it a bad idea to go back to an old flame
+  - my ex unblocked me, is there hope
+  - my friends say don't go back to her
+  - I've been sleeping with my ex and want to be a couple again
+  - should I wait for my ex to return
+  - My ex and I broke up eight months ago because we were both immature. Last week he called to say he misses me and wants to start over. I still love him but I was only just feeling better. Should I give it another try?
+  - I ended things with my girlfriend in the spring and it was the biggest mistake I have made. I have worked on myself since and would love another chance. How do I approach her without pushing her further away?
+  - We have split up and reunited four times in three years. Each time he comes back it is wonderful for a month and then the old problems return. He is asking again. Can getting back together ever really last?
+  - My former wife and I divorced five years ago and have recently been spending time together. The feelings are coming back on both sides. We are wondering about reconciliation but are nervous about repeating history.
+  - My first love got in touch after ten years and we have been talking every night. We are both single now and she has hinted that we should pick up where we left off. Is it real or only nostalgia?
+  reflections:
+  - The thought of trying again can stir up hope and caution together.
+  - Someone who once knew you so well can have a strong pull.
+  - Missing a person and being good together are separate questions, and both matter.
+  - With an ex, you know how good it can be and how it can hurt.
+  - You’re allowed to take this more slowly than your feelings might like.
+  questions:
+  - text: Is trying again something you both want?
+    quick_replies:
+    - I think we both do
+    - Only one of us, so far
+  - text: What ended it last time?
+    quick_replies:
+    - One big thing
+    - It built up slowly
+  - text: Has that really changed since?
+    quick_replies:
+    - I believe so
+    - Not really
+  - text: When is the pull strongest?
+    quick_replies:
+    - When I’m lonely
+    - Even on good days
+  - text: If it turned out just as it was before, would you still want it?
+    quick_replies:
+    - Yes, I would
+    - It has to be different
+  steps:
+  - Write down why it ended and what is different now. Count only changes you could point to.
+  - If contact is welcome, send one clear, low-pressure message and leave the answer to them. Take silence or a no as an answer too.
+  - If you’re both open to it, meet in the daytime for an hour. Notice how you feel the next morning.
+  - Before calling it a fresh start, each name one thing you’ll do differently. Look at it again together in a month.
+  scripts:
+  - I’ve been thinking about us and would like to talk, but I’ll understand if you’d rather not.
+  - If we try again, what do you think we’d each need to do differently?
+  - I still care about you, and I need to go slowly to see whether things have changed.
+  explanation: After a breakup, memory tends to keep the warm parts and blur the hard ones. The bond also outlasts the relationship, so the pull can be strong whether or not the problems have gone.
+  normality: Yes, many people think about going back, and plenty try. It tends to go better when the reason it ended has really been dealt with.
+
+tr:
+  name: Eski sevgiliyle barışmak
+  examples:
+  - eski sevgilimi geri istiyorum
+  - exim yazdı
+  - geri doner mi
+  - yeniden denesek mi
+  - eski erkek arkadaşım dönmek istiyor kabul etsem mi
+  - onu nasıl geri kazanırım
+  - ayrildik ama degistim diyo tekrar deneyelim diyo
+  - ayrıldığıma pişmanım geri dönmek istiyorum
+  - sürekli ayrılıp barışıyoruz bu beşinci
+  - aylar sonra eski sevgilime mesaj atsam mi
+  - eski karımla yeniden bir araya gelmeyi düşünüyoruz
+  - terk eden sevgilim özledim yazmış
+  - ikinci kez denemek ise yarar mi ayriliktan sonra
+  - bir yıl ayrı kaldıktan sonra tekrar görüşmeye başladık
+  - eski nişanlım kapıma geldi bi şans daha istiyor
+  - eski manitayla kahve icicez barisir miyiz
+  - exten next olur mu
+  - ayrıldığım kızı tekrar nasıl ikna ederim
+  - hala seviyorum bastan baslasak duzelir bence
+  - yeni barıştık ayrılıktan önceki hataları yapmak istemiyorum
+  - eski kocam eve dönmek istiyor
+  - eski sevgiliye donmek hata mi
+  - engelimi kaldırmış dönecek mi acaba
+  - arkadaşlarım sakın ona geri dönme diyor
+  - donmesini beklemeli miyim
+  - eski eşimle yeniden evlenmeyi konuşuyoruz
+  - gece uyudun mu yazmış eski sevgilim cevap versem mi
+  - ilk askim yillar sonra ulasti tekrar olur mu
+  - ayrıldık ama barışmak için ne yapabilirim
+  - eski kız arkadaşımla tekrar çıkmak istiyorum
+  - giden sevgili nasil geri getirilir
+  - eskisiyle yeniden başlamak mantıklı mı
+  - exime dönsem mi kararsızım
+  reflections:
+  - Yeniden deneme fikri hem umudu hem tedirginliği uyandırabiliyor.
+  - Seni bir zamanlar o kadar iyi tanımış birinin çekimi güçlü olur.
+  - Özlemek başka, birlikte iyi olmak başka; ikisi de önemli.
+  - Söz konusu eski bir ilişki olunca güzel yanını da acıtan yanını da biliyorsun.
+  - Duyguların acele etse de sen ağırdan alabilirsin.
+  questions:
+  - text: Yeniden denemeyi ikiniz de istiyor musunuz?
+    quick_replies:
+    - Sanırım ikimiz de
+    - Şimdilik birimiz
+  - text: Geçen sefer neden bitmişti?
+    quick_replies:
+    - Büyük bir olay oldu
+    - Zamanla birikti
+  - text: O günden beri bu gerçekten değişti mi?
+    quick_replies:
+    - Bence değişti
+    - Pek değişmedi
+  - text: Dönme isteği en çok ne zaman geliyor?
+    quick_replies:
+    - Yalnız hissedince
+    - İyi günlerimde bile
+  - text: Her şey eskisinin aynısı olsa yine ister miydin?
+    quick_replies:
+    - Evet, isterdim
+    - Farklı olması şart
+  steps:
+  - Neden bittiğini ve şimdi neyin farklı olduğunu yaz. Yalnızca gözle görülür değişiklikleri say.
+  - İletişime açıksa net ve baskısız tek bir mesaj gönder, gerisini ona bırak. Sessizliği de hayırı da yanıt kabul et.
+  - İkiniz de istiyorsanız gündüz, bir saatliğine buluşun. Ertesi sabah nasıl hissettiğine bak.
+  - Yeniden başlamadan önce ikiniz de farklı yapacağınız birer şey söyleyin. Bir ay sonra birlikte değerlendirin.
+  scripts:
+  - Bizi düşünüyorum ve konuşmak isterim; istemezsen de anlarım.
+  - Yeniden denersek sence ikimizin de neyi farklı yapması gerekir?
+  - Sana hâlâ değer veriyorum ama bir şeylerin değiştiğini görmek için yavaş ilerlemek istiyorum.
+  explanation: Ayrılıktan sonra hafıza güzel anları saklar, zor olanları soluklaştırır. Bağ da ilişkiden uzun sürdüğü için sorunlar çözülmese bile dönme isteği güçlü olabilir.
+  normality: Evet, pek çok kişi dönmeyi düşünür, deneyen de çoktur. Ayrılığın nedeni gerçekten ele alınmışsa yürüme ihtimali artar.

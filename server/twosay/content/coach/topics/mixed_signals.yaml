@@ -1,0 +1,156 @@
+id: mixed_signals
+quiz_slugs:
+- communication
+trait_tags:
+- contact_frequency
+- reassurance
+- candor
+
+en:
+  name: Mixed signals
+  examples:
+  - hot and cold
+  - mixed signals
+  - what are we
+  - stuck in a situationship
+  - he texts all day then disappears for a week
+  - she says she likes me but doesn't want a label
+  - he acts like my boyfriend but says we're just casual
+  - is he leading me on
+  - the guy I'm seeing keeps cancelling then says he misses me
+  - she leaves me on read and then flirts again
+  - I can't tell where I stand with him
+  - we're friends with benefits and I want more
+  - he ghosted me and now he's back like nothing happened
+  - am I being breadcrumbed
+  - we've been talking for months and it's still not official
+  - he only messages late at night
+  - one day she's all over me and the next she's cold
+  - he says he's not ready for a relationship but keeps calling
+  - are we exclusive or not
+  - I feel like a backup option
+  - his words and actions don't match, is he interested
+  - how do I ask to define the relationship
+  - she kissed me then said we're only friends
+  - this talking stage is so confusing
+  - he's stringing me along
+  - is she playing games with me
+  - every time I back off he chases me again
+  - I have been seeing a guy for five months. When we are together he is affectionate and talks about trips we should take, and then I hear nothing for days. When I asked what we are, he said he likes going with the flow.
+  - There is a girl I have been on six dates with. She tells me she has never felt like this, then takes three days to reply and introduces me as her friend. I am completely confused about what she wants from me.
+  - We agreed to keep it casual, but he stays over four nights a week, has met my sister and gets funny if I mention other dates. He still insists he doesn't want a girlfriend. Am I wasting my time?
+  - A man I met in the summer came on very strong, with calls every night and constant compliments. Then he went quiet. Whenever I decide to forget him he pops up with a sweet message. Does he like me or just the attention?
+  - I (24M) have been hooking up with a woman who says she isn't looking for anything serious right now, but maybe later. She keeps me close and pushes me away in the same week. I never know which version I'll get.
+  reflections:
+  - It’s hard to settle when you don’t know where you stand.
+  - Trying to read someone can take up a surprising amount of the day.
+  - The warm moments are what make the unclear ones so confusing.
+  - Wanting some clarity isn’t asking too much.
+  - When you’re busy working out what they want, your own wishes can get lost.
+  questions:
+  - text: How long has it been this unclear?
+    quick_replies:
+    - A few weeks
+    - Months now
+  - text: Who usually gets in touch or makes the plans?
+    quick_replies:
+    - Mostly me
+    - It goes back and forth
+  - text: Have you asked them directly what they want?
+    quick_replies:
+    - Yes, it stayed vague
+    - Not yet
+  - text: What would you like this to be?
+    quick_replies:
+    - A real relationship
+    - I just want clarity
+  - text: How do you feel most of the time in between seeing them?
+    quick_replies:
+    - Mostly fine
+    - On edge
+  steps:
+  - Write down what you want in one sentence before asking what they want. It makes a vague answer easier to recognise.
+  - Suggest one specific plan with a day and a time. If they can’t make it, notice whether they offer another.
+  - Look at the past month by actions alone. Ask yourself whether three more months of that would suit you.
+  - Decide privately how long you’re willing to wait for clarity. Keep making your own plans in the meantime.
+  scripts:
+  - I like you, and I’d like to know how you see this.
+  - I get confused when we’re close and then I don’t hear from you.
+  - I’m looking for something steady, and if you aren’t, I’d rather know.
+  explanation: Someone can enjoy the closeness while being unsure, unavailable or after something different. Warmth that comes unpredictably also holds our attention more, which makes it hard to step back.
+  normality: Some uncertainty is common early on. If it carries on after you’ve asked plainly, that tells you something about what’s on offer for now.
+
+tr:
+  name: Belirsiz sinyaller
+  examples:
+  - bir sıcak bir soğuk
+  - biz neyiz
+  - adını koymuyor
+  - flortum ghostladi
+  - bütün gün yazıyor sonra bi hafta kayboluyor
+  - hoşlanıyorum diyor ama ilişki istemiyormuş
+  - sevgili gibiyiz ama sevgili degiliz
+  - beni oyalıyor mu
+  - konuştuğum çocuk buluşmayı iptal edip sonra özledim diyo
+  - goruldu atiyor iki gun sonra hicbir sey olmamis gibi yaziyor
+  - hayatında nerde durduğumu anlamıyorum
+  - takılıyoruz sadece diyor ben fazlasını istiyorum
+  - umut verip geri cekiliyor
+  - aylardır flörtüz hala bi adı yok
+  - sadece geceleri canı sıkılınca yazıyo
+  - bi gun cok ilgili ertesi gun buz gibi
+  - ilişkiye hazır değilim diyor ama aramayı da bırakmıyor
+  - yedekte tutuyor beni galiba
+  - dedikleriyle yaptiklari tutmuyor niyeti ne
+  - ne olduğumuzu nasıl sorarım
+  - öptü sonra arkadaşız dedi
+  - flort donemi cok kafami karistiriyor
+  - kız naz mı yapıyor istemiyor mu anlamadım
+  - ben uzaklaşınca peşime düşüyor yaklaşınca kaçıyor
+  - taktik mi yapiyo gec cevap vererek
+  - situationship içindeyim çıkamıyorum
+  - gelgitli davranıyor ne istediği belli değil
+  - basta ilgiye bogdu sonra birden kesti
+  - arkadaşlarına beni arkadaşım diye tanıttı oysa el ele geziyoruz
+  - ne bırakıyor ne sahipleniyor
+  - gorustugum kisi cok dengesiz sinyaller veriyo
+  - akışına bırakalım diyip duruyor
+  - benimle gönül mü eğlendiriyor belirsizlikten yoruldum
+  reflections:
+  - Nerede durduğunu bilmeyince insanın içi rahat etmiyor.
+  - Birinin ne demek istediğini çözmeye çalışmak bütün günü alabiliyor.
+  - Belirsizliği bu kadar kafa karıştırıcı yapan, aradaki güzel anlar.
+  - Netlik istemek fazla bir şey istemek değil.
+  - Onun ne istediğini düşünürken kendi isteğin arada kaybolabiliyor.
+  questions:
+  - text: Bu belirsizlik ne zamandır sürüyor?
+    quick_replies:
+    - Birkaç haftadır
+    - Aylardır
+  - text: Genelde ilk kim yazıyor, planı kim yapıyor?
+    quick_replies:
+    - Çoğunlukla ben
+    - Değişiyor
+  - text: Ne istediğini ona açıkça sordun mu?
+    quick_replies:
+    - Sordum, net konuşmadı
+    - Henüz sormadım
+  - text: Sen bunun ne olmasını isterdin?
+    quick_replies:
+    - Gerçek bir ilişki
+    - Netlik olsun yeter
+  - text: Görüşmediğiniz zamanlarda çoğunlukla nasıl hissediyorsun?
+    quick_replies:
+    - Genelde iyiyim
+    - Aklım hep onda
+  steps:
+  - Ona sormadan önce kendi isteğini tek cümleyle yaz. Böylece kaçamak bir yanıtı daha kolay fark edersin.
+  - Günü ve saati belli bir plan öner. Gelemiyorsa başka bir zaman önerip önermediğine bak.
+  - Son bir ayı yalnızca davranışlarına bakarak düşün. Üç ay daha böyle sürse sana uyar mı?
+  - Netlik için ne kadar bekleyeceğine kendi içinde karar ver. Bu arada kendi planlarını erteleme.
+  scripts:
+  - Senden hoşlanıyorum ve aramızdakini nasıl gördüğünü bilmek istiyorum.
+  - Yakınlaştıktan sonra senden ses çıkmayınca kafam karışıyor.
+  - Ben istikrarlı bir ilişki istiyorum; sen istemiyorsan bilmeyi tercih ederim.
+  explanation: İnsan yakınlıktan hoşlanıp yine de kararsız olabilir ya da başka bir şey arayabilir. Ne zaman geleceği belli olmayan ilgi aklı daha çok meşgul eder, uzaklaşmak da bu yüzden zorlaşır.
+  normality: Başlarda biraz belirsizlik olağan. Açıkça sorduktan sonra da sürüyorsa bu, şimdilik ne bekleyebileceğin hakkında bir şey söyler.

@@ -1,0 +1,157 @@
+id: relationship_insecurity
+quiz_slugs:
+- trust
+- communication
+trait_tags:
+- reassurance
+- benefit_of_doubt
+- attentiveness
+
+en:
+  name: Feeling insecure
+  examples:
+  - I feel insecure
+  - not good enough
+  - relationship anxiety
+  - I overthink everything
+  - I'm scared my boyfriend will leave me
+  - I keep asking my wife if she still loves me
+  - my gf is out of my league
+  - I need constant reassurance
+  - when he's slow to reply I think he's gone off me
+  - I feel ugly and don't get why my husband is with me
+  - I'm afraid she'll find someone better
+  - things are going well and I'm waiting for it to go wrong
+  - my low self esteem is affecting our relationship
+  - I always think my fiancé is mad at me
+  - I have an anxious attachment style
+  - I've gained weight and worry he's not attracted to me
+  - I feel like I don't deserve her
+  - I analyse every text for signs he's losing interest
+  - my partner is insecure and never believes I love them
+  - fear of abandonment
+  - I worry that I'm boring and he'll get tired of me
+  - I feel like I'm too much
+  - I don't believe it when she compliments me
+  - what if I love him more than he loves me
+  - a small change in tone sends me spiralling
+  - I feel inadequate next to my successful girlfriend
+  - how do I feel more secure and confident with him
+  - My boyfriend is kind and tells me he loves me every day, but I am convinced he will wake up and realise he could do better. If he is a bit quiet I panic and ask if we're okay. How do I stop overthinking?
+  - I have never had much confidence, and my wife is beautiful and clever. After six years I still feel like a fraud who got lucky. I keep putting myself down and she is running out of ways to reassure me.
+  - Since having our second baby I hate my body and feel unlovable. My husband says I am gorgeous but I assume he is just being nice. I worry all the time that he is disappointed and will stop loving me.
+  - This is the first healthy relationship I have had and I have never been so anxious. Nothing is wrong, yet I reread our messages, look for hidden meanings and imagine her dumping me. I am afraid my insecurities will ruin it.
+  - My fiancée asks several times a day whether I really want to marry her and whether I still find her pretty. I do, and I say so, but her self doubt always comes back. How can I help her feel secure?
+  reflections:
+  - When someone matters this much, the thought of losing them can get very loud.
+  - Insecurity can make a small silence feel like an answer.
+  - Hearing that you’re loved and feeling it aren’t always the same thing.
+  - It’s tiring when part of the mind is always checking that things are okay.
+  - A worry can feel completely convincing without being true.
+  questions:
+  - text: When does the insecurity tend to get loudest?
+    quick_replies:
+    - When we’re apart
+    - When the mood shifts
+  - text: Is it new, or familiar from before this relationship?
+    quick_replies:
+    - It’s new
+    - Very familiar
+  - text: How long does reassurance usually help for?
+    quick_replies:
+    - A good while
+    - Not long at all
+  - text: What does the worry tend to say?
+    quick_replies:
+    - I’m not enough
+    - This won’t last
+  - text: When do things feel most secure between you?
+    quick_replies:
+    - When we’re together
+    - After a good talk
+  steps:
+  - When the worry starts, write down what happened, what you fear it means and one other explanation. Read it again in an hour.
+  - Keep a note of small moments of care between you this week. Look at it when doubt turns up.
+  - Agree on one steady ritual, like a goodnight message. Something predictable often calms more than reassurance on demand.
+  - Give an hour this week to something that makes you feel capable and has nothing to do with the relationship.
+  scripts:
+  - I’m having a wobbly day, and a hug would help more than anything.
+  - The story in my head is that something’s wrong between us, so can I check it with you?
+  - Could we tell each other what makes us feel most loved?
+  explanation: When closeness has felt uncertain, now or in the past, the mind learns to scan for signs of losing it. Reassurance quiets that briefly, so the urge to check comes back.
+  normality: Nearly everyone feels insecure in love sometimes. If it takes up much of the day or affects sleep, a counsellor can help loosen its grip.
+
+tr:
+  name: Yetersizlik ve kaybetme kaygısı
+  examples:
+  - kaybetme korkusu
+  - kendimi yetersiz hissediyorum
+  - cok kafamda kuruyorum
+  - ilişki kaygısı
+  - sevgilim beni bırakacak diye çok endişeleniyorum
+  - karıma sürekli beni seviyor musun diye soruyorum
+  - kiz arkadasim bana fazla iyi ona layik degilim
+  - sürekli onay ve güvence bekliyorum
+  - geç cevap verince benden sıkıldı sanıyorum
+  - kendimi cirkin buluyorum kocam bende ne buluyor
+  - benden iyisini bulur diye ödüm kopuyor
+  - her şey güzel gidiyor kesin bozulacak diye bekliyorum
+  - ozguvensizligim iliskimi etkiliyor
+  - nişanlım bana kızdı mı diye düşünüp duruyorum
+  - kaygılı bağlanıyorum
+  - kilo aldim artik beni begenmez diye dusunuyorum
+  - sevilmeyi hak etmiyorum gibi geliyor
+  - her mesajını didik didik edip anlam çıkarıyorum
+  - manitam cok ozguvensiz sevdigime inanmiyo
+  - terk edilme korkum var
+  - sıkıcı biriyim bi gün bıkacak benden
+  - iltifat edince inanamiyorum
+  - ya ben onu daha çok seviyorsam
+  - ses tonu değişse panik oluyorum bitti sanıyorum
+  - esimin yaninda kendimi ezik ve eksik hissediyorum
+  - overthink yapmaktan ilişkinin tadını çıkaramıyorum
+  - erkek arkadaşıma yetemiyorum sanki
+  - beni gercekten seviyor mu diye surekli kuruntu yapiyorum
+  - kendime güvenim yok o çok başarılı
+  - iyi miyiz diye günde on kere soruyom
+  - ortada bisey yokken ayrilacak diye evham yapiyorum
+  - ilişkide nasıl daha özgüvenli olurum
+  - vücudumdan utanıyorum eşim soğur diye kaygılıyım
+  reflections:
+  - Biri bu kadar önemli olunca onu kaybetme düşüncesi de büyüyebiliyor.
+  - Kaygı, küçücük bir sessizliği bile bir yanıt gibi gösterebilir.
+  - Sevildiğini duymakla hissetmek her zaman aynı şey değil.
+  - Aklın bir yanının sürekli “iyi miyiz” diye yoklaması yorucu.
+  - Bir kaygı çok inandırıcı gelip yine de doğru olmayabilir.
+  questions:
+  - text: Bu kaygı en çok ne zaman artıyor?
+    quick_replies:
+    - Ayrıyken
+    - Havası değişince
+  - text: Yeni bir his mi, bu ilişkiden önce de var mıydı?
+    quick_replies:
+    - Yeni
+    - Eskiden de vardı
+  - text: Güzel bir söz duymak ne kadar süre rahatlatıyor?
+    quick_replies:
+    - Epey bir süre
+    - Çok kısa
+  - text: O kaygı dile gelse ne derdi?
+    quick_replies:
+    - Yeterli değilim
+    - Bu ilişki sürmez
+  - text: Aranızda her şey en çok ne zaman sağlam geliyor?
+    quick_replies:
+    - Yan yanayken
+    - Güzelce konuşunca
+  steps:
+  - Kaygı başlayınca ne olduğunu, bunu neye yorduğunu ve başka bir olası açıklamayı yaz. Bir saat sonra yeniden oku.
+  - Bu hafta aranızdaki küçük ilgi anlarını not et. Şüphe geldiğinde açıp bak.
+  - İyi geceler mesajı gibi düzenli bir alışkanlık edinin. Geleceği belli olan ilgi, sorarak alınandan daha çok rahatlatır.
+  - Bu hafta bir saatini, ilişkiyle ilgisi olmayan ve sana kendini iyi hissettiren bir uğraşa ayır.
+  scripts:
+  - Bugün biraz hassasım, bir sarılsan çok iyi gelir.
+  - Kafamda aramızda bir sorun varmış gibi kuruyorum, sana sorabilir miyim?
+  - En çok ne zaman sevildiğimizi hissettiğimizi birbirimize anlatalım mı?
+  explanation: Yakınlık şimdi ya da geçmişte pamuk ipliğine bağlı gibi geldiyse zihin kayıp işareti aramayı öğrenir. Güzel sözler bunu kısa süre yatıştırır, sonra yoklama isteği geri gelir.
+  normality: Hemen herkes severken zaman zaman böyle hisseder. Günün çoğunu kaplıyor ya da uykuyu bozuyorsa bir psikologla konuşmak rahatlatabilir.

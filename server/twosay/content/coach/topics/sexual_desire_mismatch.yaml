@@ -1,0 +1,156 @@
+id: sexual_desire_mismatch
+quiz_slugs:
+- romance
+- communication
+trait_tags:
+- expressiveness
+- reassurance
+
+en:
+  name: Different sex drives
+  examples:
+  - sexless marriage
+  - mismatched libidos
+  - dead bedroom
+  - we never have sex
+  - my wife is never in the mood
+  - my boyfriend wants sex every day and I don't
+  - I'm always the one who initiates and I get turned down
+  - my husband hasn't wanted to sleep with me in months
+  - my sex drive has disappeared
+  - my gf has a much higher libido than me
+  - I feel rejected and undesired in bed
+  - we've only been intimate twice this year
+  - how often do other couples have sex
+  - since the baby I have zero desire
+  - my fiancé is always too tired for sex
+  - I feel guilty for saying not tonight so often
+  - our sex life has dried up
+  - I love him but I don't want sex any more
+  - she says she could happily never make love again
+  - once a month isn't enough for me
+  - how do I tell my partner I want more sex
+  - the pill has flattened my libido and he's frustrated
+  - he doesn't seem sexually attracted to me now
+  - I'm sexually frustrated in my relationship
+  - should we schedule sex
+  - we used to do it all the time and now hardly ever
+  - she makes excuses whenever I try to start something in bed
+  - My wife and I have been married for twelve years and have sex perhaps three times a year. I have stopped initiating because the rejection hurts too much. She says she loves me and just doesn't think about it. I miss being wanted.
+  - I am 27 and my boyfriend has a much lower sex drive than I do. Everyone says men always want it, so I feel unattractive when he rolls over and goes to sleep. Everything else between us is great.
+  - My husband would like sex most nights and I would be content with twice a month. He is never pushy but I can see he is disappointed, and now I avoid cuddling in case it leads somewhere. How do we meet in the middle?
+  - When we first got together my girlfriend and I couldn't keep our hands off each other. Since she started antidepressants her interest in sex has vanished, and it has been eight months. I don't want to pressure her but I have needs too.
+  - I am getting married next year and I have lost all desire for sex. I find my fiancé handsome and I enjoy it once in a while, but I never crave it. He wants it far more frequently than I do.
+  reflections:
+  - A gap in desire can feel lonely from either side of it.
+  - This is tender ground, because it so easily gets tangled up with feeling wanted.
+  - Wanting more or wanting less doesn’t make either of you the problem.
+  - Once sex becomes a sore subject, even a simple cuddle can feel loaded.
+  - Love and desire don’t always rise and fall together.
+  questions:
+  - text: Which of you tends to want sex more often?
+    quick_replies:
+    - I do
+    - My partner does
+  - text: Has it always been this way between you?
+    quick_replies:
+    - More or less
+    - It has changed
+  - text: Can you talk about it outside the bedroom?
+    quick_replies:
+    - A little
+    - We avoid it
+  - text: Is there still affection that isn’t expected to lead anywhere?
+    quick_replies:
+    - Yes, there is
+    - Not much
+  - text: What would you most like to feel again?
+    quick_replies:
+    - Wanted
+    - Relaxed about it
+  steps:
+  - Talk about it in daylight, well away from bed. Each name one thing that helps you feel in the mood and one that switches it off.
+  - Agree on two weeks of affection that won’t lead to sex. It lets you both enjoy touch without wondering what comes next.
+  - Work out together a kind way to invite and a kind way to decline. A no should always be easy to say.
+  - If desire changed sharply, look at sleep, stress and any new medication. A doctor can check for physical causes.
+  scripts:
+  - I miss feeling easy with each other about sex, and I’d like to hear how it is for you.
+  - Wanting it at different times doesn’t change how much I love you.
+  - What kind of closeness would feel good to you at the moment, with no expectations?
+  explanation: Some people feel desire out of the blue, while others feel it only once they’re relaxed and close. The more one asks and the other declines, the more pressure builds for both.
+  normality: Very few couples want sex equally all the time, and there’s no correct amount. What matters is that you can talk about it and that every yes is freely given.
+
+tr:
+  name: Cinsel istek farkı
+  examples:
+  - cinsel isteksizlik
+  - hiç sevişmiyoruz
+  - libidom cok dusuk
+  - cinsel hayatımız bitti
+  - karım hiç birlikte olmak istemiyor
+  - sevgilim her gün seks istiyor ben o kadar istemiyorum
+  - hep ben baslatiyorum hep reddediliyorum
+  - kocam aylardır yatakta bana yanaşmıyor
+  - cinsel isteğim tamamen kayboldu
+  - kız arkadaşımın libidosu benden çok yüksek
+  - arzulanmadigimi hissediyorum
+  - bu yıl toplam iki kere ilişkiye girdik
+  - çiftler haftada kaç kez birlikte olur
+  - dogumdan sonra canim hic seks istemiyor
+  - eşim hep yorgunum başım ağrıyor deyip yatıyor
+  - bu gece olmaz demekten suçluluk duyuyorum
+  - yatakta kardeş gibi olduk
+  - onu seviyorum ama sevismek icimden gelmiyo
+  - ayda bir bana yetmiyor
+  - daha sık sevişmek istediğimi nasıl söylerim
+  - ilaca basladigimdan beri istegim yok esim bozuluyor
+  - nişanlım beni cinsel olarak arzulamıyor sanki
+  - manitam sürekli istiyo yetişemiyorum
+  - eskiden her gun yapardik simdi aylarca yok
+  - yatağa girince sırtını dönüp uyuyor
+  - cinsellik sıklığı konusunda anlaşamıyoruz
+  - karimla alti aydir cinsellik yok
+  - kocamın isteği çok fazla benimki az
+  - sekssiz evlilik yürür mü
+  - erkek arkadaşım sekse hiç hevesli değil
+  - ne zaman yaklassam bahane buluyo yatakta
+  - cinsel isteklerimiz hiç denk gelmiyor
+  - sex hayatimiz yok denecek kadar az
+  reflections:
+  - İstekler denk düşmeyince iki taraf da kendini yalnız hissedebiliyor.
+  - Bu hassas bir konu, çünkü kolayca “beni istiyor mu” sorusuna dönüşüyor.
+  - Daha çok ya da daha az istemek ikinizden birini sorunlu yapmaz.
+  - Cinsellik gergin bir konu olunca basit bir sarılma bile başka anlamlar yüklenebiliyor.
+  - Sevgiyle istek her zaman birlikte artıp azalmıyor.
+  questions:
+  - text: Daha sık isteyen hanginiz?
+    quick_replies:
+    - Ben
+    - O
+  - text: Hep böyle miydi, yoksa sonradan mı değişti?
+    quick_replies:
+    - Hep böyleydi
+    - Sonradan değişti
+  - text: Bunu yatak odasının dışında konuşabiliyor musunuz?
+    quick_replies:
+    - Biraz
+    - Konuyu açmıyoruz
+  - text: Devamı beklenmeden sarılıp yakınlaştığınız oluyor mu?
+    quick_replies:
+    - Evet, oluyor
+    - Pek olmuyor
+  - text: En çok neyi yeniden hissetmek isterdin?
+    quick_replies:
+    - Arzulandığımı
+    - Rahat olmayı
+  steps:
+  - Konuyu gündüz, yataktan uzakta konuşun. İkiniz de isteğinizi artıran ve kaçıran birer şey söyleyin.
+  - İki hafta boyunca sarılmaların cinselliğe varmayacağı konusunda anlaşın. Böylece devamını düşünmeden yakınlaşabilirsiniz.
+  - Teklif etmenin de geri çevirmenin de kırmayan bir yolunu birlikte bulun. Hayır demek her zaman kolay olmalı.
+  - İstek birden değiştiyse uykuya, strese ve yeni başlanan ilaçlara bakın. Bedensel bir neden olup olmadığını doktor değerlendirebilir.
+  scripts:
+  - Bu konuda birbirimizin yanında rahat olalım istiyorum; senin için nasıl, anlatır mısın?
+  - Aynı anda istemememiz seni ne kadar sevdiğimi değiştirmiyor.
+  - Hiçbir beklenti olmadan soruyorum, bu aralar nasıl bir yakınlık sana iyi gelir?
+  explanation: Kiminde istek kendiliğinden doğar, kiminde ancak rahatlayıp yakınlaşınca. Biri istedikçe öteki geri çekilirse baskı iki taraf için de artar.
+  normality: İsteği her zaman denk olan çift çok azdır ve doğru bir sıklık yoktur. Önemli olan konuşabilmeniz ve her evetin gönülden gelmesi.

@@ -1,0 +1,155 @@
+id: sexual_difficulties
+quiz_slugs:
+- communication
+trait_tags:
+- expressiveness
+- candor
+
+en:
+  name: Difficulties with sex
+  examples:
+  - sex is painful
+  - erectile dysfunction
+  - I can't orgasm
+  - performance anxiety
+  - my husband can't keep an erection
+  - I finish too quickly and I'm embarrassed
+  - my gf has never had an orgasm with me
+  - I've been faking it for years
+  - I have vaginismus and penetration is impossible
+  - my boyfriend goes soft halfway through
+  - my wife has dryness since menopause and intercourse hurts
+  - I get so nervous in bed that nothing works
+  - my fiancé takes forever to climax or can't at all
+  - premature ejaculation is affecting our relationship
+  - we still haven't been able to consummate our marriage
+  - I'm a virgin and anxious about our first time
+  - I want to but my body doesn't get aroused
+  - he won't see a doctor about his ED
+  - I can't get hard with my new partner
+  - sex has been uncomfortable since I gave birth
+  - I'm stuck in my head during sex and can't relax
+  - he needs viagra and feels ashamed
+  - I don't feel any pleasure during intercourse
+  - since his prostate surgery he's impotent
+  - I can't last long enough
+  - I tense up whenever we try
+  - he can't come and I think it's my fault
+  - My boyfriend is 34 and loses his erection most times we try to have sex. He says he wants me and that it is stress, but he is so embarrassed that we never discuss it. How can I help without making it worse?
+  - I have been married for a year and intercourse has hurt every single time. I want to enjoy it and my husband is very gentle, but my muscles clamp up and we have to stop. I feel broken.
+  - I have never been able to reach orgasm with a partner, though I can by myself. My fiancé tries really hard and takes it personally, so I have started pretending. I don't know how to tell him the truth.
+  - I only last about a minute with my girlfriend. She says it is fine, but now I worry about it all day and the anxiety makes it even quicker. I am too ashamed to ask my doctor about it.
+  - My wife and I are in our sixties and both still want a sex life, but our bodies are not cooperating. My diabetes causes erection problems and she finds it sore. We end up upset after each failed attempt.
+  reflections:
+  - This can be hard to say out loud, and it’s fine to share only what you want to.
+  - Bodies don’t always do what we’d like, however we feel about someone.
+  - A difficulty with sex isn’t a measure of either of you.
+  - Worrying about next time can become a weight of its own.
+  - It’s easy to feel alone with this, since so few people talk about it.
+  questions:
+  - text: Is this something new, or has it been there a while?
+    quick_replies:
+    - It’s fairly new
+    - Quite a while
+  - text: Have the two of you been able to talk about it?
+    quick_replies:
+    - A little
+    - Not yet
+  - text: Has a doctor been asked about it?
+    quick_replies:
+    - 'Yes'
+    - Not so far
+  - text: When it happens, how are you with each other afterwards?
+    quick_replies:
+    - Gentle
+    - Quiet and awkward
+  - text: What worries you most about it?
+    quick_replies:
+    - That it won’t change
+    - What it means for us
+  steps:
+  - Consider an appointment with a doctor or sexual health clinic. Many of these difficulties are treatable, and a written note helps if saying it feels hard.
+  - Agree on some time for touch with no goal at all. Either of you can pause, and pain always means stop.
+  - Talk about it when you’re dressed and relaxed. Begin with what you each already enjoy.
+  - Decide together what you’ll do if it happens again, such as staying close and cuddling. If it keeps weighing on you, a qualified sex therapist can help.
+  scripts:
+  - I feel shy bringing this up, but I’d like us to face it together.
+  - Being close to you matters more to me than everything going perfectly.
+  - Could we slow down and just see what feels good, with nothing to achieve?
+  explanation: Health, medication, tiredness and nerves can all affect how a body responds. One difficult time can then create worry, which makes the next time harder.
+  normality: Sexual difficulties are common at every age, and many respond well to help. Pain or a lasting change is worth taking to a doctor.
+
+tr:
+  name: Cinsel sorunlar
+  examples:
+  - erken boşalma
+  - sertlesme sorunu
+  - orgazm olamıyorum
+  - vajinismus
+  - ilişki sırasında ağrım oluyor
+  - kocam sertleşme problemi yaşıyor doktora gitmiyor
+  - cok cabuk bosaliyorum utaniyorum
+  - kız arkadaşım benimle hiç orgazm olmadı
+  - yıllardır orgazm taklidi yapıyorum
+  - kasiliyorum bir turlu birlesme olmuyor
+  - sevgilim tam ortasında sertliğini kaybediyo
+  - karımda menopozdan sonra kuruluk var ilişki acı veriyor
+  - yatakta heyecandan yapamiyorum
+  - performans kaygısı yaşıyorum
+  - nişanlım boşalamıyor çok uzun sürüyor
+  - evleneli alti ay oldu hala tam birlesme yasayamadik
+  - ilk gece korkum var
+  - istiyorum ama vücudum tepki vermiyor uyarılamıyorum
+  - manitayla denedik kalkmadi rezil oldum
+  - doğumdan sonra birleşme ağrılı oldu
+  - sevişirken kafamı susturamıyorum gevşeyemiyorum
+  - esim hap kullanmadan yapamiyor
+  - cinsel ilişkiden hiç zevk almıyorum bişey hissetmiyorum
+  - ameliyattan sonra iktidarsızlık başladı
+  - bir dakika bile surmuyor yatakta
+  - eşimi tatmin edemiyorum diye kahroluyorum
+  - ereksiyon olamıyorum psikolojik mi
+  - ilk kez birlikte olucaz cok gerginim beceremezsem
+  - erkek arkadaşım erken geliyor nasıl konuşsam
+  - ıslanamıyorum yanma oluyor
+  - cinsel terapiste gitmeli miyiz birlesemiyoruz
+  - her denememiz başarısız oluyor yatakta moralimiz bozuluyo
+  - geç boşalma sorunum var
+  reflections:
+  - Bunu dile getirmek zor olabilir; istediğin kadarını anlatman yeterli.
+  - Ne hissedersek hissedelim, beden her zaman istediğimiz gibi davranmıyor.
+  - Cinsellikte zorlanmak ikinizin de değerinden bir şey eksiltmez.
+  - “Ya yine olursa” düşüncesi başlı başına bir yüke dönüşebiliyor.
+  - Pek konuşulmadığı için insan bunu bir tek kendisi yaşıyor sanabiliyor.
+  questions:
+  - text: Bu yeni bir durum mu, bir süredir var mı?
+    quick_replies:
+    - Yeni sayılır
+    - Epeydir var
+  - text: İkiniz bunu konuşabildiniz mi?
+    quick_replies:
+    - Biraz
+    - Henüz değil
+  - text: Bu konuda hiç doktora danışıldı mı?
+    quick_replies:
+    - Evet
+    - Henüz değil
+  - text: Böyle olduğunda sonrasında aranız nasıl oluyor?
+    quick_replies:
+    - Anlayışlıyız
+    - Sessiz ve gergin
+  - text: Seni en çok ne düşündürüyor?
+    quick_replies:
+    - Hiç düzelmemesi
+    - İlişkimizi etkilemesi
+  steps:
+  - Bir doktordan randevu almayı düşünün. Bu sorunların birçoğunun tedavisi var; söylemek zor gelirse yazıp götürebilirsiniz.
+  - Hiçbir hedef koymadan yalnızca yakınlaşmaya vakit ayırın. İsteyen ara verebilsin, ağrı varsa mutlaka durun.
+  - Konuyu yatakta değil, rahat olduğunuz bir anda açın. Zaten hoşunuza giden şeylerden başlayın.
+  - Yine olursa ne yapacağınızı önceden konuşun; sarılıp kalmak gibi. Yük olmaya devam ederse eğitimli bir cinsel terapist yardımcı olabilir.
+  scripts:
+  - Bunu açarken çekiniyorum ama birlikte ele alalım istiyorum.
+  - Sana yakın olmak, her şeyin kusursuz gitmesinden daha önemli benim için.
+  - Biraz yavaşlayıp hiçbir şeyi başarmaya çalışmadan neyin iyi geldiğine bakalım mı?
+  explanation: Sağlık, ilaçlar, yorgunluk ve heyecan bedenin tepkisini etkileyebilir. Bir kez zorlanmak kaygı yaratır, kaygı da bir sonrakini zorlaştırır.
+  normality: Cinsel sorunlar her yaşta görülür ve birçoğu destekle düzelir. Ağrı ya da geçmeyen bir değişiklik varsa doktora danışmak gerekir.
