@@ -1,0 +1,156 @@
+id: crush_early_dating
+quiz_slugs:
+- attraction
+- romance
+trait_tags:
+- expressiveness
+- contact_frequency
+
+en:
+  name: A crush or early dating
+  examples:
+  - I have a crush
+  - first date nerves
+  - does she like me
+  - asking him out
+  - how do I tell my friend I like her
+  - there's a guy in my class I can't stop thinking about
+  - should I make the first move
+  - what do I text after a first date
+  - I fancy someone at work and I'm too shy to talk to them
+  - we've been on three dates and I really like him
+  - I'm scared of being rejected if I confess my feelings
+  - how do I flirt without being awkward
+  - when is the right time for a first kiss
+  - he keeps making eye contact, is he into me
+  - what should we talk about on our second date
+  - I get butterflies and go red around her
+  - we just started dating, how often should I message
+  - is it too soon to say I love you after a month
+  - how do I get my crush to notice me
+  - I want to ask for her number
+  - I'm single and falling for my best mate
+  - I think I'm in the friend zone
+  - my crush doesn't like me back
+  - new relationship and I don't want to come on too strong
+  - how do I start a conversation with the girl at the gym
+  - should I dm the boy I like
+  - this is my first ever girlfriend and it's only been two weeks
+  - I have liked a girl on my course since September. We sit together and she laughs at my jokes, but I can't tell whether she is just friendly. I have never asked anyone out before. How do I do it without making things weird?
+  - I am 34, single, and have developed a huge crush on a man who comes into the cafe where I work. We chat for a minute each morning. Would it be strange to give him my number or suggest a drink?
+  - I went on a brilliant first date on Saturday and we have another planned for next week. I am so excited that I am worried I will scare her off. How keen is too keen at this early stage?
+  - My closest friend and I are both single, and over the summer I realised I have feelings for him. I want to tell him but I could lose the friendship if he doesn't feel the same way. Should I risk it?
+  - I have been dating someone new for three weeks and it is going really well. I get so nervous before I see him that I rehearse things to say. How do I relax and be myself while we get to know each other?
+  reflections:
+  - Liking someone can be lovely and nerve-racking in equal measure.
+  - At this stage, every little message can feel like it means a lot.
+  - A few nerves usually just mean that you care how it goes.
+  - Showing interest takes a bit of courage, however confident you are otherwise.
+  - This part is about finding out whether they suit you, too.
+  questions:
+  - text: How well do you know each other so far?
+    quick_replies:
+    - Only a little
+    - Quite well
+  - text: Do they know you’re interested?
+    quick_replies:
+    - I think so
+    - Probably not
+  - text: Do they ever start the conversation or suggest plans?
+    quick_replies:
+    - Yes, sometimes
+    - It’s mostly me
+  - text: What feels like the biggest risk?
+    quick_replies:
+    - Hearing no
+    - Making it awkward
+  - text: How do you feel when you’re around them?
+    quick_replies:
+    - Like myself
+    - Too nervous to tell
+  steps:
+  - Suggest something small and specific, like a coffee on Thursday. Make it easy to say yes or no.
+  - Ask about something they mentioned last time. Remembering is one of the simplest ways to show interest.
+  - Send the plain, friendly version of the message you keep rewriting. Then put the phone down and do something else.
+  - After you next see them, ask yourself whether you enjoyed it before wondering how you came across.
+  scripts:
+  - I really enjoy talking to you, so would you like to get a coffee this week?
+  - I had a lovely time and I’d like to see you again.
+  - I think I like you as more than a friend, and it’s okay if you don’t feel the same.
+  explanation: Early on you know very little and hope quite a lot, so imagination fills the gaps. That’s what makes it exciting, and why small signs feel so big.
+  normality: Completely. Nerves, daydreams and rereading messages are part of liking someone at any age.
+
+tr:
+  name: Hoşlanma ve ilk buluşmalar
+  examples:
+  - birinden hoşlanıyorum
+  - nasil acilirim
+  - ilk buluşma heyecanı
+  - platonik aşığım
+  - arkadaşıma ondan hoşlandığımı nasıl söylerim
+  - sınıfta bi çocuk var aklımdan çıkmıyor
+  - ilk adimi ben mi atsam
+  - ilk buluşmadan sonra ne yazılır
+  - işyerinde beğendiğim biri var konuşmaya utanıyorum
+  - uc kere bulustuk cok hoslandim
+  - açılırsam reddeder diye çekiniyorum
+  - nasıl flört edilir hiç bilmiyorum
+  - ilk opucuk icin dogru zaman ne
+  - sürekli göz göze geliyoruz benden hoşlanıyor mu
+  - ikinci datede ne konuşsam
+  - onu gorunce elim ayagima dolasiyor
+  - yeni çıkmaya başladık ne sıklıkla yazmalıyım
+  - bir ayda seni seviyorum demek erken mi
+  - crushim beni fark etsin istiyorum
+  - numarasını nasıl isterim
+  - bekarım ve kankama aşık oldum
+  - friendzone yedim galiba
+  - hoşlandığım kız beni arkadaş olarak görüyor
+  - yeni tanistik cok hevesli gorunmek istemiyorum
+  - spor salonundaki kızla nasıl muhabbet başlatırım
+  - hoşlandığım çocuğa dm atsam mı
+  - ilk manitam daha iki hafta oldu cok heyecanliyim
+  - çıkma teklifi nasıl edilir
+  - kahveye davet etsem ayıp olur mu
+  - birine abayi yaktim haberi yok
+  - kıza nasıl yürürüm
+  - midemde kelebekler uçuşuyo yarın buluşcaz
+  - karsiliksiz seviyorum soylesem mi
+  reflections:
+  - Birinden hoşlanmak hem çok tatlı hem de insanın elini ayağına dolaştıran bir şey.
+  - Bu aşamada her küçük mesaj çok şey anlatıyor gibi gelir.
+  - Biraz heyecan, nasıl gideceğini önemsediğini gösterir.
+  - Ne kadar özgüvenli olursan ol, ilgini belli etmek cesaret ister.
+  - Bu dönem, onun sana uyup uymadığını anlaman için de var.
+  questions:
+  - text: Birbirinizi ne kadar tanıyorsunuz?
+    quick_replies:
+    - Çok az
+    - Epey iyi
+  - text: İlgilendiğini biliyor mu?
+    quick_replies:
+    - Sanırım biliyor
+    - Bence bilmiyor
+  - text: Sohbeti onun başlattığı ya da plan önerdiği oluyor mu?
+    quick_replies:
+    - Evet, bazen
+    - Genelde ben başlatıyorum
+  - text: Seni en çok hangi ihtimal düşündürüyor?
+    quick_replies:
+    - Hayır demesi
+    - Aramızın tuhaflaşması
+  - text: Yanındayken kendini nasıl hissediyorsun?
+    quick_replies:
+    - Kendim gibi
+    - Çok heyecanlı
+  steps:
+  - Perşembe günü bir kahve gibi küçük ve net bir şey öner. Evet demesi de hayır demesi de kolay olsun.
+  - Geçen sefer anlattığı bir şeyi sor. Hatırlamak, ilgini göstermenin en sade yollarından biri.
+  - Yazıp yazıp sildiğin mesajın en sade hâlini gönder. Sonra telefonu bırakıp başka bir şeyle ilgilen.
+  - Bir sonraki görüşmeden sonra, nasıl göründüğünü düşünmeden önce keyif alıp almadığını kendine sor.
+  scripts:
+  - Seninle sohbet etmek çok hoşuma gidiyor, bu hafta bir kahve içelim mi?
+  - Çok güzel vakit geçirdim, yine görüşmek isterim.
+  - Galiba senden hoşlanıyorum; sen aynı şeyi hissetmiyorsan da sorun değil.
+  explanation: Başlarda insan az şey bilir, çok şey umar; boşlukları da hayal gücü doldurur. Heyecan da küçük işaretlerin büyümesi de bundandır.
+  normality: Hem de çok. Heyecanlanmak, hayal kurmak, mesajları dönüp dönüp okumak her yaşta hoşlanmanın parçası.

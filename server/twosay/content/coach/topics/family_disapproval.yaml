@@ -1,0 +1,156 @@
+id: family_disapproval
+quiz_slugs:
+- family
+- loyalty
+trait_tags:
+- family_closeness
+- allegiance
+
+en:
+  name: Family disapproval
+  examples:
+  - my parents disapprove
+  - they won't accept him
+  - family against us
+  - secret relationship
+  - my mum hates my boyfriend and wants us to break up
+  - her parents think I'm not good enough for their daughter
+  - my dad refuses to meet my girlfriend
+  - his family won't accept me because of my religion
+  - my parents won't give their blessing for the marriage
+  - I'm hiding my relationship from my strict parents
+  - they say they'll cut me off if I marry her
+  - my family objects to our age gap
+  - do I have to choose between my family and my fiancé
+  - his parents want him to marry someone from their culture
+  - my parents don't approve because he has no degree
+  - how do I tell my parents about a partner they won't like
+  - my family is boycotting our wedding
+  - her father has forbidden her from dating me
+  - we're an interracial couple and my relatives are against it
+  - my grown up children don't accept my new partner
+  - how can I win over his disapproving parents
+  - everyone in my family says I should leave her
+  - my mother still won't acknowledge my husband
+  - they want an arranged marriage but I love someone
+  - my wife has never been welcome in my parents' home
+  - my brother and sister can't stand my gf
+  - my parents rejected him over his background
+  - I have been with my boyfriend for three years and my parents still refuse to have him in the house. They think he is beneath me because of his job. We want to get engaged, and I am heartbroken at the thought of doing it without their approval.
+  - My girlfriend comes from a traditional family who expect her to marry within their community. They found out about me last month and told her to end it or be disowned. She is torn and I don't know what to do.
+  - I am 24 and have been secretly dating a man for a year. My parents are very religious and would never approve of him. I am tired of hiding, but I am dreading their reaction. How do I break the news?
+  - My fiancé's mother has told him that I am the wrong woman because I am divorced with a child. She says she will not come to the wedding. He stands by me but I can see that their opposition hurts him.
+  - My family took against my partner from the first meeting and keep trying to set me up with other people. They say she is too old for me. I love them and I love her. Will they ever come round?
+  reflections:
+  - It hurts when people who matter can’t be glad about who you love.
+  - Feeling pulled between family and a partner is a lonely place to stand.
+  - You can want a family’s blessing and still want to choose for yourself.
+  - Disapproval can cast a shadow over moments that should feel happy.
+  - Pressure from outside can be tiring for you both, even when you agree.
+  questions:
+  - text: Whose family is against it?
+    quick_replies:
+    - Mine
+    - My partner’s
+  - text: Is their objection about behaviour, or about things like background?
+    quick_replies:
+    - About behaviour
+    - Background or beliefs
+  - text: Have they had a real chance to see you together?
+    quick_replies:
+    - Yes, they have
+    - Not really
+  - text: How are the two of you holding up under it?
+    quick_replies:
+    - We’re a team
+    - It’s straining us
+  - text: If they never came round, what would that mean for you?
+    quick_replies:
+    - I’d still choose this
+    - I honestly don’t know
+  steps:
+  - If it’s safe to, ask the family for their single biggest worry and just listen. Afterwards, sort real concerns from expectations.
+  - Find the relative who is most open, and begin with a short, relaxed meeting.
+  - Agree as a couple what you’ll share with the family and which remarks you won’t sit through. Spare each other the word-for-word reports.
+  - Ask a friend who knows you both what they honestly see. It helps to have a view from outside the tug of war.
+  scripts:
+  - I know you want the best for me, and I’m asking you to get to know us before you decide.
+  - You don’t have to agree with our choice, but I do need you to be respectful.
+  - Whatever the family says, I want us to work out our next step together.
+  explanation: Families often carry a picture of the future, and object out of fear when it changes. Sometimes they’ve seen something real, and sometimes it’s about their own expectations.
+  normality: Many couples face this, and some families soften with time while others don’t. If disapproval ever turns into threats, put safety first and get outside help.
+
+tr:
+  name: Ailenin onaylamaması
+  examples:
+  - ailem istemiyor
+  - ailem karsi cikiyor
+  - kızı vermiyorlar
+  - ailemden gizli ilişki
+  - annem sevgilimi istemiyor ayrıl diyor
+  - ailesi beni kızlarına layık görmüyor
+  - babam erkek arkadasimla tanismayi reddediyor
+  - mezhep farkı yüzünden ailesi beni kabul etmiyor
+  - ailem evlenmemize razı değil
+  - ailem cok kati iliskimi soyleyemiyorum
+  - onunla evlenirsen hakkımı helal etmem diyor annem
+  - yaş farkı yüzünden bizimkiler onay vermiyor
+  - ailemle nisanlim arasinda secim yapmak zorunda miyim
+  - ailesi kendi memleketlerinden gelin istiyor
+  - işi yok diye babam onaylamıyor
+  - begenmeyeceklerini bildigim birini aileme nasil soylerim
+  - ailem düğüne gelmeyeceğini söyledi
+  - babası benimle görüşmesini istemiyor
+  - yabanci oldugu icin ailem karsi
+  - çocuklarım yeniden evlenmeme karşı çıkıyor
+  - ailesini nasıl ikna ederiz
+  - butun sulale ayrilmamizi istiyor
+  - annem kocamı hâlâ damat olarak kabul etmedi
+  - görücü usulü istiyorlar ama benim sevdiğim var
+  - karimi ailem hic kabullenmedi rizasiz evlendik
+  - abim manitamı hiç onaylamıyor
+  - boşanmış olduğum için annesi beni istemiyor
+  - istemeye gittik babasi olmaz dedi
+  - evlatlıktan reddederiz diyorlar
+  - aileler evliliğimize izin vermiyo
+  - annesi ogluna baska kiz bakiyor beni begenmedi
+  - ailemin rızası olmadan evlensem mi
+  - bizimkiler kız arkadaşımı bana yakıştıramıyor
+  reflections:
+  - Önemsediğin insanların sevgine sevinememesi can yakar.
+  - Aileyle sevdiğin arasında kalmak insanı yalnızlaştırır.
+  - Hem ailenin rızasını isteyip hem de kendi seçimini yapmak isteyebilirsin.
+  - Onay görmemek, mutlu olunacak anlara bile gölge düşürebiliyor.
+  - Aynı fikirde olsanız bile dışarıdan gelen baskı ikinizi de yorabilir.
+  questions:
+  - text: Karşı çıkan kimin ailesi?
+    quick_replies:
+    - Benim ailem
+    - Onun ailesi
+  - text: İtirazları davranışlarla mı ilgili, köken ya da koşullarla mı?
+    quick_replies:
+    - Davranışlarla
+    - Köken ya da koşullarla
+  - text: Sizi birlikte tanıma fırsatları oldu mu?
+    quick_replies:
+    - Evet, oldu
+    - Pek olmadı
+  - text: Bu durum ikinizin arasını nasıl etkiliyor?
+    quick_replies:
+    - Kenetlendik
+    - Bizi yıpratıyor
+  - text: Hiç razı olmasalar bu senin için ne demek olurdu?
+    quick_replies:
+    - Yine onu seçerdim
+    - Gerçekten bilmiyorum
+  steps:
+  - Güvenliyse aileye en büyük kaygılarını sor ve yalnızca dinle. Sonra gerçek endişeleri beklentilerden ayır.
+  - Ailede en ılımlı kişiyi bulun ve kısa, rahat bir tanışmayla başlayın.
+  - Aileye neyi anlatacağınızı, hangi sözlere sessiz kalmayacağınızı birlikte belirleyin. Söylenen her lafı birbirinize taşımayın.
+  - İkinizi de tanıyan bir arkadaşına dürüstçe ne gördüğünü sor. Çekişmenin dışından bir göz iyi gelir.
+  scripts:
+  - İyiliğimi istediğinizi biliyorum; karar vermeden önce bizi tanımanızı rica ediyorum.
+  - Seçimimize katılmak zorunda değilsiniz ama saygı göstermenizi bekliyorum.
+  - Aileler ne derse desin, sonraki adıma ikimiz birlikte karar verelim istiyorum.
+  explanation: Ailelerin kafasında çoğu zaman bir gelecek resmi vardır; o değişince kaygıyla karşı çıkarlar. Bazen gerçekten bir şey görmüşlerdir, bazen de mesele kendi beklentileridir.
+  normality: Pek çok çift bunu yaşar; kimi aile zamanla yumuşar, kimi yumuşamaz. İtiraz tehdide dönüşürse önce güvenliğini düşün ve dışarıdan yardım al.

@@ -1,0 +1,157 @@
+id: family_in_laws
+quiz_slugs:
+- family
+- loyalty
+trait_tags:
+- family_closeness
+- allegiance
+- joint_decisions
+
+en:
+  name: Family and in-laws
+  examples:
+  - my mother in law
+  - in-laws interfering
+  - he's a mummy's boy
+  - overbearing MIL
+  - my husband always takes his mother's side
+  - my wife's parents turn up unannounced
+  - we can't agree whose family to visit at Christmas
+  - my boyfriend tells his mom everything about us
+  - my father in law criticises how we run our home
+  - my sister in law keeps stirring up drama
+  - living with my in laws is driving me mad
+  - my gf's family expects us every Sunday
+  - my fiancé's mum has taken over the wedding planning
+  - he won't stand up to his parents
+  - I'm caught between my wife and my mother
+  - her dad has an opinion on every decision we make
+  - his mother has a key and lets herself in
+  - my partner wants his elderly mother to move in
+  - the grandparents ignore our rules
+  - I feel like an outsider at their family gatherings
+  - she's on the phone to her mum five times a day
+  - how do we set limits with the in-laws
+  - his brother has been staying with us for months
+  - my husband doesn't want to visit my parents
+  - her relatives meddle in our marriage
+  - he puts his family before me
+  - thanksgiving with my inlaws is always a nightmare
+  - My mother in law lives ten minutes away and drops in most days. She rearranges my kitchen and tells me how her son likes things done. My husband says that is just how she is. How do I get him to back me up?
+  - My wife is very close to her parents and consults them before me on everything, from cars to holidays. We spend every weekend at their house. I like them, but I feel I married the whole family.
+  - Since our baby arrived my own mum and my husband have been at odds. She gives advice, he feels undermined, and they both complain to me. I am stuck in the middle and dread every visit.
+  - We moved in with my fiancé's parents to save for a deposit. They are generous but they comment on when we get up, what we eat and where we go. He turns back into a teenager around them and says nothing.
+  - Every year my girlfriend's family assumes we will spend all the holidays with them, and her mother guilt trips her if we suggest seeing mine. My parents have not had us for Christmas in four years.
+  reflections:
+  - Family matters are delicate, because love and loyalty pull in more than one direction.
+  - What feels ordinary in one family can feel like a lot in another.
+  - You can respect a family and still want some things to be just for the two of you.
+  - It’s hard to raise this without it sounding like an attack on people someone loves.
+  - Relatives are much easier to handle when you feel like a team.
+  questions:
+  - text: Is this mostly about your partner’s family or your own?
+    quick_replies:
+    - My partner’s family
+    - My own family
+  - text: Is it more about their time with you, or their say in things?
+    quick_replies:
+    - Time and visits
+    - Opinions and interfering
+  - text: Do you and your partner see it the same way?
+    quick_replies:
+    - Mostly
+    - Not at all
+  - text: What happens when one of you tells the family no?
+    quick_replies:
+    - It causes upset
+    - We never really do
+  - text: What would help you most?
+    quick_replies:
+    - Feeling backed up
+    - Clearer limits
+  steps:
+  - Choose one situation you’d like to change and agree on it as a couple first. Whoever’s family it is passes it on, saying we.
+  - Before the next visit, agree how long it will last and on a quiet signal for when one of you needs backing.
+  - Talk about one specific moment and how it affected you. Leave the relative’s character out of it.
+  - Make a habit of saying you’ll check with each other before accepting any family plan.
+  scripts:
+  - I’m not asking anyone to choose sides, I’d just like us to decide things together first.
+  - It would mean a lot to feel we’re a team when family is around.
+  - Thank you for thinking of us, we’ll talk it over and let you know.
+  explanation: Every family has unwritten rules about closeness, advice and duty. Becoming a couple shifts those, and the person in the middle can feel disloyal whichever way they turn.
+  normality: Yes, friction with family is very common, especially around weddings, babies and holidays. It usually eases once the couple agrees where their own limits are.
+
+tr:
+  name: Aileler ve kayınlar
+  examples:
+  - kaynanam her şeye karışıyor
+  - kayinvalide sorunu
+  - kocam ana kuzusu
+  - görümcem çıldırtıyor
+  - eşim hep annesinin tarafını tutuyor
+  - karımın ailesi çat kapı geliyor
+  - bayramda once kimin ailesine gidicez kavgasi
+  - sevgilim her şeyimizi annesine anlatıyor
+  - kayınpederim evimizin düzenine laf ediyor
+  - eltim surekli ortaligi karistiriyo
+  - aile apartmanında oturuyoruz nefes alamıyorum
+  - her pazar kayınvalidemlere gitmek zorundayız
+  - nisanlimin annesi dugunu mobilyayi her seyi kendi seciyor
+  - ailesine karşı beni hiç savunmuyor
+  - annemle karım arasında kaldım
+  - kayinbabam her kararimiza burnunu sokuyor
+  - kaynanamda anahtar var istediği zaman giriyor
+  - eşim annesini yanımıza almak istiyor
+  - babaanne torun konusunda bizi dinlemiyor
+  - onların sülalesinde hep el kızıyım
+  - hanim gunde bes kere annesiyle konusuyor dolduruyorlar
+  - eşimin ailesine nasıl sınır koyarız
+  - kaynım aylardır bizde kalıyor
+  - kocam benim aileme gitmek istemiyor
+  - akrabalari evliligimize mudahale ediyor
+  - ailesi hep benden önce geliyor
+  - gelin kaynana kavgasından bıktım
+  - baldızım bacanağım sürekli bizde
+  - manitamin ablasi her isimize karisiyo
+  - kayınvalidemle aynı evde yaşıyoruz
+  - kaynanam laf sokuyor eşim susuyor
+  - annesinin sozunden cikmiyor
+  - dünürler birbirine girdi arada biz kaldık
+  reflections:
+  - Aile konuları hassastır, çünkü insanın gönlü birden fazla yöne çekilir.
+  - Bir ailede sıradan olan şey ötekine fazla gelebiliyor.
+  - Hem ailelere saygı duyup hem de bazı şeylerin ikinize kalmasını isteyebilirsin.
+  - Bu konuyu, kimsenin sevdiklerine laf ediyor gibi olmadan açmak zor.
+  - İkiniz aynı tarafta hissedince ailelerle baş etmek çok kolaylaşır.
+  questions:
+  - text: Konu daha çok onun ailesi mi, seninki mi?
+    quick_replies:
+    - Onun ailesi
+    - Benim ailem
+  - text: Zorlayan şey görüşme sıklığı mı, kararlara karışılması mı?
+    quick_replies:
+    - Görüşme sıklığı
+    - Karışılması
+  - text: İkiniz bu duruma aynı gözle bakıyor musunuz?
+    quick_replies:
+    - Çoğunlukla
+    - Hiç bakmıyoruz
+  - text: Biriniz aileye hayır deyince ne oluyor?
+    quick_replies:
+    - Kırgınlık çıkıyor
+    - Pek diyemiyoruz
+  - text: Sana en çok ne iyi gelirdi?
+    quick_replies:
+    - Arkamda durması
+    - Daha net sınırlar
+  steps:
+  - Değişmesini istediğin tek bir durumu seç ve önce aranızda anlaşın. Herkes kendi ailesiyle, “biz” diyerek konuşsun.
+  - Sıradaki ziyaretten önce ne kadar süreceğini konuşun. Destek isteyen için aranızda küçük bir işaret belirleyin.
+  - Tek bir olayı ve sana ne hissettirdiğini anlat. O kişinin huyunu konuya katma.
+  - Aileden gelen bir plana evet demeden önce birbirinize danışmayı alışkanlık edinin.
+  scripts:
+  - Kimse taraf seçsin demiyorum, yalnızca kararları önce ikimiz konuşalım istiyorum.
+  - Ailelerin yanında birbirimizin arkasında durmamız benim için çok önemli.
+  - Bizi düşündüğünüz için sağ olun, aramızda konuşup size haber verelim.
+  explanation: Her ailenin yakınlık, öğüt ve görev konusunda yazısız kuralları vardır. Yeni bir çift bu düzeni değiştirir; arada kalan da ne yapsa birine haksızlık ediyor gibi hisseder.
+  normality: Evet, özellikle düğün, bebek ve bayram zamanlarında ailelerle sürtüşme çok yaygın. Çift kendi sınırlarında anlaşınca çoğu zaman hafifler.

@@ -1,0 +1,157 @@
+id: partner_support
+quiz_slugs:
+- effort
+- loyalty
+trait_tags:
+- attentiveness
+- allegiance
+- expressiveness
+
+en:
+  name: Supporting my partner
+  examples:
+  - my partner is depressed
+  - supporting my wife
+  - he's grieving
+  - carer burnout
+  - how do I help my boyfriend with his anxiety
+  - my husband lost his job and is really down
+  - my gf's mum died and I don't know what to say
+  - my wife was diagnosed with cancer
+  - my fiancé is burnt out and stressed from work
+  - she has panic attacks and I feel helpless
+  - how can I be there for him without trying to fix it
+  - my partner has a chronic illness and I'm exhausted from caring
+  - he's struggling with his mental health and won't see a therapist
+  - my wife has postnatal depression
+  - my girlfriend is overwhelmed by exams, how can I comfort her
+  - he hasn't been himself since his dad passed away
+  - my husband has bipolar and I want to support him
+  - she's recovering from surgery and feeling low
+  - I don't know how to cheer him up
+  - looking after my sick partner is taking a toll
+  - her father is in hospital and she's falling apart
+  - my boyfriend is going through a hard time
+  - she barely gets out of bed and I'm worried about her
+  - he's in constant pain and I can't make it better
+  - how do I encourage my wife to get help
+  - I have to be the strong one while he's ill
+  - my gf has an eating disorder and I want to help
+  - My husband has been depressed since he was made redundant in March. He sleeps late, has stopped seeing people and says he is a failure. I try to encourage him but nothing helps. How do I support him without burning out myself?
+  - My girlfriend lost her brother suddenly two months ago. Some days she wants to talk and others she can't bear company. I am so afraid of saying the wrong thing. What does a grieving person need from a partner?
+  - My wife has multiple sclerosis and I have gradually become her carer as well as working full time. I love her and would not be anywhere else, but I am worn out and I feel guilty for even admitting it.
+  - My fiancé has severe anxiety and has just started medication and therapy. When he spirals I don't know whether to reassure him, distract him or leave him be. I want to be helpful while he gets better.
+  - My boyfriend is a junior doctor under enormous pressure. He comes home shattered and has cried twice this week. I cook and listen but I feel useless. Is there more I can do to help him through the stress?
+  reflections:
+  - It’s hard to watch someone you love struggle when you can’t take it away.
+  - Wondering how to help is already a way of caring for them.
+  - You don’t need perfect words to be a comfort.
+  - When one of you is going through something, it reaches you both.
+  - Your own tiredness counts too, even if theirs seems bigger.
+  questions:
+  - text: How long have things been hard for them?
+    quick_replies:
+    - It’s recent
+    - A long while
+  - text: Have they been able to say what helps?
+    quick_replies:
+    - A little
+    - They don’t know
+  - text: Is anyone else supporting them?
+    quick_replies:
+    - Yes, there are others
+    - It’s mostly me
+  - text: How are you holding up yourself?
+    quick_replies:
+    - I’m managing
+    - I’m running low
+  - text: What’s hardest for you in this?
+    quick_replies:
+    - Feeling helpless
+    - Missing how we were
+  steps:
+  - Ask whether they’d like listening, practical help or distraction today. The answer may be different tomorrow.
+  - Offer one concrete thing, like making dinner or coming to an appointment. It’s easier to accept than an open offer.
+  - Bring in one more source of support, such as a friend, a relative or their doctor. If they ever talk about not wanting to live, get urgent help.
+  - Keep one thing in your week that restores you, and treat it as part of looking after you both.
+  scripts:
+  - You don’t have to be okay for me, I’m here either way.
+  - Would it help more to talk, to have a hand with something or just to have company?
+  - I care about you too much to be your only support, so could we find some more help together?
+  explanation: Illness, grief and stress use up the energy people normally have for closeness. They may withdraw or seem flat, and that often says little about how they feel about you.
+  normality: Yes, it’s common to feel helpless, tired or even resentful while caring for someone. Those feelings usually mean you need some support too.
+
+tr:
+  name: Zor gününde destek olmak
+  examples:
+  - eşim depresyonda
+  - nasil destek olurum
+  - sevgilim yasta
+  - kocam hasta
+  - erkek arkadaşımın anksiyetesi var nasıl yardım ederim
+  - kocam işten çıkarıldı morali çok bozuk
+  - kiz arkadasimin annesi vefat etti ne diyecegimi bilmiyorum
+  - karıma kanser teşhisi kondu
+  - nişanlım iş stresinden tükenmiş durumda
+  - panik atak geciriyor elimden bisey gelmiyor
+  - zor gününde yanında olmak istiyorum ama nasıl
+  - eşimin kronik hastalığı var bakımından yoruldum
+  - psikolojisi kotu ama psikologa gitmiyor
+  - karım lohusa depresyonu yaşıyor
+  - manitam kpss yüzünden çok stresli nasıl moral veririm
+  - babasini kaybettiginden beri kendinde degil
+  - eşim bipolar ona destek olmak istiyorum
+  - ameliyat oldu çok keyifsiz ne yapabilirim
+  - onu nasil teselli ederim
+  - hasta eşime bakarken ben de yıprandım
+  - babası yoğun bakımda sevgilim perişan
+  - sevgilim zor bi donemden geciyo
+  - yataktan çıkmıyor onun için endişeleniyorum
+  - sürekli ağrısı var iyi gelemiyorum
+  - yardim almasi icin nasil ikna ederim cok cokkun
+  - o hastayken hep güçlü durmak zorundayım
+  - kız arkadaşımda yeme bozukluğu var yardımcı olmak istiyorum
+  - atanamadi diye yikildi nasil toparlarim onu
+  - iş yerinde mobbing görüyor her akşam ağlıyor
+  - kocam kemoterapi alıyor nasıl güç veririm
+  - esim bunalimda hicbir seyden zevk almiyor
+  - sınavı kazanamadı yüzünü güldürmek istiyorum
+  - derdine derman olamıyorum çok üzgün
+  reflections:
+  - Sevdiğin insan zorlanırken yükünü üstünden alamamak ağır gelir.
+  - Nasıl yardım edebileceğini düşünmen bile ona özen gösterdiğini anlatıyor.
+  - İyi gelmek için kusursuz sözler bulman gerekmiyor.
+  - Biriniz zor bir dönemden geçince bu ikinize de dokunur.
+  - Onun derdi daha büyük görünse de senin yorgunluğun da önemli.
+  questions:
+  - text: Ne zamandır zorlanıyor?
+    quick_replies:
+    - Yeni başladı
+    - Uzun zamandır
+  - text: Neyin iyi geldiğini söyleyebiliyor mu?
+    quick_replies:
+    - Biraz
+    - O da bilmiyor
+  - text: Ona destek olan başka kimse var mı?
+    quick_replies:
+    - Evet, var
+    - Çoğunlukla ben
+  - text: Peki sen nasılsın bu arada?
+    quick_replies:
+    - İdare ediyorum
+    - Çok yoruldum
+  - text: Senin için en zor tarafı ne?
+    quick_replies:
+    - Elimden bir şey gelmemesi
+    - Eski hâlimizi özlemek
+  steps:
+  - Bugün dinlenilmek mi, bir işin ucundan tutulması mı, kafa dağıtmak mı istediğini sor. Yanıtı yarın değişebilir.
+  - Yemeği yapmak ya da randevuya birlikte gitmek gibi somut bir şey öner. Kabul etmesi daha kolay olur.
+  - Bir arkadaş, bir akraba ya da doktoru gibi bir desteği daha devreye sok. Yaşamak istemediğinden söz ederse hemen acil yardım al.
+  - Haftanda sana iyi gelen bir şeyi koru. Bunu ikinize de bakmanın bir parçası say.
+  scripts:
+  - Benim için iyi görünmek zorunda değilsin, her hâlinde yanındayım.
+  - Konuşmak mı iyi gelir, bir işine yardım etmem mi, yoksa yalnızca yanında oturmam mı?
+  - Seni çok önemsiyorum ve tek desteğin ben olmayayım istiyorum; birlikte yardım arayalım mı?
+  explanation: Hastalık, yas ve stres, insanın yakınlığa ayırdığı gücü tüketir. İçine kapanması ya da durgunlaşması çoğu zaman sana olan hisleriyle ilgili değildir.
+  normality: Evet, birine destek olurken çaresiz, yorgun, hatta kızgın hissetmek yaygındır. Bu duygular genelde senin de desteğe ihtiyacın olduğunu gösterir.

@@ -1,0 +1,223 @@
+id: past_trauma
+quiz_slugs:
+- communication
+trait_tags:
+- reassurance
+- expressiveness
+
+en:
+  name: Old wounds
+  examples:
+  - past trauma
+  - childhood wounds
+  - I get triggered
+  - emotional baggage
+  - my last relationship was toxic and it affects this one
+  - my wife had a traumatic childhood
+  - my ptsd is affecting my marriage
+  - my boyfriend is still scarred by what his ex did
+  - I grew up with parents who screamed and now I freeze at raised voices
+  - my gf has flashbacks and nightmares from years ago
+  - I keep making my husband pay for what my ex did
+  - my dad left when I was small and it still shapes how I love
+  - how do I tell my fiancé about what happened to me as a child
+  - my partner is a survivor and some things trigger her
+  - I'm safe now but my body doesn't believe it
+  - I was neglected growing up and it shows in my relationships
+  - old memories come back when we get close
+  - my parents' divorce damaged my view of love
+  - he grew up in care and carries a lot of pain
+  - how do I stop my past from ruining a good relationship
+  - I'm still healing from a narcissistic ex years later
+  - I'm repeating patterns from my childhood
+  - her previous relationship left deep scars
+  - I overreact because of things that happened long ago
+  - my husband came back from the army with trauma
+  - unresolved trauma keeps coming between us
+  - I apologise for everything because of how I was raised
+  - I spent four years in a very unhealthy relationship in my twenties. I am now with a gentle man, but when he sighs or shuts a door I brace myself as if I were back there. How do I stop reacting to the past?
+  - My wife went through some terrible things as a child that she has only recently told me about. Certain situations trigger her and she seems to go somewhere else. I want to understand how trauma affects her and our marriage.
+  - I grew up with an alcoholic father and never knew what I was coming home to. At 36 I am still hypervigilant, and my girlfriend says she feels she is being blamed for things other people did.
+  - My boyfriend was treated badly by his previous partner and it has left him with real wounds. He expects to be punished for small mistakes and panics when I am quiet. How can I show him that it is different now?
+  - Something happened to me at university ten years ago that I never dealt with. Since getting engaged the memories and nightmares have come back. My fiancé is kind but has no idea, and I think I need to start healing.
+  reflections:
+  - It’s painful to see something from long ago still hurting someone you love.
+  - A reaction can happen with you without being about you.
+  - You can be a steady presence without having to be their therapist.
+  - It takes care to love someone around sore places you can’t always see.
+  - Their history matters, and so does how things feel for you now.
+  questions:
+  - text: Is it something they’re able to talk about?
+    quick_replies:
+    - A little
+    - Hardly at all
+  - text: Have you noticed what tends to bring it up?
+    quick_replies:
+    - Yes, some things
+    - It’s hard to predict
+  - text: What do you usually do in those moments?
+    quick_replies:
+    - Try to comfort them
+    - Give them space
+  - text: Do they have any support with it besides you?
+    quick_replies:
+    - Yes, they do
+    - Not at the moment
+  - text: How is it affecting you?
+    quick_replies:
+    - I’m mostly okay
+    - I’m always careful
+  steps:
+  - On a calm day, ask what helps and what doesn’t when the past comes up. You don’t need the story to learn that.
+  - In a hard moment, slow down, soften your voice and ask before touching. Leave the talking for later.
+  - Mention once that a trauma-informed therapist could help, and offer to look together. Let the timing be theirs.
+  - Find some support of your own, without passing on details that are theirs to tell.
+  scripts:
+  - You never have to tell me more than you want to.
+  - When it all comes back, would you like me close or would you like some room?
+  - I know this comes from somewhere painful, and I’d like us to find what works for us both.
+  explanation: After something painful, the body learns to react quickly to anything similar. That alarm can go off in a safe relationship, before thinking has time to catch up.
+  normality: Yes, old hurts often surface in close relationships, sometimes just when life feels safer. With time and the right support, they can ease.
+  role_question:
+    text: Is it your past that’s weighing on things, or your partner’s?
+    self_reply: My own past
+    partner_reply: My partner’s past
+  self_role:
+    reflections:
+    - Old hurts can turn up in the present without asking.
+    - Reactions that trouble you now may once have been how you got through.
+    - You don’t have to go into what happened for it to be taken seriously.
+    - Still being affected doesn’t mean you’re broken or hard to love.
+    questions:
+    - text: How does it tend to show up now?
+      quick_replies:
+      - I get very anxious
+      - I shut down
+    - text: Do you feel safe in your life these days?
+      quick_replies:
+      - Yes, I do
+      - Not always
+    - text: Does anyone close to you know a little about it?
+      quick_replies:
+      - Yes, a little
+      - No one does
+    - text: What helps you come back to the present?
+      quick_replies:
+      - Someone being near
+      - A bit of quiet
+    steps:
+    - When the past rushes in, press your feet into the floor and name five things you can see. Remind yourself where you are and what day it is.
+    - Tell someone close one thing that sets it off and one thing that helps. You can leave out the story.
+    - Consider a first conversation with a therapist who works with trauma. You set the pace, including what you leave unsaid.
+    scripts:
+    - Something old has been stirred up, and I need a few minutes to settle.
+    - There are things in my past I’m not ready to describe, but I can tell you what helps.
+
+tr:
+  name: Geçmişin yaraları
+  examples:
+  - geçmiş travmalarım
+  - cocukluk travmasi
+  - tetikleniyorum
+  - eski yaralarım
+  - önceki ilişkim toksikti şimdikine yansıtıyorum
+  - karım çok zor bir çocukluk geçirmiş
+  - travma sonrasi stres evliligimi etkiliyor
+  - sevgilim eski ilişkisinin izlerini hala taşıyor
+  - kavgalı bir evde büyüdüm ses yükselince donup kalıyorum
+  - kiz arkadasim yillar onceki olay yuzunden kabus goruyor
+  - eskisinin yaptıklarının faturasını kocama kesiyorum
+  - babam küçükken bizi bıraktı hala etkisindeyim
+  - cocukken yasadiklarimi nisanlima nasil anlatirim
+  - eşimin geçmişte yaşadığı kötü şeyler onu tetikliyor
+  - şimdi güvendeyim ama bedenim inanmıyor
+  - sevgisiz buyudum iliskilerime yansiyor
+  - yakınlaşınca kötü anılar canlanıyor
+  - annemle babamın boşanması bende iz bıraktı
+  - yurtta buyumus icinde cok yara var
+  - geçmişim güzel ilişkimi bozmasın istiyorum
+  - narsist eski sevgilimin etkisinden yıllardır çıkamadım
+  - ailemde gordugum kaliplari tekrarliyorum
+  - manitamın travmaları var nasıl davranmalıyım
+  - çok eskiden olanlar yüzünden aşırı tepki veriyorum
+  - kocam depremden beri travmasini atlatamadi bize de yansiyor
+  - çözülmemiş travmalar aramıza giriyor
+  - yetiştirilme tarzım yüzünden hep tetikteyim
+  - gecmiste cok yara aldim hala tasiyorum
+  - erkek arkadaşımın babasıyla ilgili derin yaraları var
+  - çocukluğumda ihmal edildim
+  - gecmisin golgesi pesimi birakmiyor
+  - bazı sözler beni o eski günlere götürüyor
+  - travmam yüzünden eşime haksızlık ediyorum
+  reflections:
+  - Eski bir yaranın sevdiğin insanı hâlâ acıttığını görmek zor.
+  - Bir tepkinin senin yanında ortaya çıkması, seninle ilgili olduğunu göstermez.
+  - Terapisti olmak zorunda kalmadan da yanında durabilirsin.
+  - Göremediğin yaralara dokunmamaya çalışmak özen ister.
+  - Onun yaşadıkları önemli, senin bugün ne hissettiğin de öyle.
+  questions:
+  - text: Bu, konuşabildiği bir konu mu?
+    quick_replies:
+    - Biraz
+    - Neredeyse hiç
+  - text: Neyin tetiklediğini fark ettin mi?
+    quick_replies:
+    - Bazılarını biliyorum
+    - Kestirmek zor
+  - text: O anlarda genelde ne yapıyorsun?
+    quick_replies:
+    - Sakinleştirmeye çalışıyorum
+    - Yalnız bırakıyorum
+  - text: Bu konuda senden başka bir desteği var mı?
+    quick_replies:
+    - Evet, var
+    - Şu an yok
+  - text: Bu durum seni nasıl etkiliyor?
+    quick_replies:
+    - Genelde iyiyim
+    - Hep dikkat ediyorum
+  steps:
+  - Sakin bir günde, geçmiş canlandığında neyin iyi gelip neyin gelmediğini sor. Bunun için hikâyeyi bilmen gerekmez.
+  - Zor bir anda yavaşla, sesini yumuşat ve dokunmadan önce sor. Konuşmayı sonraya bırak.
+  - Travma alanında çalışan bir terapistin iyi gelebileceğini bir kez söyle, birlikte aramayı öner. Zamanını o seçsin.
+  - Ona ait ayrıntıları paylaşmadan kendine de bir destek bul.
+  scripts:
+  - İstediğinden fazlasını anlatmak zorunda değilsin.
+  - O anlar geldiğinde yanında mı olayım, biraz alan mı bırakayım?
+  - Bunun acı bir yerden geldiğini biliyorum; ikimize de iyi gelecek bir yol bulalım istiyorum.
+  explanation: Acı bir deneyimden sonra beden, ona benzeyen her şeye hızla tepki vermeyi öğrenir. Bu alarm güvenli bir ilişkide de, düşünmeye fırsat kalmadan çalabilir.
+  normality: Evet, eski yaralar yakın ilişkilerde sık sık yüzeye çıkar; bazen tam da her şey yoluna girmişken. Zamanla ve doğru destekle hafifleyebilir.
+  role_question:
+    text: Ağır gelen senin geçmişin mi, onunki mi?
+    self_reply: Benim geçmişim
+    partner_reply: Onun geçmişi
+  self_role:
+    reflections:
+    - Eski yaralar bugüne habersiz çıkıp gelebiliyor.
+    - Bugün seni zorlayan tepkiler bir zamanlar seni ayakta tutmuş olabilir.
+    - Ciddiye alınması için yaşadıklarını anlatmak zorunda değilsin.
+    - Hâlâ etkileniyor olman seni eksik ya da sevilmesi zor biri yapmaz.
+    questions:
+    - text: Bugün kendini en çok nasıl gösteriyor?
+      quick_replies:
+      - Çok kaygılanıyorum
+      - İçime kapanıyorum
+    - text: Şu anki hayatında kendini güvende hissediyor musun?
+      quick_replies:
+      - Evet, güvendeyim
+      - Her zaman değil
+    - text: Yakınlarından bunu biraz olsun bilen var mı?
+      quick_replies:
+      - Evet, var
+      - Kimse bilmiyor
+    - text: Bugüne dönmene ne yardım ediyor?
+      quick_replies:
+      - Birinin yanımda olması
+      - Biraz sessizlik
+    steps:
+    - Geçmiş üstüne geldiğinde ayaklarını yere bastır ve gördüğün beş şeyi say. Nerede ve hangi günde olduğunu kendine hatırlat.
+    - Yakın olduğun birine seni tetikleyen bir şeyi ve iyi gelen bir şeyi söyle. Hikâyeyi anlatman gerekmez.
+    - Travma alanında çalışan bir terapistle ilk görüşmeyi düşün. Hızı da neyi anlatacağını da sen belirlersin.
+    scripts:
+    - Eski bir şey canlandı, toparlanmak için birkaç dakikaya ihtiyacım var.
+    - Geçmişimde anlatmaya hazır olmadığım şeyler var ama neyin iyi geldiğini söyleyebilirim.
