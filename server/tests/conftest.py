@@ -21,7 +21,7 @@ from twosay.quizzes.content_import import import_content
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
 
-CONTENT_TABLES = {"traits", "quizzes", "questions", "bank_revision"}
+CONTENT_TABLES = {"traits", "quizzes", "questions", "bank_revision", "badges"}
 
 
 @pytest.fixture(scope="session")
@@ -36,13 +36,14 @@ async def database_url():
 
 
 @pytest.fixture
-def settings(database_url):
+def settings(database_url, tmp_path):
     return Settings(
         database_url=database_url,
         database_pool_size=8,
         redis_url=None,
         token_secret="test-secret-of-at-least-32-characters",
         public_url="https://twosay.example.com",
+        photo_directory=tmp_path / "photos",
         smtp_host="127.0.0.1",
         smtp_port=0,
         smtp_security="none",

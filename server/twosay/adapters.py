@@ -1,8 +1,11 @@
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from random import Random, SystemRandom
 from typing import Protocol
+
+from twosay.models.subscription import Store
+from twosay.subscriptions.verifier import PurchaseVerifier
 
 
 @dataclass(frozen=True)
@@ -27,3 +30,5 @@ class Adapters:
     clock: Callable[[], datetime] = get_current_time
     random: Random = field(default_factory=SystemRandom)
     push_sender: PushSender | None = None
+    # None selects the verifiers of the stores that `Settings` configures.
+    purchase_verifiers: Mapping[Store, PurchaseVerifier] | None = None

@@ -1,19 +1,25 @@
 import asyncio
 import json
 from collections.abc import Awaitable, Callable
+from datetime import datetime, timedelta
 from pathlib import Path
 from typing import Annotated, TypeVar
 
 import typer
 import uvicorn
 from pydantic import ValidationError
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from twosay.adapters import get_current_time
+from twosay.auth.email_address import normalize_email
 from twosay.config import DatabaseSettings, Settings
 from twosay.database import migrate_database, open_db_session
 from twosay.main import create_http_api
+from twosay.models.user import User
 from twosay.quizzes.content_files import load_content
 from twosay.quizzes.content_import import import_content
+from twosay.subscriptions.entitlements import grant_premium
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 ResultT = TypeVar("ResultT")
@@ -72,6 +78,23 @@ def import_bundled_content() -> None:
     content = load_content()
     counts = run_in_transaction(settings, lambda db_session: import_content(db_session, content))
     typer.echo(", ".join(f"{count} {outcome}" for outcome, count in counts.items()))
+
+
+@app.command("grant-premium")
+def grant_premium_by_email(
+    email: Annotated[str, typer.Argument(parser=normalize_email, metavar="EMAIL")],
+    days: Annotated[int, typer.Option(min=1, max=36_500)],
+) -> None:
+    """Give a user premium, or extend an earlier grant. It also covers their partner."""
+
+    async def grant_to_user(db_session: AsyncSession) -> datetime:
+        user_id = await db_session.scalar(select(User.id).where(User.email == email))
+        if user_id is None:
+            raise typer.BadParameter(f"No user has {email=}")
+        return await grant_premium(db_session, user_id, timedelta(days=days), get_current_time())
+
+    period_end = run_in_transaction(load_settings(DatabaseSettings), grant_to_user)
+    typer.echo(f"Granted premium to {email} until {period_end.isoformat(timespec='minutes')}")
 
 
 @app.command("export-openapi")

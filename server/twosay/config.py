@@ -1,6 +1,7 @@
+from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, HttpUrl, SecretStr
+from pydantic import Field, FilePath, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -30,8 +31,28 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     smtp_sender: str
 
+    photo_directory: Path = Field(
+        default_factory=lambda: Path.home() / ".local/share/twosay/photos"
+    )
+
+    # Shown on the terms and privacy pages. The address defaults to that of `smtp_sender`.
+    operator_name: str = "Twosay"
+    operator_email: str | None = None
+
+    # A sign-in provider or store is disabled until its settings are present.
+    ios_bundle_id: str | None = None
+    android_package_name: str | None = None
+    google_client_ids: list[str] = []
+    app_store_root_certificate_path: FilePath | None = None
+    app_store_allow_sandbox: bool = False
+    play_service_account_path: FilePath | None = None
+    apple_jwks_url: str = "https://appleid.apple.com/auth/keys"
+    google_jwks_url: str = "https://www.googleapis.com/oauth2/v3/certs"
+    play_api_url: str = "https://androidpublisher.googleapis.com/androidpublisher/v3"
+
     # Mobile carriers put many users behind one address, so these exceed the per-user limits.
     code_sends_per_ip_per_hour: int = 60
     failed_sign_ins_per_ip_per_hour: int = 100
+    platform_sign_ins_per_ip_per_hour: int = 300
     wrong_invitation_codes_per_ip_per_hour: int = 50
     partner_texts_per_user_per_hour: int = 120

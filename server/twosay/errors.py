@@ -33,6 +33,9 @@ class ErrorCode(StrEnum):
     SIGN_IN_ATTEMPTS_EXHAUSTED = "sign_in_attempts_exhausted", 400
     EMAIL_REJECTED = "email_rejected", 422
     EMAIL_UNAVAILABLE = "email_unavailable", 503
+    IDENTITY_TOKEN_INVALID = "identity_token_invalid", 400
+    IDENTITY_PROVIDER_UNAVAILABLE = "identity_provider_unavailable", 503
+    EMAIL_SIGN_IN_REQUIRED = "email_sign_in_required", 409
 
     # Linking
     INVITATION_NOT_FOUND = "invitation_not_found", 404
@@ -41,6 +44,17 @@ class ErrorCode(StrEnum):
     DISPLAY_NAME_REQUIRED = "display_name_required", 409
     ALREADY_LINKED = "already_linked", 409
     NOT_LINKED = "not_linked", 409
+
+    # Couple profile
+    START_DATE_IN_FUTURE = "start_date_in_future", 422
+    PHOTO_TOO_LARGE = "photo_too_large", 413
+    PHOTO_UNSUPPORTED = "photo_unsupported", 415
+
+    # Subscriptions
+    PURCHASE_INVALID = "purchase_invalid", 422
+    PURCHASE_PENDING = "purchase_pending", 409
+    PURCHASE_OWNED_BY_ANOTHER_ACCOUNT = "purchase_owned_by_another_account", 409
+    STORE_UNAVAILABLE = "store_unavailable", 503
 
     # Quiz sessions
     QUIZ_NOT_FOUND = "quiz_not_found", 404

@@ -11,6 +11,7 @@ from twosay.auth.auth_sessions import delete_expired_auth_sessions
 from twosay.context import Context, open_context
 from twosay.rate_limits import delete_expired_counters
 from twosay.runtime import Runtime
+from twosay.subscriptions.reverification import reverify_play_subscriptions
 
 
 @dataclass(frozen=True)
@@ -20,6 +21,7 @@ class Job:
 
 
 JOBS = [
+    Job(reverify_play_subscriptions, timedelta(minutes=2)),
     Job(delete_expired_auth_sessions, timedelta(hours=1)),
     Job(delete_expired_counters, timedelta(minutes=10)),
 ]

@@ -7,18 +7,24 @@ import socketio
 from fastapi import FastAPI
 
 from twosay.adapters import Adapters
+from twosay.badges.router import router as badges_router
 from twosay.config import Settings
+from twosay.couple_profile.router import router as couple_profile_router
 from twosay.error_handlers import register_error_handlers
 from twosay.errors import ErrorResponse
 from twosay.health.router import router as health_router
 from twosay.jobs import create_scheduler
 from twosay.realtime import SocketHandler, register_socket_handlers
 from twosay.runtime import Runtime
+from twosay.subscriptions.router import router as subscriptions_router
 from twosay.users.router import router as users_router
 
 # Routes are matched in order, so the most frequently requested come first.
 ROUTERS = [
     users_router,
+    couple_profile_router,
+    badges_router,
+    subscriptions_router,
     health_router,
 ]
 SOCKET_HANDLERS: list[SocketHandler[Any]] = []

@@ -5,10 +5,14 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from twosay.adapters import Adapters
 from twosay.config import Settings
+from twosay.couple_profile.photo_storage import PhotoStorage
 from twosay.database import create_engine
+from twosay.platform_auth.identity_tokens import create_identity_verifiers
+from twosay.subscriptions.stores import create_purchase_verifiers
 
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
 MAX_CONCURRENT_EMAILS = 8
+MAX_CONCURRENT_PHOTO_ENCODINGS = 2
 REDIS_CONNECT_TIMEOUT_SECONDS = 2
 
 
@@ -23,6 +27,11 @@ class Runtime:
         self.socket_server = _create_socket_server(settings)
         # A send holds a database connection, so a stalled SMTP server could exhaust the pool.
         self.email_semaphore = asyncio.Semaphore(MAX_CONCURRENT_EMAILS)
+        # A decoded photo at the pixel limit occupies 200 MB.
+        self.photo_semaphore = asyncio.Semaphore(MAX_CONCURRENT_PHOTO_ENCODINGS)
+        self.photo_storage = PhotoStorage(settings.photo_directory)
+        self.identity_verifiers = create_identity_verifiers(settings)
+        self.purchase_verifiers = adapters.purchase_verifiers or create_purchase_verifiers(settings)
 
 
 def _create_socket_server(settings: Settings) -> socketio.AsyncServer:

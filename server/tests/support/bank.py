@@ -1,7 +1,7 @@
 """A small synthetic question bank, so that tests do not depend on the real content."""
 
 from twosay.localization import LocalizedText
-from twosay.quizzes.content_files import Content, QuestionEntry, QuizEntry, TraitEntry
+from twosay.quizzes.content_files import Content, QuestionEntry, QuizEntry, TraitEntry, load_badges
 from twosay.quizzes.content_import import derive_content_id
 
 TRAIT_TAGS = ["privacy", "candor", "reliability", "independence"]
@@ -36,6 +36,7 @@ def build_question(slug, index):
 
 def build_content():
     return Content(
+        badges=load_badges(),
         traits=[
             TraitEntry(tag=tag, **build_texts(tag, "name", "low_pole", "high_pole"))
             for tag in TRAIT_TAGS

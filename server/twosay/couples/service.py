@@ -1,6 +1,9 @@
+from functools import partial
+
 from sqlalchemy import bindparam, delete, select
 
 from twosay.auth.caller import Caller, NotLinkedError
+from twosay.badges.evaluation import schedule_badge_evaluation
 from twosay.context import Context
 from twosay.events import Event
 from twosay.models.couple import Couple, CoupleMember, Invitation
@@ -27,6 +30,7 @@ async def link_users(context: Context, inviter: User, joiner: User, invitation_c
     await db_session.execute(delete(Invitation).where(Invitation.inviter_id.in_(couple.user_ids)))
     context.emit_event(Event.COUPLE_LINKED, couple.user_ids, {"coupleId": couple.id})
     await send_notification(context, Notification.COUPLE_LINKED, joiner, inviter.id)
+    schedule_badge_evaluation(context, couple.id)
     return couple
 
 
@@ -44,3 +48,6 @@ async def lock_couple(context: Context, caller: Caller) -> Couple:
 async def unlink_couple(context: Context, couple: Couple) -> None:
     await context.db_session.execute(delete(Couple).where(Couple.id == couple.id))
     context.emit_event(Event.COUPLE_UNLINKED, couple.user_ids, {"coupleId": couple.id})
+    context.call_after_commit(
+        partial(context.runtime.photo_storage.delete_couple_photos, couple.id)
+    )

@@ -7,6 +7,7 @@ import yaml
 from pydantic import BaseModel, ConfigDict, TypeAdapter
 
 from twosay.localization import LocalizedText
+from twosay.models.badge import BadgeColor
 from twosay.models.quiz import Choice, QuizKind
 
 CONTENT_DIRECTORY = Path(__file__).parent.parent / "content"
@@ -48,10 +49,20 @@ class QuizEntry(ContentEntry):
     questions: list[QuestionEntry]
 
 
+class BadgeEntry(ContentEntry):
+    code: str
+    rule_key: str
+    icon: str
+    color: BadgeColor
+    name: LocalizedText
+    description: LocalizedText
+
+
 @dataclass
 class Content:
     traits: list[TraitEntry]
     quizzes: list[QuizEntry]
+    badges: list[BadgeEntry]
 
 
 def load_content(directory: Path = CONTENT_DIRECTORY) -> Content:
@@ -59,6 +70,13 @@ def load_content(directory: Path = CONTENT_DIRECTORY) -> Content:
     return Content(
         traits=TypeAdapter(list[TraitEntry]).validate_python(read_yaml(directory / "traits.yaml")),
         quizzes=[QuizEntry.model_validate(read_yaml(path)) for path in quiz_paths],
+        badges=load_badges(),
+    )
+
+
+def load_badges() -> list[BadgeEntry]:
+    return TypeAdapter(list[BadgeEntry]).validate_python(
+        read_yaml(CONTENT_DIRECTORY / "badges.yaml")
     )
 
 

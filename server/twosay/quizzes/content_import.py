@@ -13,6 +13,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twosay.localization import LocalizedText
+from twosay.models.badge import Badge
 from twosay.models.quiz import ImportedContent, Question, Quiz, Trait
 from twosay.quizzes.content_files import Content, ContentEntry
 
@@ -39,6 +40,12 @@ async def import_content(db_session: AsyncSession, content: Content) -> Counter[
 
     traits = {trait.tag: _flatten_entry(trait) for trait in content.traits}
     counts = await _merge_rows(db_session, Trait, "tag", traits)
+
+    badges = {
+        badge.code: _flatten_entry(badge, id=derive_content_id(badge.code), position=position)
+        for position, badge in enumerate(content.badges, start=1)
+    }
+    counts += await _merge_rows(db_session, Badge, "code", badges)
 
     quizzes = {
         quiz.slug: _flatten_entry(quiz, id=derive_content_id(quiz.slug), position=quiz.order)

@@ -10,6 +10,37 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "badges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("rule_key", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("icon", sa.Text(), nullable=False),
+        sa.Column(
+            "color",
+            sa.Enum(
+                "rose",
+                "violet",
+                "blue",
+                "green",
+                "amber",
+                "coral",
+                name="badgecolor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("name_tr", sa.Text(), nullable=False),
+        sa.Column("description_en", sa.Text(), nullable=False),
+        sa.Column("description_tr", sa.Text(), nullable=False),
+        sa.Column("is_retired", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("imported_hash", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_badges")),
+        sa.UniqueConstraint("code", name=op.f("uq_badges_code")),
+    )
+    op.create_table(
         "bank_revision",
         sa.Column("revision", sa.Uuid(), nullable=False),
         sa.PrimaryKeyConstraint("revision", name=op.f("pk_bank_revision")),
@@ -142,6 +173,26 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_invitations_code")),
     )
     op.create_table(
+        "platform_identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="identityprovider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_platform_identities_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_platform_identities")),
+    )
+    op.create_index(
+        op.f("ix_platform_identities_user_id"), "platform_identities", ["user_id"], unique=False
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -164,6 +215,61 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_table(
+        "subscriptions",
+        sa.Column(
+            "store",
+            sa.Enum(
+                "app_store", "play_store", "operator", name="store", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum("weekly", "monthly", "yearly", name="plan", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "past_due",
+                "canceled",
+                "expired",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("period_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "provider_ref", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
+        "couple_badges",
+        sa.Column("couple_id", sa.Uuid(), nullable=False),
+        sa.Column("badge_id", sa.Uuid(), nullable=False),
+        sa.Column("unlocked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unseen_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["badge_id"], ["badges.id"], name=op.f("fk_couple_badges_badge_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["couple_id"],
+            ["couples.id"],
+            name=op.f("fk_couple_badges_couple_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("couple_id", "badge_id", name=op.f("pk_couple_badges")),
+    )
     op.create_table(
         "couple_members",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -562,6 +668,32 @@ def upgrade() -> None:
         op.f("ix_answers_question_id_user_id"), "answers", ["question_id", "user_id"], unique=False
     )
     op.create_table(
+        "feedback",
+        sa.Column("quiz_session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "tr", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("model", "fallback", name="feedbacksource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_provisional", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["quiz_session_id", "user_id"],
+            ["participants.quiz_session_id", "participants.user_id"],
+            name=op.f("fk_feedback_quiz_session_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("quiz_session_id", "user_id", "language", name=op.f("pk_feedback")),
+    )
+    op.create_index(op.f("ix_feedback_user_id"), "feedback", ["user_id"], unique=False)
+    op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("quiz_session_id", sa.Uuid(), nullable=False),
@@ -593,6 +725,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notes_quiz_session_id_question_id"), table_name="notes")
     op.drop_index(op.f("ix_notes_author_id"), table_name="notes")
     op.drop_table("notes")
+    op.drop_index(op.f("ix_feedback_user_id"), table_name="feedback")
+    op.drop_table("feedback")
     op.drop_index(op.f("ix_answers_question_id_user_id"), table_name="answers")
     op.drop_table("answers")
     op.drop_index("ix_participants_recent", table_name="participants")
@@ -647,9 +781,14 @@ def downgrade() -> None:
     op.drop_table("quizzes")
     op.drop_index(op.f("ix_couple_members_couple_id"), table_name="couple_members")
     op.drop_table("couple_members")
+    op.drop_table("couple_badges")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(op.f("ix_platform_identities_user_id"), table_name="platform_identities")
+    op.drop_table("platform_identities")
     op.drop_table("invitations")
     op.drop_table("couples")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
@@ -659,3 +798,4 @@ def downgrade() -> None:
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_counters")
     op.drop_table("bank_revision")
+    op.drop_table("badges")
