@@ -139,6 +139,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "coach_conversations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("dialogue_state", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("quota_used_count", sa.Integer(), nullable=False),
+        sa.Column("quota_date", sa.Date(), nullable=False),
+        sa.Column("quota_resets_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_coach_conversations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_coach_conversations")),
+    )
+    op.create_table(
         "couples",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_a_id", sa.Uuid(), nullable=False),
@@ -546,6 +561,54 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "coach_messages",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "coach", name="coachrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("blocks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("quick_replies", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("quiz_session_id", sa.Uuid(), nullable=True),
+        sa.Column("couple_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["couple_id"],
+            ["couples.id"],
+            name=op.f("fk_coach_messages_couple_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["quiz_session_id"],
+            ["quiz_sessions.id"],
+            name=op.f("fk_coach_messages_quiz_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coach_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_coach_messages")),
+    )
+    op.create_index(
+        op.f("ix_coach_messages_couple_id"), "coach_messages", ["couple_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_coach_messages_quiz_session_id"),
+        "coach_messages",
+        ["quiz_session_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_coach_messages_user_id_sequence_number"),
+        "coach_messages",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "mismatches",
         sa.Column("quiz_session_id", sa.Uuid(), nullable=False),
         sa.Column("question_id", sa.Uuid(), nullable=False),
@@ -745,6 +808,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_mismatches_couple_id_question_id"), table_name="mismatches")
     op.drop_index(op.f("ix_mismatches_couple_id_created_at"), table_name="mismatches")
     op.drop_table("mismatches")
+    op.drop_index(op.f("ix_coach_messages_user_id_sequence_number"), table_name="coach_messages")
+    op.drop_index(op.f("ix_coach_messages_quiz_session_id"), table_name="coach_messages")
+    op.drop_index(op.f("ix_coach_messages_couple_id"), table_name="coach_messages")
+    op.drop_table("coach_messages")
     op.drop_index(
         "uq_quiz_sessions_open_guess",
         table_name="quiz_sessions",
@@ -791,6 +858,7 @@ def downgrade() -> None:
     op.drop_table("platform_identities")
     op.drop_table("invitations")
     op.drop_table("couples")
+    op.drop_table("coach_conversations")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
