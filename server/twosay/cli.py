@@ -19,6 +19,7 @@ from twosay.main import create_http_api
 from twosay.models.user import User
 from twosay.quizzes.content_files import load_content
 from twosay.quizzes.content_import import import_content
+from twosay.reports.service import list_reports
 from twosay.subscriptions.entitlements import grant_premium
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -95,6 +96,13 @@ def grant_premium_by_email(
 
     period_end = run_in_transaction(load_settings(DatabaseSettings), grant_to_user)
     typer.echo(f"Granted premium to {email} until {period_end.isoformat(timespec='minutes')}")
+
+
+@app.command("list-reports")
+def print_reports() -> None:
+    """Print reported notes and custom quizzes as JSON lines, oldest first."""
+    for report in run_in_transaction(load_settings(DatabaseSettings), list_reports):
+        typer.echo(report.model_dump_json())
 
 
 @app.command("export-openapi")

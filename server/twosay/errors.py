@@ -61,6 +61,7 @@ class ErrorCode(StrEnum):
     SESSION_NOT_FOUND = "session_not_found", 404
     SESSION_EXPIRED = "session_expired", 410
     SESSION_NOT_COMPLETE = "session_not_complete", 409
+    ANSWERS_INCOMPLETE = "answers_incomplete", 409
     ANSWERS_LOCKED = "answers_locked", 409
     UNKNOWN_QUESTION = "unknown_question", 422
     REMINDER_NOT_ALLOWED = "reminder_not_allowed", 409

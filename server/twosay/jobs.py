@@ -8,7 +8,10 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
 
 from twosay.auth.auth_sessions import delete_expired_auth_sessions
+from twosay.auth.service import delete_expired_sign_in_codes
 from twosay.context import Context, open_context
+from twosay.invitations.service import delete_expired_invitations
+from twosay.quiz_sessions.lifecycle import expire_sessions
 from twosay.rate_limits import delete_expired_counters
 from twosay.runtime import Runtime
 from twosay.subscriptions.reverification import reverify_play_subscriptions
@@ -21,6 +24,9 @@ class Job:
 
 
 JOBS = [
+    Job(expire_sessions, timedelta(minutes=10)),
+    Job(delete_expired_invitations, timedelta(hours=1)),
+    Job(delete_expired_sign_in_codes, timedelta(minutes=10)),
     Job(reverify_play_subscriptions, timedelta(minutes=2)),
     Job(delete_expired_auth_sessions, timedelta(hours=1)),
     Job(delete_expired_counters, timedelta(minutes=10)),

@@ -1,3 +1,4 @@
+import re
 from enum import StrEnum
 
 from pydantic import BaseModel, ConfigDict
@@ -16,3 +17,9 @@ class LocalizedText(BaseModel):
 
     def get(self, language: Language) -> str:
         return self.tr if language == Language.TR else self.en
+
+
+def parse_accept_language(header: str) -> Language:
+    """Returns the first supported language in `header`, which browsers order by preference."""
+    match = re.search(rf"(?:^|,)\s*({'|'.join(Language)})\b", header.lower())
+    return Language(match[1]) if match else Language.EN

@@ -7,20 +7,40 @@ import socketio
 from fastapi import FastAPI
 
 from twosay.adapters import Adapters
+from twosay.auth.router import router as auth_router
 from twosay.badges.router import router as badges_router
 from twosay.config import Settings
 from twosay.couple_profile.router import router as couple_profile_router
+from twosay.couples.router import router as couples_router
+from twosay.custom_quizzes.router import router as custom_quizzes_router
 from twosay.error_handlers import register_error_handlers
 from twosay.errors import ErrorResponse
+from twosay.feedback.router import router as feedback_router
 from twosay.health.router import router as health_router
+from twosay.home.router import router as home_router
+from twosay.insights.router import router as insights_router
+from twosay.invitations.router import router as invitations_router
 from twosay.jobs import create_scheduler
+from twosay.quiz_sessions.router import router as quiz_sessions_router
+from twosay.quizzes.router import router as quizzes_router
 from twosay.realtime import SocketHandler, register_socket_handlers
+from twosay.reports.router import router as reports_router
 from twosay.runtime import Runtime
 from twosay.subscriptions.router import router as subscriptions_router
 from twosay.users.router import router as users_router
 
 # Routes are matched in order, so the most frequently requested come first.
 ROUTERS = [
+    home_router,
+    quiz_sessions_router,
+    quizzes_router,
+    feedback_router,
+    insights_router,
+    auth_router,
+    invitations_router,
+    couples_router,
+    custom_quizzes_router,
+    reports_router,
     users_router,
     couple_profile_router,
     badges_router,

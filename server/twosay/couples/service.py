@@ -40,9 +40,13 @@ async def lock_couple(context: Context, caller: Caller) -> Couple:
     Take this lock before any other on shared data, which is the order of the unlink's cascade.
     """
     couple = caller.require_couple()
-    if await context.db_session.scalar(_LOCK_COUPLE, {"id": couple.id}) is None:
+    if not await lock_couple_if_exists(context, couple):
         raise NotLinkedError(caller.user.id)
     return couple
+
+
+async def lock_couple_if_exists(context: Context, couple: Couple) -> bool:
+    return await context.db_session.scalar(_LOCK_COUPLE, {"id": couple.id}) is not None
 
 
 async def unlink_couple(context: Context, couple: Couple) -> None:

@@ -13,6 +13,7 @@ from twosay.localization import Language, LocalizedText
 from twosay.models.base import Base
 
 MAX_QUESTION_LENGTH = 140
+MAX_CUSTOM_QUESTION_COUNT = 20
 
 
 class Choice(StrEnum):

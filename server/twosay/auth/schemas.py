@@ -1,0 +1,34 @@
+import re
+from typing import Annotated
+
+from pydantic import BeforeValidator, Field
+
+from twosay.auth.email_address import EmailAddress
+from twosay.localization import Language
+from twosay.schemas import Schema
+
+
+def _remove_separators(value: object) -> object:
+    return re.sub(r"[\s-]", "", value) if isinstance(value, str) else value
+
+
+class SignInCodeRequest(Schema):
+    email: EmailAddress
+    language: Language = Language.EN
+
+
+class SignInCodeReceipt(Schema):
+    resend_after_seconds: int
+
+
+class SignInVerification(Schema):
+    email: EmailAddress
+    code: Annotated[str, Field(pattern=r"^[0-9]{6}$"), BeforeValidator(_remove_separators)]
+
+
+class AccessToken(Schema):
+    access_token: str
+
+
+class SignOutRequest(Schema):
+    all_devices: bool = False

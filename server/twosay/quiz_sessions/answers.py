@@ -1,0 +1,102 @@
+from collections.abc import Sequence
+
+from sqlalchemy import delete, text
+
+from twosay.auth.caller import Caller
+from twosay.context import Context
+from twosay.errors import ApiError, ErrorCode
+from twosay.events import Event
+from twosay.models.quiz import Choice
+from twosay.models.quiz_session import Answer, SessionState
+from twosay.notifications import Notification, send_notification
+from twosay.quiz_sessions.access import Participation
+from twosay.quiz_sessions.client_time import sanitize_client_time
+from twosay.quiz_sessions.completion import complete_shared_session, complete_solo_session
+from twosay.quiz_sessions.details import load_choices
+from twosay.quiz_sessions.schemas import AnswerSubmission
+
+# One statement text serves any number of answers, so PostgreSQL prepares it once.
+_INSERT_ANSWERS = text("""
+    INSERT INTO answers (quiz_session_id, user_id, is_guess, question_id, choice, answered_at)
+    SELECT :quiz_session_id, :user_id, :is_guess, * FROM unnest(
+        CAST(:question_ids AS uuid[]), CAST(:choices AS text[]), CAST(:times AS timestamptz[])
+    )
+""")
+
+
+async def submit_answers(
+    context: Context,
+    caller: Caller,
+    participation: Participation,
+    answers: Sequence[AnswerSubmission],
+) -> None:
+    """Replaces the caller's answers and advances the state. `participation` must be locked."""
+    quiz_session, participant = participation.quiz_session, participation.participant
+    partner = participation.partner_participant
+    if unknown_ids := {answer.question_id for answer in answers} - set(quiz_session.question_ids):
+        raise ApiError(
+            ErrorCode.UNKNOWN_QUESTION,
+            f"question_id={unknown_ids.pop()} is not in quiz_session_id={quiz_session.id}",
+        )
+    if participant.finished_at:
+        await _require_unchanged_answers(context, participation, answers)
+        return
+    # A solo session is exempt: it may have been finished offline before it expired.
+    if partner and quiz_session.get_state(context.now) is SessionState.EXPIRED:
+        raise ApiError(ErrorCode.SESSION_EXPIRED, f"quiz_session_id={quiz_session.id} has expired")
+
+    await store_answers(context, participation, answers)
+    if participant.finished_at is None:
+        return
+    if partner is None:
+        complete_solo_session(participation, participant.finished_at)
+    elif partner.finished_at:
+        await complete_shared_session(context, caller, quiz_session, (participant, partner))
+    else:
+        payload = {"sessionId": quiz_session.id}
+        context.emit_event(Event.SESSION_PARTNER_FINISHED, [partner.user_id], payload)
+        await send_notification(
+            context, Notification.PARTNER_FINISHED, caller.user, partner.user_id, quiz_session.id
+        )
+
+
+async def store_answers(
+    context: Context, participation: Participation, answers: Sequence[AnswerSubmission]
+) -> None:
+    quiz_session, participant = participation.quiz_session, participation.participant
+    participant_key = {"quiz_session_id": quiz_session.id, "user_id": participant.user_id}
+    choices = [answer.choice for answer in answers]
+    times = [sanitize_client_time(answer.answered_at, context.now) for answer in answers]
+
+    if participant.choice_a_count or participant.choice_b_count:
+        await context.db_session.execute(delete(Answer).filter_by(**participant_key))
+    await context.db_session.execute(
+        _INSERT_ANSWERS,
+        {
+            **participant_key,
+            "is_guess": quiz_session.is_guesser(participant.user_id),
+            "question_ids": [answer.question_id for answer in answers],
+            "choices": [choice.value for choice in choices],
+            "times": times,
+        },
+    )
+
+    participant.choice_a_count = choices.count(Choice.A)
+    participant.choice_b_count = choices.count(Choice.B)
+    if len(answers) == quiz_session.question_count:
+        participant.finished_at = max(times)
+        quiz_session.state = SessionState.WAITING_PARTNER
+    elif answers and quiz_session.state is SessionState.PENDING:
+        quiz_session.state = SessionState.IN_PROGRESS
+
+
+async def _require_unchanged_answers(
+    context: Context, participation: Participation, answers: Sequence[AnswerSubmission]
+) -> None:
+    quiz_session = participation.quiz_session
+    stored_choices = await load_choices(context, quiz_session, participation.participant.user_id)
+    if {answer.question_id: answer.choice for answer in answers} != stored_choices:
+        raise ApiError(
+            ErrorCode.ANSWERS_LOCKED,
+            f"answers differ from the finished set of quiz_session_id={quiz_session.id}",
+        )

@@ -1,0 +1,84 @@
+from collections.abc import Iterable
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import update
+
+from twosay.auth.caller import Caller
+from twosay.context import Context
+from twosay.couples.streaks import record_streak_day
+from twosay.events import Event
+from twosay.models.discussion import Mismatch
+from twosay.models.quiz_session import Participant, QuizSession, SessionMode, SessionState
+from twosay.notifications import Notification, send_notification
+from twosay.quiz_sessions.access import Participation
+from twosay.quiz_sessions.details import load_choices
+from twosay.quiz_sessions.scoring import find_matches
+
+
+def complete_solo_session(participation: Participation, finished_at: datetime) -> None:
+    """Dates the session by its last answer, so that History shows when it was played offline."""
+    _mark_complete(participation.quiz_session, [participation.participant], finished_at)
+    participation.participant.result_seen_at = finished_at
+
+
+async def complete_shared_session(
+    context: Context,
+    caller: Caller,
+    quiz_session: QuizSession,
+    participants: tuple[Participant, Participant],
+) -> None:
+    """Runs once per session, under the couple's lock, when `caller` is the second to finish."""
+    couple, partner = caller.require_couple(), caller.require_partner()
+    matches = find_matches(
+        await load_choices(context, quiz_session, caller.user.id),
+        await load_choices(context, quiz_session, partner.id),
+    )
+    quiz_session.match_count = len(matches)
+    _mark_complete(quiz_session, participants, context.now)
+    context.db_session.add_all(
+        Mismatch(
+            quiz_session_id=quiz_session.id,
+            question_id=question_id,
+            couple_id=couple.id,
+            is_guess=quiz_session.mode is SessionMode.GUESS,
+            created_at=context.now,
+        )
+        for question_id in quiz_session.question_ids
+        if question_id not in matches
+    )
+    if quiz_session.mode in (SessionMode.COUPLE, SessionMode.DAILY):
+        await _resolve_earlier_mismatches(context, quiz_session, matches)
+        day = quiz_session.daily_date or couple.get_local_date(context.now)
+        await record_streak_day(context, couple, day)
+
+    payload = {"sessionId": quiz_session.id, "finisherId": caller.user.id}
+    context.emit_event(Event.SESSION_COMPLETE, couple.user_ids, payload)
+    await send_notification(
+        context, Notification.RESULT_READY, caller.user, partner.id, quiz_session.id
+    )
+
+
+def _mark_complete(
+    quiz_session: QuizSession, participants: Iterable[Participant], completed_at: datetime
+) -> None:
+    quiz_session.state = SessionState.COMPLETE
+    quiz_session.completed_at = quiz_session.closes_at = completed_at
+    for participant in participants:
+        participant.completed_at = completed_at
+
+
+async def _resolve_earlier_mismatches(
+    context: Context, quiz_session: QuizSession, matching_question_ids: set[UUID]
+) -> None:
+    await context.db_session.execute(
+        update(Mismatch)
+        .where(
+            Mismatch.couple_id == quiz_session.couple_id,
+            Mismatch.question_id.in_(matching_question_ids),
+            Mismatch.resolving_session_id.is_(None),
+            ~Mismatch.is_guess,
+        )
+        .values(resolving_session_id=quiz_session.id)
+        .execution_options(synchronize_session=False)
+    )
