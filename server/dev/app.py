@@ -6,14 +6,14 @@ from pathlib import Path
 from pydantic import SecretStr
 from starlette.types import ASGIApp
 
-from dev import aging, logins
+from dev import aging, fake_purchases, logins
 from dev.local_network import restrict_to_local_network
 from dev.smtp_inbox import SmtpInbox
 from twosay.adapters import Adapters
 from twosay.config import Settings
 from twosay.main import create_app
 
-DEV_ROUTERS = [logins.router, aging.router]
+DEV_ROUTERS = [logins.router, aging.router, fake_purchases.router]
 
 # Every client of an end-to-end run has the address 127.0.0.1.
 PER_IP_LIMIT = 100_000
@@ -45,7 +45,7 @@ def create_settings(database_url: str, data_directory: Path, inbox: SmtpInbox) -
 
 
 def create_development_app(settings: Settings, inbox: SmtpInbox) -> ASGIApp:
-    app = create_app(settings, Adapters())
+    app = create_app(settings, Adapters(purchase_verifiers=fake_purchases.FAKE_PURCHASE_VERIFIERS))
     app.state.smtp_inbox = inbox
     for router in DEV_ROUTERS:
         app.include_router(router, prefix="/dev", include_in_schema=False)

@@ -4,6 +4,7 @@ from datetime import timedelta
 from typing import Literal
 
 from fastapi import APIRouter, Request
+from sqlalchemy import delete
 
 from twosay.auth.auth_sessions import issue_access_token
 from twosay.auth.email_address import EmailAddress
@@ -16,8 +17,10 @@ from twosay.invitations.codes import generate_code
 from twosay.invitations.service import lock_users
 from twosay.localization import Language
 from twosay.models.couple import CoupleMember
+from twosay.models.subscription import Subscription
 from twosay.models.user import User
 from twosay.schemas import Schema
+from twosay.subscriptions.entitlements import grant_premium, refresh_entitlement
 from twosay.users.schemas import MAX_DISPLAY_NAME_LENGTH, DisplayName
 from twosay.users.service import get_or_create_user
 
@@ -82,6 +85,11 @@ async def _get_onboarded_user(context: Context, email: str) -> User:
 async def _sign_in_user(context: Context, user: User, options: LoginOptions) -> AccessToken:
     user.display_name = options.display_name or user.display_name
     user.language = options.language or user.language
-    if options.is_premium is not None:
-        user.premium_until = context.now + PREMIUM_DURATION if options.is_premium else None
-    return AccessToken(access_token=await issue_access_token(context, user.id))
+    has_premium = user.premium_until is not None and user.premium_until > context.now
+    if options.is_premium and not has_premium:
+        await grant_premium(context.db_session, user.id, PREMIUM_DURATION, context.now)
+        await refresh_entitlement(context, user.id)
+    elif options.is_premium is False and has_premium:
+        await context.db_session.execute(delete(Subscription).filter_by(user_id=user.id))
+        await refresh_entitlement(context, user.id)
+    return await issue_access_token(context, user.id)

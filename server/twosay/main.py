@@ -6,6 +6,7 @@ from typing import Any
 import socketio
 from fastapi import FastAPI
 
+from twosay.account.router import router as account_router
 from twosay.adapters import Adapters
 from twosay.auth.router import router as auth_router
 from twosay.badges.router import router as badges_router
@@ -21,6 +22,8 @@ from twosay.home.router import router as home_router
 from twosay.insights.router import router as insights_router
 from twosay.invitations.router import router as invitations_router
 from twosay.jobs import create_scheduler
+from twosay.legal.router import router as legal_router
+from twosay.platform_auth.router import router as platform_auth_router
 from twosay.quiz_sessions.router import router as quiz_sessions_router
 from twosay.quizzes.router import router as quizzes_router
 from twosay.realtime import SocketHandler, register_socket_handlers
@@ -45,6 +48,9 @@ ROUTERS = [
     couple_profile_router,
     badges_router,
     subscriptions_router,
+    platform_auth_router,
+    account_router,
+    legal_router,
     health_router,
 ]
 SOCKET_HANDLERS: list[SocketHandler[Any]] = []

@@ -23,13 +23,13 @@ class ApiClient(httpx.AsyncClient):
 class UserClient(ApiClient):
     """A client that sends one user's access token."""
 
-    def __init__(self, app, user, access_token):
+    def __init__(self, app, user, credentials):
         super().__init__(app)
         self.id = user.id
         self.email = user.email
         self.couple_id = None
-        self.access_token = access_token
-        self.headers["Authorization"] = f"Bearer {access_token}"
+        self.access_token = credentials.access_token
+        self.headers["Authorization"] = f"Bearer {self.access_token}"
 
 
 async def create_user(app, is_premium=False, **columns):

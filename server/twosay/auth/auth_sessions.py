@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, update
 
+from twosay.auth.schemas import AccessToken
 from twosay.auth.tokens import encode_token
 from twosay.context import Context
 from twosay.errors import ApiError, ErrorCode
@@ -17,13 +18,14 @@ class AuthSessionEndedError(ApiError):
         super().__init__(ErrorCode.UNAUTHENTICATED, "The access token is revoked or expired")
 
 
-async def issue_access_token(context: Context, user_id: UUID) -> str:
+async def issue_access_token(context: Context, user_id: UUID) -> AccessToken:
     auth_session = AuthSession(
         user_id=user_id, created_at=context.now, expires_at=context.now + IDLE_TIMEOUT
     )
     context.db_session.add(auth_session)
     await context.db_session.flush()
-    return encode_token(auth_session.id, context.settings.token_secret)
+    token = encode_token(auth_session.id, context.settings.token_secret)
+    return AccessToken(access_token=token, user_id=user_id)
 
 
 async def extend_auth_session(context: Context, auth_session_id: UUID) -> None:

@@ -27,8 +27,7 @@ async def send_sign_in_code(
 async def verify_sign_in_code(
     context: ContextDep, client_address: ClientAddressDep, body: SignInVerification
 ) -> AccessToken:
-    token = await service.verify_sign_in_code(context, body.email, body.code, client_address)
-    return AccessToken(access_token=token)
+    return await service.verify_sign_in_code(context, body.email, body.code, client_address)
 
 
 @router.post("/logout", status_code=204)

@@ -1,5 +1,6 @@
 import re
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import BeforeValidator, Field
 
@@ -28,6 +29,7 @@ class SignInVerification(Schema):
 
 class AccessToken(Schema):
     access_token: str
+    user_id: UUID
 
 
 class SignOutRequest(Schema):

@@ -5,6 +5,7 @@ from passlib.context import CryptContext
 from sqlalchemy import delete
 
 from twosay.auth.auth_sessions import issue_access_token
+from twosay.auth.schemas import AccessToken
 from twosay.auth.sign_in_email import send_sign_in_email
 from twosay.context import Context
 from twosay.errors import ApiError, ErrorCode, ErrorDetails, FailedAttemptError
@@ -49,8 +50,10 @@ async def send_sign_in_code(
         await send_sign_in_email(context, email, code, language)
 
 
-async def verify_sign_in_code(context: Context, email: str, code: str, client_address: str) -> str:
-    """Returns an access token, and creates the user on the first sign-in."""
+async def verify_sign_in_code(
+    context: Context, email: str, code: str, client_address: str
+) -> AccessToken:
+    """Creates the user on the first sign-in."""
     ip_limit = RateLimit(
         "sign_in_failure_ip", context.settings.failed_sign_ins_per_ip_per_hour, timedelta(hours=1)
     )

@@ -1,6 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
+from twosay.badges.schemas import BadgeSummary
 from twosay.couples.schemas import CoupleSummary
 from twosay.invitations.schemas import InvitationDetails
 from twosay.quiz_sessions.schemas import SessionSummary
@@ -40,3 +41,6 @@ class Home(Schema):
     your_turn_count: int
     your_turn_sessions: list[SessionSummary]
     daily: DailySummary | None
+    unseen_badges: list[BadgeSummary]
+    # A free couple cannot read its profile, but can still delete the photo.
+    has_couple_photo: bool

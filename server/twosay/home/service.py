@@ -1,4 +1,6 @@
 from twosay.auth.caller import Caller
+from twosay.badges.evaluation import schedule_daily_badge_evaluation
+from twosay.badges.service import list_unseen_badges
 from twosay.context import Context
 from twosay.couples.schemas import CoupleSummary
 from twosay.home.daily_summary import load_daily_summary
@@ -13,6 +15,8 @@ YOUR_TURN_PREVIEW_COUNT = 2
 
 async def load_home(context: Context, caller: Caller) -> Home:
     couple = caller.couple
+    if couple:
+        schedule_daily_badge_evaluation(context, couple)
     invitation = None if couple else await find_invitation(context, caller.user)
     your_turn_sessions = await list_your_turn_sessions(context, caller)
     return Home(
@@ -23,6 +27,8 @@ async def load_home(context: Context, caller: Caller) -> Home:
         your_turn_count=len(your_turn_sessions),
         your_turn_sessions=your_turn_sessions[:YOUR_TURN_PREVIEW_COUNT],
         daily=await load_daily_summary(context, couple, caller.user.id) if couple else None,
+        unseen_badges=await list_unseen_badges(context, caller),
+        has_couple_photo=bool(couple and couple.photo_id),
     )
 
 

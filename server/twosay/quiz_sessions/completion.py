@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import update
 
 from twosay.auth.caller import Caller
+from twosay.badges.evaluation import schedule_badge_evaluation
 from twosay.context import Context
 from twosay.couples.streaks import record_streak_day
 from twosay.events import Event
@@ -57,6 +58,7 @@ async def complete_shared_session(
     await send_notification(
         context, Notification.RESULT_READY, caller.user, partner.id, quiz_session.id
     )
+    schedule_badge_evaluation(context, couple.id)
 
 
 def _mark_complete(

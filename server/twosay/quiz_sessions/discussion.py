@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 
 from twosay.auth.caller import Caller
+from twosay.badges.evaluation import schedule_badge_evaluation
 from twosay.context import Context
 from twosay.errors import ApiError, ErrorCode
 from twosay.events import Event
@@ -55,6 +56,7 @@ async def set_discussed(
     mismatch.discussed_at = (mismatch.discussed_at or context.now) if is_discussed else None
     couple = caller.require_couple()
     context.emit_event(Event.SESSION_UPDATED, couple.user_ids, {"sessionId": quiz_session_id})
+    schedule_badge_evaluation(context, couple.id)
 
 
 async def _get_mismatch(context: Context, quiz_session: QuizSession, question_id: UUID) -> Mismatch:
