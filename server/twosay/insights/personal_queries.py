@@ -1,0 +1,77 @@
+"""Insights that draw on the user's solo sessions, and are never shown to the partner."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
+
+from twosay.auth.caller import Caller
+from twosay.context import Context
+from twosay.feedback.trait_scores import MIN_PATTERN_ANSWER_COUNT, calculate_axis_position
+from twosay.insights.schemas import InsightQuiz, TraitAxis
+from twosay.models.quiz import Question, Quiz, Trait
+from twosay.models.quiz_session import Answer, Participant, SessionMode
+
+# Views change, so the axes follow recent sessions. This also bounds the rows that are read.
+TRAIT_SESSION_LIMIT = 200
+
+
+async def load_trait_axes(context: Context, user_id: UUID) -> list[TraitAxis]:
+    """Returns the axes of the user's own answers, without guesses, clearest first."""
+    recent_session_ids = (
+        select(Participant.quiz_session_id)
+        .where(
+            Participant.user_id == user_id,
+            Participant.finished_at.is_not(None),
+            Participant.hidden_at.is_(None),
+        )
+        .order_by(Participant.finished_at.desc())
+        .limit(TRAIT_SESSION_LIMIT)
+    )
+    rows = await context.db_session.execute(
+        select(Trait, func.count().filter(Answer.choice == Question.high_pole_choice), func.count())
+        .join_from(Answer, Question, Question.id == Answer.question_id)
+        .join(Trait, Trait.tag == Question.trait_tag)
+        .where(
+            Answer.quiz_session_id.in_(recent_session_ids),
+            Answer.user_id == user_id,
+            ~Answer.is_guess,
+        )
+        .group_by(Trait.tag)
+        .having(func.count() >= MIN_PATTERN_ANSWER_COUNT)
+    )
+    axes = (
+        TraitAxis(
+            trait_tag=trait.tag,
+            name=trait.name,
+            low_pole=trait.low_pole,
+            high_pole=trait.high_pole,
+            position=calculate_axis_position(high_pole_count, answer_count),
+            answer_count=answer_count,
+        )
+        for trait, high_pole_count, answer_count in rows
+    )
+    return sorted(axes, key=lambda axis: (-abs(axis.position - 0.5), axis.trait_tag))
+
+
+async def load_suggested_quiz(context: Context, caller: Caller) -> InsightQuiz | None:
+    """Returns the least played bank quiz. For a linked user, only shared sessions count."""
+    play_counts = (
+        select(Participant.quiz_id, func.count().label("play_count"))
+        .where(Participant.user_id == caller.user.id, Participant.finished_at.is_not(None))
+        .group_by(Participant.quiz_id)
+    )
+    if caller.couple is not None:
+        play_counts = play_counts.where(Participant.mode != SessionMode.SOLO)
+    played = play_counts.subquery()
+    quiz = await context.db_session.scalar(
+        select(Quiz)
+        .outerjoin(played, played.c.quiz_id == Quiz.id)
+        .where(
+            Quiz.couple_id.is_(None),
+            ~Quiz.is_retired,
+            exists().where(Question.quiz_id == Quiz.id, ~Question.is_retired),
+        )
+        .order_by(played.c.play_count.nulls_first(), Quiz.position, Quiz.slug)
+        .limit(1)
+    )
+    return InsightQuiz.model_validate(quiz) if quiz else None
