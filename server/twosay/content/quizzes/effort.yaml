@@ -1012,7 +1012,7 @@ questions:
   trait_tag: reliability
   high_pole_choice: A
   text:
-    en: Late one night, your partner said, “I’ll take you to see the northern lights.” They meant it.
+    en: Late one night, your partner said, “One day I’ll take you on a sleeper train.” Now there are tickets.
     tr: Sevgilin bir gece laf arasında “Seni Doğu Ekspresi’ne bindireceğim” demişti. Biletleri almış.
   subject:
     en: a late-night promise made good
