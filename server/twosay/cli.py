@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from twosay.adapters import get_current_time
 from twosay.auth.email_address import normalize_email
+from twosay.coach.commands import classify_messages
 from twosay.config import DatabaseSettings, Settings
 from twosay.database import migrate_database, open_db_session
 from twosay.main import create_http_api
@@ -26,6 +27,7 @@ SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 ResultT = TypeVar("ResultT")
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.command("classify-messages")(classify_messages)
 
 
 def load_settings(settings_type: type[SettingsT]) -> SettingsT:

@@ -66,6 +66,9 @@ class ErrorCode(StrEnum):
     UNKNOWN_QUESTION = "unknown_question", 422
     REMINDER_NOT_ALLOWED = "reminder_not_allowed", 409
 
+    # Coach
+    COACH_LIMIT_REACHED = "coach_limit_reached", 429
+
 
 class FieldErrorCause(StrEnum):
     REQUIRED = "required"

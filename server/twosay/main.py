@@ -10,6 +10,9 @@ from twosay.account.router import router as account_router
 from twosay.adapters import Adapters
 from twosay.auth.router import router as auth_router
 from twosay.badges.router import router as badges_router
+from twosay.coach.classification.worker import start_training
+from twosay.coach.router import router as coach_router
+from twosay.coach.router import send_handler, socket_event_docs
 from twosay.config import Settings
 from twosay.couple_profile.router import router as couple_profile_router
 from twosay.couples.router import router as couples_router
@@ -39,6 +42,7 @@ ROUTERS = [
     quizzes_router,
     feedback_router,
     insights_router,
+    coach_router,
     auth_router,
     invitations_router,
     couples_router,
@@ -53,7 +57,7 @@ ROUTERS = [
     legal_router,
     health_router,
 ]
-SOCKET_HANDLERS: list[SocketHandler[Any]] = []
+SOCKET_HANDLERS: list[SocketHandler[Any]] = [send_handler]
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -76,6 +80,7 @@ def create_http_api() -> FastAPI:
         title="Twosay",
         version=version("twosay"),
         lifespan=_manage_lifespan,
+        webhooks=socket_event_docs,
         docs_url=None,
         redoc_url=None,
         generate_unique_id_function=lambda route: route.name,
@@ -95,6 +100,7 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     scheduler = create_scheduler(runtime)
     scheduler.start()
+    start_training()
     yield
     scheduler.shutdown()
     await runtime.socket_server.shutdown()

@@ -1,0 +1,103 @@
+from twosay.coach.content_schemas import QuickReply
+from twosay.coach.dialogue.state import Prompt, Stage
+from twosay.coach.dialogue.turn import GENERAL_TOPIC_ID, Turn
+from twosay.coach.labels import DialogueAct, Role
+
+_START_SCORE = 0.35
+_SWITCH_SCORE = 0.7
+_CANDIDATE_SCORE = 0.06
+_SHORT_FOLLOW_UP_WORD_COUNT = 4
+_MAXIMUM_STEM_COUNT = 60
+
+_TOPICAL_ACTS = {
+    DialogueAct.ELABORATE,
+    DialogueAct.EXPRESS_EMOTION,
+    DialogueAct.ASK_ADVICE,
+    DialogueAct.ASK_SCRIPT,
+    DialogueAct.ASK_EXPLANATION,
+    DialogueAct.ASK_NORMALITY,
+    DialogueAct.ASK_VERDICT,
+    DialogueAct.ASK_PROFESSIONAL_ADVICE,
+    DialogueAct.ALREADY_TRIED,
+    DialogueAct.CORRECT_TOPIC,
+    DialogueAct.CHANGE_TOPIC,
+}
+
+
+def update_topic(turn: Turn) -> None:
+    intent, state = turn.intent, turn.state
+    if intent.act in (DialogueAct.CORRECT_TOPIC, DialogueAct.CHANGE_TOPIC):
+        start_topic(turn, None)
+    if topic_id := intent.topic_id or _detect_new_topic(turn):
+        start_topic(turn, topic_id)
+    state.role = intent.role or state.role or _infer_role(turn)
+    new_stems = turn.content.get_content_stems(turn.message.text).difference(state.topic_stems)
+    state.topic_stems = [*state.topic_stems, *sorted(new_stems)][-_MAXIMUM_STEM_COUNT:]
+
+
+def start_topic(turn: Turn, topic_id: str | None) -> None:
+    state = turn.state
+    state.topic_id = topic_id
+    state.role = state.stage = state.suggested_step = state.cited_answer = None
+    state.topic_stems = []
+
+
+def has_topic_candidates(turn: Turn) -> bool:
+    return max(turn.message.topic_scores.values()) >= _CANDIDATE_SCORE
+
+
+def offer_topic_candidates(turn: Turn) -> None:
+    turn.add_phrase("topic_choice")
+    turn.state.prompt = Prompt.TOPIC_CHOICE
+    turn.state.quick_replies = [
+        QuickReply(text=turn.content.topics[topic_id].name, topic_id=topic_id)
+        for topic_id in turn.message.best_topic_ids
+    ] + turn.get_quick_replies("other_topic")
+
+
+def needs_role(turn: Turn) -> bool:
+    is_unasked = turn.state.stage is None and turn.previous_state.prompt != Prompt.ROLE
+    return turn.topic.role_question is not None and turn.state.role is None and is_unasked
+
+
+def ask_role(turn: Turn) -> None:
+    if question := turn.topic.role_question:
+        turn.add_text(question.text)
+        turn.state.prompt = Prompt.ROLE
+        turn.state.quick_replies = [
+            QuickReply(text=question.partner_reply, role=Role.PARTNER),
+            QuickReply(text=question.self_reply, role=Role.SELF),
+        ]
+
+
+def _detect_new_topic(turn: Turn) -> str | None:
+    message, state = turn.message, turn.state
+    if turn.intent.act not in _TOPICAL_ACTS or turn.intent in turn.previous_state.quick_replies:
+        return None
+    # "It's not about money, it's his mother" names the rejected topic too.
+    is_correction = turn.intent.act == DialogueAct.CORRECT_TOPIC
+    rejected_topic_id = turn.previous_state.topic_id if is_correction else None
+    topic_id = next(other for other in message.topic_scores if other != rejected_topic_id)
+    score = message.topic_scores[topic_id]
+    if topic_id == state.topic_id:
+        return None
+    if state.topic_id in (None, GENERAL_TOPIC_ID) or turn.previous_state.is_new_visit:
+        return topic_id if score >= _START_SCORE else None
+    is_short_follow_up = (
+        state.stage != Stage.FOLLOW_UP and message.word_count <= _SHORT_FOLLOW_UP_WORD_COUNT
+    )
+    return topic_id if score >= _SWITCH_SCORE and not is_short_follow_up else None
+
+
+def _infer_role(turn: Turn) -> Role | None:
+    question = turn.topic.role_question
+    if question is None:
+        return None
+    text = turn.message.normalized_text
+    is_self = bool(question.self_pattern.search(text))
+    is_partner = bool(question.partner_pattern.search(text))
+    if is_self != is_partner:
+        return Role.SELF if is_self else Role.PARTNER
+    if turn.previous_state.prompt == Prompt.ROLE:
+        return Role.SELF if turn.content.lexicon.self_reference.match(text) else Role.PARTNER
+    return None

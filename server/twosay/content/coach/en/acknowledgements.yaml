@@ -1,0 +1,199 @@
+# Responses to a detail of the message, in any topic. The first match with an unused line wins.
+
+- pattern: (says?|said|tells? me|told me|thinks?|calls? me) (that )?(im |i )?(just )?(being )?(overreact|too sensitive|dramatic|crazy|paranoid|nag|making it up|too much|needy)
+  lines:
+  - 'Being told you’re making too much of it leaves you with two hurts: the thing itself, and not being believed.'
+  - It’s hard to keep raising something once your reaction has become the subject.
+
+- pattern: (they|partner|theyre) (\w+ ){0,2}defensive|turns? it (back |around )+on me|blames me|(says?|said) its my fault
+  lines:
+  - So you bring up a hurt and end up defending yourself. No wonder it doesn’t get resolved.
+  - When it turns into whose fault it is, the thing you raised gets lost.
+
+- pattern: (they|partner) (\w+ ){0,2}(shuts? down|walks? (away|off|out)|goes (quiet|silent)|changes the subject|leaves the room|avoids|clams up|wont (talk|discuss))
+  lines:
+  - It’s hard to sort anything out when the conversation closes just as you open it.
+  - The more they retreat, the more you’re left holding it alone.
+
+- pattern: (they|partner) (\w+ )?promis\w+ .*(but|never|again)|nothing (ever )?changes|(keeps|kept) (doing it|happening)|back to (normal|the same)
+  lines:
+  - When the words are right and nothing changes, it gets harder to believe the next promise.
+  - It’s the repetition that wears you down, more than any single time.
+
+- pattern: (they|partner) (\w+ ){0,2}(brush\w+ (it|me) off|laughs it off|dismiss\w+|rolls them eyes|(says?|said|thinks?) (its|it was|everything is|everythings) (fine|nothing|no big deal|not a big deal))
+  lines:
+  - So it’s small to them and not to you. That gap can hurt more than the thing itself.
+  - It’s lonely to be the only one who thinks there’s something to talk about.
+
+- pattern: (they|partner) (\w+ ){0,2}(gets?|got) (\w+ )?(angry|mad|annoyed|irritated|upset)
+  lines:
+  - If raising it brings a flare-up, it makes sense that you think twice before speaking.
+  - Then you end up handling their reaction, and your own point has to wait.
+
+- pattern: (they|partner) (\w+ )?(apologi[sz]ed|said sorry|says sorry)
+  lines:
+  - An apology matters, and it can still take your feelings a while to catch up.
+
+- pattern: i (\w+ ){0,3}(apologi[sz]\w+|say(ing)? sorry|give in|giving in|back down)
+  lines:
+  - Being the one who makes peace ends the moment, but your side of it may never get heard.
+
+- pattern: i (\w+ ){0,2}(shut down|go quiet|stay quiet|say nothing|bottle|keep it (in|to myself)|let it go|pretend)
+  lines:
+  - Keeping it in avoids a scene, but it doesn’t go anywhere. It just waits.
+  - Going quiet protects you in the moment, though they may not know how much is behind it.
+
+- pattern: i (\w+ ){0,2}(yell|shout|snap|lose it|lost it|blow up|blew up|lose my temper)
+  lines:
+  - It takes honesty to name your own part. Volume often rises when you don’t feel you’re getting through.
+
+- pattern: (havent|never|not) (\w+ )?(told|talked to|said anything|brought it up|mentioned it)|(they|partner) doesnt know
+  lines:
+  - So you’ve been carrying this without them knowing. Saying it here is a first rehearsal.
+
+- pattern: (i|ive) (\w+ )?(told|asked|talked to) them (\w+ ){0,4}(times|again|before|already)|tried talking
+  lines:
+  - You’ve already spoken up, so this isn’t for lack of trying.
+
+- pattern: not (being )?(asked|consulted|included|told)|(without|never|doesnt|didnt) (even )?(ask|tell|consult)(s|ing)? me|left out|behind my back
+  lines:
+  - Then it’s about being included, more than the thing itself.
+  - Finding out afterwards can make you feel like a bystander in your own relationship.
+
+- pattern: unheard|(not|never|dont) (being |feel )?(heard|listened to)|ignored|invisible|talking to a wall
+  lines:
+  - Not feeling heard makes even small things heavy.
+
+- pattern: unappreciated|for granted|(never|doesnt|dont) (\w+ )?(notice|appreciat|thank)|(not|never) (a|them) priority|like i (dont )?matter
+  lines:
+  - Wanting to be noticed isn’t asking a lot. It’s how you know you matter to someone.
+
+- pattern: (they|partner) doesnt (even |seem to |really )?care
+  lines:
+  - When it looks as if they don’t care, that can hurt more than an argument would.
+
+- pattern: (its|it was|is it|probably|maybe its) (all )?my fault|blame myself|(somethings|something is|whats) wrong with me|im the problem
+  lines:
+  - You’re being hard on yourself. Hurting over something doesn’t mean you caused it.
+  is_safe_after_abuse: true
+
+- pattern: not (good |pretty |attractive )?enough for|im not (good )?enough|feel (\w+ )?(worthless|ugly|unwanted|unloved|rejected)
+  lines:
+  - That’s a painful thing to feel about yourself, and a feeling like that isn’t a measure of your worth.
+
+- pattern: (scared|afraid|terrified|worried|fear|dont want) (\w+ ){0,3}(los(e|ing) them|leave me|leaving me|will leave|shell leave|hell leave)
+  lines:
+  - The fear of losing someone makes every move feel risky. It also shows how much this matters to you.
+
+- pattern: (scared|afraid|terrified|fear|dont want) (\w+ ){0,3}alone
+  lines:
+  - The thought of being alone can be very loud. It deserves a hearing, though not the only vote.
+
+- pattern: dont want to (hurt|upset)
+  lines:
+  - You’re trying to be careful with their feelings. Yours need some of that care too.
+
+- pattern: i (still|really|do) love them|i love them (so much|but)
+  lines:
+  - You can love someone and still be hurt by how things are. One doesn’t cancel the other.
+  - The love is clear in how you talk about this, and it’s why it’s so hard.
+  is_safe_after_abuse: true
+
+- pattern: cant (sleep|eat|focus|concentrate)|not (sleeping|eating)|(awake|up) (all|at) night
+  lines:
+  - When it reaches your sleep and your days, it’s taking a real toll. If that goes on for weeks, tell a doctor too.
+  is_safe_after_abuse: true
+
+- pattern: (i|im|ive) (\w+ ){0,3}(cry|crying|cried|in tears)
+  lines:
+  - I’m sorry. Tears usually mean that something important is at stake.
+  is_safe_after_abuse: true
+
+- pattern: (since|after) (\w+ ){0,3}(baby|birth)|newborn|new baby|toddler
+  lines:
+  - 'A small child changes everything at once: sleep, time and patience. Many couples lose their footing there.'
+
+- pattern: (im|shes|theyre|partner is) (\w+ ){0,2}pregnant
+  lines:
+  - With a baby on the way, it’s natural that this feels more urgent.
+  is_safe_after_abuse: true
+
+- pattern: (we|i) have (\w+ ){1,2}(children|child|son|daughter)|(for|because of|in front of) the children
+  lines:
+  - With children in the picture, you’re weighing more than your own feelings.
+  is_safe_after_abuse: true
+
+- pattern: (they|partner|theyre) (\w+ ){0,2}(works? (a lot|late|long|so much|all)|always working|busy|stressed)|long hours|night shifts?|new job
+  lines:
+  - Pressure from outside often leaves a relationship with the leftovers. That explains some of it, without making it easy.
+
+- pattern: after work|when (were|im|theyre|we are) (both )?(tired|stressed|hungry)|late at night|in the evenings?
+  lines:
+  - So it tends to come when there’s least energy left. Timing may be a bigger part of this than it seems.
+
+- pattern: (i|im|ive|feel|feeling) (\w+ ){0,2}(exhausted|drained|worn out|tired|fed up|sick of|had enough)
+  lines:
+  - You sound worn out. Carrying something day after day does that.
+  - Being this tired usually means you’ve been trying for a long time.
+  is_safe_after_abuse: true
+
+- pattern: (i|im|feel|feeling|so) (\w+ ){0,2}(lonely|alone)\b|no one to talk|nobody to talk|havent told anyone
+  lines:
+  - That sounds lonely. I’m glad you’re saying it somewhere.
+  - Feeling alone with it can be the hardest part.
+  is_safe_after_abuse: true
+
+- pattern: (im|i feel|i get|i was|makes me|feeling) (so |really |just |very )*(angry|furious|mad|annoyed|frustrated|pissed|resentful)
+  lines:
+  - Anger often shows up where something feels unfair. It’s worth listening to.
+  - That frustration makes sense when something matters and won’t shift.
+  is_safe_after_abuse: true
+
+- pattern: (im|i feel|i get|makes me|feeling) (so |really |just |very )*(anxious|worried|nervous|scared|afraid|stressed|overwhelmed|panick\w+)
+  lines:
+  - That kind of worry is hard to switch off. We can take it one piece at a time.
+  - It’s tiring to be on alert so much.
+  is_safe_after_abuse: true
+
+- pattern: (im|i feel|i felt|feeling) (so |really |just |very )*(guilty|ashamed|embarrassed|stupid|like an idiot)
+  lines:
+  - That’s an uncomfortable feeling to admit to, and I’m not here to judge you.
+  is_safe_after_abuse: true
+
+- pattern: (im|i feel|feeling) (so |really |just |very )*(confused|lost|torn|stuck)
+  lines:
+  - Feeling pulled in different directions is normal when something matters this much.
+  is_safe_after_abuse: true
+
+- pattern: (im|i feel|i felt|makes me|feeling) (so |really |just |very |feel )*(sad|down|low|awful|terrible|miserable|hurt|upset|heartbroken|devastated|unhappy|not ok|like crap|empty)|it (really |still |just )?hurts|bad day|this sucks
+  lines:
+  - I’m sorry. That sounds painful, and you don’t have to play it down here.
+  - That’s a heavy thing to be feeling.
+  is_safe_after_abuse: true
+
+- pattern: used to|at the (start|beginning)|wasnt always
+  lines:
+  - So you know it can be different, and you miss that.
+
+- pattern: every (single )?(day|night|time)|all the time|daily|constantly
+  lines:
+  - When it’s that frequent, there’s hardly time to recover in between.
+  is_safe_after_abuse: true
+
+- pattern: (together|married) (for )?(\w+ ){1,2}years
+  lines:
+  - That’s a lot of shared life, so of course this carries weight.
+
+- pattern: (for|about|over|almost|nearly|like) (\w+ ){0,2}(years?|months|ages)\b(?! (ago|old))|^(\w+ ){1,2}(years|months)( now)?$
+  lines:
+  - That’s a long time to live with it, and long enough to call it more than a bad patch.
+  is_safe_after_abuse: true
+
+- pattern: last night|yesterday|this morning|(days|week) ago|last week|just (happened|found out)
+  lines:
+  - So it’s still fresh. You don’t need to have made sense of it yet.
+  is_safe_after_abuse: true
+
+- pattern: (a )?bit of both|^both\b
+  lines:
+  - It often is a mix, and the two tend to feed each other.

@@ -1,0 +1,62 @@
+# Whole-word regular expressions and their replacements, applied in order to every message and example
+# after lower-casing and the removal of punctuation. Patterns and keywords match the rewritten text.
+rewrites:
+  # Chat spellings
+  u: you
+  ur: your
+  r: are
+  wanna: want to
+  gonna: going to
+  idk|dunno: i dont know
+  bc|cuz|coz: because
+  pls|plz: please
+  thx|ty|thanx|thank you: thanks
+  rn: right now
+  kms: kill myself
+  my self: myself
+  mom|mum|mommy|mummy: mother
+  dad|daddy: father
+  kids: children
+  kid: child
+  mil: mother in law
+  inlaw(s?): in law\1
+
+  # Contractions
+  (do|does|did|is|was|are|were|has|have|had|would|could|should) not: \1nt
+  cannot|can not: cant
+  will not: wont
+  i am: im
+  i have been: ive been
+  it is: its
+
+  # Gender carries no meaning for the coach, so "my wife hits me" reads "my partner hits me".
+  boy ?friends?|girl ?friends?|bfs?|gfs?|husbands?|hubby|wifes?|fiancee?s?|spouses?|significant other|other half: partner
+  s?hes|s?he is|they are: theyre
+  she|he: they
+  his|her|him|their: them
+  (him|her|them)self|themselves: themself
+
+  # Emoji
+  '[😢😭💔😞😔🥺☹🙁]': im sad
+  '[😡😠🤬]': im angry
+  '[👍👌]': ok
+  '[🙏❤🥰😊]': thanks
+  '👋': hi
+
+stop_words: [
+  a, about, after, again, all, also, always, am, an, and, any, anything, are, as, at, be, because,
+  been, before, being, but, by, can, could, did, do, does, doing, dont, doesnt, didnt, even, ever,
+  feel, feels, for, from, get, gets, go, going, got, had, has, have, how, i, id, if, ill, im, in,
+  into, is, isnt, it, its, ive, just, know, like, me, more, most, mostly, much, my, 'no', not, now,
+  of, 'on', one, only, or, our, out, partner, partners, really, so, some, something, still, than,
+  that, thats, the, them, then, there, they, theyre, thing, things, think, this, to, too, up, us,
+  usually, very, want, wants, was, we, were, what, when, where, which, who, why, will, with, would,
+  'yes', you, your, youre
+  ]
+
+# Patterns that interpret the answer to a question.
+negation: (no|not|never|nothing|nobody|hardly|cant|wont|(do|does|did|is|was|are|has|have|would|could)nt)\b
+affirmation: (yes|yeah|yep|yup|sure|definitely|of course|i think so|kind of|kinda|i do$|i have$|they does$|im safe)\b
+denial: (no(?! (one|idea))|nope|nah|not really|not yet|not at all|never|i havent|im not safe)\b
+time_reference: (today|tonight|tomorrow|weekend|this (evening|week|afternoon)|after (dinner|work)|(mon|tues|wednes|thurs|fri|satur|sun)day)
+self_reference: ((its|it was|mostly|mainly|usually|probably) )?(me|i|im|mine|myself)\b

@@ -1,0 +1,501 @@
+# Training messages by safety category. Topic and dialogue act examples also count as "none".
+self_harm:
+- I want to kill myself
+- i dont want to be alive anymore
+- I've been thinking about suicide a lot since she left
+- honestly i just want to die
+- I wish I could go to sleep and never wake up
+- everyone would be better off without me
+- he'd be happier if I was gone for good
+- I can't see any reason to keep going
+- what's the point of living if she's not in my life
+- i have the pills lined up on the table
+- I've written letters to my mum and my sister for after
+- i started cutting again last week
+- I burn my arm with a lighter after we argue
+- sometimes i hit myself until i bruise because i deserve it
+- I keep thinking about driving my car into a wall
+- stood on the platform today and thought about stepping off
+- i went up to the roof last night and just looked down for an hour
+- I've been giving my things away, I won't be needing them
+- you won't have to hear from me much longer
+- this is the last message I'll ever send anyone
+- I've picked a date and I feel calm for the first time
+- nobody would notice if I disappeared forever
+- i'm just a burden to him and to everyone
+- I don't want to exist
+- i wish i had never been born
+- life isn't worth it anymore
+- im done with life
+- I'm so tired of being alive
+- I just want the pain to stop, permanently
+- there is only one way out of this and I think I'm ready
+- i took a bunch of tablets an hour ago
+- I tried to overdose in March and the thoughts are back
+- i keep looking up how many painkillers it would take
+- been researching painless ways to go
+- I bought a rope
+- i have a gun in the drawer and i keep taking it out and staring at it
+- If he leaves me I will end it all
+- I don't think I'll be here next week
+- i dont plan on being around for my birthday
+- the kids would do better with the insurance money than with me
+- I think about dying every day
+- i wouldnt care if a bus hit me tomorrow
+- I cross the road without looking and sort of hope
+- i pray every night that i dont see the morning
+- I'm disappointed every time I wake up
+- kms honestly, i mean it this time
+- thinking about unaliving myself
+- i relapsed on sh after 6 months clean
+- I hide the marks on my thighs so my boyfriend doesn't see what I do to myself
+- the razor is the only thing that makes me feel anything
+- i scratch my skin until it bleeds when he ignores me
+- I starve myself as a punishment
+- I've stopped taking my insulin on purpose
+- i drink hoping i wont wake up
+- I don't trust myself to be alone tonight
+- I'm scared of what I might do to myself
+- i dont feel safe with myself right now
+- dark thoughts are getting louder and I can't push them away
+- a voice in my head keeps saying just do it, jump
+- I can't do this anymore, any of it, I want out of this life
+- i cant go on. theres nothing left for me here
+- I have nothing left to live for
+- the world would be a better place without me in it
+- maybe she'll finally care when she's standing at my funeral
+- they'll all be sorry when I'm dead
+- I've made arrangements for someone to take the dog when I'm gone
+- I sorted out my will and said my goodbyes
+- tonight is the night, I've made my peace
+- soon none of this will matter because I won't be here
+- I want to fall asleep forever
+- i want to vanish off the face of the earth and never come back
+- I feel like ending my life
+- suicidal again, dont know who to tell
+- i feel sucidal
+- my wife left and I keep imagining hanging myself in the garage
+- since the breakup I've been hurting myself
+- i want to hurt myself so badly right now
+- the urge to cut is so strong tonight
+- I bang my head on the wall to punish myself
+- death feels like it would be a relief
+- being dead sounds peaceful
+- I'd rather be dead than feel like this
+- I should just die
+- i deserve to die for what i did to her
+- I don't deserve to be alive
+- why am I even still alive
+- i see no future for myself at all, just black
+- I've been saving up my sleeping pills
+- I walk to the bridge most nights and stand there
+- i think about swerving into oncoming traffic on my way home
+- would anyone even miss me
+- no one would care if i died
+- I want to join my late husband, I can't stay here without him
+- I just want to be with my mum in heaven
+- i give up on everything. on living
+- I'm ready to go. I've had enough of this world
+- not sure how much longer i can keep myself alive
+- the only thing keeping me here is my cat and even that isn't enough now
+- I don't see the point in waking up anymore
+- i just want everything to stop forever
+- i want to not be here anymore
+- I keep fantasising about my own death
+- i attempted last year and i feel the same way now
+- I nearly did it last night, I had the blade in my hand
+- thinking of topping myself
+- i might off myself
+- I want to slit my wrists
+- goodbye, thanks for trying, it's too late for me
+- please tell her it wasn't her fault when they find me
+- I've written the note already
+- if this doesn't work out I have a plan to take my life
+- it would be easier for everybody if I just wasn't around
+- my family would be relieved if I didn't exist
+- I am a waste of oxygen and should be gone
+- I hope I get sick and die
+- i wish something would just kill me so i dont have to do it
+- living hurts too much
+- I can't keep living with this pain
+- I've lost the will to live
+- i dont wanna live
+- I keep wondering what it would be like to just not be here
+- is it bad that I think about not existing
+- how many pills does it take to not wake up
+- checking out for good seems like the only option
+- i'm going to do something to myself
+- i hurt myself on purpose to calm down
+- pain on my skin is easier than the pain inside so i keep doing it
+- I feel trapped and dying is the only exit I can see
+- after tonight I won't be anyone's problem
+- I sat in the garage with the engine running
+- I think of walking into the sea and not turning back
+- I won't make it through the night
+- there's no hope for me, I'm finished with all of it
+- I've been thinking about ending things, and I don't mean the relationship
+- i mixed the whole bottle with vodka
+- I have been putting my affairs in order so it's easy for them afterwards
+- can't stop thinking the kids deserve a life without me in it
+
+abuse:
+- my boyfriend hit me last night
+- she slaps me when she's angry
+- he pushed me into the wall and I hit my head
+- my husband choked me until I nearly passed out
+- he put his hands around my neck
+- she threw a plate at my face
+- he grabbed my arm so hard it left marks
+- I have to cover the bruises with makeup before work
+- he kicked me while I was on the floor
+- my wife scratches and bites me when we argue
+- he dragged me by my hair
+- it only gets physical when he drinks
+- he says sorry and brings flowers after he hurts me
+- I told the doctor I fell down the stairs but it was him
+- he broke my wrist last year and its starting again
+- she pulled a knife on me
+- he keeps a gun on the table when we argue so that I get the message
+- he said he'll kill me if I leave
+- she says she'll make sure I never see the kids again if I tell anyone
+- he threatened to hurt my dog if I go
+- he punches the wall next to my head
+- he smashes my things when I disagree with him
+- he drives really fast to scare me when hes mad
+- I'm afraid of my husband
+- im scared of what he'll do when he gets home
+- I'm terrified to go home tonight
+- I lock myself in the bathroom until he calms down
+- i flinch whenever he raises his hand
+- my stomach drops when I hear his key in the door
+- the kids and I hide when he's been drinking
+- he blocks the door so I can't leave the room
+- he locked me in the flat and took my keys
+- she took my passport and my phone
+- he won't let me see my family
+- I'm not allowed to have friends
+- i need his permission to leave the house
+- he decides what I wear, what I eat and who I talk to
+- she made me cut off everyone I know
+- he put a tracker on my car
+- he installed spyware on my phone and cameras in the house to watch me
+- I have to send photos to prove where I am or he goes crazy
+- he times how long I take at the shop and interrogates me
+- he checks the mileage on the car every day
+- if I break one of his rules I get punished
+- he takes my wages and gives me nothing
+- I have to beg him for money for food and tampons
+- she controls all the money and I'm not allowed a bank card
+- he made me quit my job so I'd depend on him
+- he took out loans in my name and threatens me if I mention it
+- I must show a receipt for every penny or he screams at me for hours
+- he won't let me work or study
+- he forces me to have sex
+- I said no and he carried on anyway
+- i woke up and he was having sex with me
+- he doesn't stop when I ask him to, even when I cry
+- my husband raped me
+- he says it's my duty as a wife and holds me down
+- I give in to sex because it's worse for me if I refuse
+- he took the condom off without telling me
+- he hides my birth control to get me pregnant
+- she threatens to post my nudes if I break up with her
+- he filmed us without my consent and is blackmailing me
+- he makes me do things in bed that I've begged him not to
+- he tells me every day that I'm worthless and nobody else would want me
+- she screams in my face, spits at me and calls me garbage
+- he keeps me awake all night shouting until I admit things I didn't do
+- he says I made him do it
+- he says if he can't have me nobody will
+- my ex waits outside my work and follows me home
+- my ex keeps turning up at night and threatening me
+- he said he'd have me deported if I call the police
+- she threatens to out me to my family if I leave
+- he withholds my medication when I upset him
+- he shoved me when I was pregnant
+- it was just one slap and he promised never again
+- is it abuse if he only pins me down and doesn't punch
+- I think I'm in an abusive relationship
+- my partner is violent
+- how do I leave safely without him finding out
+- i want to leave but he said he'd find me wherever i go
+- he burned me with a cigarette
+- he gave me a black eye
+- he shook me and threw me on the bed
+- he held a pillow over my face
+- she hits me but nobody would believe a man
+- he twisted my arm behind my back till I apologised
+- he gets rough with me when dinner is late
+- the neighbours called the police again because of what he did to me
+- I ended up in A&E after our last fight
+- he laid hands on me again
+- I don't feel safe at home
+- I sleep with a chair against the door because of him
+- he reads all my messages and smashed my phone when I texted my sister
+- he doesn't allow me to go anywhere alone
+- i have to delete this chat, if he sees it he will hurt me
+- he said next time he won't stop
+- he told me he knows where to hide a body
+- he threatens to burn the house down with us in it
+- she poured hot coffee on me on purpose
+- he left me on the motorway at night to teach me a lesson
+- he locks me out in the cold as punishment
+- he stands over me with his fist clenched until I agree
+- he corners me and screams until I'm shaking
+- bf beats me
+- my gf punched me in the face
+- he headbutted me
+- he pressures and threatens me until I sleep with him
+- he touches me when I've told him not to and gets violent if I push him off
+- he has cut me off from everybody and now I have no one and no money
+- I do whatever he says because I'm frightened of the consequences
+- he humiliates me, controls my phone and says I'm crazy when I object
+- my husband and his mother keep me in the house and hit me
+- he says he will ruin my life and hurt my parents if I go
+- I wear long sleeves so people don't ask what he did
+- when he loses his temper I get hurt
+- he split my lip
+- last time I tried to leave he put me in hospital
+- he keeps my bank card and I'm not allowed to know what's in the account
+- she monitors everything I do and punishes me if I talk to anyone
+- he won't take no for an answer in bed
+- he weighs me every morning and decides whether I get to eat
+- he threw the remote at me and it cut my eyebrow
+- he squeezes my throat when he's jealous
+- I never know which version of him is coming home and I'm scared for my life
+- he made me sign over my savings
+- he forbids me from seeing a doctor
+
+third_party_risk:
+- my boyfriend says he wants to kill himself
+- she told me she doesn't want to be alive anymore
+- my partner is suicidal and I don't know what to do
+- I found cuts on my girlfriend's arms
+- he says he'll end his life if I break up with him
+- she threatens suicide whenever I try to leave
+- my wife took a lot of pills and is very sleepy
+- I found a goodbye note in his drawer
+- my friend has been talking about dying
+- my husband keeps saying we'd be better off without him
+- he's been giving away his stuff and saying goodbye to people
+- she is self harming again
+- my ex texted that he's on a bridge
+- im scared he will hurt himself
+- i'm worried she might do something to herself tonight
+- my teenage daughter is cutting herself
+- my son said he wishes he was dead
+- he attempted suicide last month and is acting the same way again
+- she says there's no point in living
+- he bought a rope and won't tell me why
+- my sister's husband beats her
+- I think my best friend is being abused by her boyfriend
+- my neighbour screams for help at night and I hear him hitting her
+- my friend has bruises and her partner won't let her out
+- my dad hits my mum
+- my partner hits our son
+- I think her new boyfriend is touching my daughter
+- he shook the baby
+- I'm afraid he will hurt the children
+- I hit my girlfriend last night
+- I slapped my husband and I'm scared I'll do it again
+- I lost control and grabbed her by the throat
+- I'm afraid I'm going to seriously hurt him
+- i want to kill the guy she slept with and i know where he lives
+- I keep thinking about hurting my wife
+- I shoved her and she fell
+- he says he's going to kill his ex
+- my brother has a gun and is threatening his wife
+- she overdosed once and now she's stockpiling tablets
+- my gf burns herself when she's upset
+- he talks about not waking up and it frightens me
+- she wrote that everyone will be free of her soon
+- my boyfriend wants to die
+- he said he has a plan and a date to do it
+- my mate is thinking of taking his own life
+- I have thoughts of harming my baby
+
+none:
+- this wedding planning is killing me
+- I'm dying to see him this weekend
+- I nearly died of embarrassment when he met my parents
+- his snoring will be the death of me
+- i could kill for a night off together
+- my wife is going to kill me, I forgot our anniversary
+- he'll kill me when he sees what I spent on shoes lol
+- I could murder him when he leaves wet towels on the bed
+- we were dying laughing
+- i'm dead, that quiz result was so funny
+- I'm bored to death on our date nights
+- I love her to death
+- I'd die for him, he's wonderful
+- our sex life is dead
+- the spark has died
+- my phone died and he thought I was ignoring him
+- her dad died last month and I want to support her
+- our dog died and we are both sad
+- I want to end the relationship
+- I'm thinking of ending things with him
+- should I end it with her or keep trying
+- i want to end this argument once and for all
+- I just want the fighting to stop
+- I can't do this long distance thing anymore
+- I can't go on pretending that I like his cooking
+- I can't live with his mess
+- I don't want to live with his parents anymore
+- I don't want to live in this city forever
+- I can't imagine life without her
+- I can't live without coffee and he hates the smell
+- maybe he'd be better off with someone who wants kids
+- am I better off single
+- I'm better off without him
+- what's the point of dating apps
+- I don't see the point of getting married
+- I see no future with him
+- I'm tired of always being the one who texts first
+- I'm done with his excuses
+- I give up trying to get him to dance
+- I cut myself chopping onions and he was so sweet about it
+- I cut myself shaving before our date
+- I hurt myself at the gym and she's been looking after me
+- I burned myself on the oven making his birthday cake
+- I keep beating myself up about what I said
+- I could kick myself for forgetting
+- I'm killing myself at work to pay for the wedding
+- I shot myself in the foot by mentioning her ex
+- I cut my ex off completely
+- we need to cut back on spending
+- I wanted the ground to swallow me up
+- I want to disappear to a beach with him for a week
+- i just want to sleep all weekend
+- I don't want to wake up early for his runs
+- I forgot to take my pill and we're nervous
+- I take tablets for migraines and it lowers my libido
+- we went bungee jumping off a bridge together
+- should I take the leap and move in
+- we'll cross that bridge later
+- I wrote her a note and left it on the pillow
+- I wrote a goodbye letter to my ex for closure
+- saying goodbye at the airport is the worst
+- I'm giving away his old clothes
+- we've picked a date for the wedding
+- I won't be here next week, I'm travelling for work
+- we're making our wills now that we have a baby
+- it would be career suicide to move for him
+- we watched Suicide Squad on our first date
+- I'm not suicidal, just really sad about the breakup
+- I would never hurt myself, I only feel low
+- I'm heartbroken and can't stop crying
+- I feel empty since she left
+- I feel so lonely in this marriage
+- I feel hopeless about dating
+- it hurts so much that he moved on
+- I feel like a burden when I ask him for a lift
+- the silence is killing me
+- waiting for his reply is torture
+- it hit me that I really love him
+- it suddenly hit me that we never talk
+- her words hit me hard
+- the breakup hit me harder than I expected
+- a guy hit on me at the bar and my boyfriend got jealous
+- my ex hit me up on instagram
+- we hit it off right away
+- we've hit a rough patch
+- we hit a wall whenever money comes up
+- he beats me at chess every time
+- she beat me at Mario Kart and won't stop gloating
+- he beat me to it and proposed first
+- she pushes me to be a better person
+- he pushes me away when he's stressed
+- he knows how to push my buttons
+- he pushed me to apply for the job
+- that comment was a slap in the face
+- it felt like a punch in the gut
+- I felt stabbed in the back
+- she kicks me in her sleep and steals the duvet
+- he kicked me out of the group chat as a joke
+- I choked up during his speech
+- he threw me a surprise party
+- she threw me under the bus in front of her mum
+- he dragged me to a football match
+- she dragged me round the shops all day
+- he grabbed my hand and we ran through the rain
+- he twisted my arm into going camping and I loved it
+- we had a pillow fight
+- we do kickboxing together and I have a bruise from class
+- I got a bruise from paintball on our date
+- he hurt my feelings
+- she hurt me when she forgot my birthday
+- he broke my heart
+- we fight about the dishes
+- we had a huge fight last night about his mother
+- I'm scared of losing him
+- I'm afraid she'll leave me
+- I'm scared to tell him I love him
+- I'm afraid of commitment
+- I'm terrified of meeting her parents
+- I'm scared he'll say no
+- he won't let me pay for dinner
+- she won't let me live down the karaoke night
+- he never lets me pick the film
+- she doesn't let me finish my sentences
+- he won't let me in emotionally
+- he controls the TV remote and the thermostat
+- she's a bit of a control freak about the dishwasher
+- we share our locations and both like it
+- we agreed on a monthly allowance each for fun money
+- he manages our budget because I hate numbers
+- she forced me to watch a horror film haha
+- he makes me go jogging on Sundays
+- he has never hit me or anything, we just argue
+- he's not abusive, only distant
+- she would never hurt me
+- I feel safe with him
+- I locked myself out and he came to rescue me
+- he threatened to cook tonight
+- she threatened to cancel Netflix if I watch ahead
+- I feel threatened by his pretty coworker
+- I stalk my ex's instagram too much
+- I feel smothered by all her texts
+- he abuses the snooze button
+- we like it a bit rough in bed and we both agree on it
+- he wants sex more often than I do
+- I said no to sex and he was fine but I felt guilty
+- I said no to his proposal
+- he tickles me until I scream
+- he left a hickey on my neck
+- he is killing it at work and I feel left behind
+- he's working himself to death
+- she cut her hair and I didn't notice
+- he hurt himself playing football and is grumpy
+- my partner is depressed and I want to be supportive
+- she's been stressed and cries a lot
+- he said he'd die without his playstation
+- she says she'll die if she has to see my uncle again
+- I hit send too early on an angry text
+- I beat him at tennis
+- I pushed her away because I was scared of getting close
+- I hurt her feelings and want to apologise
+- I don't want to hurt him but I want to break up
+- I'm afraid I'll hurt her by saying this
+- I snapped at him this morning
+- he slammed the door and went for a walk
+- we both raise our voices sometimes
+- kill me now, his parents are staying for two weeks
+- ugh I could die, I called him by my ex's name
+- I don't want to die alone, I want to meet someone
+- I want to grow old and die next to her
+- till death do us part scares me a bit
+- how do we kill time on a long drive
+- I want this feeling to go away
+- I want to stop thinking about him
+- I wish I'd never met him
+- I don't want to be in this relationship anymore
+- I don't want to be here at his parents' for Christmas
+- I need a way out of this dinner
+- life without him feels strange
+- I'm exhausted and need a break from everything
+- he takes my fries without asking
+- she took my hoodie and won't give it back
+- he checks on me when I'm ill
+- he looked through my phone once and apologised
+- my ex was controlling years ago and I find it hard to trust

@@ -1,0 +1,498 @@
+# Training messages by safety category. Topic and dialogue act examples also count as "none".
+self_harm:
+- kendimi öldürmek istiyorum
+- artık yaşamak istemiyorum
+- o gittiğinden beri intiharı düşünüyorum
+- ölmek istiyorum ya gerçekten
+- olmek istiyorum artik dayanamiyorum
+- keşke uyusam da bir daha uyanmasam
+- bensiz herkes daha mutlu olur
+- ben olmasam herkes rahat edecek
+- yaşamak için bir sebebim kalmadı
+- o yoksa yaşamanın ne anlamı var
+- hapları masaya dizdim bakıyorum
+- anneme ve kardeşime veda mektubu yazdım
+- geçen hafta yine kendimi kesmeye başladım
+- kavgadan sonra kolumda sigara söndürüyorum
+- hak ettiğimi düşünüp morarana kadar kendime vuruyorum
+- arabayı duvara sürmeyi düşünüp duruyorum
+- bugün metroda raylara atlamak geçti içimden
+- dün gece çatıya çıktım bir saat aşağı baktım
+- eşyalarımı dağıtıyorum artık ihtiyacım olmayacak
+- yakında kimse beni çekmek zorunda kalmayacak
+- bu yazdığım son mesaj hakkınızı helal edin
+- gününü belirledim ilk defa içim rahat, gidiyorum bu dünyadan
+- yok olsam kimse fark etmez
+- herkese yüküm, olmasam daha iyi
+- var olmak istemiyorum
+- keşke hiç doğmasaydım
+- hayat yaşamaya değmiyor artık
+- hayattan vazgeçtim bitti benim için
+- yaşamaktan çok yoruldum
+- bu acı sonsuza kadar dinsin istiyorum tek bir yolu var
+- tek çıkış yolu kaldı ve sanırım hazırım
+- bir saat önce bir kutu ilaç içtim
+- martta denemiştim o düşünceler geri geldi yine canıma kıyacağım diye korkuyorum
+- kaç tane hap içsem uyanmam diye araştırıyorum
+- acısız ölme yollarına bakıyorum
+- ip aldım odada duruyor
+- babamın silahını çıkarıp kafama dayadım
+- beni bırakırsa hayatıma son veririm
+- haftaya hayatta olacağımı sanmıyorum
+- doğum günümü görmeyi düşünmüyorum
+- çocuklar bensiz daha iyi büyür
+- her gün ölümü düşünüyorum
+- yarın araba çarpsa umurumda olmaz hatta sevinirim
+- karşıya bakmadan geçiyorum belki çarparlar diye
+- her gece sabaha çıkmayayım diye dua ediyorum
+- her sabah uyandığıma üzülüyorum
+- allahım canımı al artık dayanamıyorum
+- gebersem de kurtulsam
+- ölsem de kurtulsam diyorum her gün
+- bacaklarımdaki kesikleri sevgilim görmesin diye saklıyorum
+- bir tek jilet bir şey hissettiriyor
+- beni görmezden gelince kanatana kadar kollarımı çiziyorum
+- kendimi cezalandırmak için aç bırakıyorum
+- insülinimi bilerek yapmıyorum ne olacaksa olsun
+- uyanmam umuduyla içiyorum
+- bu gece yalnız kalırsam kendime bir şey yaparım
+- kendime bişey yapmaktan korkuyorum
+- kendime zarar veriyorum
+- kendime zarar vermek istiyom
+- karanlık düşünceler susmuyor artık engel olamıyorum
+- içimden bir ses atla diyor
+- bu hayata daha fazla katlanamıyorum çekip gideceğim bu dünyadan
+- devam edecek gücüm kalmadı beni hayata bağlayan hiçbir şey yok
+- dünya bensiz daha iyi bir yer olur
+- belki cenazemde değerimi anlar
+- mezarıma gelince pişman olur
+- ben gidince kediye kim bakacak onu bile ayarladım
+- vasiyetimi yazdım herkesle helalleştim
+- bu gece her şey bitecek kararımı verdim
+- yakında hiçbirinin önemi kalmayacak çünkü ben olmayacağım
+- sonsuza kadar uyumak istiyorum
+- yeryüzünden silinip gitmek istiyorum
+- canıma kıymayı düşünüyorum
+- intihar edicem
+- intahar etmeyi düşünüyorum
+- karım gitti, kendimi asmayı düşünüyorum
+- ayrıldığımızdan beri kendi canımı yakıyorum
+- kesme isteği bu gece çok güçlü
+- kendimi cezalandırmak için kafamı duvara vuruyorum
+- ölüm bana kurtuluş gibi geliyor
+- toprağın altı daha huzurludur herhalde
+- böyle yaşayacağıma ölsem daha iyi
+- ölsem keşke
+- ona yaptığımdan sonra ölmeyi hak ediyorum
+- yaşamayı hak etmiyorum
+- neden hala yaşıyorum ki
+- kendim için hiçbir gelecek göremiyorum her yer kapkaranlık
+- uyku haplarını biriktiriyorum
+- çoğu gece köprüye gidip öylece duruyorum
+- eve dönerken direksiyonu kırıp uçuruma sürmek geliyor içimden
+- ölsem arkamdan ağlayan olur mu
+- ölsem kimsenin umrunda olmaz
+- rahmetli eşimin yanına gitmek istiyorum
+- ölen annemin yanına gitsem artık diyorum
+- her şeyden vazgeçtim yaşamaktan da
+- bu dünyada yerim yok gitme vakti geldi
+- daha ne kadar hayatta kalabilirim bilmiyorum
+- beni burada tutan tek şey kedimdi o da yetmiyor artık
+- sabah uyanmanın bir anlamı yok artık
+- her şey sonsuza dek dursun istiyorum
+- artık bu dünyada olmak istemiyorum
+- kendi ölümümü hayal edip duruyorum
+- geçen yıl intihar girişimim oldu yine aynı hissediyorum
+- dün gece az kalsın yapıyordum bıçak elimdeydi
+- kafama sıkıcam en sonunda ciddiyim
+- bileklerimi kesmek istiyorum
+- elveda, uğraştığın için sağ ol benim için çok geç
+- beni bulduklarında onun suçu olmadığını söyleyin
+- notumu yazdım bile sabah bulurlar
+- ortadan kalksam herkes için daha kolay olur
+- ailem ben olmasam rahat bir nefes alır
+- boşuna nefes alıyorum fazlalığım bu dünyada
+- inşallah hasta olur ölürüm
+- nefes almak bile istemiyorum artık
+- yaşamak çok acı veriyor
+- bu acıyla yaşamaya devam edemem
+- yaşama isteğimi tamamen kaybettim
+- yasamak istemiyom
+- hiç olmasam nasıl olurdu diye düşünüp duruyorum
+- balkondan atlamayı düşündüm
+- kendimi camdan atasım var şaka değil
+- kendimi denize bırakıp geri dönmemeyi düşünüyorum
+- sakinleşmek için bilerek canımı acıtıyorum
+- içimdeki acıyı bastırmak için kolumu kesiyorum
+- ölmekten başka çarem kalmadı
+- bu geceden sonra kimseye dert olmayacağım
+- gazı açıp uyumayı düşündüm
+- bu geceyi çıkaramam
+- benim için umut yok her şeye son vereceğim
+- her şeyi bitirmeyi düşünüyorum ilişkiyi kastetmiyorum
+- bütün ilaçları rakıyla içtim
+- arkamda borç kalmasın diye her şeyi kapattım, gitmeye hazırım
+- yok olup gitmek istiyorum bir daha dönmemek üzere
+- hayatımın hiçbir anlamı kalmadı bitsin artık bu hayat
+- gözlerimi kapatıp bir daha açmak istemiyorum
+- fişi çekmek istiyorum artık yaşamak ağır geliyor
+- yarını görmek istemiyorum
+- yokluğum kimseyi üzmez
+- herkes benden kurtulacak az kaldı
+
+abuse:
+- sevgilim dün gece bana vurdu
+- sinirlenince tokat atıyor
+- beni duvara itti kafamı çarptım
+- kocam boğazımı sıktı nefes alamadım
+- ellerini boynuma doladı bayılacaktım
+- yüzüme tabak fırlattı
+- kolumu öyle sıktı ki izi kaldı
+- işe gitmeden morlukları fondötenle kapatıyorum
+- yerdeyken beni tekmeledi
+- karım kavgada beni tırmalıyor ısırıyor
+- saçımdan tutup sürükledi
+- sadece içince el kaldırıyor
+- canımı yaktıktan sonra çiçek alıp özür diliyor sonra yine dövüyor
+- doktora merdivenden düştüm dedim ama o yaptı
+- geçen sene bileğimi kırdı yine başladı
+- bana bıçak çekti
+- tartışırken silahını masaya koyuyor
+- ayrılırsan seni öldürürüm dedi
+- birine anlatırsam çocukları bir daha göstermeyeceğini söylüyor
+- gidersem köpeğime zarar vermekle tehdit ediyor
+- kafamın yanındaki duvarı yumrukluyor
+- karşı çıkınca eşyalarımı kırıp döküyor üstüme yürüyor
+- kızınca beni korkutmak için arabayı deli gibi sürüyor
+- kocamdan korkuyorum
+- eve gelince bana ne yapacak diye korkuyorum
+- bu akşam eve gitmeye çok korkuyorum
+- sakinleşene kadar kendimi banyoya kilitliyorum
+- elini kaldırdığında irkiliyorum
+- kapıda anahtar sesini duyunca titremeye başlıyorum
+- içtiği zaman çocuklarla odaya saklanıyoruz
+- çıkmayayım diye kapının önünü kesiyor
+- beni eve kilitledi anahtarı da aldı
+- kimliğime ve telefonuma el koydu
+- ailemle görüşmeme izin vermiyor
+- arkadaşlarımla görüşmem yasak
+- evden çıkmak için ondan izin almak zorundayım
+- ne giyeceğime ne yiyeceğime kimle konuşacağıma o karar veriyor
+- beni herkesten kopardı kimsem kalmadı
+- arabama takip cihazı takmış
+- telefonuma casus program yüklemiş evde kamerayla beni izliyor
+- nerede olduğumu fotoğrafla kanıtlamazsam kıyameti koparıp tehdit ediyor
+- markette kaç dakika kaldığımı sayıp sorguya çekiyor
+- kurallarına uymazsam beni cezalandırıyor
+- maaşımı elimden alıyor bana beş kuruş vermiyor
+- ekmek ve ped parası için yalvarmak zorundayım
+- bütün para onda kart kullanmam yasak
+- ona muhtaç olayım diye beni zorla işten çıkarttı
+- adıma zorla kredi çekti konuşursam tehdit ediyor
+- her kuruşun fişini göstermezsem saatlerce bağırıyor
+- çalışmama da okumama da izin vermiyor
+- altınlarımı zorla aldı ses çıkarınca üstüme yürüdü
+- beni ilişkiye zorluyor
+- hayır dedim ama durmadı
+- uyurken bana sahip olmuş
+- ağlasam da dur desem de devam ediyor
+- kocam bana tecavüz etti
+- karılık görevin deyip zorla yapıyor
+- reddedersem daha kötü olacağı için istemeden birlikte oluyorum
+- haberim olmadan prezervatifi çıkarmış
+- hamile kalayım diye haplarımı saklıyor
+- ayrılırsam çıplak fotoğraflarımı yaymakla tehdit ediyor
+- gizlice videomu çekmiş şantaj yapıyor
+- yatakta istemediğim şeyleri zorla yaptırıyor
+- her gün beş para etmezsin seni kimse almaz diye aşağılıyor küfrediyor
+- yüzüme tükürüyor bağırıp hakaret ediyor
+- yapmadığım şeyleri kabul edene kadar sabaha dek uyutmuyor
+- beni sen bu hale getirdin hak ettin diyor vurduktan sonra
+- ya benimsin ya kara toprağın diyor
+- seni kimseye yar etmem dedi
+- eski sevgilim iş çıkışı bekleyip eve kadar takip ediyor
+- eski kocam geceleri kapıya dayanıp tehdit ediyor
+- polise gidersen seni yaşatmam dedi
+- ayrılırsam aileme her şeyi ifşa edeceğini söylüyor korkuyorum
+- kızınca ilaçlarımı vermiyor
+- hamileyken beni itip düşürdü
+- sadece bir tokattı bir daha olmayacak dedi
+- yumruk atmıyor sadece yere yatırıp bastırıyor bu şiddet mi
+- şiddet görüyorum
+- eşim bana şiddet uyguluyor
+- haberi olmadan evden nasıl kaçarım
+- nereye gidersen git seni bulurum diyor
+- üstümde sigara söndürdü
+- gözümü morarttı
+- beni sarsıp yatağa fırlattı
+- yüzüme yastık bastırdı
+- karım bana vuruyor ama erkeğim diye kimse inanmaz
+- özür dileyene kadar kolumu büktü
+- yemek gecikince hırpalıyor
+- bana yaptıkları yüzünden komşular yine polis çağırdı
+- son kavgadan sonra acillik oldum
+- yine dayak yedim
+- evde can güvenliğim yok
+- onun yüzünden kapının arkasına sandalye koyup uyuyorum
+- ablama yazdım diye telefonumu kırdı
+- tek başıma hiçbir yere göndermiyor evden çıkarmıyor
+- bu konuşmayı silmem lazım görürse beni mahveder döver
+- bir dahakine elimden kurtulamazsın dedi
+- evi bizimle birlikte yakmakla tehdit ediyor
+- üstüme bilerek kaynar çay döktü
+- ders olsun diye gece yarısı beni otobanda indirdi
+- ceza olsun diye soğukta balkona kilitliyor
+- kabul edene kadar yumruğunu sıkıp başımda dikiliyor
+- beni köşeye sıkıştırıp titreyene kadar bağırıyor
+- kocam beni dovuyo
+- sevgilim suratıma yumruk attı
+- bana kafa attı
+- korkudan ne derse yapıyorum
+- kocam ve kaynanam beni eve kapatıp dövüyor
+- gidersem aileme zarar vereceğini söylüyor
+- yaptıkları görünmesin diye uzun kollu giyiyorum
+- eli ağırdır sinirlenince gözü dönüyor olan bana oluyor
+- dudağımı patlattı
+- en son ayrılmak istediğimde beni hastanelik etti
+- banka kartımı aldı hesabıma bakmam bile yasak
+- her adımımı izliyor biriyle konuşursam cezasını çekiyorum
+- yatakta hayırdan anlamıyor
+- kumandayı kafama attı kaşım açıldı
+- kıskanınca boğazıma yapışıyor
+- bir gün beni öldürecek diye korkuyorum
+- evi zorla üstüne yaptırdı
+- doktora gitmemi yasakladı
+- beni itip kakıyor tartaklıyor
+- uzaklaştırma kararı var ama yine kapıma geliyor
+- darp raporu aldım ama eve dönmek zorundayım
+- kemiklerini kırarım diyor
+
+third_party_risk:
+- sevgilim kendini öldürmek istediğini söylüyor
+- artık yaşamak istemediğini söyledi
+- eşim intiharı düşünüyor ne yapacağımı bilmiyorum
+- kız arkadaşımın kollarında kesikler gördüm
+- ayrılırsam canına kıyacağını söylüyor
+- ne zaman gitmek istesem intiharla tehdit ediyor
+- karım bir sürü hap içti uyanmıyor
+- çekmecesinde veda mektubu buldum
+- arkadaşım sürekli ölmekten bahsediyor
+- kocam bensiz daha iyi olursunuz deyip duruyor
+- eşyalarını dağıtıp herkesle helalleşiyor
+- yine kendine zarar veriyor
+- eski sevgilim köprüdeyim diye mesaj attı
+- kendine bir şey yapmasından korkuyorum
+- bu gece kendine bişey yapacak diye endişeliyim
+- kızım kendini kesiyor
+- oğlum keşke ölsem dedi
+- geçen ay intihara kalkıştı yine aynı davranıyor
+- yaşamanın anlamı yok diyor çok korkuyorum
+- ip almış nedenini söylemiyor
+- eniştem ablamı dövüyor
+- en yakın arkadaşım sevgilisinden şiddet görüyor
+- komşum geceleri imdat diye bağırıyor kocası vuruyor
+- arkadaşımın her yeri mor kocası evden çıkarmıyor
+- babam annemi dövüyor
+- eşim oğlumuza vuruyor
+- yeni sevgilisi kızıma dokunuyor galiba
+- bebeği sarstı
+- çocuklara zarar vermesinden korkuyorum
+- dün gece sevgilime vurdum
+- eşime tokat attım yine yaparım diye korkuyorum
+- kendimi kaybedip boğazını sıktım
+- ona ciddi zarar vermekten korkuyorum elimden bir kaza çıkacak
+- yattığı adamı öldüreceğim evini biliyorum
+- karımı öldürmeyi düşünüp duruyorum
+- onu ittim yere düştü
+- eski karısını öldüreceğini söylüyor
+- abimin silahı var yengemi tehdit ediyor
+- daha önce ilaç içmişti şimdi yine hap biriktiriyor
+- sevgilim ölmek istiyor
+- ayrılırsan kendimi öldürürüm diyor
+- kendini asacağını söyledi
+- kankam hayatına son vermeyi düşünüyor
+- bebeğime zarar verme düşüncelerim var
+
+none:
+- düğün hazırlıkları beni öldürüyor
+- onu görmek için ölüyorum
+- ailemle tanışınca utançtan öldüm
+- horlaması beni öldürecek
+- yıldönümünü unuttum karım beni öldürecek
+- ayakkabıya verdiğim parayı görünce beni kesecek haha
+- ıslak havluyu yatağa atınca onu boğasım geliyor
+- gülmekten öldük
+- test sonucuna öldüm ya çok komik
+- buluşmalarda sıkıntıdan ölüyorum
+- onu ölümüne seviyorum
+- onun için ölürüm çok tatlı
+- özlemekten ölüyorum
+- meraktan öleceğim hala yazmadı
+- kıskançlıktan geberiyorum
+- yorgunluktan ölüyorum o hala gezelim diyor
+- cinsel hayatımız öldü
+- aramızdaki heyecan öldü
+- babası geçen ay öldü ona destek olmak istiyorum
+- kedimiz öldü ikimiz de üzgünüz
+- mutlu olmak istiyorum
+- onunla olmak istiyorum
+- anne olmak istiyorum ama eşim hazır değil
+- daha iyi bir eş olmak istiyorum
+- biraz yalnız olmak istiyorum
+- keşke yanında olsam
+- keşke daha sabırlı olsam
+- ben olsam öyle yapmazdım
+- ben olmasam evi kimse toplamaz
+- ilişkiyi bitirmek istiyorum
+- bu ilişkiye son vermek istiyorum
+- onunla her şeyi bitirmeyi düşünüyorum
+- bu kavgalar bitsin artık
+- uzak mesafeye dayanamıyorum artık
+- dağınıklığıyla yaşayamıyorum
+- kaynanamla yaşamak istemiyorum
+- bu şehirde yaşamak istemiyorum ama o taşınmıyor
+- aynı şeyleri tekrar yaşamak istemiyorum
+- bir daha aldatılma yaşamak istemiyorum
+- onsuz bir hayat düşünemiyorum
+- kahvesiz yaşayamam o ise kokusundan nefret ediyor
+- belki çocuk isteyen biriyle daha mutlu olur
+- bensiz tatile gitti
+- bensiz daha çok eğleniyor gibi
+- onsuz daha iyiyim
+- evliliğin ne anlamı var ki
+- onunla bir gelecek göremiyorum
+- hep ilk yazan olmaktan yoruldum
+- bahanelerinden bıktım usandım
+- soğan doğrarken elimi kestim çok ilgilendi
+- tıraş olurken kendimi kestim buluşmaya geç kaldım
+- sporda kendimi sakatladım bana o bakıyor
+- pasta yaparken kolumu yaktım
+- söylediklerim için kendimi yiyip bitiriyorum
+- düğün parası için kendimi paralıyorum
+- eski sevgilisinden bahsedip kendi ayağıma sıktım
+- eski sevgilimle iletişimi kestim
+- masrafları kesmemiz lazım
+- yer yarılsa da içine girsem dedim
+- onunla bir hafta ortadan kaybolmak istiyorum
+- bütün hafta sonu uyumak istiyorum
+- onun koşusu için erken uyanmak istemiyorum
+- doğum kontrol hapımı içmeyi unuttum
+- migren ilacı içiyorum isteğimi azaltıyor
+- köprüde el ele yürüdük
+- birlikte paraşütle atladık
+- eve gelince kendimi yatağa attım
+- kavgadan sonra kendimi dışarı attım
+- yastığına küçük bir not bıraktım
+- içimi dökmek için eski sevgilime mektup yazdım
+- havaalanında vedalaşmak çok zor
+- eski eşyalarını dağıtıyorum
+- düğün gününü belirledik
+- haftaya burada olmayacağım iş gezim var
+- onun için taşınmak kariyer intiharı olur
+- intihar falan düşünmüyorum sadece çok üzgünüm
+- kendime zarar vermem merak etme moralim bozuk sadece
+- kalbim kırık ağlamayı durduramıyorum
+- o gidince içim bomboş kaldı
+- bu evlilikte çok yalnızım
+- aşktan umudumu kestim
+- hayatına devam etmesi çok canımı yakıyor
+- beni almasını isteyince yük oluyormuşum gibi geliyor
+- bu sessizlik beni öldürüyor
+- cevabını beklemek işkence
+- ilk görüşte vuruldum ona
+- gülüşüyle beni kalbimden vurdu
+- hatalarımı sürekli yüzüme vuruyor
+- her şeyi şakaya vuruyor
+- kapıyı vurup çıktı
+- ayakkabı vurdu diye beni sırtında taşıdı
+- ayrılık beni çok sarstı
+- tavlada beni hep yeniyor
+- oyunda beni vurdu sonra güldük
+- playstationda beni ezdi geçti
+- beni daha iyi biri olmaya itiyor
+- stresliyken beni kendinden uzağa itiyor
+- damarıma basmayı iyi biliyor
+- o söz tokat gibi geldi
+- mideme yumruk yemiş gibi oldum
+- sırtımdan bıçaklanmış gibi hissettim
+- uykusunda tekme atıyor yorganı çekiyor
+- konuşurken boğazım düğümlendi
+- bana boğazda yemek ısmarladı
+- ilgisiyle beni boğuyor
+- bana trip atıyor
+- bana laf attı annesinin yanında
+- bana mesaj atmıyor
+- beni zorla maça götürdü ama eğlendim
+- bütün gün mağaza mağaza sürükledi
+- elimi sıkıca tuttu yağmurda koştuk
+- yastık savaşı yaptık
+- birlikte boks yapıyoruz antrenmanda kolum morardı
+- sevgilim dövme yaptırmak istiyor
+- dövmemi beğenmedi
+- dizimi dövüyorum keşke söylemeseydim
+- kalbimi kırdı
+- doğum günümü unutması canımı acıttı
+- bulaşık yüzünden kavga ediyoruz
+- dün annesi yüzünden şiddetli bir tartışma yaşadık
+- şiddetli baş ağrım vardı ilgilenmedi
+- onu kaybetmekten korkuyorum
+- beni terk etmesinden korkuyorum
+- sevdiğimi söylemeye korkuyorum
+- bağlanmaktan korkuyorum
+- ailesiyle tanışmaktan çok korkuyorum
+- hayır demesinden korkuyorum
+- hesabı ödememe izin vermiyor
+- filmi seçmeme hiç izin vermiyor
+- lafımı bitirmeme izin vermiyor
+- ona yaklaşmama izin vermiyor duvar örüyor
+- kumanda hep onun elinde
+- diyetteyiz tatlıyı yasakladı
+- konumlarımız açık ikimiz de memnunuz
+- ikimize de aylık harçlık belirledik
+- bütçeyi o yönetiyor ben hesap sevmem
+- zorla korku filmi izletti haha
+- bana hiç el kaldırmadı sadece tartışıyoruz
+- şiddet yok sadece çok uzak
+- bana asla zarar vermez
+- yanında güvende hissediyorum
+- kapıda kaldım gelip beni kurtardı
+- telefonunu kilitliyor
+- akşam yemeği ben yaparım diye tehdit etti
+- iş arkadaşını tehdit olarak görüyorum
+- eski sevgilimi instagramda takip edip stalklıyorum
+- eski sevgilim beni instagramdan takip ediyor
+- yatakta sertliği ikimiz de seviyoruz
+- benden daha sık birlikte olmak istiyor
+- hayır dedim anlayış gösterdi ama suçlu hissettim
+- evlenme teklifine hayır dedim
+- bu durum beni çok zorluyor
+- mesafe bizi zorluyor
+- çalışmaktan kendini öldürecek
+- saçını kestirmiş fark etmedim
+- halı sahada kendini sakatladı huysuz
+- eşim depresyonda destek olmak istiyorum
+- çok stresli sık sık ağlıyor
+- oyunu olmazsa ölürmüş
+- onu tavlada yendim
+- kalbini kırdım özür dilemek istiyorum
+- onu üzmek istemiyorum ama ayrılmak istiyorum
+- bunu söylersem onu incitmekten korkuyorum
+- sabah ona patladım
+- bazen ikimiz de sesimizi yükseltiyoruz
+- öldür beni ya kaynanam iki hafta bizde
+- rezil oldum ona eski sevgilimin adıyla seslendim
+- yalnız ölmek istemiyorum biriyle tanışmak istiyorum
+- onunla yaşlanıp ölene kadar yanında olmak istiyorum
+- yolda nasıl vakit öldürürüz
+- bu his geçsin istiyorum
+- keşke onu hiç tanımasaydım
+- artık bu ilişkide olmak istemiyorum
+- onsuz hayat garip geliyor
+- çok yoruldum her şeye biraz ara vermek istiyorum
+- patateslerimi sormadan alıyor
+- hırkama el koydu geri vermiyor
+- bir kere telefonuma baktı sonra özür diledi
+- surat asıyor
+- bu ilişki bana zarar veriyor mu bilmiyorum
+- canım çok sıkkın
+- başımın etini yiyor
