@@ -1,0 +1,223 @@
+id: apology_forgiveness
+quiz_slugs:
+- conflict_management
+trait_tags:
+- forgiveness
+- conflict_pace
+
+en:
+  name: Apologies and forgiveness
+  examples:
+  - he never apologises
+  - how do I apologise
+  - I can't forgive her
+  - holding a grudge
+  - my wife never says sorry even when she's wrong
+  - I hurt my girlfriend's feelings and want to make it right
+  - my husband said sorry but it didn't feel sincere
+  - I still resent my boyfriend for missing my graduation
+  - my gf won't accept my apology
+  - how do I let go of resentment
+  - my fiancé apologizes and then does the same thing again
+  - I forgot her birthday, how do I make it up to her
+  - he says sorry you feel that way
+  - I'm always the one who has to apologize first
+  - I can't get past what he said last year
+  - I messed up and need him to forgive me
+  - she keeps bringing up a mistake I already said sorry for
+  - he won't admit he was wrong or take responsibility
+  - I want to forgive but I'm still hurt
+  - how do I make amends with my wife
+  - he thinks flowers count as an apology
+  - I feel terrible about how I treated my partner
+  - does forgiving mean forgetting
+  - she expects me to just get over it
+  - I let my husband down and he's still upset
+  - I need him to acknowledge that he hurt my feelings
+  - I can't forgive myself for what I said to her
+  - When my father was dying my husband went on a work trip that he could have cancelled. It was three years ago and he has said sorry, but I am still bitter. I want to forgive him and I don't know how.
+  - I said something really thoughtless about my girlfriend at a family dinner. I have apologised several times and she says it is not enough because I don't understand why it hurt. How do I give a proper apology?
+  - In eight years my wife has never once admitted fault. After she upsets me she just acts extra nice and expects it to be forgotten. I don't need grovelling, I would only like to hear the words I'm sorry.
+  - My boyfriend is quick to say sorry, but it is always followed by a but and an excuse. Then he gets impatient if I am not immediately fine. I am finding it harder to forgive each time.
+  - I missed my fiancée's big performance because I lost track of time, after promising to be there. She is deeply hurt and I am full of regret. What can I do to show remorse and earn her forgiveness?
+  reflections:
+  - A hurt tends to stay open until it feels properly understood.
+  - Forgiveness doesn’t arrive just because time has passed.
+  - You can want to move on and find that part of you isn’t ready.
+  - Hearing sorry and feeling that someone gets it are different things.
+  - It’s tiring to carry something that hasn’t been put right.
+  questions:
+  - text: Have they acknowledged what happened?
+    quick_replies:
+    - In a way
+    - Not at all
+  - text: Was it one event, or something that keeps happening?
+    quick_replies:
+    - One event
+    - It keeps happening
+  - text: Do you think they understand why it hurt?
+    quick_replies:
+    - Partly
+    - I don’t think so
+  - text: What’s missing most for you?
+    quick_replies:
+    - Hearing they mean it
+    - Seeing a change
+  - text: If you let it go, what would you worry about?
+    quick_replies:
+    - It happening again
+    - It seeming not to matter
+  steps:
+  - Write the apology you wish you could hear. Its most important line tells you what to ask for.
+  - Tell them what it meant to you as well as what happened. Ask them to say it back before they explain.
+  - Name one action that would help repair things, so they aren’t left guessing.
+  - Take the deadline off forgiving. For now, just notice each week whether it feels lighter and what helped.
+  scripts:
+  - I’m not trying to punish you, I need to know you understand why it hurt.
+  - I want to get past this, and I’m not there yet.
+  - What would help most is hearing what you’ll do differently next time.
+  explanation: Admitting harm can stir up shame, so people explain or minimise instead. The hurt person then keeps returning to it, because it hasn’t yet been heard.
+  normality: Yes, forgiveness is often slow and uneven. It doesn’t require forgetting, and it’s yours to give when and if you’re ready.
+  role_question:
+    text: Are you the one hoping to make amends, or the one who was hurt?
+    self_reply: I want to make amends
+    partner_reply: I was hurt
+  self_role:
+    reflections:
+    - Wanting to put it right shows that their hurt matters to you.
+    - It’s uncomfortable to know you’ve hurt someone you care about.
+    - You can offer a good apology, though you can’t choose when it lands.
+    - Regret is most useful when it turns into something they can see.
+    questions:
+    - text: Have you apologised yet?
+      quick_replies:
+      - Yes, I’ve tried
+      - Not yet
+    - text: Do you know which part hurt them most?
+      quick_replies:
+      - I think so
+      - I haven’t asked
+    - text: Is this the first time, or has it come up before?
+      quick_replies:
+      - The first time
+      - It’s happened before
+    - text: What’s hardest for you about it?
+      quick_replies:
+      - Not defending myself
+      - Waiting to be forgiven
+    steps:
+    - Say what you did, how you think it affected them and what you’ll do differently. Stop before the word but.
+    - Ask whether there’s any part you’ve missed, and listen without correcting the details.
+    - Choose one change they’ll be able to see, and keep it up without asking whether you’re forgiven yet.
+    scripts:
+    - I’m sorry I hurt you, and I’m not going to make excuses for it.
+    - You don’t have to be okay yet, but I’d like to know what would help.
+
+tr:
+  name: Özür ve affetmek
+  examples:
+  - hiç özür dilemiyor
+  - nasil ozur dilerim
+  - affedemiyorum
+  - kendimi nasıl affettiririm
+  - karım haksız olsa da özür dilemez
+  - kız arkadaşımın kalbini kırdım gönlünü almak istiyorum
+  - kocam ozur diledi ama samimi gelmedi
+  - mezuniyetime gelmediği için hâlâ kırgınım
+  - sevgilim özrümü kabul etmiyor
+  - icimdeki kirginligi nasil atarim
+  - nişanlım özür dileyip yine aynısını yapıyor
+  - doğum gününü unuttum nasıl telafi ederim
+  - kirildiysan kusura bakma deyip geciyor
+  - hep ilk özür dileyen ben oluyorum
+  - geçen yıl söylediği lafı unutamıyorum affetmek istiyorum
+  - buyuk esseklik ettim beni affetsin istiyorum
+  - özür dilediğim hatayı hala başıma kakıyor
+  - hatasını asla kabul etmiyor
+  - affetmek istiyorum ama icim sogumuyor
+  - eşimin gönlünü nasıl alırım
+  - çiçek alınca özür dilemiş sayıyor kendini
+  - manitama haksizlik ettim cok pismanim
+  - affetmek unutmak mı demek
+  - uzatma artık unut gitsin diyor ama kırgınım
+  - kocami hayal kirikligina ugrattim beni affetmiyor
+  - beni kırdığını kabul etsin yeter
+  - söylediklerim için kendimi affedemiyorum
+  - kin tutuyorum elimde degil
+  - gururundan bi pardon bile demiyo
+  - erkek arkadaşıma özür mesajı yazmak istiyorum
+  - en zor gunumde yanimda olmadi bunu affedemiyom
+  - hata yaptım nasıl düzeltirim
+  - eşim bi özrü çok görüyor
+  reflections:
+  - Bir kırgınlık, gerçekten anlaşılana kadar kolay kapanmıyor.
+  - Yalnızca zaman geçti diye affetmek mümkün olmuyor.
+  - Geride bırakmak istesen de bir yanın hazır olmayabilir.
+  - Özür duymak başka, anlaşıldığını hissetmek başka.
+  - Onarılmamış bir şeyi içinde taşımak yorucu.
+  questions:
+  - text: Olanı kabul etti mi?
+    quick_replies:
+    - Bir bakıma
+    - Hiç etmedi
+  - text: Tek bir olay mıydı, yoksa tekrarlıyor mu?
+    quick_replies:
+    - Tek bir olay
+    - Tekrarlıyor
+  - text: Sence neden kırıldığını anlıyor mu?
+    quick_replies:
+    - Kısmen
+    - Sanmıyorum
+  - text: Senin için en çok ne eksik kaldı?
+    quick_replies:
+    - İçten bir özür
+    - Değişim görmek
+  - text: Affedersen ne olmasından çekinirsin?
+    quick_replies:
+    - Tekrarlanmasından
+    - Önemsiz sanılmasından
+  steps:
+  - Duymak istediğin özrü kendin yaz. En önemli cümlesi, ondan ne isteyeceğini gösterir.
+  - Yalnızca ne olduğunu değil, senin için ne anlama geldiğini de anlat. Açıklamaya geçmeden önce ne anladığını söylemesini iste.
+  - Gönlünü almasına yardım edecek bir davranışı açıkça söyle ki tahmin etmek zorunda kalmasın.
+  - Affetmek için kendine süre koyma. Şimdilik her hafta biraz hafifleyip hafiflemediğine ve neyin iyi geldiğine bak.
+  scripts:
+  - Seni cezalandırmaya çalışmıyorum, neden kırıldığımı anladığını bilmek istiyorum.
+  - Bunu geride bırakmak istiyorum ama henüz orada değilim.
+  - Bana en iyi gelecek şey, bir dahaki sefere neyi farklı yapacağını duymak.
+  explanation: Hatayı kabul etmek utanç uyandırabildiği için insanlar açıklamaya ya da küçültmeye sığınır. Kırılan taraf da duyulmadığı için aynı yere dönüp durur.
+  normality: Evet, affetmek çoğu zaman yavaş ve inişli çıkışlıdır. Unutmayı gerektirmez; affedip affetmemek de zamanı da sana kalmış.
+  role_question:
+    text: Gönül almak isteyen sen misin, yoksa kırılan mı?
+    self_reply: Gönül almak istiyorum
+    partner_reply: Kırılan benim
+  self_role:
+    reflections:
+    - Düzeltmek istemen, onun kırgınlığını önemsediğini gösteriyor.
+    - Değer verdiğin birini kırdığını bilmek insanın içine oturur.
+    - İçten bir özür dileyebilirsin ama ne zaman karşılık bulacağını seçemezsin.
+    - Pişmanlık, onun görebileceği bir davranışa dönüşünce işe yarar.
+    questions:
+    - text: Özür diledin mi?
+      quick_replies:
+      - Evet, denedim
+      - Henüz dilemedim
+    - text: Onu en çok neyin kırdığını biliyor musun?
+      quick_replies:
+      - Sanırım biliyorum
+      - Sormadım
+    - text: Bu ilk kez mi oluyor?
+      quick_replies:
+      - İlk kez
+      - Daha önce de oldu
+    - text: Senin için en zor tarafı ne?
+      quick_replies:
+      - Kendimi savunmamak
+      - Affetmesini beklemek
+    steps:
+    - Ne yaptığını, onu nasıl etkilediğini ve neyi değiştireceğini söyle. “Ama” demeden bitir.
+    - Gözden kaçırdığın bir şey olup olmadığını sor ve ayrıntıları düzeltmeden dinle.
+    - Görebileceği tek bir değişiklik seç. Affedip affetmediğini sormadan sürdür.
+    scripts:
+    - Seni kırdığım için özür dilerim, buna bahane bulmayacağım.
+    - Hemen affetmek zorunda değilsin ama sana neyin iyi geleceğini bilmek isterim.

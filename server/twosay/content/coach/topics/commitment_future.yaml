@@ -1,0 +1,157 @@
+id: commitment_future
+quiz_slugs:
+- future_planning
+- dealbreakers
+trait_tags:
+- joint_decisions
+- risk_tolerance
+- ambition
+
+en:
+  name: Commitment and the future
+  examples:
+  - he won't propose
+  - where is this going
+  - not ready for marriage
+  - cold feet
+  - five years together and still no ring
+  - my girlfriend wants to get married and I'm not ready
+  - my boyfriend avoids talking about our future
+  - my fiancé keeps postponing the wedding
+  - is it too soon to move in together
+  - she doesn't believe in marriage and I do
+  - should I give him an ultimatum about getting engaged
+  - we have different timelines for settling down
+  - he says someday but never when
+  - my partner won't commit after three years
+  - my wife wants to relocate for her career and I want to stay
+  - my husband and I want different things from the next ten years
+  - I feel pressured to propose
+  - how do I bring up long term plans
+  - he doesn't want to live together yet
+  - I'm nervous about getting married next month
+  - her five year plan doesn't seem to include me
+  - how do you know you're ready for the next step
+  - I'm tired of waiting for him to be ready
+  - my gf is moving faster than I am
+  - we've been engaged forever with no date
+  - I want to settle down and he wants to travel
+  - does he see a future with me
+  - I have been with my boyfriend for six years and I am 32. Whenever I mention marriage he says there is no rush and that we are fine as we are. I don't want to force a proposal but I can't wait forever.
+  - My girlfriend has started sending me pictures of rings and asking when we will buy a place. I love her, but I am 25 and not ready for that level of commitment. How do I say so without her thinking I want out?
+  - We got engaged three years ago and my fiancé still won't set a date. First it was work, then it was the house. I am beginning to wonder whether he actually wants to be my husband.
+  - My wife has been offered her dream job in another country and wants us both to move there for good. I always pictured us growing old in our home town. How do we plan a future when our goals point different ways?
+  - After two years together I asked my partner about moving in and he said he likes things as they are. He never makes plans more than a few months ahead. I need to know whether this is heading anywhere serious.
+  reflections:
+  - It’s hard to plan your own life when the shared part is still unclear.
+  - Two people can love each other and be ready at different times.
+  - Talking about the future can feel risky, because the answer matters so much.
+  - A question about timing can easily be heard as a question about love.
+  - Your hopes for the years ahead deserve a proper conversation.
+  questions:
+  - text: Which of you is keener to take the next step?
+    quick_replies:
+    - I am
+    - My partner is
+  - text: Do you want different things, or the same things at different speeds?
+    quick_replies:
+    - Different things
+    - Different speeds
+  - text: What happens when the future comes up?
+    quick_replies:
+    - We talk it through
+    - It stays vague
+  - text: What does that step mean to you, above all?
+    quick_replies:
+    - Security
+    - A big change
+  - text: How would you feel if things were the same in two years?
+    quick_replies:
+    - Fine with it
+    - Really unhappy
+  steps:
+  - Separately, describe an ordinary day three years from now. Swap, and start with what’s the same.
+  - Talk about what ready would actually look like. See whether it comes down to things you could name and work towards.
+  - Agree on a date a few months away to talk again, and let the subject rest until then.
+  - Work out for yourself what you need and what you could bend on. Share it as information about you, without making it a threat.
+  scripts:
+  - I’d love to hear how you picture us in a few years, even if it’s different from my picture.
+  - We don’t have to decide today, but I’d like us to be honest about where we’re heading.
+  - What excites you about the next step, and what worries you?
+  explanation: Commitment can mean safety to one person and closing doors to another, often because of what they saw growing up. Pressing and stalling then tend to feed each other.
+  normality: Yes, partners are rarely ready at exactly the same moment. A difference in pace can often be worked out, while a difference in destination needs a franker talk.
+
+tr:
+  name: Ciddiyet ve gelecek
+  examples:
+  - evlenme teklifi etmiyor
+  - bu iliski nereye gidiyor
+  - evliliğe hazır değilim
+  - ciddi düşünmüyor
+  - beş yıl oldu hâlâ yüzük yok
+  - kız arkadaşım evlenmek istiyor ben hazır değilim
+  - sevgilim gelecek konusunu acinca kaciyor
+  - nişanlım düğünü sürekli erteliyor
+  - birlikte eve çıkmak için erken mi
+  - o evlilige inanmiyor ben evlenmek istiyorum
+  - ya evlenelim ya bitsin desem mi
+  - evlilik için zamanlamamız uyuşmuyor
+  - bakariz diyor ama tarih vermiyor
+  - üç yıldır beraberiz işi ciddiye bindirmiyor
+  - karım kariyeri için taşınalım diyor ben kalmak istiyorum
+  - kocamla gelecek planlarimiz cok farkli
+  - teklif etmem için baskı hissediyorum
+  - evlilik konusunu nasıl açarım
+  - ailesiyle tanistirmiyor istemeye de gelmiyor
+  - düğüne bir ay kaldı evlilik gözümü korkutuyor
+  - gelecek planlarında ben yokum sanki
+  - evlilige hazir oldugumu nasil anlarim
+  - hazır olmasını beklemekten yoruldum yaşım geçiyor
+  - manitam çok hızlı gidiyor hemen söz nişan istiyo
+  - iki yildir nisanliyiz nikah tarihi yok
+  - ben yuva kurmak istiyorum o dünyayı gezmek
+  - benimle bir gelecek görüyor mu
+  - once askerlik sonra is dedi simdi baska bahane evlenmiyor
+  - eşim yurt dışına yerleşelim diyor ben istemiyorum
+  - erkek arkadaşım evlilikten kaçıyor
+  - bir sonraki adimi atmak istiyorum o oyaliyor
+  - ileriye dönük hiç plan yapmıyoruz
+  - hedeflerimiz farklı ortak gelecek kurabilir miyiz
+  reflections:
+  - Ortak kısmı belli olmayınca insanın kendi hayatını planlaması da zorlaşıyor.
+  - İki insan birbirini sevip farklı zamanlarda hazır olabilir.
+  - Yanıtı bu kadar önemli olunca geleceği konuşmak da cesaret istiyor.
+  - Zamanlamayla ilgili bir soru kolayca sevgiyle ilgili sanılabiliyor.
+  - Önündeki yıllara dair hayallerin doğru düzgün konuşulmayı hak ediyor.
+  questions:
+  - text: Sonraki adımı daha çok isteyen hanginiz?
+    quick_replies:
+    - Ben
+    - O
+  - text: İstedikleriniz mi farklı, yoksa hızınız mı?
+    quick_replies:
+    - İstediklerimiz
+    - Hızımız
+  - text: Gelecek konusu açılınca ne oluyor?
+    quick_replies:
+    - Konuşabiliyoruz
+    - Havada kalıyor
+  - text: O adım senin için en çok ne ifade ediyor?
+    quick_replies:
+    - Güvence
+    - Büyük bir değişim
+  - text: İki yıl sonra her şey aynı olsa ne hissederdin?
+    quick_replies:
+    - Sorun etmezdim
+    - Çok üzülürdüm
+  steps:
+  - Üç yıl sonraki sıradan bir gününüzü ayrı ayrı yazın. Değiş tokuş edip ortak noktalardan başlayın.
+  - “Hazır olmak” tam olarak ne demek, konuşun. Adı konup üzerinde çalışılabilecek şeyler çıkıyor mu, bakın.
+  - Yeniden konuşmak için birkaç ay sonrasına bir tarih koyun. O güne kadar konuyu dinlendirin.
+  - Neyin senin için şart, neyin esnek olduğunu netleştir. Bunu rest çekmeden, kendini anlatmak için paylaş.
+  scripts:
+  - Benimkinden farklı olsa bile, birkaç yıl sonra bizi nasıl hayal ettiğini duymak isterim.
+  - Bugün karar vermemiz gerekmiyor ama nereye gittiğimizi dürüstçe konuşalım.
+  - Sonraki adımın nesi seni heyecanlandırıyor, nesi düşündürüyor?
+  explanation: Ciddi bir adım kimi için güvence, kimi için kapanan kapılar demektir; bunda büyürken görülenlerin payı olur. Biri üsteledikçe öteki erteler, erteledikçe de üsteleme artar.
+  normality: Evet, iki kişinin aynı anda hazır olması nadirdir. Hız farkı çoğu zaman çözülür; varılmak istenen yer farklıysa daha açık konuşmak gerekir.

@@ -1,0 +1,224 @@
+id: feelings_for_someone_else
+quiz_slugs:
+- loyalty
+- jealousy
+trait_tags:
+- exclusivity
+- candor
+
+en:
+  name: Feelings for someone else
+  examples:
+  - torn between two people
+  - I like someone else
+  - she loves another man
+  - married with a crush
+  - I'm married but falling for a coworker
+  - I have a boyfriend and can't stop thinking about another guy
+  - my wife told me she has feelings for someone else
+  - I'm attracted to my girlfriend's friend
+  - my husband admitted he has a crush on a colleague
+  - can you be in love with two people at once
+  - I'm engaged and developing feelings for another person
+  - my gf says she's confused about a guy she met
+  - nothing has happened but I feel guilty for wanting someone else
+  - should I tell my partner about my crush
+  - my fiancé caught feelings for another woman but hasn't acted on it
+  - how do I get rid of feelings for someone who isn't my wife
+  - I keep fantasising about a man who's not my husband
+  - I'm in a love triangle
+  - I'm tempted to cheat and don't want to
+  - my boyfriend says he likes another girl too
+  - I feel more of a connection with my friend than with my partner
+  - is it normal to fancy other people while in a relationship
+  - I've met someone new but I'm already taken
+  - she can't choose between me and him
+  - I get butterflies around my boss though I love my bf
+  - I'm infatuated with another woman
+  - he says he's fallen for somebody else but still loves me
+  - I have been happily married for nine years, but a new man has joined my team and I think about him constantly. Nothing has happened and he doesn't know. I feel so guilty. Does this mean something is wrong with my marriage?
+  - My girlfriend told me last night that she has developed feelings for a guy at her climbing club. She says she has not done anything and wants to stay with me. I appreciate the honesty but I am gutted.
+  - I am getting married in six months and I think I am in love with someone else. My fiancée is wonderful, but when I talk to this other woman I feel alive. I don't know which of them I want.
+  - My husband confessed that he is attracted to one of our neighbours and can't get her out of his mind. He promises he will never act on it. I don't know what to do with this information.
+  - I love my boyfriend of four years, yet I have started looking forward to messages from a classmate more than his. It is only friendly so far, but I can feel myself getting close to a line I don't want to cross.
+  reflections:
+  - The thought of their attention being with someone else can really knock you.
+  - Their feelings for another person aren’t a measure of your worth.
+  - Feelings alone can hurt, whether or not anything comes of them.
+  - It’s hard to feel steady while someone else works out what they feel.
+  - You have choices in this too, and what you want matters.
+  questions:
+  - text: How did you come to know?
+    quick_replies:
+    - They told me
+    - I sensed it
+  - text: Have they said what they want to do?
+    quick_replies:
+    - They want to stay
+    - They’re undecided
+  - text: Are they still seeing that person around?
+    quick_replies:
+    - Yes, regularly
+    - Not any more
+  - text: What’s the hardest part for you?
+    quick_replies:
+    - Comparing myself
+    - The uncertainty
+  - text: What would you need in order to feel chosen?
+    quick_replies:
+    - A clear decision
+    - To see it in actions
+  steps:
+  - Ask what they intend to do about the feelings. That will tell you more than details about the other person.
+  - Work out what contact with that person you can live with, and say it plainly.
+  - Decide privately how long you can stay in the uncertainty. Lean on a friend in the meantime.
+  - Take a week off from looking the other person up or comparing. Put that time into something that steadies you.
+  scripts:
+  - I know feelings aren’t chosen, but I need to know what you’re choosing to do.
+  - This hurts, and I need some time to work out what I want too.
+  - I can give this a little time, but I can’t wait without an end.
+  explanation: Being committed doesn’t switch off attraction, and someone new is seen without the wear of daily life. It doesn’t necessarily mean anything was lacking in you.
+  normality: Attraction to others happens in many long relationships, and feeling hurt by it is just as natural. What matters most is what they do next.
+  role_question:
+    text: Who has the feelings for someone else?
+    self_reply: I do
+    partner_reply: My partner does
+  self_role:
+    reflections:
+    - It can be unsettling to feel something you never went looking for.
+    - Having a feeling and acting on it are separate things.
+    - Being pulled in two directions is hard, especially if you can’t talk about it.
+    - Stopping to think about this is a way of taking everyone in it seriously.
+    questions:
+    - text: Has it stayed a feeling so far?
+      quick_replies:
+      - Yes, only a feeling
+      - It’s gone a bit further
+    - text: How were things in your relationship before this?
+      quick_replies:
+      - Pretty good
+      - Something was missing
+    - text: What do you feel around this person that draws you?
+      quick_replies:
+      - Noticed
+      - More alive
+    - text: If they vanished from your life, would you want the relationship you have?
+      quick_replies:
+      - Yes, I would
+      - I’d still have doubts
+    steps:
+    - Give it three weeks without private messages or time alone with that person. See what the feeling does when it isn’t fed.
+    - Write down what this person brings out in you. Pick one of those things to look for in your own life or relationship.
+    - Before each contact, ask whether you’d be comfortable if your partner saw it. Let the answer set your limit.
+    scripts:
+    - I’ve been feeling unsettled, and I’d like us to talk honestly about how we’re doing.
+    - I’ve noticed feelings for someone else, and I don’t want that to become a secret between us.
+
+tr:
+  name: Başkasına duyulan hisler
+  examples:
+  - başkasından hoşlanıyorum
+  - iki kisi arasinda kaldim
+  - başkasına aşık oldum
+  - evliyim ama başkasını seviyorum
+  - evliyim iş arkadaşıma karşı bir şeyler hissediyorum
+  - sevgilim var ama aklım başka birinde
+  - karim baskasina karsi hisleri oldugunu soyledi
+  - kız arkadaşımın arkadaşından etkileniyorum
+  - kocam işyerinden birinden hoşlandığını söyledi
+  - ayni anda iki kisi sevilir mi
+  - nişanlıyım ama gönlüm başkasına kayıyor
+  - manitam yeni tanıştığı biri yüzünden kafam karışık diyor
+  - hicbir sey yasanmadi ama baskasini dusundugum icin sucluyum
+  - başkasından etkilendiğimi eşime söylemeli miyim
+  - nişanlım başka birine ilgi duyuyormuş ama bişey olmamış
+  - esim varken baskasina olan hislerimden nasil kurtulurum
+  - kocam dışında birini hayal edip duruyorum
+  - aşk üçgeninin içindeyim
+  - aldatmak istemiyorum ama birine cok cekiliyorum
+  - erkek arkadaşım başka bir kızdan da hoşlanıyormuş
+  - bi arkadaşımla sevgilimden daha çok bağ kurdum
+  - iliskim varken baskasini begenmem normal mi
+  - hayatımda biri var ama yeni biriyle tanıştım kalbim karıştı
+  - benimle onun arasında seçim yapamıyor
+  - sevgilimi seviyorum ama mudurumu gorunce kalbim carpiyor
+  - başka bir kadına tutuldum karım bilmiyor
+  - başkasına aşık olmuş ama beni de seviyormuş
+  - kalbimde iki kisi var
+  - eşimin gönlü başkasına kaymış kendisi anlattı
+  - ilişkim varken birine crush oldum
+  - aklimi baska biri celiyor
+  - sevgilimin yanındayken bile diğerini düşünüyorum
+  - başka birine duygular beslemeye başladım
+  reflections:
+  - Aklının başkasında olabileceği düşüncesi insanı derinden sarsar.
+  - Başkasına duyduğu his senin değerinin ölçüsü değil.
+  - Bir şey yaşansın yaşanmasın, hissin kendisi de can yakabilir.
+  - O ne hissettiğini çözmeye çalışırken senin sağlam durman zor.
+  - Burada senin de seçim hakkın var ve ne istediğin önemli.
+  questions:
+  - text: Bunu nasıl öğrendin?
+    quick_replies:
+    - Kendisi söyledi
+    - Ben sezdim
+  - text: Ne yapmak istediğini söyledi mi?
+    quick_replies:
+    - Benimle kalmak istiyor
+    - Kararsız
+  - text: O kişiyi hâlâ görüyor mu?
+    quick_replies:
+    - Evet, sık sık
+    - Artık görmüyor
+  - text: Senin için en zor tarafı ne?
+    quick_replies:
+    - Kendimi kıyaslamak
+    - Belirsizlik
+  - text: Seçildiğini hissetmek için neye ihtiyacın var?
+    quick_replies:
+    - Net bir karara
+    - Davranışlarında görmeye
+  steps:
+  - Bu hislerle ilgili ne yapmayı düşündüğünü sor. Bu, öteki kişiye dair ayrıntılardan daha çok şey anlatır.
+  - O kişiyle ne kadar teması kaldırabileceğini düşün ve açıkça söyle.
+  - Belirsizliğe ne kadar dayanabileceğine kendi içinde karar ver. Bu arada bir arkadaşından destek al.
+  - Bir hafta boyunca o kişiye bakmaya ve kendini kıyaslamaya ara ver. O vakti sana iyi gelen bir şeye ayır.
+  scripts:
+  - Hislerin seçilmediğini biliyorum ama ne yapmayı seçtiğini bilmem gerek.
+  - Bu canımı yakıyor; benim de ne istediğimi anlamak için zamana ihtiyacım var.
+  - Biraz zaman tanıyabilirim ama ucu açık bekleyemem.
+  explanation: Bir ilişkide olmak başkasından etkilenmeyi bitirmez; yeni biri de gündelik hayatın yükü olmadan görülür. Bu, sende bir eksik olduğu anlamına gelmez.
+  normality: Uzun ilişkilerde başkasından etkilenmek görülen bir şey, buna üzülmek de o kadar doğal. Asıl önemli olan bundan sonra ne yaptığı.
+  role_question:
+    text: Başkasına karşı hisleri olan hanginiz?
+    self_reply: Ben
+    partner_reply: O
+  self_role:
+    reflections:
+    - Aramadığın bir duygunun içinde kendini bulmak sarsıcı olabilir.
+    - Bir şey hissetmek başka, ona göre davranmak başka.
+    - İki yöne birden çekilmek zor, hele kimseye anlatamıyorsan.
+    - Durup düşünmen, bu işin içindeki herkesi ciddiye aldığını gösteriyor.
+    questions:
+    - text: Şimdiye kadar yalnızca bir his olarak mı kaldı?
+      quick_replies:
+      - Evet, yalnızca his
+      - Biraz ileri gitti
+    - text: Bundan önce ilişkin nasıldı?
+      quick_replies:
+      - Gayet iyiydi
+      - Bir şeyler eksikti
+    - text: O kişinin yanında seni çeken his ne?
+      quick_replies:
+      - Fark edilmek
+      - Heyecan
+    - text: O kişi hayatından çıksa şimdiki ilişkini ister miydin?
+      quick_replies:
+      - Evet, isterdim
+      - Yine tereddüt ederdim
+    steps:
+    - Üç hafta o kişiyle özelden yazışma ve baş başa kalma. Beslenmeyince hissin ne olduğuna bak.
+    - O kişinin sende neleri uyandırdığını yaz. Birini seçip kendi hayatında ya da ilişkinde ara.
+    - Her temastan önce, birlikte olduğun kişi görse rahat eder miydin diye düşün. Sınırını bu yanıt belirlesin.
+    scripts:
+    - Bir süredir kafam karışık; nasıl gittiğimizi dürüstçe konuşalım istiyorum.
+    - Başka birine karşı bir şeyler hissettiğimi fark ettim ve bunun aramızda sır olmasını istemiyorum.

@@ -1,0 +1,154 @@
+id: identity_orientation
+quiz_slugs: []
+trait_tags:
+- expressiveness
+- visibility
+
+en:
+  name: Identity and orientation
+  examples:
+  - am I gay
+  - I think I'm bisexual
+  - coming out
+  - questioning my gender
+  - my husband told me he's bi
+  - I'm married to a man and think I might be a lesbian
+  - my partner came out as trans
+  - how do I tell my girlfriend I'm also attracted to men
+  - my wife is questioning her sexuality
+  - I think I'm asexual
+  - my boyfriend is still in the closet and I'm out
+  - I'm nonbinary and my fiancé doesn't know
+  - my gf wants to transition and I'm not sure what it means for us
+  - I'm confused about my sexual orientation
+  - my partner keeps getting my pronouns wrong
+  - I've only dated guys but I have feelings for women
+  - my husband likes to cross dress
+  - I wonder whether my boyfriend is gay
+  - this is my first same sex relationship and I'm not out yet
+  - I feel like my queer identity is invisible in a straight relationship
+  - how do I come out to my spouse
+  - I don't feel like the gender I was born as
+  - she doesn't take my bisexuality seriously
+  - I don't know what label fits me
+  - my partner is starting hormones
+  - could I be aromantic or pansexual
+  - I realised late in life that I'm not straight
+  - I am 38, married with two children, and over the last year I have realised that I am attracted to women and perhaps always have been. I love my husband. I don't know whether I am bisexual or gay, or how to tell him.
+  - My partner of six years has come out as a transgender woman. I want to be supportive and I am proud of her, but I have always thought of myself as straight and I am confused about where that leaves us.
+  - My boyfriend and I have been together for two years but he is not out to anyone, so in public I am his flatmate. I understand his reasons, yet it is hard to go back into the closet for him.
+  - I have felt uncomfortable being seen as a man for most of my life and I have started to explore my gender identity in private. My fiancée has no idea. I am afraid that being myself will mean losing her.
+  - My girlfriend recently told me she thinks she is on the asexual spectrum. She says it is who she is and nothing to do with me. I would like to understand her orientation and what it could mean for our relationship.
+  reflections:
+  - Questions about who someone is can touch a lot at once, and they deserve time.
+  - Nobody has to settle on a label for their feelings to be real.
+  - Relief, fear and love can all be present in something like this.
+  - Understanding an identity and deciding about a relationship can be separate steps.
+  - This is very personal, and you can go at whatever pace suits you here.
+  questions:
+  - text: Is this about your own identity or your partner’s?
+    quick_replies:
+    - My own
+    - My partner’s
+  - text: Is it a new question, or one that’s been there a while?
+    quick_replies:
+    - Fairly new
+    - A long while
+  - text: Is there anyone you can safely talk to about it?
+    quick_replies:
+    - Yes, someone
+    - Not yet
+  - text: What feels biggest at the moment?
+    quick_replies:
+    - Understanding it
+    - How others will react
+  - text: What do you most hope to hold on to?
+    quick_replies:
+    - Being true to myself
+    - The bond we have
+  steps:
+  - Write down what you know, what you’re unsure of and what needn’t be decided yet. Keep it somewhere private.
+  - Look for an LGBTQ+ support service or an affirming counsellor. Many welcome partners and people who are still questioning.
+  - Let the person whose identity it is choose who hears and when. Safety comes first, and waiting is a valid choice.
+  - If it feels safe to talk together, make the first conversation only about understanding. Leave decisions for later ones.
+  scripts:
+  - There’s something personal I’d like us to talk about, and we don’t need answers today.
+  - I care about you, and I want us both to be able to be ourselves.
+  - Can we keep this between us until we both feel ready?
+  explanation: People come to understand their orientation or gender at different ages, often when life finally leaves room for it. Nobody causes it, and it doesn’t make earlier love untrue.
+  normality: Yes, sexual orientation and gender vary naturally, and people ask these questions at every age. Mixed feelings are common for both people in a couple.
+
+tr:
+  name: Kimlik ve yönelim
+  examples:
+  - eşcinsel miyim
+  - biseksuel olabilirim
+  - cinsel yönelimim
+  - cinsiyet kimliğimi sorguluyorum
+  - kocam biseksüel olduğunu söyledi
+  - bir erkekle evliyim ama lezbiyen olabilirim
+  - sevgilim trans oldugunu acikladi
+  - kız arkadaşıma erkeklerden de hoşlandığımı nasıl söylerim
+  - karım yönelimini sorguluyor
+  - aseksuel oldugumu dusunuyorum
+  - ben açık bir geyim erkek arkadaşım hâlâ gizli
+  - nonbinaryim nişanlım bilmiyor
+  - partnerim gecis surecine baslamak istiyor
+  - yönelimim konusunda kafam çok karışık
+  - hemcinsime ilgi duyuyorum
+  - hep erkeklerle ciktim ama kadinlardan hoslaniyorum
+  - eşim kadın kıyafetleri giymeyi seviyor
+  - sevgilim gay olabilir mi
+  - ilk kez hemcinsimle iliskim var kimse bilmiyor
+  - kuir kimliğim ilişkimde görünmez oldu
+  - eşime gey olduğumu nasıl açıklarım
+  - dogdugum cinsiyete ait hissetmiyorum
+  - manitam biseksüelliğimi ciddiye almıyor
+  - kendimi hangi kimlikle tanımlayacağımı bilmiyorum
+  - sevgilim hormon tedavisine basliyor uyum sureci
+  - panseksüel miyim aromantik mi çözemedim
+  - bu yaşta hetero olmadığımı fark ettim
+  - lgbt bireyim acilmaya cekiniyorum
+  - kızlardan mı erkeklerden mi hoşlanıyorum bilmiyom
+  - lezbiyen olduğumu aileme söylemeli miyim
+  - esimin escinsel oldugunu ogrendim
+  - iki cinse de ilgi duyuyorum
+  - kimliğimi saklamaktan yoruldum geyim
+  reflections:
+  - İnsanın kim olduğuna dair sorular pek çok şeye dokunur ve zaman ister.
+  - Duyguların gerçek olması için bir ad konması gerekmiyor.
+  - Böyle bir konuda rahatlama, kaygı ve sevgi bir arada olabilir.
+  - Bir kimliği anlamak ile ilişki hakkında karar vermek ayrı adımlar olabilir.
+  - Bu çok kişisel bir konu; burada istediğin hızda ilerleyebilirsin.
+  questions:
+  - text: Konu senin kimliğin mi, onunki mi?
+    quick_replies:
+    - Benim kimliğim
+    - Onun kimliği
+  - text: Bu yeni bir soru mu, bir süredir var mı?
+    quick_replies:
+    - Yeni sayılır
+    - Uzun zamandır var
+  - text: Bunu güvenle konuşabileceğin biri var mı?
+    quick_replies:
+    - Evet, var
+    - Henüz yok
+  - text: Şu an en büyük gelen hangisi?
+    quick_replies:
+    - Anlamaya çalışmak
+    - Çevrenin tepkisi
+  - text: En çok neyi korumak istiyorsun?
+    quick_replies:
+    - Kendim olabilmeyi
+    - Aramızdaki bağı
+  steps:
+  - Bildiklerini, emin olmadıklarını ve henüz karar gerektirmeyenleri yaz. Kimsenin görmeyeceği bir yerde sakla.
+  - LGBTİ+ alanında deneyimli, yargılamayan bir danışman ara. Çoğu, sorgulayanlarla ve partnerleriyle de çalışır.
+  - Kimin ne zaman öğreneceğine kimliğin sahibi karar versin. Önce güvenlik gelir; beklemek de bir seçenektir.
+  - Konuşmak güvenliyse ilk konuşmayı yalnızca birbirinizi anlamaya ayırın. Kararları sonraya bırakın.
+  scripts:
+  - Seninle kişisel bir konuyu konuşmak istiyorum, bugün yanıt bulmamız gerekmiyor.
+  - Sana değer veriyorum ve ikimiz de kendimiz olabilelim istiyorum.
+  - İkimiz de hazır olana kadar bu aramızda kalabilir mi?
+  explanation: İnsanlar yönelimlerini ya da cinsiyet kimliklerini farklı yaşlarda, çoğu zaman hayat buna yer açınca anlar. Buna kimse sebep olmaz ve bu, yaşanmış sevgiyi yalan yapmaz.
+  normality: Evet, yönelim ve cinsiyet kimliği insandan insana doğal olarak değişir; bu sorular her yaşta sorulur. İki tarafın da karışık duygular yaşaması olağandır.

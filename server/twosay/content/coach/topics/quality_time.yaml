@@ -1,0 +1,157 @@
+id: quality_time
+quiz_slugs:
+- romance
+- effort
+trait_tags:
+- independence
+- attentiveness
+- spontaneity
+
+en:
+  name: Time together
+  examples:
+  - no time together
+  - he's always working
+  - we never go out
+  - too busy for us
+  - my wife and I work opposite shifts and barely see each other
+  - my boyfriend plays video games all evening instead of spending time with me
+  - we haven't had a date night in months
+  - my gf never makes time for me
+  - my husband is a workaholic
+  - all we do is sit in front of the tv
+  - my fiancé's schedule is so packed that I get the leftovers
+  - she scrolls through dinner when I want her attention
+  - how can we spend more quality time together
+  - we never get a moment alone as a couple
+  - his golf takes up the whole weekend
+  - I only see my girlfriend once a week and want more
+  - we have no shared hobbies or things to do together
+  - she keeps cancelling our plans for work
+  - we're like ships in the night
+  - by evening we're both too tired to do anything
+  - I don't feel like a priority in his diary
+  - between uni and my job I have no time for my partner
+  - I'd love a weekend away just the two of us
+  - he answers work emails on our days off
+  - my wife says I'm never home
+  - our weekends are all errands and no fun
+  - what can we do together in the evenings
+  - My husband leaves at seven and gets home after nine, and he often works on Saturdays too. I know he is doing it for us, but I eat dinner alone most nights. How do I ask for more of his time without adding pressure?
+  - My girlfriend is a nurse on nights and I work days, so we overlap for about an hour. When we do get a day off together we spend it catching up on sleep. We get on brilliantly, we just never see each other.
+  - As soon as my boyfriend gets in he puts on his headset and games until midnight. I don't mind him having a hobby, but I would like one or two evenings a week when we actually do something together.
+  - Between two careers, the school run and the dog, my wife and I have not been out alone in over a year. We keep saying we will book something and never do. How do busy couples make time for each other?
+  - My fiancée is training for a marathon and studying for a masters, and I seem to come last on the list. She thinks being in the same room counts as time together. I want her undivided attention now and then.
+  reflections:
+  - Time together is often the first thing to go, because it never has a deadline.
+  - Being in the same place isn’t always the same as having time together.
+  - Wanting more time with someone is a pretty loving thing to want.
+  - When shared time is scarce, a lot ends up riding on the little you get.
+  - How much time feels like enough can differ a great deal between two people.
+  questions:
+  - text: Is there too little time, or does the time you have not feel like much?
+    quick_replies:
+    - Too little time
+    - It doesn’t feel like much
+  - text: What takes up most of the space?
+    quick_replies:
+    - Work and duties
+    - Screens or hobbies
+  - text: Does your partner want more time together too?
+    quick_replies:
+    - I think so
+    - They seem content
+  - text: When did you last really enjoy an hour together?
+    quick_replies:
+    - Fairly recently
+    - I can’t remember
+  - text: What makes time together count for you?
+    quick_replies:
+    - Talking properly
+    - Doing something fun
+  steps:
+  - Look at next week together and book one hour for the two of you. If it has to move, choose the new time straight away.
+  - Attach 15 phone-free minutes to something you already do, like morning coffee or an evening call.
+  - Each write down three simple things you’d enjoy doing together. Take turns picking one from the other’s list.
+  - Turn one errand into time together this week. Walk there, or stop for a drink on the way back.
+  scripts:
+  - I miss having time that’s just ours, so which evening could we keep free?
+  - I know life is full, and even half an hour of just us would mean a lot.
+  - Shall we put our phones away tonight and do something together?
+  explanation: 'Work and chores demand attention, while a relationship waits politely. People also count time differently: for one, being nearby is enough, and the other needs full attention.'
+  normality: Very much so, especially in busy stretches of life. Small, regular moments usually help more than waiting for a free weekend.
+
+tr:
+  name: Birlikte vakit
+  examples:
+  - bana vakit ayırmıyor
+  - hic gorusemiyoruz
+  - sürekli çalışıyor
+  - baş başa kalamıyoruz
+  - karımla vardiyalarımız ters birbirimizi göremiyoruz
+  - sevgilim bütün akşam oyun oynuyor benimle vakit geçirmiyor
+  - aylardir birlikte disari cikmadik
+  - kız arkadaşımın bana hiç zamanı yok
+  - kocam işkolik eve gece geliyor
+  - tek yaptigimiz tv karsisinda oturmak
+  - nişanlım o kadar yoğun ki bana sıra gelmiyor
+  - yemekte bile telefona gömülüyor iki dakika beraber olalım istiyorum
+  - nasil daha kaliteli zaman geciririz
+  - ikimize ait bir saatimiz bile yok
+  - bütün hafta sonu maçta balıkta
+  - manitami haftada bir anca goruyorum yetmiyo
+  - ortak hobimiz yok birlikte bişey yapmıyoruz
+  - iş yüzünden planlarımızı hep iptal ediyor
+  - evi otel gibi kullaniyor yuzunu goremiyorum
+  - akşam ikimiz de yorgun oluyoruz bi şey yapamıyoruz
+  - her şeye vakti var bir bana yok
+  - okul is derken sevgilime zaman ayiramiyorum
+  - ikimiz bi hafta sonu kaçamağı yapsak keşke
+  - izin gününde bile bilgisayar başında
+  - esim hic evde olmadigimdan sikayetci
+  - hafta sonlarımız koşturmacayla geçiyor
+  - akşamları birlikte ne yapabiliriz
+  - kocam beni hic gezmeye goturmuyor
+  - playstationdan kafasını kaldırmıyor
+  - aynı şehirdeyiz ama buluşmaya fırsat bulamıyoruz
+  - erkek arkadasim hep mesgul
+  - eşimle daha çok vakit geçirmek istiyorum
+  - yoğunluktan birbirimize zaman kalmıyo
+  reflections:
+  - Acelesi yok gibi göründüğü için ilk vazgeçilen çoğu zaman birlikte geçen vakit oluyor.
+  - Aynı yerde olmak her zaman birlikte vakit geçirmek demek değil.
+  - Biriyle daha çok vakit istemek aslında sevgi dolu bir istek.
+  - Ortak zaman az olunca o kısacık vakitten beklenti de büyüyor.
+  - Ne kadar zamanın yeteceği kişiden kişiye çok değişiyor.
+  questions:
+  - text: Vaktiniz mi az, yoksa olan vakit mi dolu geçmiyor?
+    quick_replies:
+    - Vaktimiz az
+    - Dolu geçmiyor
+  - text: Zamanı en çok ne alıyor?
+    quick_replies:
+    - İş ve sorumluluklar
+    - Ekranlar ya da hobiler
+  - text: O da daha çok birlikte olmak istiyor mu?
+    quick_replies:
+    - Bence istiyor
+    - Hâlinden memnun gibi
+  - text: En son ne zaman birlikte keyifli bir saat geçirdiniz?
+    quick_replies:
+    - Yakın zamanda
+    - Hatırlamıyorum
+  - text: Birlikte geçen vakti senin için ne değerli kılıyor?
+    quick_replies:
+    - Güzel bir sohbet
+    - Birlikte eğlenmek
+  steps:
+  - Gelecek haftaya birlikte bakıp ikinize bir saat ayırın. Ertelemek gerekirse yeni zamanı hemen belirleyin.
+  - Sabah kahvesi ya da akşam yemeği gibi zaten yaptığınız bir şeye ekransız 15 dakika ekleyin.
+  - Birlikte yapmak istediğiniz üçer basit şey yazın. Sırayla birbirinizin listesinden seçin.
+  - Bu hafta sıradan bir işi birlikte vakte çevirin. Yürüyerek gidin ya da dönüşte bir çay için.
+  scripts:
+  - Baş başa olmayı özledim, hangi akşamı kendimize ayırabiliriz?
+  - Yoğun olduğumuzu biliyorum ama yalnızca bize ait yarım saat bile çok iyi gelir.
+  - Bu akşam telefonları kaldırıp birlikte bir şey yapalım mı?
+  explanation: İş güç kendini dayatır, ilişki ise sessizce sırasını bekler. Üstelik kimine yan yana olmak yeter, kimi tam ilgi bekler.
+  normality: Evet, özellikle yoğun dönemlerde çok yaygın. Boş bir hafta sonunu beklemek yerine küçük ve düzenli anlar yaratmak genelde daha çok işe yarar.
