@@ -1,0 +1,224 @@
+id: fear_of_intimacy
+quiz_slugs:
+- communication
+trait_tags:
+- expressiveness
+- independence
+- privacy
+
+en:
+  name: Fear of closeness
+  examples:
+  - fear of intimacy
+  - I push people away
+  - he's emotionally unavailable
+  - avoidant attachment
+  - I panic when a relationship gets close
+  - my boyfriend pulls back every time we get closer
+  - I can't let my guard down with my wife
+  - my gf has walls up and won't let me in
+  - being vulnerable terrifies me
+  - I sabotage things as soon as someone loves me
+  - my husband has never been able to open up emotionally
+  - I want to run when things get serious
+  - my fiancé can't say I love you
+  - I lose interest the moment they like me back
+  - she keeps me at arm's length
+  - I'm scared to let anyone really know me
+  - he says he's afraid of getting attached
+  - I feel trapped when someone cares about me
+  - how do I stop being so guarded
+  - my partner is a dismissive avoidant
+  - I'm afraid of falling in love
+  - after a really close weekend she always backs off
+  - I hate needing anyone
+  - emotional closeness makes me uncomfortable
+  - he's scared of getting hurt so he holds back
+  - I find flaws in everyone so I don't have to get close
+  - how do I love someone who fears closeness
+  - Every time a relationship starts to get real I feel an urge to escape. I am now with a wonderful woman and I can feel myself doing it again, picking faults and going cold. I want to let her in. Why is it so frightening?
+  - My boyfriend admits that he has never let anybody close. Whenever we have a tender moment he makes a joke or needs a few days alone. He says he loves me but that intimacy scares him. How patient should I be?
+  - I have been married for seven years and my husband says he still doesn't feel he knows me. He is right. I never cry in front of him or tell him my fears, because being seen like that feels unbearable.
+  - My girlfriend is fiercely self sufficient and has an avoidant attachment style. The more love I show, the more she retreats, and she tried to end things the day after telling me she loved me. I don't want to scare her off.
+  - I am 30 and have ended every relationship at about the six month mark, just when feelings deepen. My current partner has asked me to stop shutting him out. I want closeness and I am terrified of it at the same time.
+  reflections:
+  - It’s confusing when getting closer seems to make someone step back.
+  - Waiting to be let in can be lonely.
+  - Their caution about closeness may have little to do with how lovable you are.
+  - You can respect their pace and still need more than you’re getting.
+  - It’s hard to know when to reach out and when to leave room.
+  questions:
+  - text: When do they tend to pull back?
+    quick_replies:
+    - After we’ve been close
+    - When feelings come up
+  - text: What do you usually do then?
+    quick_replies:
+    - I try harder
+    - I back off too
+  - text: Do they recognise the pattern themselves?
+    quick_replies:
+    - Yes, they’ve said so
+    - Not really
+  - text: When do they seem most at ease with you?
+    quick_replies:
+    - Doing things together
+    - In quiet moments
+  - text: Is there enough closeness here for you, as things are?
+    quick_replies:
+    - Nearly enough
+    - I need more
+  steps:
+  - When they share something personal, thank them and let it be enough. Save the follow-up questions for another day.
+  - Try talking side by side, on a walk or while cooking. It can feel less exposing than face to face.
+  - Agree on a way for them to ask for space that includes when you’ll reconnect.
+  - Name one small, specific kind of closeness you need. Notice over the next month whether they move towards it.
+  scripts:
+  - I like knowing you, and you can let me in at your own pace.
+  - It’s fine to need space, and it helps me to know when you’ll be back.
+  - When we get close and then you step away, I miss you and feel unsure.
+  explanation: If relying on people once felt unsafe or pointless, closeness can set off an alarm even when it’s wanted. Stepping back quiets the alarm, and being chased tends to make it louder.
+  normality: Plenty of people find closeness hard, and it can change when they want it to. It’s just as natural for you to need some movement towards you.
+  role_question:
+    text: Which of you finds closeness harder?
+    self_reply: I do
+    partner_reply: My partner does
+  self_role:
+    reflections:
+    - It’s possible to want closeness and feel like running from it at the same time.
+    - Keeping your guard up probably made good sense at some point.
+    - Being really known can feel risky, especially with someone who matters.
+    - Talking about this is already a small act of opening up.
+    questions:
+    - text: When is the urge to pull back strongest?
+      quick_replies:
+      - When it gets serious
+      - When I feel exposed
+    - text: What does pulling back look like for you?
+      quick_replies:
+      - I go quiet or get busy
+      - I start finding faults
+    - text: What do you fear might happen if you let someone in?
+      quick_replies:
+      - I’d get hurt
+      - I’d lose myself
+    - text: Has there been anyone you felt safe being open with?
+      quick_replies:
+      - Yes, someone
+      - Not really
+    steps:
+    - Share one slightly personal thing this week, just a little past comfortable. Notice what actually happens next.
+    - When you want to withdraw, say so and name a time you’ll be back in touch.
+    - If you feel a sudden urge to end things after a close moment, give it three days. Write down what happened just before.
+    scripts:
+    - Getting close is a bit scary for me, and it isn’t because I don’t care.
+    - I need a little room today, and I’d like to see you tomorrow.
+
+tr:
+  name: Yakınlık korkusu
+  examples:
+  - bağlanma korkusu
+  - baglanmaktan korkuyorum
+  - kaçıngan bağlanma
+  - duvarlarını indirmiyor
+  - ilişki derinleşince panikliyorum
+  - sevgilim ne zaman yakınlaşsak geri çekiliyor
+  - karima karsi bile gardimi indiremiyorum
+  - kız arkadaşım duvar örmüş beni içeri almıyor
+  - kırılgan görünmekten çok çekiniyorum
+  - biri beni sevince iliskiyi sabote ediyorum
+  - kocam duygularını hiçbir zaman açamadı
+  - iş ciddileşince kaçasım geliyor
+  - nisanlim seni seviyorum diyemiyor
+  - karşılık görünce hemen soğuyorum
+  - beni hep belli bir mesafede tutuyor kendini bırakmıyor
+  - kimsenin beni gercekten tanimasina izin vermiyorum
+  - bağlanmaktan korktuğunu söylüyor
+  - biri bana değer verince kapana kısılmış hissediyorum
+  - insanlari kendimden uzaklastiriyorum
+  - manitam tam bir kaçıngan
+  - aşık olmaktan korkuyorum
+  - cok yakin bi hafta sonundan sonra hep kabuguna cekiliyor
+  - kimseye ihtiyaç duymak istemiyorum
+  - duygusal yakınlık beni geriyor
+  - incinmemek icin kendini tutuyor
+  - yakınlaşmamak için herkeste kusur buluyorum
+  - ıssız adam gibi sevdikçe kaçıyor
+  - kalbimi kimseye acamiyorum
+  - eşim duygusal olarak kapalı biri yakınlıktan ürküyor
+  - sevilmek beni ürkütüyor kaçıyorum
+  - erkek arkadasimin baglanma problemi var
+  - kendimi ilişkiye tam bırakamıyom
+  - içimi açınca çıplak kalmış gibi oluyorum
+  reflections:
+  - Yaklaştıkça karşındakinin geri çekilmesi kafa karıştırır.
+  - Kapının açılmasını beklemek insanı yalnız hissettirebilir.
+  - Yakınlıktan çekinmesi, senin ne kadar sevilesi olduğunla ilgili olmayabilir.
+  - Onun hızına saygı duyup yine de daha fazlasına ihtiyaç duyabilirsin.
+  - Ne zaman yaklaşıp ne zaman alan bırakacağını kestirmek zor.
+  questions:
+  - text: En çok ne zaman geri çekiliyor?
+    quick_replies:
+    - Yakınlaştıktan sonra
+    - Duygular konuşulunca
+  - text: O zaman sen ne yapıyorsun?
+    quick_replies:
+    - Daha çok çabalıyorum
+    - Ben de çekiliyorum
+  - text: Kendisi bunun farkında mı?
+    quick_replies:
+    - Evet, söylüyor
+    - Pek değil
+  - text: Yanında en rahat olduğu anlar hangileri?
+    quick_replies:
+    - Birlikte bir şey yaparken
+    - Sakin anlarda
+  - text: Şu anki yakınlık sana yetiyor mu?
+    quick_replies:
+    - Yetiyor sayılır
+    - Fazlasına ihtiyacım var
+  steps:
+  - Kişisel bir şey anlattığında teşekkür et ve o kadarıyla yetin. Sorularını başka güne sakla.
+  - Yürürken ya da yemek yaparken, yan yana konuşmayı dene. Göz göze konuşmaktan daha kolay gelebilir.
+  - Alan istemesinin bir yolunu birlikte bulun. Ne zaman yeniden konuşacağınız da belli olsun.
+  - İhtiyaç duyduğun küçük ve somut bir yakınlığı söyle. Bir ay içinde o yöne adım atıp atmadığına bak.
+  scripts:
+  - Seni tanımak hoşuma gidiyor, kendi hızında açılabilirsin.
+  - Alana ihtiyaç duyman sorun değil, ne zaman döneceğini bilmek bana iyi geliyor.
+  - Yakınlaştıktan sonra uzaklaştığında seni özlüyorum ve kafam karışıyor.
+  explanation: Birine dayanmak geçmişte güvensiz ya da boşuna geldiyse yakınlık, istense bile alarm çaldırabilir. Geri çekilmek alarmı susturur, üstüne gidilmesi ise yükseltir.
+  normality: Yakınlıkta zorlanan çok insan var ve kişi isterse bu değişebilir. Senin ondan bir adım beklemen de o kadar doğal.
+  role_question:
+    text: Yakınlaşmakta daha çok zorlanan hanginiz?
+    self_reply: Ben
+    partner_reply: O
+  self_role:
+    reflections:
+    - İnsan yakınlığı hem isteyip hem de ondan kaçmak isteyebilir.
+    - Kendini korumaya almanın bir zamanlar iyi bir nedeni olmuş olabilir.
+    - Gerçekten tanınmak, hele karşındaki önemliyse, riskli gelebilir.
+    - Bunu konuşman bile küçük bir açılma adımı.
+    questions:
+    - text: Uzaklaşma isteği en çok ne zaman geliyor?
+      quick_replies:
+      - İş ciddileşince
+      - İçimi açınca
+    - text: Geri çekildiğinde ne yapıyorsun?
+      quick_replies:
+      - Susuyorum, işe gömülüyorum
+      - Kusur aramaya başlıyorum
+    - text: Birini içeri alırsan ne olmasından çekiniyorsun?
+      quick_replies:
+      - İncinmekten
+      - Kendimi kaybetmekten
+    - text: Yanında rahatça açılabildiğin biri oldu mu hiç?
+      quick_replies:
+      - Evet, oldu
+      - Pek olmadı
+    steps:
+    - Bu hafta, seni yalnızca biraz zorlayan kişisel bir şey paylaş. Ardından gerçekte ne olduğuna bak.
+    - Geri çekilmek istediğinde bunu söyle ve ne zaman haber vereceğini belirt.
+    - Yakın bir anın ardından birden bitirme isteği gelirse üç gün bekle. Hemen öncesinde ne olduğunu yaz.
+    scripts:
+    - Yakınlaşmak beni biraz ürkütüyor ama bu seni önemsemediğimden değil.
+    - Bugün biraz kendimle kalmaya ihtiyacım var, yarın seni görmek isterim.

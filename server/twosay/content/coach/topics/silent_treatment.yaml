@@ -1,0 +1,224 @@
+id: silent_treatment
+quiz_slugs:
+- conflict_management
+- communication
+trait_tags:
+- conflict_pace
+- expressiveness
+
+en:
+  name: The silent treatment
+  examples:
+  - the silent treatment
+  - he's ignoring me
+  - she won't speak to me
+  - stonewalling
+  - my husband goes silent for days after an argument
+  - my wife gives me the cold shoulder and won't say why
+  - my boyfriend hasn't talked to me since our fight
+  - my gf blocks me whenever she's upset
+  - he sulks until I give in
+  - I shut down and stop talking when I'm hurt
+  - my fiancé walks off and refuses to discuss it
+  - she acts like I don't exist when she's annoyed
+  - we haven't spoken in three days
+  - he won't answer my calls or texts since we argued
+  - how do I break the silence
+  - I give my partner the silent treatment and want to stop
+  - she freezes me out
+  - he ignores me as a punishment
+  - should I keep messaging or wait until he talks
+  - my wife sleeps in the spare room and says nothing for a week
+  - he goes quiet then acts as if nothing happened
+  - I go mute after a row and can't snap out of it
+  - being blanked in my own home is horrible
+  - my girlfriend pouts and won't respond
+  - is it needing space or is it the silent treatment
+  - neither of us will speak first
+  - he shuts me out every time we disagree
+  - Whenever my husband is unhappy with me he stops speaking. It can last a week, and he will chat to the kids and the dog while looking straight through me. I end up apologising without knowing what I did, just to end it.
+  - My girlfriend and I had a small disagreement on Sunday and she has ignored every message since. She has done this before and always comes back eventually. I can't concentrate on anything. Do I reach out again or leave her alone?
+  - When I am upset I completely shut down. My wife begs me to say something and I just can't, sometimes for two days. I am not trying to punish her but I know my silence hurts. How do I change this?
+  - My fiancé deals with conflict by leaving the room, turning off his phone and refusing to acknowledge me. A few days later he behaves normally and will not discuss it. I find the stonewalling worse than any argument.
+  - My boyfriend sulks. If he doesn't get his way I get shrugs and silence for the rest of the weekend, and he insists that he is not ignoring me. I am tired of coaxing him to talk to me again.
+  reflections:
+  - Silence from someone you love can feel louder than an argument.
+  - It’s hard to mend something when you can’t talk about it.
+  - Being left to guess can send your mind in every direction.
+  - Needing space is fair, and so is needing to know when it will end.
+  - Waiting for someone to speak again can take over the whole day.
+  questions:
+  - text: Is it happening right now, or is it a pattern you’ve noticed?
+    quick_replies:
+    - Right now
+    - It’s a pattern
+  - text: How long does the silence tend to last?
+    quick_replies:
+    - A few hours
+    - Days or more
+  - text: What do you usually do in the meantime?
+    quick_replies:
+    - Keep trying to talk
+    - Go quiet as well
+  - text: Does it feel more like they’re overwhelmed, or making a point?
+    quick_replies:
+    - Overwhelmed
+    - Making a point
+  - text: Once it’s over, do you talk about what started it?
+    quick_replies:
+    - Sometimes
+    - Never
+  steps:
+  - Send one calm message saying you’re ready to talk when they are. Then stop chasing and get on with your day.
+  - 'When things are good, agree on how to take space: say so, and name a time within a day to come back.'
+  - Apologise only for what you really regret. Saying sorry just to end the silence tends to keep the pattern going.
+  - Keep your plans and stay in touch with friends while it lasts. If silence is regularly used to make you give in, tell someone you trust.
+  scripts:
+  - I can see you’re not ready to talk, and I’m here when you are.
+  - It’s fine to need time, but please tell me when we can come back to this.
+  - When we go without speaking I feel shut out, and I’d like us to find another way.
+  explanation: Some people go silent because they’re overwhelmed, and others learned it as the way to show hurt or get their way. Either way, chasing tends to deepen it.
+  normality: Needing a few hours to cool off is common. Being ignored for days, or as a punishment, is hurtful and isn’t something you have to accept.
+  role_question:
+    text: Who tends to go quiet?
+    self_reply: I do
+    partner_reply: My partner does
+  self_role:
+    reflections:
+    - Sometimes the words just won’t come, even when you know silence isn’t helping.
+    - Going quiet can feel like protection inside and look like rejection from outside.
+    - The longer a silence runs, the harder it is to be the one who ends it.
+    - Seeing this in yourself gives you somewhere to start.
+    questions:
+    - text: What’s going on inside when you go quiet?
+      quick_replies:
+      - I’m overwhelmed
+      - I’m hurt or cross
+    - text: How long does it usually last?
+      quick_replies:
+      - A few hours
+      - A day or more
+    - text: What are you hoping your partner will do?
+      quick_replies:
+      - Give me time
+      - See that I’m hurt
+    - text: What makes it hard to start talking again?
+      quick_replies:
+      - Pride
+      - Not knowing what to say
+    steps:
+    - Prepare one sentence for those moments that says you need time and when you’ll be back. Text it if you can’t say it.
+    - Use the quiet to write down what hurt, in two lines. Start with those when you return.
+    - Keep up small courtesies while you cool off, like good morning and goodnight. They show that the relationship is still there.
+    scripts:
+    - I can’t talk well right now, but I’ll come back to this by tonight.
+    - I’m sorry I went silent, I was hurt and didn’t know how to say it.
+
+tr:
+  name: Küslük ve sessizlik
+  examples:
+  - bana küstü
+  - benimle konusmuyor
+  - trip atıyor
+  - günlerdir küsüz
+  - kocam tartışmadan sonra günlerce konuşmuyor
+  - karım surat asıyor nedenini de söylemiyor
+  - sevgilim kavgadan beri tek kelime etmedi
+  - kız arkadaşım her bozulduğunda beni engelliyor
+  - ben pes edene kadar somurtuyor
+  - kirilinca susuyorum kimseyle konusmuyorum
+  - nişanlım küsüp odaya kapanıyor
+  - kızınca ben yokmuşum gibi davranıyor
+  - uc gundur konusmuyoruz
+  - tartıştığımızdan beri telefonlarımı açmıyor
+  - küslüğü nasıl bitiririm
+  - cok cabuk kusuyorum birakmak istiyorum
+  - beni görmezden geliyor yüzüme bakmıyor
+  - susarak cezalandırıyor
+  - yazmaya devam mi etsem konusana kadar beklesem mi
+  - eşim küsünce bir hafta salonda yatıyor
+  - günlerce susup sonra hiçbir şey olmamış gibi davranıyor
+  - kavgadan sonra agzimi bicak acmiyor
+  - aynı evde küs gezmek çok kötü
+  - manitam yine tripte cevap vermiyo
+  - sessiz muamele yapiyor
+  - ikimiz de ilk konuşan olmak istemiyoruz
+  - her anlaşmazlıkta sessizliğe gömülüyor
+  - cocuk gibi kusuyor her seye
+  - erkek arkadaşım darıldı mesajlarıma dönmüyor
+  - eşime küsünce günlerce konuşmuyorum
+  - trip cekmekten yoruldum
+  - evde soğuk savaş var çıt çıkmıyor
+  - küsme huyu beni bitiriyor
+  reflections:
+  - Sevdiğin insanın sessizliği bazen kavgadan daha ağır gelir.
+  - Konuşamadığın bir şeyi onarmak çok zor.
+  - Tahmin etmek zorunda kalınca insanın aklına her şey geliyor.
+  - Onun zamana ihtiyacı olabilir, senin de bunun ne zaman biteceğini bilmeye.
+  - Birinin yeniden konuşmasını beklemek bütün günü kaplayabiliyor.
+  questions:
+  - text: Şu an mı küs, yoksa bu sık yaşanan bir şey mi?
+    quick_replies:
+    - Şu an küs
+    - Sık yaşanıyor
+  - text: Sessizlik genelde ne kadar sürüyor?
+    quick_replies:
+    - Birkaç saat
+    - Günlerce
+  - text: O sırada sen ne yapıyorsun?
+    quick_replies:
+    - Konuşmaya çalışıyorum
+    - Ben de susuyorum
+  - text: Sence bunaldığı için mi susuyor, tavır koymak için mi?
+    quick_replies:
+    - Bunaldığı için
+    - Tavır koymak için
+  - text: Barışınca asıl meseleyi konuşuyor musunuz?
+    quick_replies:
+    - Bazen
+    - Hiç konuşmuyoruz
+  steps:
+  - Hazır olduğunda konuşmak istediğini söyleyen tek bir sakin mesaj gönder. Sonra üstelemeden gününe devam et.
+  - 'Aranız iyiyken mola kuralınızı belirleyin: isteyen bunu söylesin ve bir gün içinde konuşacağınız saati versin.'
+  - Yalnızca gerçekten pişman olduğun şey için özür dile. Sırf küslük bitsin diye dilenen özür döngüyü sürdürür.
+  - Küslük sürerken planlarını bozma, arkadaşlarınla görüş. Sessizlik hep sana boyun eğdirmek için kullanılıyorsa güvendiğin birine anlat.
+  scripts:
+  - Konuşmaya hazır olmadığını görüyorum, hazır olduğunda buradayım.
+  - Zamana ihtiyacın olabilir ama ne zaman konuşabileceğimizi söyler misin?
+  - Konuşmadığımızda dışarıda bırakılmış hissediyorum, başka bir yol bulalım istiyorum.
+  explanation: Kimi bunaldığı için susar, kimi de kırgınlığını göstermenin ya da istediğini almanın yolunu böyle öğrenmiştir. İki durumda da üstelemek sessizliği çoğu zaman uzatır.
+  normality: Sakinleşmek için birkaç saat istemek olağan. Günlerce ya da ceza olsun diye yok sayılmak ise incitir ve bunu kabullenmek zorunda değilsin.
+  role_question:
+    text: Küsüp susan daha çok hanginiz?
+    self_reply: Ben susuyorum
+    partner_reply: O susuyor
+  self_role:
+    reflections:
+    - Susmanın işe yaramadığını bilsen de bazen sözcükler çıkmıyor.
+    - Susmak içeriden korunmak gibi gelir, dışarıdan ise reddedilmek gibi görünebilir.
+    - Sessizlik uzadıkça onu bozan taraf olmak zorlaşır.
+    - Bunu kendinde görmen iyi bir başlangıç noktası.
+    questions:
+    - text: Sustuğunda içinde neler oluyor?
+      quick_replies:
+      - Bunalıyorum
+      - Kırgın ya da kızgınım
+    - text: Genelde ne kadar sürüyor?
+      quick_replies:
+      - Birkaç saat
+      - Bir gün ya da fazlası
+    - text: O sırada ondan ne bekliyorsun?
+      quick_replies:
+      - Zaman tanımasını
+      - Kırıldığımı anlamasını
+    - text: Yeniden konuşmayı zorlaştıran ne?
+      quick_replies:
+      - Gururum
+      - Ne diyeceğimi bilememek
+    steps:
+    - O anlar için, zamana ihtiyacın olduğunu ve ne zaman döneceğini söyleyen bir cümle hazırla. Söyleyemezsen yaz.
+    - Sessiz kaldığın sürede neye kırıldığını iki satırla yaz. Konuşmaya bunlarla başla.
+    - Sakinleşirken de günaydın ve iyi geceler demeyi sürdür. Bunlar bağın yerinde durduğunu gösterir.
+    scripts:
+    - Şu an sağlıklı konuşamıyorum ama akşama bu konuya döneceğim.
+    - Sustuğum için özür dilerim; kırılmıştım ve nasıl söyleyeceğimi bilemedim.
