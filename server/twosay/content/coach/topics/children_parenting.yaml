@@ -1,0 +1,157 @@
+id: children_parenting
+quiz_slugs:
+- future_planning
+- family
+trait_tags:
+- joint_decisions
+- family_closeness
+- allegiance
+
+en:
+  name: Children and parenting
+  examples:
+  - he doesn't want kids
+  - different parenting styles
+  - new baby stress
+  - I'm pregnant
+  - I want a baby and my husband isn't ready
+  - my wife is too strict with the children
+  - we disagree about how to discipline our son
+  - my boyfriend wants children and I'm childfree
+  - since our daughter was born we're only mum and dad
+  - my gf is pregnant and it wasn't planned
+  - he undermines me in front of the kids
+  - we've been trying to conceive for two years
+  - IVF is putting a strain on us
+  - she wants a second child and I'm done
+  - my fiancé changed his mind about having a family
+  - I do every night feed while he sleeps
+  - we can't agree on screen time or bedtime
+  - I'm always the bad cop with our toddler
+  - our teenager plays us off against each other
+  - the newborn has left us with no sleep and no patience
+  - how do we decide whether to have children
+  - we haven't been the same since the miscarriage
+  - my partner gives in to every tantrum
+  - our four year old still sleeps in our bed
+  - I'm nervous about becoming a father
+  - infertility is pulling us apart
+  - how do we parent as a team
+  - When we married we both said we might want children one day. I am 36 now and certain that I do, and my husband has told me he probably never will. I love him and I can't imagine not being a mother.
+  - Our son is five months old and my wife and I have turned into exhausted shift workers. We compete over who is more tired and disagree about sleep training. How do couples get through the first year with a baby?
+  - My partner thinks children need firm rules and consequences, and I prefer gentle parenting. Our two girls have learned to come to me when he says no. We end up contradicting each other in front of them.
+  - I found out last week that I am pregnant. My boyfriend and I have only been together for a year and he has gone pale and quiet about becoming a dad. We need to talk about what we want to do.
+  - My fiancée and I have had three failed rounds of fertility treatment. She wants to keep trying and I would like to think about adoption. Every pregnancy announcement from friends is painful for both of us.
+  reflections:
+  - Few things touch a couple as deeply as questions about children.
+  - When something matters this much, even a small difference can feel huge.
+  - You each bring your own childhood to this, often without noticing.
+  - It can be hard to look after the two of you with so much feeling going elsewhere.
+  - Mixed feelings are allowed here, even the ones people rarely say aloud.
+  questions:
+  - text: Is this about having children, or raising them?
+    quick_replies:
+    - Having children
+    - Raising them
+  - text: How close are the two of you in how you see it?
+    quick_replies:
+    - Fairly close
+    - Far apart
+  - text: Do you get a chance to talk about it calmly, just you two?
+    quick_replies:
+    - Sometimes
+    - Hardly ever
+  - text: How much of your view comes from your own upbringing?
+    quick_replies:
+    - A lot of it
+    - Not much
+  - text: What do you most need from your partner in this?
+    quick_replies:
+    - To feel like a team
+    - To be understood
+  steps:
+  - Find half an hour alone when neither of you is exhausted. Each share one hope and one fear, without deciding anything.
+  - Each name one thing from your own childhood you’d want to pass on and one you wouldn’t. It often explains the rest.
+  - Write down what you already agree on, then the single question that’s still open. Keep the next talk to that question.
+  - Keep a small part of this week for the two of you, with no talk of children. Ask someone for practical help if you need it.
+  scripts:
+  - This matters so much to us both, and I want to understand how it looks to you.
+  - What’s your biggest worry about this, the one that’s hard to say?
+  - I’d like us to face this as a team, even where we don’t agree yet.
+  explanation: Children, hoped for or already here, stir up your deepest values and your own early years. With stakes that high, a different view can feel like a threat.
+  normality: Yes, deciding about children, trying for them and raising them all test close couples. Finding it hard doesn’t mean you’re failing.
+
+tr:
+  name: Çocuk ve ebeveynlik
+  examples:
+  - çocuk istemiyor
+  - cocuk yetistirmede anlasamiyoruz
+  - bebekten sonra
+  - hamileyim
+  - ben bebek istiyorum kocam hazır değil
+  - karım çocuklara karşı çok katı
+  - oglumuzun disiplini konusunda ters dusuyoruz
+  - sevgilim çocuk istiyor ben hiç istemiyorum
+  - kızımız doğduğundan beri sadece anne baba olduk
+  - kiz arkadasim hamile planli degildi
+  - çocukların yanında benim dediğimi bozuyor
+  - iki yıldır çocuğumuz olmuyor
+  - tup bebek sureci bizi cok yipratti
+  - eşim ikinci çocuğu istiyor ben istemiyorum
+  - nişanlım çocuk konusunda fikrini değiştirdi
+  - geceleri bebege hep ben kalkiyorum o uyuyor
+  - tablet ve uyku saati konusunda anlaşamıyoruz
+  - çocuğa karşı kötü polis hep ben oluyorum
+  - ergen oglumuz bizi birbirimize dusuruyor
+  - yenidoğanla uykusuzluktan birbirimize tahammülümüz kalmadı
+  - çocuk yapıp yapmamaya nasıl karar veririz
+  - dusukten sonra eskisi gibi olamadik
+  - eşim çocuğu çok şımartıyor her istediğini yapıyor
+  - dört yaşındaki kızımız hala bizimle yatıyor
+  - baba olmaya hazir miyim bilmiyorum
+  - kısırlık tedavisi aramızı açtı
+  - anne baba olarak nasıl aynı dili konuşuruz
+  - kocam cocukla hic ilgilenmiyor
+  - anne olmak istiyorum o sürekli erteliyor
+  - çocuğun okulu kreşi konusunda ayrı düşünüyoruz
+  - manitam ilerde cocuk dusunmuyomus
+  - hamilelikte eşimle çok gerildik
+  - bebek bakımı tamamen bana kaldı
+  reflections:
+  - Bir çifte çocuk konusu kadar derinden dokunan az şey var.
+  - Konu bu kadar önemli olunca küçük bir fark bile kocaman gelebiliyor.
+  - İkiniz de bu konuya, çoğu zaman fark etmeden, kendi çocukluğunuzu getiriyorsunuz.
+  - Aklınız ve gönlünüz bu kadar doluyken birbirinize özen göstermek zorlaşabilir.
+  - Bu konuda karışık duygulara da yer var, pek dile getirilmeyenlere bile.
+  questions:
+  - text: Konu çocuk sahibi olmak mı, çocuk büyütmek mi?
+    quick_replies:
+    - Çocuk sahibi olmak
+    - Çocuk büyütmek
+  - text: Bu konuda bakışlarınız ne kadar yakın?
+    quick_replies:
+    - Yakın sayılır
+    - Çok uzak
+  - text: Bunu baş başa, sakince konuşma fırsatınız oluyor mu?
+    quick_replies:
+    - Bazen
+    - Neredeyse hiç
+  - text: Senin bakışında kendi yetişme biçiminin payı ne kadar?
+    quick_replies:
+    - Payı büyük
+    - Pek yok
+  - text: Bu konuda ondan en çok ne bekliyorsun?
+    quick_replies:
+    - Birlik olmayı
+    - Anlaşılmayı
+  steps:
+  - İkinizin de bitkin olmadığı bir yarım saat bulun. Karar vermeden, birer umudunuzu ve birer kaygınızı anlatın.
+  - Kendi çocukluğunuzdan aktarmak istediğiniz ve istemediğiniz birer şey söyleyin. Çoğu zaman gerisini bu açıklar.
+  - Önce anlaştığınız noktaları, sonra açık kalan tek soruyu yazın. Sıradaki konuşmada yalnızca onu ele alın.
+  - Bu hafta çocuk konusunun açılmadığı kısa bir vakti ikinize ayırın. Gerekirse bir yakınınızdan yardım isteyin.
+  scripts:
+  - Bu ikimiz için de çok önemli, senin gözünden nasıl göründüğünü anlamak istiyorum.
+  - Bu konuda söylemekte zorlandığın en büyük kaygın ne?
+  - Henüz anlaşamadığımız yerler olsa da bunu birlikte göğüsleyelim istiyorum.
+  explanation: Çocuk, ister hayal olsun ister yanı başınızda, en derin değerlerinizi ve kendi çocukluğunuzu uyandırır. Konu bu kadar büyük olunca farklı bir görüş tehdit gibi gelebilir.
+  normality: Evet; çocuğa karar vermek de beklemek de büyütmek de en yakın çiftleri bile zorlar. Zorlanmanız başaramadığınız anlamına gelmez.

@@ -1,0 +1,157 @@
+id: personal_boundaries
+quiz_slugs:
+- social_boundaries
+- trust
+trait_tags:
+- independence
+- privacy
+- joint_decisions
+
+en:
+  name: Space and boundaries
+  examples:
+  - I need more space
+  - setting boundaries
+  - I feel smothered
+  - I can't say no
+  - how do I ask my wife for alone time
+  - my boyfriend takes it personally when I want a night to myself
+  - my husband doesn't respect my boundaries
+  - my gf has opinions on what I wear
+  - I'm a people pleaser and always give in
+  - my fiancé makes plans for me without asking
+  - she walks in while I'm in the bathroom
+  - he keeps tickling me after I say it's annoying
+  - I feel guilty for wanting time on my own
+  - my partner read my diary
+  - he's a bit bossy about how I spend my free time
+  - I'm an introvert and need to recharge alone
+  - she interrupts me constantly when I work from home
+  - how do I set a limit without hurting him
+  - my girlfriend asked for space and I don't know what that means
+  - he keeps pushing after I've said no to a plan
+  - is it selfish to want a solo trip
+  - she uses my things without asking
+  - I want to make my own decisions about my hair and tattoos
+  - I never get a minute to myself
+  - what's the difference between a boundary and being controlling
+  - I need to be more assertive with my partner
+  - he tries to change my habits and tell me what to do
+  - I love my husband but I need an hour to myself after work, and he follows me around chatting and looks wounded if I close a door. How do I explain that wanting personal space is not a rejection?
+  - I have never been good at saying no. My girlfriend suggests something, I agree to keep her happy and then feel resentful. I would like to learn to state my own needs and limits without feeling like a bad person.
+  - My boyfriend has started offering views on my outfits, what I eat and how I use my weekends. He isn't nasty about it and backs off if I insist, but I want him to understand that these are my choices.
+  - I have told my wife several times that I don't want her opening my post or volunteering me for things. She says married people shouldn't need boundaries. Is it unreasonable to want a few things that are only mine?
+  - My fiancée says she feels suffocated and wants two evenings a week to herself. I want to respect that, but I was raised to think couples do everything together. How much independence is healthy?
+  reflections:
+  - Being close to someone doesn’t stop you being your own person.
+  - A limit can be hard to voice when you don’t want it heard as rejection.
+  - People need different amounts of room, and that isn’t a measure of love.
+  - Often you only find out where a line is when it gets stepped on.
+  - Being able to say no is part of what makes a yes mean something.
+  questions:
+  - text: Is this more about time alone, or about making your own choices?
+    quick_replies:
+    - Time alone
+    - My own choices
+  - text: Has the limit been put into plain words yet?
+    quick_replies:
+    - Yes, clearly
+    - Only hinted at
+  - text: What happens when one of you says no?
+    quick_replies:
+    - It’s accepted
+    - There’s pushback
+  - text: What makes it hardest to hold a line?
+    quick_replies:
+    - Feeling guilty
+    - The reaction
+  - text: What would a bit more room give you?
+    quick_replies:
+    - A chance to recharge
+    - Feeling like myself
+  steps:
+  - Choose one limit and put it in a sentence about what you need and what you’ll do. Share it at a calm moment.
+  - Practise saying you’ll think about it before agreeing to things. It gives you time to find your real answer.
+  - Put some time apart in the week for each of you, with something together afterwards.
+  - If a limit is pushed, repeat it once in the same words without adding reasons. If saying no ever feels unsafe, talk to someone you trust.
+  scripts:
+  - Time to ourselves is good for us both, and it doesn’t mean anything is wrong.
+  - I’m glad to hear what you think, and this one is my decision.
+  - That doesn’t work for me, and I’d like you to take my no as it is.
+  explanation: In some families closeness means sharing everything, and in others it means leaving room. Until limits are spoken, one person’s care can be the other’s crowding.
+  normality: Yes, wanting time, privacy and choices of your own is healthy in any relationship. A partner may feel disappointed by a limit and should still respect it.
+
+tr:
+  name: Kişisel alan ve sınırlar
+  examples:
+  - kişisel alan istiyorum
+  - sinir koyamiyorum
+  - hayır diyemiyorum
+  - her şeyime karışıyor
+  - karımdan biraz yalnız kalmayı nasıl isterim
+  - sevgilim kendime vakit ayırınca alınıyor
+  - kocam sinirlarima saygi duymuyor
+  - erkek arkadaşım kıyafetime karışıyor
+  - kırılmasın diye her şeye evet diyorum
+  - nisanlim bana sormadan benim adima plan yapiyor
+  - kapıyı çalmadan banyoya dalıyor
+  - hoşlanmıyorum dediğim halde gıdıklamaya devam ediyor
+  - yalniz kalmak istedigim icin sucluluk duyuyorum
+  - eşim günlüğümü okumuş
+  - boş vaktimde ne yapacağıma o karar vermek istiyor
+  - ice donuk biriyim kafa dinlemem lazim
+  - evden çalışırken sürekli odama giriyor
+  - kırmadan nasıl sınır çizerim
+  - kiz arkadasim biraz alan istedi ne demek bu
+  - istemiyorum dediğim planda ısrar edip duruyor
+  - tek başıma tatile gitmek istemem bencillik mi
+  - esyalarimi sormadan kullaniyor
+  - saçıma dövmeme kendim karar vermek istiyorum
+  - kendime ait bir dakikam yok
+  - manitam cok darliyo nefes alamiyorum
+  - ilişkide özgürlüğümü korumak istiyorum
+  - beni değiştirmeye çalışıyor şunu yap bunu yapma
+  - kisitlanmis hissediyorum
+  - çok üstüme geliyor biraz rahat bıraksın
+  - evlilikte özel alan olmaz diyor
+  - kendi kararlarimi kendim vermek istiyorum
+  - sınırlarımı sürekli ihlal ediyor
+  - eşime kendi isteklerimi kabul ettiremiyorum hep uyuyorum
+  reflections:
+  - Birine yakın olmak, kendin olmaktan vazgeçmek demek değil.
+  - Reddetmek gibi anlaşılmasın isteyince sınırı söylemek zorlaşıyor.
+  - Herkesin ihtiyaç duyduğu alan farklı ve bu, sevginin ölçüsü değil.
+  - İnsan çizgisinin nerede olduğunu çoğu zaman üstüne basılınca anlıyor.
+  - Eveti anlamlı kılan biraz da hayır diyebilmek.
+  questions:
+  - text: Mesele daha çok yalnız kalabilmek mi, kendi kararlarını vermek mi?
+    quick_replies:
+    - Yalnız kalabilmek
+    - Kendi kararlarım
+  - text: Bu sınır hiç açıkça dile getirildi mi?
+    quick_replies:
+    - Evet, açıkça
+    - Yalnızca ima edildi
+  - text: Biriniz hayır deyince ne oluyor?
+    quick_replies:
+    - Kabul ediliyor
+    - Israr başlıyor
+  - text: Bir sınırı korumayı en çok ne zorlaştırıyor?
+    quick_replies:
+    - Suçluluk duymak
+    - Gelen tepki
+  - text: Biraz daha alan sana ne kazandırırdı?
+    quick_replies:
+    - Dinlenirdim
+    - Kendim gibi hissederdim
+  steps:
+  - Tek bir sınır seç; neye ihtiyacın olduğunu ve ne yapacağını bir cümleye dök. Sakin bir anda söyle.
+  - Bir şeye evet demeden önce “bir düşüneyim” demeyi dene. Gerçek yanıtını bulmana zaman kalır.
+  - Haftada ikinize de ayrı geçireceğiniz bir vakit koyun. Ardından birlikte bir şey yapın.
+  - Sınırın zorlanırsa yeni gerekçe eklemeden aynı cümleyi bir kez daha söyle. Hayır demek güvenli gelmiyorsa güvendiğin biriyle konuş.
+  scripts:
+  - Kendimize vakit ayırmak ikimize de iyi gelir; bu, aramızda sorun var demek değil.
+  - Fikrini duymak isterim ama bu kararı ben vereceğim.
+  - Bu bana uymuyor ve hayır dediğimde kabul etmeni istiyorum.
+  explanation: Kimi ailede yakınlık her şeyi paylaşmak, kiminde birbirine alan bırakmaktır. Sınırlar konuşulmadıkça birinin ilgisi ötekini bunaltabilir.
+  normality: Evet; kendine ait zaman, mahremiyet ve karar hakkı istemek her ilişkide sağlıklıdır. Karşındaki bir sınıra üzülebilir ama yine de saygı göstermelidir.

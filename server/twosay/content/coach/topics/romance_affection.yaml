@@ -1,0 +1,157 @@
+id: romance_affection
+quiz_slugs:
+- romance
+- effort
+trait_tags:
+- gesture_scale
+- expressiveness
+- attentiveness
+
+en:
+  name: Romance and affection
+  examples:
+  - the spark is gone
+  - he's not romantic
+  - I want more affection
+  - different love languages
+  - my husband never hugs or kisses me any more
+  - how do I bring the romance back
+  - my wife doesn't like cuddling
+  - my boyfriend never compliments me
+  - I'd love flowers or a surprise once in a while
+  - my gf says I'm not romantic enough
+  - my fiancé won't hold hands in public
+  - we're stuck in a boring routine
+  - he rarely says I love you
+  - what can I do for our anniversary
+  - the honeymoon phase is over and I miss the butterflies
+  - I need physical touch and she isn't touchy feely
+  - he did nothing for valentine's day
+  - how can I show my wife I love her
+  - we don't flirt with each other like we used to
+  - I want to plan a romantic surprise
+  - she never says anything sweet
+  - I'm starved of cuddles
+  - he shows love by doing things but I need words
+  - how do we rekindle the passion and excitement
+  - I'm not naturally affectionate and want to learn
+  - all I get is a peck on the cheek
+  - I miss being wooed and made to feel special
+  - When we were dating my husband left me notes and planned little surprises. Eight years on we get along fine, but there is no romance at all and our anniversary was a takeaway. How do we get the spark back?
+  - I am a very tactile person and my girlfriend is not. I am not talking about sex, I just want hugs, hand holding and a cuddle on the sofa. She says she loves me but it doesn't occur to her.
+  - My wife told me that she misses feeling special. I have never been good at gestures or saying soppy things, and my family never showed affection. I would like some ideas for being more romantic that won't feel fake.
+  - My boyfriend's love language is acts of service and mine is words of affirmation. He will fix my bike but never tells me I look nice. I know he cares, yet I still long to hear it.
+  - My fiancé and I have fallen into a rut where every week is the same. We are best friends, but the flirting and kissing have faded and it all feels a bit flat. I want some excitement and tenderness again.
+  reflections:
+  - Small signs of affection carry a lot, so you notice when they’re scarce.
+  - Knowing there’s love and feeling it day to day aren’t quite the same.
+  - Romance often gets crowded out by routine without anyone deciding it should.
+  - People can love each other a great deal and show it in very different ways.
+  - Wanting a bit more warmth and delight between you is a good thing to want.
+  questions:
+  - text: What would you most like more of between you?
+    quick_replies:
+    - Touch and kind words
+    - Dates and surprises
+  - text: Was there more of it earlier on?
+    quick_replies:
+    - Yes, much more
+    - It’s always been this way
+  - text: How does your partner tend to show love?
+    quick_replies:
+    - By doing things
+    - With words or touch
+  - text: Have you told each other what makes you feel loved?
+    quick_replies:
+    - Yes, we have
+    - Not in so many words
+  - text: Think of a time you felt really cherished. What made it so?
+    quick_replies:
+    - The thought behind it
+    - Having their attention
+  steps:
+  - 'Each finish this sentence three ways: I feel loved when you... Swap lists and do one thing from theirs this week.'
+  - Make one hello or goodbye a day last a little longer, with a proper hug or kiss if you’d both like that.
+  - Recreate a small piece of an early date, such as the song, the meal or the walk.
+  - Take turns planning something neither of you has tried. Keep it cheap and easy enough to really happen.
+  scripts:
+  - I love it when we’re affectionate, and I’d like more of that with you.
+  - What’s one small thing I could do that would make you feel adored?
+  - I miss flirting with you, so can I take you out this week?
+  explanation: Early romance runs on novelty, and later it needs a little intention. People also tend to give love the way they like to receive it, so some of it goes unnoticed.
+  normality: Yes, the early intensity settles for almost every couple. Warmth and playfulness can come back with small, regular gestures.
+
+tr:
+  name: Romantizm ve şefkat
+  examples:
+  - heyecan kalmadı
+  - hic romantik degil
+  - sevgisini göstermiyor
+  - sevgi dillerimiz farklı
+  - kocam artık sarılmıyor öpmüyor
+  - romantizmi nasıl geri getiririz
+  - karim sarilmayi sevmiyor
+  - sevgilim hiç iltifat etmiyor
+  - arada bi çiçek bi sürpriz bekliyorum
+  - kiz arkadasim romantik olmadigimi soyluyor
+  - nişanlım dışarıda elimi tutmuyor
+  - ilişkimiz monotonlaştı rutine bindi
+  - seni seviyorum demiyor hic
+  - yıldönümümüzde ne yapabilirim
+  - cicim ayları bitti o heyecanı özlüyorum
+  - ben temas seviyorum o mesafeli
+  - sevgililer gününde hiçbir şey yapmadı
+  - karıma sevgimi nasıl gösteririm
+  - eskisi gibi cilvelesmiyoruz
+  - romantik bir sürpriz hazırlamak istiyorum
+  - ağzından tatlı bir söz duymuyorum
+  - sefkat gormek istiyorum sacimi oksasin
+  - sevgisini iş yaparak gösteriyor ben duymak istiyorum
+  - aşkı tutkuyu nasıl canlandırırız
+  - sevgimi gostermeyi beceremiyorum
+  - manitam tam bir odun
+  - özel hissettirilmeyi özledim
+  - esim ozel gunleri hic onemsemiyor
+  - aşkım canım demeyi bıraktı
+  - erkek arkadaşım hiç hediye almıyor jest yapmıyor
+  - kivilcim sondu iliski sikicilasti
+  - eşime küçük jestler yapmak istiyorum
+  - koltukta sarılıp oturmayı özledim
+  reflections:
+  - Küçük sevgi işaretleri çok şey taşır, azalınca da hemen fark edilir.
+  - Sevgi olduğunu bilmekle onu her gün hissetmek aynı şey değil.
+  - Romantizm çoğu zaman kimse istemeden rutinin altında kalıyor.
+  - İki insan birbirini çok sevip bunu bambaşka yollarla gösterebilir.
+  - Aranızda biraz daha sıcaklık ve heyecan istemen çok güzel.
+  questions:
+  - text: Aranızda en çok neyin artmasını isterdin?
+    quick_replies:
+    - Sarılmanın, güzel sözün
+    - Sürprizlerin
+  - text: Başlarda bunlar daha mı çoktu?
+    quick_replies:
+    - Evet, çok daha fazlaydı
+    - Hep böyleydi
+  - text: O sevgisini daha çok nasıl gösterir?
+    quick_replies:
+    - Bir şeyler yaparak
+    - Sözle ya da dokunarak
+  - text: Neyin size sevildiğinizi hissettirdiğini konuştunuz mu?
+    quick_replies:
+    - Evet, konuştuk
+    - Açıkça değil
+  - text: Kendini çok özel hissettiğin bir anı düşün. Onu özel yapan neydi?
+    quick_replies:
+    - Düşünülmüş olmak
+    - Bütün ilgisini görmek
+  steps:
+  - “Şunu yaptığında sevildiğimi hissediyorum” diye üçer madde yazın. Listeleri değişip bu hafta birini yapın.
+  - Günde bir karşılaşmayı ya da vedayı biraz uzatın; ikiniz de isterseniz sıkıca sarılın.
+  - 'İlk buluşmalarınızdan küçük bir parçayı yeniden yaşayın: o şarkı, o yemek ya da o yürüyüş.'
+  - İkinizin de denemediği bir şeyi sırayla planlayın. Gerçekten yapılabilecek kadar kolay ve masrafsız olsun.
+  scripts:
+  - Birbirimize sevgimizi gösterdiğimiz anları çok seviyorum, daha sık olsun isterim.
+  - Kendini özel hissetmen için yapabileceğim küçük bir şey söyler misin?
+  - Seninle flört etmeyi özledim, bu hafta baş başa çıkalım mı?
+  explanation: İlk zamanların romantizmi yenilikten beslenir, sonrası biraz niyet ister. İnsan sevgiyi görmek istediği biçimde gösterdiği için bir kısmı da fark edilmeden kalır.
+  normality: Evet, ilk günlerin yoğunluğu hemen her çiftte durulur. Sıcaklık ve neşe küçük, düzenli jestlerle geri gelebilir.
