@@ -22,7 +22,7 @@ _SELECT_LOCKED_BADGES = select(Badge.id, Badge.rule_key).where(
 
 
 def schedule_badge_evaluation(context: Context, couple_id: UUID) -> None:
-    """Evaluates after the response. Call it last, so that it delays none of the request's events."""
+    """Evaluates after the response. Call it last, so that it delays no event of the request."""
     context.call_after_commit(partial(_evaluate_in_transaction, context.runtime, couple_id))
 
 

@@ -56,7 +56,7 @@ class IdentityTokenVerifier:
     def _decode_claims(self, identity_token: str) -> dict[str, Any]:
         return jwt.decode(
             identity_token,
-            self._jwks_client.get_signing_key_from_jwt(identity_token).key,
+            self._jwks_client.get_signing_key_from_jwt(identity_token),
             algorithms=["RS256"],
             audience=self._audiences,
             issuer=ISSUERS[self._provider],

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 
 from twosay.auth.auth_sessions import issue_access_token
+from twosay.auth.schemas import AccessToken
 from twosay.context import Context
 from twosay.errors import ApiError, ErrorCode
 from twosay.localization import Language
@@ -16,8 +17,7 @@ from twosay.users.service import get_or_create_user
 
 async def sign_in_with_platform(
     context: Context, request: PlatformSignInRequest, client_address: str
-) -> str:
-    """Returns an access token."""
+) -> AccessToken:
     max_count = context.settings.platform_sign_ins_per_ip_per_hour
     limit = RateLimit("platform_sign_in", max_count, timedelta(hours=1))
     await consume_rate_limit(context, limit, client_address)

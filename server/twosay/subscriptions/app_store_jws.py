@@ -46,14 +46,14 @@ def decode_jws(
         header = _Header.model_validate(unverified["header"])
         signed_at = SignedPayload.model_validate(unverified["payload"]).signed_date
         public_key = _verify_chain(header, root_certificate, signed_at)
-        return payload_type.model_validate(jwt.decode(token, public_key, algorithms=["ES256"]))
+        return payload_type.model_validate(jwt.decode(token, public_key))
     except VERIFICATION_ERRORS as error:
         raise PurchaseInvalidError(f"JWS verification failed: {type(error).__name__}") from error
 
 
 def _verify_chain(
     header: _Header, root_certificate: x509.Certificate, signed_at: datetime
-) -> EllipticCurvePublicKey:
+) -> jwt.Key:
     # x5c[2] is the sender's own copy of the root, so it is never read.
     leaf, intermediate = (x509.load_der_x509_certificate(b64decode(der)) for der in header.x5c[:2])
     intermediate.verify_directly_issued_by(root_certificate)
@@ -67,4 +67,4 @@ def _verify_chain(
     public_key = leaf.public_key()
     if not isinstance(public_key, EllipticCurvePublicKey):
         raise TypeError("leaf certificate has no elliptic-curve key")
-    return public_key
+    return jwt.Key.load(public_key, "ES256")

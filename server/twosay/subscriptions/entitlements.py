@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from twosay.auth.caller import Caller
+from twosay.auth.caller import Caller, load_caller
 from twosay.context import Context
 from twosay.events import Event
 from twosay.models.couple import Couple, CoupleMember
@@ -41,7 +41,14 @@ async def get_entitlement(context: Context, caller: Caller) -> Entitlement:
     )
 
 
-async def refresh_entitlement(context: Context, user_id: UUID) -> None:
+async def reload_entitlement(context: Context, caller: Caller) -> Entitlement:
+    """Includes what this transaction, or one that it waited for, changed since authentication."""
+    await context.db_session.flush()
+    context.db_session.expire_all()
+    return await get_entitlement(context, await load_caller(context, caller.auth_session_id))
+
+
+async def update_entitlement(context: Context, user_id: UUID) -> None:
     """Call after any change to a subscription of `user_id`."""
     await _update_premium_until(context.db_session, user_id)
     couple = await context.db_session.scalar(

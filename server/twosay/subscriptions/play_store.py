@@ -70,6 +70,7 @@ class PlayStoreVerifier:
 
     def __init__(self, service_account: ServiceAccount, package_name: str, api_url: str) -> None:
         self._service_account = service_account
+        self._signing_key = jwt.Key.load(service_account.private_key.get_secret_value(), "RS256")
         self._purchases_url = f"{api_url}/applications/{package_name}/purchases"
         # Loading the CA bundle blocks, so it is done once and not for each client.
         self._ssl_context = httpx.create_ssl_context()
@@ -107,7 +108,7 @@ class PlayStoreVerifier:
             account.token_uri,
             data={
                 "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-                "assertion": jwt.encode(claims, account.private_key.get_secret_value(), "RS256"),
+                "assertion": jwt.encode(claims, self._signing_key),
             },
         )
         token = _AccessTokenResponse.model_validate_json(response.raise_for_status().content)

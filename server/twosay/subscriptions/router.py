@@ -1,6 +1,5 @@
 from fastapi import APIRouter, status
 
-from twosay.auth.caller import load_caller
 from twosay.dependencies import CallerDep, ContextDep
 from twosay.subscriptions import entitlements, service
 from twosay.subscriptions.schemas import AppStoreNotification, Entitlement, PurchaseRequest
@@ -19,8 +18,7 @@ async def create_subscription(
 ) -> Entitlement:
     """Verifies a new or restored purchase. Idempotent; an expired purchase is not an error."""
     await service.redeem_purchase(context, caller.user.id, body.store, body.purchase_token)
-    updated_caller = await load_caller(context, caller.auth_session_id)
-    return await entitlements.get_entitlement(context, updated_caller)
+    return await entitlements.reload_entitlement(context, caller)
 
 
 @router.post("/subscriptions/app-store-notifications", status_code=status.HTTP_204_NO_CONTENT)

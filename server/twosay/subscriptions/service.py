@@ -1,14 +1,14 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 
 from twosay.context import Context
 from twosay.errors import ApiError, ErrorCode
 from twosay.models.subscription import Store, Subscription, SubscriptionStatus
 from twosay.models.user import User
 from twosay.subscriptions.app_store import AppStoreVerifier
-from twosay.subscriptions.entitlements import refresh_entitlement
+from twosay.subscriptions.entitlements import update_entitlement
 from twosay.subscriptions.verifier import PurchaseInvalidError, VerifiedPurchase
 
 # Account deletion also erases the record of a refund, which an older signature may predate.
@@ -55,7 +55,7 @@ async def expire_subscription(context: Context, store: Store, provider_ref: str)
     if subscription := await _lock_subscription(context, store, provider_ref):
         subscription.status = SubscriptionStatus.EXPIRED
         subscription.period_end = min(subscription.period_end, context.now)
-        await refresh_entitlement(context, subscription.user_id)
+        await update_entitlement(context, subscription.user_id)
 
 
 async def _lock_subscription(
@@ -75,7 +75,7 @@ async def _find_owner_id(
         return subscription.user_id
     # Apple keeps the originalTransactionId when an Apple ID subscribes again from another Twosay
     # account, so the account named by the newest purchase overrides the stored one.
-    if purchase.user_id and await context.db_session.get(User, purchase.user_id):
+    if await context.db_session.scalar(select(exists().where(User.id == purchase.user_id))):
         return purchase.user_id
     return subscription.user_id if subscription else None
 
@@ -115,4 +115,4 @@ async def _save_purchase(
     if purchase.replaced_provider_ref:
         await expire_subscription(context, store, purchase.replaced_provider_ref)
     for affected_user_id in sorted(affected_user_ids):
-        await refresh_entitlement(context, affected_user_id)
+        await update_entitlement(context, affected_user_id)
