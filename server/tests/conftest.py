@@ -6,17 +6,14 @@ import hypothesis
 import pytest
 from sqlalchemy import event, text
 
-from dev.databases import create_temporary_database
-from tests.support.bank import build_content
+from tests.support.databases import create_test_database
 from tests.support.fakes import FakeClock
 from tests.support.sockets import RecordingSocket, serve_app
 from tests.support.users import ApiClient, create_couple, create_user
 from twosay.adapters import Adapters
-from twosay.config import DatabaseSettings, Settings
-from twosay.database import migrate_database, open_db_session
+from twosay.config import Settings
 from twosay.main import create_app
 from twosay.models.discovery import load_metadata
-from twosay.quizzes.content_import import import_content
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -26,12 +23,7 @@ CONTENT_TABLES = {"traits", "quizzes", "questions", "bank_revision", "badges"}
 
 @pytest.fixture(scope="session")
 async def database_url():
-    with create_temporary_database() as url:
-        migrate_database(url)
-        async with open_db_session(DatabaseSettings(database_url=url)) as db_session:
-            name = await db_session.scalar(text("SELECT current_database()"))
-            await db_session.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
-            await import_content(db_session, build_content())
+    async with create_test_database() as url:
         yield url
 
 
