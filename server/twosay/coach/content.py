@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from pydantic import TypeAdapter
 
@@ -53,7 +53,7 @@ class CoachContent:
 
 
 def _load_topic(path: Path, language: Language) -> Topic:
-    document = read_yaml(path)
+    document = TypeAdapter(dict[str, Any]).validate_python(read_yaml(path))
     shared_fields = {key: document[key] for key in ("id", "quiz_slugs", "trait_tags")}
     return Topic(**shared_fields, **document[language])
 

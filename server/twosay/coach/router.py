@@ -5,6 +5,8 @@ from fastapi import APIRouter, Query, status
 from twosay.coach import service
 from twosay.coach.schemas import (
     CoachMessagePage,
+    CoachReplyPayload,
+    CoachSendAcknowledgement,
     CoachSendPayload,
 )
 from twosay.coach.sending import send_message
