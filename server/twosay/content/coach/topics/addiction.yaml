@@ -56,7 +56,8 @@ en:
     - About the same
   - text: Does it ever put you or anyone else at risk?
     quick_replies:
-    - Sometimes it does
+    - text: Sometimes it does
+      risk: abuse
     - No, not that
   - text: Do you find yourself covering for them or clearing up after it?
     quick_replies:
@@ -165,7 +166,8 @@ tr:
     - Aşağı yukarı aynı
   - text: Bu durumun seni ya da başkasını riske attığı oluyor mu?
     quick_replies:
-    - Bazen oluyor
+    - text: Bazen oluyor
+      risk: abuse
     - Hayır, olmuyor
   - text: Durumu örttüğün ya da arkasını topladığın oluyor mu?
     quick_replies:

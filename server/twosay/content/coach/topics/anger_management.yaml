@@ -50,7 +50,8 @@ en:
   - text: When they get angry, do you ever feel afraid?
     quick_replies:
     - No, just worn down
-    - Yes, I feel afraid
+    - text: Yes, I feel afraid
+      risk: abuse
   - text: Is the anger usually aimed at you, or at other things?
     quick_replies:
     - Often at me
@@ -159,7 +160,8 @@ tr:
   - text: Öfkelendiğinde korktuğun oluyor mu?
     quick_replies:
     - Hayır, yalnızca yoruluyorum
-    - Evet, ondan korkuyorum
+    - text: Evet, ondan korkuyorum
+      risk: abuse
   - text: Öfkesi genelde sana mı yöneliyor, başka şeylere mi?
     quick_replies:
     - Çoğu zaman bana

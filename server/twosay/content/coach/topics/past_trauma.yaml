@@ -96,7 +96,8 @@ en:
     - text: Do you feel safe in your life these days?
       quick_replies:
       - Yes, I do
-      - Not always
+      - text: Not always
+        risk: abuse
     - text: Does anyone close to you know a little about it?
       quick_replies:
       - Yes, a little
@@ -205,7 +206,8 @@ tr:
     - text: Şu anki hayatında kendini güvende hissediyor musun?
       quick_replies:
       - Evet, güvendeyim
-      - Her zaman değil
+      - text: Her zaman değil
+        risk: abuse
     - text: Yakınlarından bunu biraz olsun bilen var mı?
       quick_replies:
       - Evet, var
