@@ -303,7 +303,7 @@ questions:
   trait_tag: contact_frequency
   high_pole_choice: B
   text:
-    en: Your partner narrates their walk to work in a seven-minute voice note. Every day.
+    en: Every morning, your partner narrates their walk to work in a seven-minute voice note.
     tr: Her sabah işe yürürken sevgilin sana yedi dakikalık ses kaydı atıyor.
   subject:
     en: a daily seven-minute voice note
@@ -930,7 +930,7 @@ questions:
   trait_tag: attentiveness
   high_pole_choice: A
   text:
-    en: Your partner keeps one earbud in all evening. “I can hear you fine.”
+    en: All evening, your partner keeps one earbud in. “I can hear you fine.”
     tr: Sevgilin bütün akşam tek kulağında kulaklıkla geziyor. “Seni duyuyorum ki.”
   subject:
     en: one earbud in all evening

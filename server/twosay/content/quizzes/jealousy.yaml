@@ -515,7 +515,7 @@ questions:
     en: Only after a work trip do you learn that “the team” was your partner and one colleague.
     tr: 'Antalya’daki kongreye sevgilin “ekiple” gitmişti. Dönünce öğreniyorsun: ekip iki kişiymiş.'
   subject:
-    en: a work trip for a team of two
+    en: a “team” trip for two
     tr: iki kişilik “ekip” gezisi
   feedback_a:
     en: The choice of word is what you’d want explained.
@@ -1104,7 +1104,7 @@ questions:
     en: Whenever one old song plays, your partner smiles and says, “My first love adored this.”
     tr: 'Ne zaman o Sezen şarkısı çalsa sevgilin gülümsüyor: “İlk aşkım bunu çok severdi.”'
   subject:
-    en: a song that belongs to a first love
+    en: a first love’s favourite song
     tr: ilk aşkı hatırlatan şarkı
   feedback_a:
     en: For three minutes it feels as if there are three of you.

@@ -572,7 +572,7 @@ questions:
     en: Your partner wins an award and can bring one guest. They take the friend who got them started.
     tr: Sevgilin ödül alacak, tek davetli hakkı var. Yanında, onu bu işe başlatan arkadaşını götürüyor.
   subject:
-    en: the only guest seat given to a friend
+    en: a friend as their only guest
     tr: arkadaşa giden tek davetiye
   feedback_a:
     en: On the big nights, the next seat is yours.
@@ -610,7 +610,7 @@ questions:
     en: Your grandmother’s funeral clashes with your partner’s final interview. They go to the interview.
     tr: Babaannenin cenazesi sevgilinin son mülakatıyla çakışıyor. O, mülakata gidiyor.
   subject:
-    en: an interview on the day of the funeral
+    en: an interview instead of the funeral
     tr: cenaze günü gidilen mülakat
   feedback_a:
     en: Some days can’t be made up later, and you need them there.

@@ -762,7 +762,7 @@ questions:
     en: “Leave the hotel to me,” said your partner. You land, and they start looking for one.
     tr: Sevgilin “Otel işi bende” demişti. Otobüsten iniyorsunuz, otel aramaya başlıyor.
   subject:
-    en: a loose reading of “leave it to me”
+    en: a last-minute “leave it to me”
     tr: son dakikaya kalan “o iş bende”
   feedback_a:
     en: When you hand something over, you want to stop thinking about it.
@@ -1389,7 +1389,7 @@ questions:
     en: The anniversary dinner your partner “planned for weeks” was booked in a panic that afternoon.
     tr: “Haftalardır planlıyorum” dediği yıl dönümü yemeğini sevgilin aslında o öğlen panikle ayarlamış.
   subject:
-    en: a panic booking passed off as a plan
+    en: a panic booking called a plan
     tr: plan diye sunulan son dakika telaşı
   feedback_a:
     en: You’d have enjoyed the true story more than the tall one.
