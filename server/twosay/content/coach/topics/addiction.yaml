@@ -34,6 +34,22 @@ en:
   - living with someone with substance use problems
   - she's using again
   - he's always high or hungover
+  - my boyfriend has a drinking problem
+  - my wife is addicted to pills
+  - my husband gambles all our money away
+  - I think I drink too much
+  - he's on drugs and won't get help
+  - my girlfriend gets drunk every night
+  - I want to quit weed for my partner
+  - his addiction is destroying us
+  - she won't stop drinking
+  - I relapsed and haven't told my fiancé
+  - he chooses alcohol over me
+  - he's at the casino again
+  - how do I live with an alcoholic
+  - I'm addicted to porn and it's hurting my marriage
+  - she's trying to stay sober
+  - he can't go a day without getting stoned
   - My husband has always liked a drink, but it is now six or seven beers every night and more at weekends. He holds down a job so he says he is not an alcoholic. I have tried pleading and pouring it away. What else can I do?
   - I have been betting on my phone for two years and it is out of control. I keep chasing my losses and promising my wife it is the last time. I want to stop before I lose her and everything else.
   - My girlfriend was clean for fourteen months and last week I found out she is taking pills again. I supported her through treatment and I feel crushed. How do I help an addict without losing myself?
@@ -149,6 +165,22 @@ tr:
   - istesem birakirim diyo ama birakamiyor
   - içkiyi bırakmak istiyorum evliliğim için
   - günde iki paket sigara içiyor bıraktıramıyorum
+  - sevgilimin alkol problemi var
+  - karım ilaç bağımlısı
+  - kocam butun parayi kumarda yiyor
+  - galiba çok içiyorum
+  - uyuşturucu kullanıyor yardım almıyor
+  - kiz arkadasim her gece sarhos
+  - eşim için otu bırakmak istiyorum
+  - bağımlılığı yuvamızı yıkıyor içki kumar hepsi var
+  - ickiyi birakmiyor
+  - yine kullanmaya başladım nişanlım bilmiyor
+  - alkolü bana tercih ediyor
+  - yine bahis oynamis
+  - alkolik biriyle nasıl yaşanır
+  - porno bağımlılığım evliliğime zarar veriyor
+  - ayik kalmaya calisiyor
+  - manitam içmeden bi gün duramıyo
   reflections:
   - Sevdiğin insanı bir alışkanlıkla paylaşıyor gibi hissetmek acı verir.
   - Umutla endişe arasında gidip gelmek insanı tüketir.

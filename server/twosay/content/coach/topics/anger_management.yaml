@@ -35,6 +35,22 @@ en:
   - I get annoyed so easily with my husband lately
   - she flies off the handle when plans change
   - I lash out verbally when I'm tired
+  - my husband gets angry so easily
+  - I have a bad temper
+  - my girlfriend yells when she's annoyed
+  - how do I stop getting so angry at my wife
+  - he loses it over small things
+  - I lost my temper again today
+  - my boyfriend has anger problems
+  - she explodes and then calms down like nothing happened
+  - I'm always irritable with my partner
+  - I shout before I can stop myself
+  - his rage is over the top
+  - how do I stay calm when I'm furious
+  - my fiancée has a fiery temper
+  - my anger is hurting our relationship
+  - he gets mad at the slightest thing
+  - I overreact and snap at him
   - I have always had a quick temper, and it is starting to damage my marriage. Something small goes wrong, I feel the heat rise and I am shouting before I know it. Ten minutes later I am sorry. How do I stop exploding?
   - My boyfriend is lovely most of the time but gets disproportionately angry at traffic, slow wifi or losing his keys. It is not aimed at me and I feel safe, but the ranting and swearing ruins the whole day.
   - Since starting her new job my wife has had no patience at all. She snaps at me over nothing and has a meltdown about once a week, then apologises. I would like to talk about her anger without setting it off.
@@ -150,6 +166,22 @@ tr:
   - sinirlerime hakim olamiyom
   - eşimin öfkesi evin havasını bozuyor
   - çabuk öfkelenen biriyle nasıl konuşulur
+  - kocam çok çabuk sinirleniyor
+  - çok sinirli biriyim
+  - kiz arkadasim sinirlenince bagiriyor
+  - karıma bu kadar öfkelenmeyi nasıl bırakırım
+  - küçük şeylere parlıyor
+  - bugun yine sinirime yenildim
+  - sevgilimin öfke sorunu var
+  - bir anda patlayıp sonra sakinleşiyor
+  - esime karsi hep gerginim tersliyorum
+  - kendimi tutamadan bağırıyorum
+  - öfkesi çok abartılı
+  - sinirliyken nasil sakin kalirim
+  - nişanlım çok asabi
+  - öfkem ilişkimize zarar veriyor
+  - manitam en ufak seye sinirleniyo
+  - aşırı tepki verip çıkışıyorum
   reflections:
   - Bir kişinin öfkesi bütün günün havasını değiştirebiliyor.
   - Nasıl karşılanacağını bilmeyince aklındakini söylemek zorlaşır.

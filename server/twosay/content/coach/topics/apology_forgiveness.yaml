@@ -35,6 +35,22 @@ en:
   - I let my husband down and he's still upset
   - I need him to acknowledge that he hurt my feelings
   - I can't forgive myself for what I said to her
+  - how do I say sorry properly
+  - my boyfriend refuses to apologize
+  - I want to forgive my wife but can't
+  - how do I get her to forgive me
+  - his apology felt empty
+  - I owe my husband an apology
+  - I'm still resentful about what he did
+  - she won't forgive me no matter what I say
+  - I made a mistake and hurt my girlfriend
+  - how do I stop holding it against him
+  - he never admits his mistakes
+  - I said sorry but she's still hurt
+  - I'm waiting for an apology that never comes
+  - should I forgive my fiancé
+  - I regret what I said and want to fix it
+  - sorry means nothing when he keeps doing it
   - When my father was dying my husband went on a work trip that he could have cancelled. It was three years ago and he has said sorry, but I am still bitter. I want to forgive him and I don't know how.
   - I said something really thoughtless about my girlfriend at a family dinner. I have apologised several times and she says it is not enough because I don't understand why it hurt. How do I give a proper apology?
   - In eight years my wife has never once admitted fault. After she upsets me she just acts extra nice and expects it to be forgotten. I don't need grovelling, I would only like to hear the words I'm sorry.
@@ -149,6 +165,22 @@ tr:
   - en zor gunumde yanimda olmadi bunu affedemiyom
   - hata yaptım nasıl düzeltirim
   - eşim bi özrü çok görüyor
+  - düzgünce nasıl özür dilenir
+  - sevgilim özür dilemeyi reddediyor
+  - karimi affetmek istiyorum ama olmuyor
+  - beni affetmesi için ne yapayım
+  - özrü çok kuru geldi
+  - kocama bi ozur borcum var
+  - yaptığı şeye hala kırgınım
+  - ne desem beni affetmiyor
+  - hata yaptim sevgilimi kirdim
+  - ona kin tutmayı nasıl bırakırım
+  - hatalı olduğunu hiç kabullenmez
+  - ozur diledim ama hala kirgin
+  - gelmeyen bir özrü bekliyorum
+  - nişanlımı affetmeli miyim
+  - manitamin gonlunu almam lazim
+  - aynısını yapınca özrün anlamı kalmıyor
   reflections:
   - Bir kırgınlık, gerçekten anlaşılana kadar kolay kapanmıyor.
   - Yalnızca zaman geçti diye affetmek mümkün olmuyor.

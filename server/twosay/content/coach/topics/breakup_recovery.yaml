@@ -33,6 +33,22 @@ en:
   - how do I stop missing my ex husband
   - I lost my best friend when my partner left
   - grieving the future we planned before he broke it off
+  - my girlfriend broke up with me and I'm a mess
+  - I can't get over my breakup
+  - he left me after four years and I can't move on
+  - I miss my ex so much it hurts
+  - how do I stop thinking about my ex
+  - my relationship just ended and I feel broken
+  - I still cry over her months after we broke up
+  - how do I mend a broken heart
+  - he dumped me for someone else and I feel thrown away
+  - I want to forget him and get on with my life
+  - we split two weeks ago and I feel so alone
+  - why am I still not over it after two years
+  - she's moved on and I haven't
+  - I've been depressed since my fiancé ended it
+  - how do I let go of someone who doesn't want me
+  - I keep checking my ex's profile and it sets me back
   - My boyfriend of five years broke up with me out of the blue a month ago. He said he wasn't happy and moved his things out the same day. I cry every morning and can't concentrate on anything. When does it get easier?
   - It has been eighteen months since my girlfriend left and everyone says I should be over it. I have tried the gym, travelling and keeping busy. Then I heard she is engaged and I fell apart all over again.
   - I ended a relationship that was not good for me and I know it was the right decision. I don't want him back, but I miss him terribly and keep replaying the memories. How do I get him out of my head?
@@ -113,6 +129,22 @@ tr:
   - erkek arkadasim beni birakti icim aciyor
   - ayrılık sonrası nasıl iyileşilir
   - exi kafamdan atamıyorum ya
+  - sevgilimden ayrıldım çok kötüyüm
+  - ayrılığı atlatamıyorum
+  - dort yil sonra beni terk etti unutamiyorum
+  - eski sevgilimi çok özlüyorum canım yanıyor
+  - onu düşünmeyi nasıl bırakırım bitti artık
+  - iliskim yeni bitti darmadagin oldum
+  - ayrılalı aylar oldu hala ağlıyorum
+  - kırık kalp nasıl iyileşir
+  - baskasi icin beni birakti
+  - unutup önüme bakmak istiyorum
+  - iki hafta önce ayrıldık çok yalnızım
+  - iki sene gecti neden hala unutamadim
+  - manitadan ayrıldım içim yanıyo
+  - nişan bozulduğundan beri kendime gelemedim
+  - beni istemeyen birinden nasil vazgecerim
+  - ayrıldık ama profiline bakmadan duramıyorum
   reflections:
   - Ayrılıkta yalnızca bir insan gitmiyor, onunla kurduğun küçük alışkanlıklar da gidiyor.
   - Bittiğini bilmek özlemeye engel olmuyor.

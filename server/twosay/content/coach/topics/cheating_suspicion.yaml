@@ -37,6 +37,22 @@ en:
   - she said she was at her sister's but she wasn't, is she cheating
   - he has a second phone
   - a dating app notification appeared on his screen
+  - I think my boyfriend is cheating on me
+  - I suspect my wife is having an affair
+  - could my husband be seeing someone
+  - how do I know if she's cheating
+  - he's acting suspicious and hiding his phone
+  - I saw messages from another woman and don't know what they mean
+  - my girlfriend might be talking to another guy
+  - I have a feeling he has someone on the side
+  - she's been secretive and coming home late
+  - am I being cheated on
+  - I'm worried my fiancée is cheating but I can't prove it
+  - he says she's nobody but they text at midnight
+  - should I ask if he's having an affair
+  - there are signs she may be with another man
+  - I found a woman's number in his jacket
+  - I suspect him but he says I'm imagining it
   - For the last two months my husband has been staying late at the office, showering as soon as he gets in and taking his phone to the bathroom. He says I am imagining things. I have no evidence but I think he is having an affair.
   - My girlfriend has a new colleague she used to mention constantly and now never does. She changed her passcode and came home at three last Friday with a vague story. Am I paranoid or could she be cheating on me?
   - I got an anonymous message saying that my fiancé is seeing somebody else. He swears it is nonsense, but I have since noticed a woman's name saved under a man's in his contacts. How do I find out the truth?
@@ -117,6 +133,22 @@ tr:
   - boynunda morluk gördüm sinek ısırdı diyo aldatıyor olabilir
   - sevgilimin telefonunda flört uygulaması gördüm
   - sanırım aldatılıyorum ama emin değilim
+  - sevgilim beni aldatıyor galiba
+  - karımın aldattığından şüpheleniyorum
+  - kocamin hayatinda baska kadin olabilir mi
+  - aldatıldığımı nasıl anlarım
+  - şüpheli davranıyor telefonunu saklıyor
+  - baska bi kadindan mesaj gordum ne anlama geliyor
+  - kız arkadaşım başka biriyle yazışıyor olabilir
+  - içimden bi ses başkası var diyor
+  - son zamanlarda eve gec geliyor suphelendim
+  - aldatılıyor muyum
+  - nişanlım aldatıyor gibi ama ispatlayamıyorum
+  - gece yarisi gizli gizli biriyle mesajlasiyo
+  - beni aldatıyor musun diye sorsam mı
+  - manitam aldatıyo olabilir mi
+  - ceketinde bi kadinin numarasini buldum
+  - şüpheleniyorum ama kuruntu yapıyorsun diyor
   reflections:
   - Bilmemek çok yorar, çünkü her küçük şey bir ipucu gibi görünmeye başlar.
   - Gerçeği hem öğrenmek isteyip hem de duymaktan çekinmek zor.

@@ -37,6 +37,22 @@ en:
   - I'm nervous about becoming a father
   - infertility is pulling us apart
   - how do we parent as a team
+  - I want kids and my partner doesn't
+  - we disagree about parenting
+  - my husband doesn't help with the baby
+  - we argue about how to raise our children
+  - my wife wants a baby and I'm not ready
+  - having a baby has changed our relationship
+  - we can't get pregnant
+  - he's too soft on our son
+  - my girlfriend doesn't want children
+  - should we have another child
+  - our kids' behaviour is causing tension between us
+  - pregnancy is making things hard between us
+  - she overrules me with our daughter
+  - we're new parents and struggling
+  - my fiancé wants a big family and I want one child
+  - I do all the childcare
   - When we married we both said we might want children one day. I am 36 now and certain that I do, and my husband has told me he probably never will. I love him and I can't imagine not being a mother.
   - Our son is five months old and my wife and I have turned into exhausted shift workers. We compete over who is more tired and disagree about sleep training. How do couples get through the first year with a baby?
   - My partner thinks children need firm rules and consequences, and I prefer gentle parenting. Our two girls have learned to come to me when he says no. We end up contradicting each other in front of them.
@@ -117,6 +133,22 @@ tr:
   - manitam ilerde cocuk dusunmuyomus
   - hamilelikte eşimle çok gerildik
   - bebek bakımı tamamen bana kaldı
+  - ben çocuk istiyorum eşim istemiyor
+  - çocuk eğitiminde anlaşamıyoruz
+  - kocam bebege hic bakmiyor
+  - çocukları nasıl büyüteceğimiz konusunda tartışıyoruz
+  - karım bebek istiyor ben hazır değilim
+  - bebek olunca iliskimiz degisti
+  - hamile kalamıyorum
+  - oğlumuza fazla yüz veriyor
+  - kiz arkadasim anne olmak istemiyor
+  - ikinci çocuğu yapsak mı
+  - çocuklarımızın davranışları aramızı geriyor
+  - hamilelik surecinde aramiz bozuldu
+  - kızımızın önünde otoritemi sarsıyor
+  - yeni anne baba olduk çok zorlanıyoruz
+  - nisanlim uc cocuk istiyo ben bir
+  - çocukların bütün bakımı bende
   reflections:
   - Bir çifte çocuk konusu kadar derinden dokunan az şey var.
   - Konu bu kadar önemli olunca küçük bir fark bile kocaman gelebiliyor.

@@ -37,6 +37,22 @@ en:
   - wet towels on the bed again
   - I'm the only one who does the food shop or hoovers
   - he won't lift a finger at home
+  - my husband doesn't help around the house
+  - I do all the chores
+  - my girlfriend never tidies up
+  - we argue about cleaning
+  - he leaves a mess everywhere
+  - who should do the dishes
+  - my wife does no housework
+  - I'm sick of cleaning up after my boyfriend
+  - he never cooks or does laundry
+  - moving in together has been a shock
+  - the house is always a tip and he doesn't care
+  - how do I get him to do his share of the housework
+  - my fiancée is obsessive about cleanliness
+  - our routines at home clash
+  - he leaves the toilet seat up and socks on the floor
+  - she never does the washing up or vacuums
   - My husband and I both work full time, but I come home and cook, wash up and do the laundry while he relaxes. He says he will help if I ask. I don't want to be the manager of the house. How do we share it?
   - My girlfriend moved in three months ago and I had no idea how untidy she is. There are mugs and makeup everywhere and she doesn't seem to see the mess. I am forever picking up after her.
   - My wife has very high standards and wants the kitchen spotless before bed every night. I do my share of the chores but never the way she likes. I would like to be able to relax in our home.
@@ -117,6 +133,22 @@ tr:
   - esim banyoyu batirip cikiyor
   - sofrayı kurmaya bile yardım etmiyo
   - erkek arkadaşım çok pasaklı
+  - kocam ev işlerine yardım etmiyor
+  - bütün ev işini ben yapıyorum
+  - kiz arkadasim hic ortaligi toplamiyor
+  - temizlik yüzünden tartışıyoruz
+  - her yeri dağıtıp bırakıyor
+  - bulasigi kim yikayacak kavgasi
+  - karım ev işi yapmıyor
+  - sevgilimin arkasını toplamaktan yoruldum
+  - ne yemek yapar ne camasir asar
+  - aynı evde yaşamaya alışamadık
+  - ev hep dağınık umrunda değil
+  - ev islerini paylasmasini nasil saglarim
+  - nişanlım aşırı titiz
+  - evdeki düzenimiz uyuşmuyor
+  - manitam kirlilerini yere atiyo
+  - eşim süpürgeyi eline almaz
   reflections:
   - Evdeki küçük şeyler her gün tekrarlandığı için büyüyor.
   - Aynı evi paylaşmak, iki ayrı “normal”i tek çatıya sığdırmak demek.

@@ -37,6 +37,22 @@ en:
   - we've been engaged forever with no date
   - I want to settle down and he wants to travel
   - does he see a future with me
+  - my boyfriend doesn't want to get married
+  - I want to get engaged and he keeps stalling
+  - she wants marriage and I'm unsure about the timing
+  - when will he propose
+  - we never talk about the future
+  - he won't make a commitment after four years
+  - should we move in together
+  - are we ready to get married
+  - my girlfriend is pushing for a wedding
+  - we want different futures
+  - I want to take things to the next level
+  - how long should I wait for a proposal
+  - my fiancée wants to delay getting married
+  - he says marriage is just a piece of paper
+  - we can't agree where to settle
+  - I'm not ready to settle down yet
   - I have been with my boyfriend for six years and I am 32. Whenever I mention marriage he says there is no rush and that we are fine as we are. I don't want to force a proposal but I can't wait forever.
   - My girlfriend has started sending me pictures of rings and asking when we will buy a place. I love her, but I am 25 and not ready for that level of commitment. How do I say so without her thinking I want out?
   - We got engaged three years ago and my fiancé still won't set a date. First it was work, then it was the house. I am beginning to wonder whether he actually wants to be my husband.
@@ -117,6 +133,22 @@ tr:
   - bir sonraki adimi atmak istiyorum o oyaliyor
   - ileriye dönük hiç plan yapmıyoruz
   - hedeflerimiz farklı ortak gelecek kurabilir miyiz
+  - sevgilim evlenmek istemiyor
+  - nişanlanmak istiyorum o erteliyor
+  - o evlilik istiyor bence daha erken
+  - ne zaman evlenme teklif edecek
+  - geleceği hiç konuşmuyoruz
+  - dort yil oldu ciddi bi adim atmiyor
+  - aynı eve taşınmalı mıyız
+  - evlenmeye hazır mıyız
+  - kiz arkadasim evlilik baskisi yapiyor
+  - gelecekten beklentilerimiz farklı
+  - ilişkiyi ciddiye taşımak istiyorum
+  - teklif icin daha ne kadar beklemeliyim
+  - nişanlım nikahı ertelemek istiyor
+  - evlilik sadece imza diyor
+  - nereye yerlesecegimize karar veremiyoruz
+  - manitam evlilik lafını duyunca konuyu kapatıyo
   reflections:
   - Ortak kısmı belli olmayınca insanın kendi hayatını planlaması da zorlaşıyor.
   - İki insan birbirini sevip farklı zamanlarda hazır olabilir.

@@ -37,6 +37,22 @@ en:
   - I'm direct and she drops hints
   - I can't find the right words to say what I need
   - talking to him is like talking to a brick wall
+  - we have trouble communicating
+  - my husband doesn't listen when I talk
+  - I can't talk to my wife about how I feel
+  - we keep misunderstanding each other
+  - my boyfriend doesn't understand me
+  - there's a lack of communication in our marriage
+  - how do I get her to really hear me
+  - he won't talk about our problems
+  - I struggle to express myself
+  - she talks over me and misses my point
+  - our conversations go nowhere
+  - how do I tell him something is bothering me
+  - my gf never tells me what she's thinking
+  - I want to be a better listener
+  - everything I say comes out wrong
+  - my fiancée and I have different communication styles
   - My husband and I love each other but we are terrible at talking. When I try to explain how I feel he hears an attack and starts justifying himself, so I give up. How can I get my point across so that he understands?
   - I have always found it hard to put emotions into words. My girlfriend asks what I am thinking and my mind goes blank, so she assumes I don't care. I would really like to become a better communicator.
   - My wife says I don't listen, and I honestly think I do. She tells me about a problem, I suggest a fix, and she ends up frustrated. It is as though we speak two different languages. What am I missing?
@@ -117,6 +133,22 @@ tr:
   - eşim dinlemediğimi söylüyor nasıl iyi dinlenir
   - iletisimsizlik bitiricek bizi
   - hep bi yanlış anlaşılma oluyo aramızda
+  - aramızda iletişim yok
+  - kocam konuşurken beni dinlemiyor
+  - karima ne hissettigimi anlatamiyorum
+  - birbirimizi sürekli yanlış anlıyoruz
+  - sevgilim beni anlamıyor
+  - evliligimizde iletisim kopuklugu var
+  - beni gerçekten dinlemesini nasıl sağlarım
+  - sorunlarımızı konuşmaktan kaçıyor
+  - kendimi ifade edemiyorum
+  - lafımı ağzıma tıkıyor anlamaya çalışmıyor
+  - konuşamıyoruz biz
+  - beni rahatsiz eden seyi nasil soylerim
+  - manitam ne düşündüğünü hiç söylemiyo
+  - daha iyi bir dinleyici olmak istiyorum
+  - ne desem ters anlasiliyor
+  - nişanlımla konuşma tarzımız çok farklı
   reflections:
   - Söylenenle anlaşılan birbirini tutmayınca insanın hevesi kırılıyor.
   - İnsan en çok, en yakınındaki tarafından anlaşılmak istiyor.

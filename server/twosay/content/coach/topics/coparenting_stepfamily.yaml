@@ -36,6 +36,22 @@ en:
   - my girlfriend resents the time I spend with my kids from my first marriage
   - the children are caught between two homes
   - how do I be a good stepfather
+  - I don't get along with my stepchildren
+  - my boyfriend's kids don't like me
+  - co parenting with my ex husband is a nightmare
+  - my daughter resents her stepdad
+  - how do I handle being a step parent
+  - my wife's children disrespect me
+  - my ex undermines my parenting
+  - we're blending our families and it's chaos
+  - his child's mother controls our weekends
+  - my girlfriend has a son from a previous relationship
+  - shared custody handovers are tense
+  - my stepson ignores me
+  - my kids won't accept my fiancée's children
+  - my ex won't stick to visitation
+  - I feel second to his daughter
+  - how do I coparent with someone I can't stand
   - I married a man with two teenagers who live with us every other week. They ignore me, and when I ask them to do anything they say I am not their mother. My husband stays out of it. What is a stepparent supposed to do?
   - My ex and I share custody of our six year old. He cancels at the last minute, ignores bedtimes and sends messages through her. I want us to co-parent properly for her sake but every pickup is tense.
   - My girlfriend and I are moving in together with my two boys and her daughter. We have very different rules and each of us defends our own children. How do we blend two families without everyone being miserable?
@@ -116,6 +132,22 @@ tr:
   - uvey kardesler surekli kavga ediyo
   - yeni eşim kızımı istemiyor gibi
   - cici anne olmak istemiyorum ama çocuk bizde kalıyor
+  - üvey çocuklarımla anlaşamıyorum
+  - sevgilimin çocukları beni sevmiyor
+  - eski kocamla cocuk yuzunden surekli sorun yasiyoruz
+  - kızım üvey babasını istemiyor
+  - üvey ebeveyn olmak nasıl yürür
+  - karimin ilk esinden olan cocuklari beni saymiyor
+  - eski eşim çocuğa koyduğum kuralları bozuyor
+  - iki aileyi birleştirdik ev karıştı
+  - cocugunun annesi hafta sonlarimizi belirliyor
+  - kız arkadaşımın önceki evliliğinden oğlu var
+  - çocuğu babasına teslim ederken hep gerginlik çıkıyor
+  - uvey oglum beni yok sayiyor
+  - çocuklarım nişanlımın çocuklarını kabullenmedi
+  - eski eşim çocuğu göstermiyor
+  - esimin ilk evliliginden kizi hep once geliyo
+  - boşandığım eşimle nasıl ortak ebeveynlik yaparım
   reflections:
   - Aile hayatı birden fazla eve yayılınca düşünecek şey de duygu da çoğalıyor.
   - Böyle bir ailede kimin ne yapacağının hazır bir tarifi yok.

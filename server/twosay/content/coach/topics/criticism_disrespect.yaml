@@ -37,6 +37,22 @@ en:
   - he embarrassed me at dinner with an insult
   - I feel judged all the time at home
   - she points out all my flaws
+  - my husband criticises everything I do
+  - my girlfriend is always putting me down
+  - he has no respect for me
+  - my wife talks down to me
+  - she criticizes how I look and dress
+  - he mocks me and calls it banter
+  - I'm tired of being belittled
+  - my boyfriend says hurtful things about me
+  - she's so disrespectful in front of other people
+  - he makes me feel stupid
+  - I nag and criticise him too much
+  - my fiancée complains about everything I do
+  - his comments are chipping away at me
+  - she's always telling me what I do wrong
+  - he's patronising and dismissive
+  - I want to stop making cutting remarks to my partner
   - My husband has something negative to say about everything I do, from how I load the car to how I tell a story. He calls it being helpful. After nine years of being corrected I have started to doubt myself. How do I make him see it?
   - Whenever we are out with friends my girlfriend turns me into the punchline. She teases me about my salary and my hair, and when I say it is embarrassing she tells me to learn to take a joke.
   - I have noticed that I criticise my fiancé all day long, just as my mother did with my dad. Yesterday he said he feels he can't do anything right. I hate that I have become so judgemental and I want to change.
@@ -151,6 +167,22 @@ tr:
   - şivemle alay ediyor
   - beni ezikliyo sürekli
   - esimin uslubu cok kirici tersliyor hep
+  - kocam yaptığım her şeyi eleştiriyor
+  - kız arkadaşım beni hep küçük görüyor
+  - bana hic saygi duymuyor
+  - karım bana tepeden bakıyor
+  - görünüşümü giyimimi eleştirip duruyor
+  - benimle alay edip saka diyor
+  - küçümsenmekten bıktım
+  - sevgilim kırıcı laflar ediyor
+  - baskalarinin yaninda saygisizlik yapiyor
+  - kendimi beceriksiz hissettiriyor
+  - onu fazla eleştirdiğimin farkındayım
+  - nisanlim her seyimde kusur buluyor
+  - lafları beni çok incitiyor hep iğneliyor
+  - sürekli hatalarımı söylüyor
+  - manitam beni surekli gomuyo
+  - eşime laf sokmayı bırakmak istiyorum
   reflections:
   - Söz en yakınından gelince daha derine işliyor.
   - Küçük laflar bile birikince ağırlaşır.

@@ -36,6 +36,22 @@ en:
   - how do I start a conversation with the girl at the gym
   - should I dm the boy I like
   - this is my first ever girlfriend and it's only been two weeks
+  - I like a girl and don't know how to tell her
+  - how do I ask my crush out
+  - I like this guy but I'm too nervous to say anything
+  - I have a first date tomorrow
+  - how can I tell if he likes me back
+  - I just met someone and I really like them
+  - should I tell her how I feel or stay friends
+  - what do I say to my crush
+  - we've only been dating a couple of weeks
+  - where should I take her for a first date
+  - I'm crushing on a coworker and we're both single
+  - how do I approach him
+  - the date went well, when do I text
+  - I want to impress a girl in my class
+  - I get tongue tied around the guy I like
+  - is it too early to ask her to be my girlfriend
   - I have liked a girl on my course since September. We sit together and she laughs at my jokes, but I can't tell whether she is just friendly. I have never asked anyone out before. How do I do it without making things weird?
   - I am 34, single, and have developed a huge crush on a man who comes into the cafe where I work. We chat for a minute each morning. Would it be strange to give him my number or suggest a drink?
   - I went on a brilliant first date on Saturday and we have another planned for next week. I am so excited that I am worried I will scare her off. How keen is too keen at this early stage?
@@ -116,6 +132,22 @@ tr:
   - kıza nasıl yürürüm
   - midemde kelebekler uçuşuyo yarın buluşcaz
   - karsiliksiz seviyorum soylesem mi
+  - bi kızdan hoşlanıyorum nasıl söylerim
+  - hoşlandığım kişiye nasıl çıkma teklif ederim
+  - bi cocuktan hoslaniyorum ama acilamiyorum
+  - yarın ilk buluşmam var
+  - o da benden hoşlanıyor mu nasıl anlarım
+  - biriyle yeni tanistim cok begendim
+  - hislerimi söylesem mi arkadaş mı kalsam
+  - crushıma ne yazayım
+  - daha birkac haftadir gorusuyoruz
+  - ilk buluşmada nereye götürsem
+  - iş arkadaşımdan hoşlanıyorum ikimiz de bekarız
+  - yanina gidip nasil tanisirim
+  - date güzel geçti ne zaman yazmalıyım
+  - sınıftaki kızı etkilemek istiyorum
+  - hoslandigim cocugun yaninda dilim tutuluyo
+  - açılmak için erken mi
   reflections:
   - Birinden hoşlanmak hem çok tatlı hem de insanın elini ayağına dolaştıran bir şey.
   - Bu aşamada her küçük mesaj çok şey anlatıyor gibi gelir.

@@ -37,6 +37,22 @@ en:
   - my partner clings to me
   - he's my entire world and that can't be healthy
   - I feel responsible for keeping her happy
+  - I'm too dependent on my boyfriend
+  - my girlfriend is very clingy
+  - I can't be happy unless I'm with him
+  - I rely on my wife for everything
+  - how do I stop being so needy
+  - he depends on me too much emotionally
+  - I have no life outside my relationship
+  - I feel lost whenever she's not around
+  - we're codependent and I know it
+  - my husband needs me with him all the time
+  - I want his attention every minute
+  - I'm way too attached to my fiancé
+  - she can't do anything without me
+  - I don't know how to be on my own for a day
+  - I've made him the centre of everything
+  - I'm his only friend and he leans on me nonstop
   - Since I met my boyfriend I have stopped seeing friends and given up my hobbies. When he goes out I just wait for him to come back and feel empty. I know I depend on him too much. How do I get my own life again?
   - My wife says I am all she needs, and she means it. She has no friends, rings me throughout the working day and cries if I plan anything alone. I love her but being somebody's everything is exhausting.
   - I think I am codependent. If my husband is happy I am happy, and if he is low I can't do anything. I ask him before making the smallest choice. I used to be such an independent person.
@@ -151,6 +167,22 @@ tr:
   - bagimli iliski yasiyoruz galiba
   - kendi ayaklarım üstünde durmak istiyorum eşime çok yaslandım
   - sülük gibi yapıştım çocuğa farkındayım
+  - sevgilime fazla bağımlıyım
+  - kız arkadaşım bana çok bağımlı
+  - o yanimda olmadan mutlu olamiyorum
+  - her konuda karıma muhtacım
+  - bu kadar düşkün olmayı nasıl bırakırım
+  - duygusal olarak bana cok yaslaniyor
+  - ilişkim dışında bir hayatım yok
+  - o yokken ne yapacağımı bilemiyorum
+  - birbirimize bagimli olduk
+  - kocam her an yanında olmamı istiyor bensiz duramıyor
+  - her dakika ilgisini istiyorum
+  - nisanlima asiri bagliyim
+  - bensiz hiçbir şey yapamıyor
+  - onsuz bir gün bile geçiremiyorum
+  - butun dunyam manitam oldu
+  - tek arkadaşı benim hep bana tutunuyor
   reflections:
   - Sevsen de birinin tek dayanağı olmak ağır bir yük.
   - Birine çok bağlı olup yine de kendine ait bir hayat isteyebilirsin.

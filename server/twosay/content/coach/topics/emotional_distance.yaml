@@ -37,6 +37,22 @@ en:
   - I feel unloved and neglected
   - something shifted and the warmth is gone
   - he used to tell me everything and now he's a closed book
+  - I feel so distant from my husband
+  - my girlfriend has been cold and distant lately
+  - we've drifted apart over the years
+  - I don't feel close to my wife any more
+  - there's no connection between us now
+  - he's withdrawn and I feel alone in this relationship
+  - it feels like we're growing apart
+  - we're more like flatmates than a couple
+  - my boyfriend isn't the same with me, he seems far away
+  - I feel emotionally disconnected from my fiancée
+  - she doesn't seem to care about me like she used to
+  - how do we feel close again
+  - I'm lonely even though I'm married
+  - the distance between us keeps growing though we share a bed
+  - he's lost interest in me and my life
+  - my partner feels like a stranger
   - My husband and I have been married for eleven years. We don't fight, but we don't really share anything either. He comes home, eats and watches television, and I feel more like a housemate than a wife. How do we get close again?
   - Over the last few months my girlfriend has gone flat with me. She says nothing is wrong, but she no longer lights up when I come in or tells me what she is thinking. I can feel her slipping away.
   - Since our youngest left home I have realised that my wife and I barely know each other. We are polite and we run the house well, but the bond has faded. I have never felt so lonely in my life.
@@ -117,6 +133,22 @@ tr:
   - gozlerindeki o isik yok artik bana bakarken
   - muhabbetimiz bitti öylece oturuyoruz
   - karımla aramızda uçurum oluştu
+  - kocamdan çok uzaklaştım
+  - kız arkadaşım son zamanlarda soğuk ve mesafeli
+  - yillar icinde birbirimizden koptuk
+  - karıma artık yakın hissetmiyorum
+  - aramızda bağ kalmadı
+  - iliskide kendimi yalniz hissediyorum
+  - gitgide uzaklaşıyoruz
+  - karı koca değil ev arkadaşı olduk
+  - sevgilim bana karsi degisti eskisi gibi davranmiyor
+  - nişanlımla aramızda kopukluk var
+  - benimle eskisi kadar ilgilenmiyor
+  - eskisi gibi yakin olmak istiyorum
+  - eşim çok ilgisiz
+  - aynı yatakta ama çok uzağız
+  - manitam soguk yapiyo son zamanlarda
+  - eşim bana yabancı gibi geliyor
   reflections:
   - En yakınındaki insana uzak hissetmek bambaşka bir yalnızlık.
   - Ortada gösterilecek tek bir olay olmayınca uzaklığı dile getirmek de zorlaşır.

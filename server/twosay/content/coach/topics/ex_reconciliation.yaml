@@ -34,6 +34,22 @@ en:
   - my friends say don't go back to her
   - I've been sleeping with my ex and want to be a couple again
   - should I wait for my ex to return
+  - should I get back with my ex
+  - how can I get my ex girlfriend back
+  - my ex boyfriend wants me back
+  - we broke up but I want to try again
+  - is there any chance we'll get back together
+  - my ex called and wants to meet
+  - he left and now he's asking for another chance
+  - should I text my ex that I miss her
+  - I want to reconcile with my husband after our split
+  - can exes make it work again
+  - she came back after three months
+  - how do I show my ex I've changed
+  - I'm thinking about going back to him
+  - my ex says she still loves me
+  - we're talking again after the breakup
+  - I broke it off and now I want him back
   - My ex and I broke up eight months ago because we were both immature. Last week he called to say he misses me and wants to start over. I still love him but I was only just feeling better. Should I give it another try?
   - I ended things with my girlfriend in the spring and it was the biggest mistake I have made. I have worked on myself since and would love another chance. How do I approach her without pushing her further away?
   - We have split up and reunited four times in three years. Each time he comes back it is wonderful for a month and then the old problems return. He is asking again. Can getting back together ever really last?
@@ -114,6 +130,22 @@ tr:
   - giden sevgili nasil geri getirilir
   - eskisiyle yeniden başlamak mantıklı mı
   - exime dönsem mi kararsızım
+  - eski sevgilimle barışmalı mıyım
+  - eski kız arkadaşımı nasıl geri döndürürüm
+  - eski sevgilim geri donmek istiyor
+  - ayrıldık ama tekrar denemek istiyorum
+  - yeniden bir araya gelme şansımız var mı
+  - exim aradi bulusmak istiyo
+  - bırakıp gitti şimdi ikinci şans istiyor
+  - eski sevgilime özledim yazsam mı
+  - ayrildigim esimle barismak istiyorum
+  - ayrılanlar tekrar mutlu olur mu
+  - üç ay sonra geri döndü
+  - degistigimi eski sevgilime nasil gosteririm
+  - ona geri dönmeyi düşünüyorum
+  - eski nişanlım hala seni seviyorum diyor
+  - ayriliktan sonra yine konusmaya basladik
+  - ben ayrıldım şimdi geri istiyorum
   reflections:
   - Yeniden deneme fikri hem umudu hem tedirginliği uyandırabiliyor.
   - Seni bir zamanlar o kadar iyi tanımış birinin çekimi güçlü olur.

@@ -36,6 +36,22 @@ en:
   - my wife has never been welcome in my parents' home
   - my brother and sister can't stand my gf
   - my parents rejected him over his background
+  - my parents don't like my boyfriend
+  - her family doesn't approve of me
+  - my family wants me to leave him
+  - his parents are against our marriage
+  - my mom won't accept my girlfriend
+  - how do I get my parents to accept my partner
+  - we're dating in secret because our families would object
+  - my dad says he'll never approve
+  - her parents have told her to break up with me
+  - my family disapproves of my fiancée
+  - should I marry without my parents' blessing
+  - they reject him because of his race
+  - his mother says I'm not right for her son
+  - my parents are making me choose
+  - both families oppose the engagement
+  - my relatives refuse to accept my husband
   - I have been with my boyfriend for three years and my parents still refuse to have him in the house. They think he is beneath me because of his job. We want to get engaged, and I am heartbroken at the thought of doing it without their approval.
   - My girlfriend comes from a traditional family who expect her to marry within their community. They found out about me last month and told her to end it or be disowned. She is torn and I don't know what to do.
   - I am 24 and have been secretly dating a man for a year. My parents are very religious and would never approve of him. I am tired of hiding, but I am dreading their reaction. How do I break the news?
@@ -116,6 +132,22 @@ tr:
   - annesi ogluna baska kiz bakiyor beni begenmedi
   - ailemin rızası olmadan evlensem mi
   - bizimkiler kız arkadaşımı bana yakıştıramıyor
+  - ailem sevgilimi onaylamıyor
+  - onun ailesi beni istemiyor
+  - ailem ondan ayrilmami istiyor
+  - ailesi evlenmemize karşı
+  - annem kız arkadaşımı kabul etmiyor
+  - aileme sevgilimi nasil kabul ettiririm
+  - aileler karşı diye gizli görüşüyoruz
+  - babam asla razı olmam diyor
+  - ailesi benden ayrilmasini soylemis
+  - ailem nişanlımı istemiyor
+  - ailemin onayı olmadan evlenilir mi
+  - memleketi yuzunden istemiyorlar
+  - annesi beni oğluna uygun görmüyor
+  - ailem ya o ya biz diyor
+  - iki aile de nisana karsi
+  - bizimkiler manitama onay vermiyo
   reflections:
   - Önemsediğin insanların sevgine sevinememesi can yakar.
   - Aileyle sevdiğin arasında kalmak insanı yalnızlaştırır.

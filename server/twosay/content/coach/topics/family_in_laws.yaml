@@ -37,6 +37,22 @@ en:
   - her relatives meddle in our marriage
   - he puts his family before me
   - thanksgiving with my inlaws is always a nightmare
+  - I don't get along with my in laws
+  - my mother-in-law is always interfering
+  - my husband lets his mom run our life
+  - my wife's family is too involved
+  - his parents visit far too often
+  - her sister is rude to me and she says nothing
+  - we argue about how much time to spend with his family
+  - my mother and my wife don't get on
+  - my boyfriend's mum treats him like a baby
+  - I dread staying with her parents
+  - my father-in-law oversteps
+  - he never defends me to his mother
+  - my fiancée can't say no to her mom
+  - his family expects us to do everything for them
+  - my brother in law causes trouble between us
+  - my parents keep giving us unwanted advice
   - My mother in law lives ten minutes away and drops in most days. She rearranges my kitchen and tells me how her son likes things done. My husband says that is just how she is. How do I get him to back me up?
   - My wife is very close to her parents and consults them before me on everything, from cars to holidays. We spend every weekend at their house. I like them, but I feel I married the whole family.
   - Since our baby arrived my own mum and my husband have been at odds. She gives advice, he feels undermined, and they both complain to me. I am stuck in the middle and dread every visit.
@@ -117,6 +133,22 @@ tr:
   - kaynanam laf sokuyor eşim susuyor
   - annesinin sozunden cikmiyor
   - dünürler birbirine girdi arada biz kaldık
+  - kaynanamla anlaşamıyorum
+  - kayınvalidem sürekli müdahale ediyor
+  - kocam annesinin hayatimizi yonetmesine izin veriyor
+  - karımın ailesi fazla içimizde
+  - eşimin anne babası çok sık geliyor
+  - gorumcem bana kotu davraniyor esim ses cikarmiyor
+  - ailesine ne sıklıkla gideceğimiz sorun oluyor
+  - annemle eşim geçinemiyor
+  - sevgilim cok anneci
+  - kayınpederlerde kalmak istemiyorum
+  - eşimin ailesi her şeyimize karışıyor
+  - annesine karsi arkamda durmuyor
+  - nişanlım annesine hayır diyemiyor
+  - ailesi benden sürekli hizmet bekliyor
+  - kayinbiraderim aramizi bozuyo
+  - kaynanam yüzünden kavga ediyoruz
   reflections:
   - Aile konuları hassastır, çünkü insanın gönlü birden fazla yöne çekilir.
   - Bir ailede sıradan olan şey ötekine fazla gelebiliyor.

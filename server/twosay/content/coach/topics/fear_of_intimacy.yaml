@@ -36,6 +36,22 @@ en:
   - he's scared of getting hurt so he holds back
   - I find flaws in everyone so I don't have to get close
   - how do I love someone who fears closeness
+  - I'm scared of getting close to anyone
+  - my boyfriend is afraid of intimacy
+  - I can't open up to my partner
+  - I put walls up when someone loves me
+  - she pushes me away when we get close
+  - I'm emotionally unavailable
+  - I have an avoidant attachment style
+  - my husband can't be vulnerable
+  - why do I run from love
+  - I keep everyone at a distance
+  - my girlfriend is very guarded
+  - I self sabotage every good relationship
+  - letting someone in feels dangerous
+  - he retreats whenever feelings get deep
+  - I'm afraid to get attached
+  - my fiancée fears being truly close
   - Every time a relationship starts to get real I feel an urge to escape. I am now with a wonderful woman and I can feel myself doing it again, picking faults and going cold. I want to let her in. Why is it so frightening?
   - My boyfriend admits that he has never let anybody close. Whenever we have a tender moment he makes a joke or needs a few days alone. He says he loves me but that intimacy scares him. How patient should I be?
   - I have been married for seven years and my husband says he still doesn't feel he knows me. He is right. I never cry in front of him or tell him my fears, because being seen like that feels unbearable.
@@ -150,6 +166,22 @@ tr:
   - erkek arkadasimin baglanma problemi var
   - kendimi ilişkiye tam bırakamıyom
   - içimi açınca çıplak kalmış gibi oluyorum
+  - birine yakınlaşmaktan korkuyorum
+  - sevgilimin bağlanma korkusu var
+  - esime icimi acamiyorum
+  - biri beni sevince duvar örüyorum
+  - yakınlaşınca beni itiyor duygusal olarak
+  - duygusal olarak kapaliyim
+  - kaçıngan bağlanıyorum
+  - kocam kırılgan yanını hiç göstermiyor
+  - neden sevgiden kaciyorum
+  - herkesi mesafede tutuyorum
+  - kız arkadaşımın duvarları çok kalın
+  - her guzel iliskiyi kendim baltaliyorum
+  - birini hayatıma almak ürkütüyor
+  - duygular derinleşince kaçıyor
+  - kimseye baglanamiyorum
+  - manitam bağlanmaktan kaçıyo
   reflections:
   - Yaklaştıkça karşındakinin geri çekilmesi kafa karıştırır.
   - Kapının açılmasını beklemek insanı yalnız hissettirebilir.

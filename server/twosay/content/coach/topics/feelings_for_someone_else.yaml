@@ -36,6 +36,22 @@ en:
   - I get butterflies around my boss though I love my bf
   - I'm infatuated with another woman
   - he says he's fallen for somebody else but still loves me
+  - I have feelings for someone other than my husband
+  - I'm in a relationship but I like another guy
+  - my boyfriend has feelings for another girl
+  - I'm in love with two men
+  - I've fallen for someone else and I'm married
+  - my wife is in love with somebody else
+  - I have a girlfriend but I'm drawn to another woman
+  - should I leave my partner for someone new
+  - I have a crush on a friend and I'm engaged
+  - she admitted she likes someone else
+  - I think about another person when I'm with my husband
+  - how do I choose between two people
+  - my fiancée is attracted to another man
+  - I'm developing feelings for my husband's friend
+  - he told me he's confused about another woman
+  - I love my wife but I want someone else too
   - I have been happily married for nine years, but a new man has joined my team and I think about him constantly. Nothing has happened and he doesn't know. I feel so guilty. Does this mean something is wrong with my marriage?
   - My girlfriend told me last night that she has developed feelings for a guy at her climbing club. She says she has not done anything and wants to stay with me. I appreciate the honesty but I am gutted.
   - I am getting married in six months and I think I am in love with someone else. My fiancée is wonderful, but when I talk to this other woman I feel alive. I don't know which of them I want.
@@ -150,6 +166,22 @@ tr:
   - aklimi baska biri celiyor
   - sevgilimin yanındayken bile diğerini düşünüyorum
   - başka birine duygular beslemeye başladım
+  - kocamdan başkasına hislerim var
+  - ilişkim var ama başka birinden hoşlanıyorum
+  - sevgilim baska bi kiza karsi bisey hissediyor
+  - iki kişiye birden aşığım
+  - evliyken başkasına aşık oldum
+  - karim baskasini seviyormus
+  - kız arkadaşım var ama başkasına ilgi duyuyorum
+  - başkası için sevgilimi bırakmalı mıyım
+  - nisanliyim ama baskasindan etkilendim
+  - başkasından hoşlandığını itiraf etti
+  - eşimin yanında başkasını düşünüyorum
+  - iki kisi arasinda nasil secim yaparim
+  - nişanlım başka bir adamdan etkilenmiş
+  - kocamın arkadaşına karşı hislerim oluştu
+  - manitamin aklinda baskasi varmis
+  - karımı seviyorum ama gönlüm başkasında
   reflections:
   - Aklının başkasında olabileceği düşüncesi insanı derinden sarsar.
   - Başkasına duyduğu his senin değerinin ölçüsü değil.

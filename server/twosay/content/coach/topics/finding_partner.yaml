@@ -36,6 +36,22 @@ en:
   - I've been single for six years
   - dating as a single mum feels impossible
   - how do I put myself out there
+  - how do I find a girlfriend
+  - I want a boyfriend but never meet anyone
+  - why am I still single
+  - I'm lonely and want a relationship
+  - online dating isn't working for me
+  - I can't get a date
+  - how do I find the right person
+  - I feel like I'll be single forever
+  - I have no luck with women
+  - all the good men seem to be taken
+  - I'm ready to date but don't know where to look
+  - I've never been in a relationship
+  - tinder is getting me nowhere
+  - how can I meet people without apps
+  - everyone has someone except me
+  - I'm looking for love at fifty
   - I am 33 and have never been in a proper relationship. I have a good job and plenty of friends, but online dating goes nowhere and I never meet anyone in real life. I am starting to think something is wrong with me.
   - I have been on more than thirty first dates this year and have not clicked with anybody. It feels like a second job. I really want a life partner but I am losing hope that the right person exists.
   - I was widowed four years ago and I finally feel ready to look for companionship. I am 56 and have not dated since I was twenty. I have no idea where to begin or how to write a profile.
@@ -116,6 +132,22 @@ tr:
   - ev is arasi gidip geliyorum kimseyle tanisamiyom
   - aşkta hiç şansım yok
   - hayat arkadaşı arıyorum düzgün biri kalmamış
+  - nasıl sevgili bulurum
+  - sevgilim olsun istiyorum ama kimseyle tanışamıyorum
+  - neden hala yalnizim
+  - bekarım ve ilişki istiyorum
+  - tanışma uygulamaları işe yaramıyor
+  - kimse benimle bulusmuyor
+  - doğru insanı nasıl bulurum
+  - hep bekar kalacakmışım gibi
+  - kizlar bana hic bakmiyor
+  - düzgün erkek kalmamış
+  - ilişkiye hazırım ama nerde arayacağımı bilmiyorum
+  - hic iliskim olmadi
+  - tinderdan bi şey çıkmıyo
+  - uygulama olmadan nasıl biriyle tanışılır
+  - herkesin sevgilisi var benim yok
+  - evlenecek birini bulamıyorum
   reflections:
   - Hayatı paylaşacak birini isteyip bunun tamamen elinde olmaması zor.
   - Doğru insanı aramak, dışarıdan pek görünmeyen bir yorgunluk yaratabiliyor.

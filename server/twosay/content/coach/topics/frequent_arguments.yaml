@@ -36,6 +36,22 @@ en:
   - how do couples fight fair
   - we butt heads about absolutely everything
   - so much petty drama between us lately
+  - me and my boyfriend fight a lot
+  - we argue about everything and nothing
+  - why do we keep having fights
+  - my wife and I had another argument this morning
+  - the constant arguing is wearing me down
+  - we fight nearly every day and then regret it
+  - small things turn into big arguments with my husband
+  - we end up screaming at each other over silly stuff
+  - we love each other but can't stop arguing
+  - my girlfriend starts an argument whenever things are calm
+  - we just can't get along lately
+  - how do we resolve conflict without a fight
+  - our fights are getting more frequent
+  - it's one disagreement after another with my fiancé
+  - we blame each other and the row goes on for hours
+  - I'm sick of fighting
   - My boyfriend and I have been together for two years and for the last six months we have argued almost daily. It starts with something tiny like which route to drive and ends with us both yelling. We love each other but we're worn out.
   - My wife and I used to be a great team. Now we bicker from breakfast until bedtime, and afterwards neither of us can remember what started it. Our friends have begun to comment. How do we break this cycle?
   - I am getting married in the spring and my fiancée and I cannot stop fighting. We have a few good days, then one comment sets it off and we bring up every grievance from the last four years. Nothing is ever settled.
@@ -116,6 +132,22 @@ tr:
   - ağız dalaşı hiç eksik olmuyo bizde
   - yine papaz olduk sebebini bile hatırlamıyorum
   - cok sık kavga etmek iliskiyi bitirir mi
+  - sevgilimle çok kavga ediyoruz
+  - her şeyden tartışma çıkıyor
+  - neden surekli kavga ediyoruz
+  - karımla bu sabah yine tartıştık
+  - bitmeyen kavgalar beni yıprattı
+  - gun asiri kavga edip pisman oluyoruz
+  - kocamla küçük şeyler büyük kavgaya dönüşüyor
+  - saçma şeyler için birbirimize bağırıyoruz
+  - birbirimizi seviyoruz ama tartismadan duramiyoruz
+  - manitam tartışmak için bahane arıyo
+  - son zamanlarda hiç geçinemiyoruz
+  - kavga etmeden sorun nasil cozulur
+  - tartışmalarımız iyice sıklaştı
+  - nişanlımla kavga üstüne kavga
+  - birbirimizi sucluyoruz kavga saatlerce suruyor
+  - yine kavga ettik ya
   reflections:
   - Küçük bir şeyden çıksa bile tartışmak insanı çok yoruyor.
   - Kavgalar sıklaşınca aradaki sakin günlerin de tadı kaçıyor.

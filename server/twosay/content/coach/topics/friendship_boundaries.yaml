@@ -37,6 +37,22 @@ en:
   - her friend obviously fancies her and she won't see it
   - he still hasn't introduced me to his friends
   - my friends don't like my boyfriend
+  - my boyfriend spends more time with his friends than me
+  - I'm uncomfortable with my wife's male friend
+  - his friends don't like me
+  - my girlfriend's friends get involved in our relationship
+  - my husband's friendship with a woman feels too close
+  - she always picks her friends over me
+  - how do we set boundaries with friends
+  - I can't stand his best mate
+  - her guy friends are too touchy
+  - he acts differently around his friends
+  - my friends and my fiancé don't get along
+  - is it ok to have close friends of the other sex
+  - she listens to her friends more than me
+  - his friend is always third wheeling
+  - my partner thinks my friendship crosses a line
+  - their friendship leaves me on the outside
   - My boyfriend's best friend is a woman he has known since school. They text all day, she sits on his lap at parties and he says she is like a sister. I don't think he is cheating, but I would like some boundaries.
   - My wife has a tight group of girlfriends who hear about every disagreement we have. Now they are frosty with me and tell her what she should do. I feel as if there are five people in our marriage.
   - My husband goes out with the same friends three nights a week and acts like a different person around them. They are all single and they tease him for checking in with me. How do I raise it without making him choose?
@@ -117,6 +133,22 @@ tr:
   - bestiesi aramiza giriyo
   - arkadaşlarına mesafe koymasını istesem ayıp mı
   - kankalarıyla el şakaları beni rahatsız ediyor
+  - sevgilim benden çok arkadaşlarıyla takılıyor
+  - karımın erkek kankasından rahatsızım
+  - arkadaslari beni sevmiyor
+  - sevgilimin arkadaşları ilişkimize karışıyor
+  - kocamın bir kadınla arkadaşlığı fazla yakın
+  - hep arkadaslarini bana tercih ediyor
+  - arkadaşlara nasıl sınır koyarız
+  - en yakın arkadaşına tahammül edemiyorum
+  - kankalari fazla samimi davraniyor
+  - arkadaşlarının yanında başka biri oluyor
+  - arkadaşlarımla nişanlım anlaşamıyor
+  - kizla erkek kanka olur mu
+  - benden çok arkadaşlarını dinliyor
+  - kankası hep peşimizde
+  - manitam arkadasligimi fazla yakin buluyo
+  - arkadaş ortamı bana uymuyor
   reflections:
   - Arkadaşlığa da ilişkiye de yer gerekiyor ve aradaki çizgi her zaman belli olmuyor.
   - Arkadaş konusunu “ya o ya ben” der gibi olmadan açmak zor.

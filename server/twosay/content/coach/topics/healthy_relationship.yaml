@@ -37,6 +37,22 @@ en:
   - we want to set some couple goals
   - how can we become an even better team
   - is it normal for love to feel calm and easy
+  - how can we improve our relationship
+  - I want a stronger relationship with my wife
+  - what makes a good marriage
+  - tips for a happy relationship
+  - how do I be a better girlfriend
+  - we're doing well and want to keep it healthy
+  - what are the keys to lasting love
+  - how do we keep our relationship strong
+  - is my relationship healthy
+  - I'd like to be a better boyfriend
+  - what do successful couples do differently
+  - we're happy, what could we work on
+  - good habits for couples
+  - how can my husband and I deepen our bond
+  - general relationship advice please
+  - how do my fiancée and I build something that lasts
   - My girlfriend and I have been together for a year and it is the happiest I have ever been. There is no problem to solve. I would just like to know what we can do now to build a strong foundation for the long run.
   - We are getting married in June and neither of us grew up around a good marriage. We get on really well and want to learn what healthy couples actually do day to day, so that we can start good habits early.
   - My husband and I have just celebrated ten years. We are content and still good friends, but we have watched several couples around us split up. What should we be doing to look after what we have?
@@ -117,6 +133,22 @@ tr:
   - erkek arkadasimla cok iyiyiz nazar degmesin neye dikkat edelim
   - ilişkiyi beslemek için küçük öneriler
   - sağlam bir temel nasıl atılır ilişkide
+  - ilişkimizi nasıl geliştirebiliriz
+  - karımla daha güçlü bir ilişki istiyorum
+  - iyi bir evlilik nasil olur
+  - mutlu ilişki için ipuçları
+  - nasıl daha iyi bir sevgili olurum
+  - iyi gidiyoruz saglikli kalsin istiyoruz
+  - kalıcı aşkın sırrı ne
+  - ilişkimizi nasıl güçlü tutarız
+  - saglikli iliskinin isaretleri neler
+  - daha iyi bir koca olmak istiyorum
+  - mutlu çiftler neyi farklı yapıyor
+  - mutluyuz neyi daha iyi yapabiliriz
+  - çiftler için iyi alışkanlıklar
+  - kocamla bağımızı nasıl derinleştiririz
+  - genel iliski onerisi istiyorum
+  - nişanlımla uzun ömürlü bir ilişki kurmak istiyoruz
   reflections:
   - Bir şeylerin bozulmasını beklemeden ilişkiye özen göstermek çok güzel.
   - Birini nasıl daha iyi seveceğini merak etmek sağlam bir başlangıç.

@@ -34,6 +34,22 @@ en:
   - my partner is starting hormones
   - could I be aromantic or pansexual
   - I realised late in life that I'm not straight
+  - I'm questioning my sexuality
+  - I think I might be transgender
+  - my wife came out as a lesbian
+  - my boyfriend told me he's bisexual
+  - how do I tell my family I'm gay
+  - I'm attracted to the same sex
+  - I'm not sure if I'm straight
+  - my husband says he's a woman inside
+  - I like both men and women
+  - my girlfriend came out as non binary
+  - I'm afraid to come out
+  - I have gender dysphoria and my partner doesn't know
+  - I'm gay and married to a woman
+  - my fiancée identifies as ace
+  - how do I support my partner's transition
+  - am I a lesbian or just curious
   - I am 38, married with two children, and over the last year I have realised that I am attracted to women and perhaps always have been. I love my husband. I don't know whether I am bisexual or gay, or how to tell him.
   - My partner of six years has come out as a transgender woman. I want to be supportive and I am proud of her, but I have always thought of myself as straight and I am confused about where that leaves us.
   - My boyfriend and I have been together for two years but he is not out to anyone, so in public I am his flatmate. I understand his reasons, yet it is hard to go back into the closet for him.
@@ -114,6 +130,22 @@ tr:
   - esimin escinsel oldugunu ogrendim
   - iki cinse de ilgi duyuyorum
   - kimliğimi saklamaktan yoruldum geyim
+  - cinsel yönelimimi sorguluyorum
+  - trans olabileceğimi düşünüyorum
+  - karim lezbiyen oldugunu soyledi
+  - sevgilim biseksüelmiş
+  - aileme eşcinsel olduğumu nasıl söylerim
+  - kendi cinsimden hoslaniyorum
+  - hetero olduğumdan emin değilim
+  - kocam kendini kadın gibi hissettiğini söyledi
+  - hem kadinlardan hem erkeklerden hoslaniyorum
+  - partnerim ikili cinsiyete uymadığını açıkladı
+  - yönelimimi açıklamaya çekiniyorum
+  - cinsiyet disforisi yasiyorum
+  - geyim ama bir kadınla evliyim
+  - nişanlım aseksüelmiş
+  - trans sevgilime nasil destek olurum
+  - lezbiyen miyim merak mı
   reflections:
   - İnsanın kim olduğuna dair sorular pek çok şeye dokunur ve zaman ister.
   - Duyguların gerçek olması için bir ad konması gerekmiyor.

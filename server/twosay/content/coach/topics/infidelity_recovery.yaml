@@ -37,6 +37,22 @@ en:
   - my boyfriend found out about my fling
   - being cheated on has destroyed my confidence
   - he confessed to paying escorts on work trips
+  - my husband cheated on me and I don't know how to forgive him
+  - I found out my girlfriend cheated
+  - my wife had an affair, can we save our marriage
+  - I cheated on my boyfriend and I regret it
+  - he has cheated multiple times and I keep staying
+  - how do I get over being cheated on
+  - she slept with my best friend
+  - I can't stop bringing up his affair
+  - my fiancée cheated and I can't look at her the same
+  - I'm having an affair and want to end it
+  - he was unfaithful years ago and it still hurts
+  - should I stay after she cheated
+  - I had an affair and my husband knows
+  - my partner betrayed me with another man
+  - we both cheated and want a fresh start
+  - I caught him cheating and he says it meant nothing
   - Six months ago I discovered that my husband of fifteen years had been having an affair with a woman from his office. He has ended it and says he is sorry. I want to save our marriage but I can't stop thinking about it.
   - I made the worst mistake of my life and slept with someone at a conference. I told my girlfriend straight away. She has decided to stay but she is in so much pain. What can I do to repair the damage?
   - My wife had an emotional affair that turned physical last summer. We have two kids and agreed to work on things. She thinks I should be over it by now, but some days it feels like I only just found out.
@@ -151,6 +167,22 @@ tr:
   - sadakatsizliğini hazmedemiyorum her gün yüzüne vuruyorum
   - sevgilimi aldattım kendimden utanıyom
   - ihanetin acisi gecmiyor aylar oldu
+  - kocam beni aldattı nasıl affederim
+  - sevgilimin aldattığını öğrendim
+  - karim aldatti evliligimiz kurtulur mu
+  - erkek arkadaşımı aldattım pişmanım
+  - defalarca aldattı hala yanındayım
+  - aldatilmayi nasil atlatirim
+  - başkasıyla yatmış kendi ağzıyla söyledi
+  - ihanetini aklımdan çıkaramıyorum
+  - nisanlim aldatti ona eskisi gibi bakamiyorum
+  - evliyim ve gizli bir ilişkim var bitirmek istiyorum
+  - yıllar önce aldatmıştı acısı hala taze
+  - aldatan es affedilir mi
+  - aldattığımı eşim öğrendi
+  - manitam beni boynuzlamış
+  - ikimiz de aldattik sifirdan baslamak istiyoruz
+  - aldatırken yakaladım bi anlık hataydı diyor
   reflections:
   - Aldatılmak yalnızca geleceği değil, geçmişe bakışını da sarsabiliyor.
   - Böyle bir şeyden sonra sevgiyle öfke yan yana durabilir.

@@ -37,6 +37,22 @@ en:
   - I'm too possessive and territorial about my wife
   - he got moody because my personal trainer is male
   - someone complimented me and my bf was annoyed all evening
+  - how do I deal with a jealous partner
+  - I get jealous over every little thing
+  - my wife is extremely jealous and thinks I look at other women
+  - I feel jealous when my boyfriend talks to other girls
+  - his jealousy starts a fight whenever we go out
+  - she gets mad if I even mention a female coworker
+  - I hate other men looking at my girlfriend
+  - why do I get so jealous when nothing is going on
+  - my fiancée is overly possessive
+  - he flirts with everyone and I can't bear watching
+  - my husband doesn't like me speaking to guys
+  - I got jealous again last night and picked at her
+  - he accused me of eyeing up the barman
+  - I can't control my jealousy
+  - it bugs me when she calls another guy hot
+  - we both get jealous very easily
   - My girlfriend works in a bar and gets chatted up constantly. She always turns them down and tells me about it, but I still burn with jealousy and ask a hundred questions when she gets home. I don't want to be like this.
   - I have been married for nine years and have never looked at anyone else. Even so, my husband gets jealous of other dads at school, my boss, even the neighbour. I am tired of explaining every innocent conversation I have.
   - We went to a wedding last weekend and my fiancé spent ten minutes talking to a bridesmaid. I knew it was harmless but I got so jealous that I ruined the night. This happens at nearly every event we go to.
@@ -151,6 +167,22 @@ tr:
   - kocamın etrafında kadınlar olunca çatlıyorum
   - hiçbir şey yapmadığım halde millete pas veriyosun diyor
   - kıskanç biriyle nasıl baş edilir
+  - kıskançlık yüzünden sürekli sorun çıkıyor
+  - her şeyi kıskanıyorum elimde değil
+  - karim cok kiskanc baska kadinlara baktigimi saniyor
+  - sevgilim başka kızlarla konuşunca kıskanıyorum
+  - dışarı çıkınca hep kıskançlık yapıyor
+  - isyerindeki bi kadindan bahsetsem bozuluyor
+  - erkekler sevgilime bakınca deliriyorum
+  - ortada bişey yokken neden bu kadar kıskanıyorum
+  - nişanlım aşırı sahipleniyor
+  - herkese mavi boncuk dagitiyor kiskaniyorum
+  - kocam erkeklerle konuşmamdan hoşlanmıyor
+  - dün yine kıskançlık krizine girdim
+  - garsona baktın diye olay çıkardı
+  - kiskancligimi kontrol edemiyom
+  - başka birine yakışıklı deyince içim yanıyor
+  - ikimiz de çok kıskancız
   reflections:
   - Kıskançlık, sıradan bir anı bile açıklaman gereken bir şeye çevirebiliyor.
   - Hem onun kaygısını önemseyip hem de sana güvenmesini isteyebilirsin.

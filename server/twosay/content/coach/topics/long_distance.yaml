@@ -37,6 +37,22 @@ en:
   - I'm the one who always travels to visit
   - we're about to go long distance and I'm nervous
   - he lives in another state and I miss his hugs
+  - I'm in a long distance relationship and struggling
+  - my boyfriend lives in another country
+  - my girlfriend is moving away for college
+  - we live six hours apart
+  - the distance is getting too hard, we only meet every few months
+  - my husband works abroad
+  - how do we stay close while living in different cities
+  - I only see my wife on video calls
+  - he got a job across the country
+  - should we try long distance
+  - I miss him so much between visits
+  - my fiancée is overseas until next year
+  - the time difference makes it hard to call
+  - we've never met in person because she lives so far away
+  - he's stationed far from home
+  - being miles apart is lonely
   - My girlfriend moved to Australia for a two year contract and I am still in England. With the time difference we get twenty minutes a day on FaceTime, and one of us is always half asleep. How do we stay connected?
   - We have been long distance for three years and see each other every other month. Neither of us can relocate yet and there is no end date. I love him but I am so tired of counting down to visits.
   - My husband is in the navy and has just left on his second deployment. We can only email now and then. I thought it would be easier this time but the months apart feel endless.
@@ -117,6 +133,22 @@ tr:
   - esim yurtdisinda ben burdayim
   - sevgilim uzakta yaşıyor yılda üç kez görüşüyoz
   - araya mesafe girdi başka ülkeye yerleşti
+  - uzak mesafe ilişkisinde zorlanıyorum
+  - sevgilim başka ülkede yaşıyor
+  - kiz arkadasim okumak icin baska sehre gidiyor
+  - aramızda on saat yol var
+  - birkaç ayda bir kavuşabiliyoruz mesafe yordu
+  - kocam yurt disinda calisiyor
+  - ayrı şehirlerdeyken nasıl yakın kalırız
+  - karımı sadece görüntülü görüyorum
+  - baska sehre atandi
+  - uzak mesafeyi denesek mi
+  - uzakta olduğu için çok özlüyorum
+  - nisanlim seneye kadar yurtdisinda
+  - sevgilim askere gitti
+  - çok uzakta yaşadığı için hiç yüz yüze görüşmedik
+  - manitam uzakta ozlem cok zor
+  - kilometreler aramıza girdi
   reflections:
   - Mesafe, başka çiftlerin fark etmediği küçük ve kolay anları elinden alıyor.
   - En çok yanında istediğin insanın başka yerde olması zor.

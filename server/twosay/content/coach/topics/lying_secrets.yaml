@@ -37,6 +37,22 @@ en:
   - I feel deceived, what else is she hiding
   - he lied to my face
   - dishonesty is ruining our marriage
+  - my boyfriend keeps lying to me
+  - my wife is hiding something from me
+  - I caught my husband in a lie
+  - why does she lie about everything
+  - he's not honest with me
+  - I lied to my girlfriend and she found out
+  - my fiancée kept a big secret
+  - he went behind my back and hid it
+  - I can't stand the lies any more
+  - she never tells the whole truth
+  - I've been hiding something from my husband
+  - he lied about his job
+  - should I tell her the truth
+  - he denies things I know are true
+  - I found out she's been lying for months
+  - how do I stop lying to my partner
   - My boyfriend lies about tiny things, like what he had for lunch or whether he posted a letter. When I catch him he says he didn't want a fuss. I don't think he is cheating but I never know what is true.
   - I have just learned that my husband was married before and never told me. We have been together for eight years. He says it was brief and didn't matter, but I can't get over the fact that he concealed it.
   - When we met I told my girlfriend I had finished university, and I never did. It has been three years and the lie has grown. I feel sick whenever it comes up. How do I confess without losing her?
@@ -151,6 +167,22 @@ tr:
   - erkek arkadasim beni ayakta uyutmus her sey yalan
   - beyaz yalan diyor ama bıktım
   - sır saklıyor her şeyi sonradan öğreniyorum
+  - sevgilim bana sürekli yalan söylüyor
+  - karım benden bir şeyler gizliyor
+  - kocamin yalanini yakaladim
+  - neden her konuda yalan söylüyor
+  - bana karşı dürüst değil
+  - kiz arkadasima yalan soyledim ogrendi
+  - nişanlım büyük bir sır saklamış
+  - benden habersiz yapıp gizlemiş
+  - yalanlarina dayanamiyorum
+  - gerçeğin tamamını asla anlatmıyor
+  - kocamdan sakladığım bir şey var
+  - isi hakkinda yalan soylemis
+  - ona doğruyu söylemeli miyim
+  - bildiğim şeyi bile inkar ediyor
+  - manitam aylardir beni kandiriyomus
+  - yalan söylemeyi nasıl bırakırım
   reflections:
   - Bazen gerçeğin saklanması, gerçeğin kendisinden daha çok acıtır.
   - Saklanan tek bir şey bile “başka ne var” diye düşündürür.

@@ -36,6 +36,22 @@ en:
   - he's stringing me along
   - is she playing games with me
   - every time I back off he chases me again
+  - he's giving me mixed signals
+  - she's hot and cold with me
+  - I don't know what he wants from me
+  - we act like a couple but we're not together
+  - the guy I'm talking to suddenly stopped replying
+  - he won't put a label on it
+  - is she interested or just bored
+  - he says he likes me but never makes plans
+  - I'm confused about where we stand
+  - why does he disappear and come back
+  - it's casual but I've caught feelings
+  - she sends such mixed messages
+  - is he just using me until something better comes
+  - we hook up but he won't call it dating
+  - he seemed keen and now he's ghosting
+  - she flirts and then acts uninterested
   - I have been seeing a guy for five months. When we are together he is affectionate and talks about trips we should take, and then I hear nothing for days. When I asked what we are, he said he likes going with the flow.
   - There is a girl I have been on six dates with. She tells me she has never felt like this, then takes three days to reply and introduces me as her friend. I am completely confused about what she wants from me.
   - We agreed to keep it casual, but he stays over four nights a week, has met my sister and gets funny if I mention other dates. He still insists he doesn't want a girlfriend. Am I wasting my time?
@@ -116,6 +132,22 @@ tr:
   - gorustugum kisi cok dengesiz sinyaller veriyo
   - akışına bırakalım diyip duruyor
   - benimle gönül mü eğlendiriyor belirsizlikten yoruldum
+  - karışık sinyaller veriyor
+  - bir ilgili bir ilgisiz
+  - benden ne istedigini anlamiyorum
+  - çift gibiyiz ama birlikte değiliz
+  - flörtüm birden yazmayı kesti
+  - iliskinin adini koymak istemiyor
+  - ilgileniyor mu vakit mi geçiriyor
+  - hoşlandığını söylüyor ama buluşmuyor
+  - aramizda ne var belli degil
+  - neden kaybolup kaybolup geri geliyor
+  - sadece takılıyorduk ben bağlandım
+  - flortum bi var bi yok
+  - beni elinde mi tutuyor
+  - sevgili miyiz arkadaş mıyız anlamadım
+  - ghosting yedim galiba
+  - yüz veriyor sonra umursamıyor
   reflections:
   - Nerede durduğunu bilmeyince insanın içi rahat etmiyor.
   - Birinin ne demek istediğini çözmeye çalışmak bütün günü alabiliyor.

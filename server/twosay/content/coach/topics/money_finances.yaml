@@ -37,6 +37,22 @@ en:
   - how do we talk about finances without getting tense
   - my partner put our savings into crypto
   - I feel guilty about not contributing financially
+  - financial stress is tearing us apart
+  - my husband is irresponsible with money and the bills go unpaid
+  - I pay for everything and he doesn't contribute a cent
+  - my wife overspends every month and we're deep in debt
+  - who should pay on dates
+  - we can't afford the rent and it's all we talk about
+  - my bf owes me a lot of money
+  - she won't get a job and my income doesn't cover us both
+  - he wastes money on gadgets while I'm trying to save
+  - should we keep our finances separate or combine them
+  - my fiancée spends like there's no tomorrow
+  - he earns double but expects me to pay half
+  - we're behind on loan payments and blaming each other
+  - my girlfriend is tight with cash and counts every pound
+  - our spending habits are totally different
+  - I depend on my partner financially and hate asking for money
   - We have been married for six years and have always kept separate accounts. Since my hours were cut I can barely manage my half of the bills, while my wife has plenty left over. How do I ask to split things by income?
   - My boyfriend is 31 and lovely, but he is hopeless with money. He is overdrawn by the tenth of every month and I lend him the rest. I want to buy a flat one day and I can't see how we ever will.
   - My husband quit a well paid job to start a business two years ago. It has not made a profit, we have taken out two loans, and I am supporting the household on one salary. I lie awake doing sums.
@@ -117,6 +133,22 @@ tr:
   - evlilik sözleşmesi mal ayrılığı istiyor
   - ekonomik olarak çok zorlanıyoruz gelir gideri karşılamıyor
   - hanımla harcamalar konusunda anlasamiyoz
+  - para konusunda hiç anlaşamıyoruz
+  - kocam çok para harcıyor borç içindeyiz
+  - butun masraflari ben karsiliyorum o bes kurus vermiyor
+  - karım müsrif maaş yetmiyor
+  - buluşmada hesabı kim ödemeli
+  - kirayi odeyemiyoruz gecim derdi bitirdi bizi
+  - sevgilime borç para verdim isteyemiyorum
+  - eşim işe girmiyor maddi yük hep bende
+  - ben para biriktiriyorum o har vurup harman savuruyo
+  - maaşları birleştirelim mi ortak bütçe nasıl olur
+  - nişanlım çok pinti her şeyin fiyatını soruyor
+  - kredi karti borclari yuzunden aramiz bozuk
+  - parasızlık ilişkimizi bitirecek
+  - manitam sürekli para istiyo
+  - maddi durumlarimiz cok farkli
+  - benim kazandığım parada gözü var
   reflections:
   - Para konuşurken mesele çoğu zaman yalnızca rakamlar olmuyor, o yüzden bu kadar dokunuyor.
   - Aklının bir köşesinde hesap kitap varken birlikte rahat etmek zor.

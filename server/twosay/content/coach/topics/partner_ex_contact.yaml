@@ -37,6 +37,22 @@ en:
   - I saw his ex's name pop up again
   - my husband reconnected with an old girlfriend
   - she has a snap streak with her ex
+  - my boyfriend still talks to his ex
+  - my girlfriend is still in contact with her ex
+  - my husband keeps messaging his ex girlfriend
+  - her ex keeps texting her
+  - I don't like that he's friends with his ex
+  - my wife went for drinks with her ex
+  - his ex is always in the picture
+  - should I be worried that she sees her ex
+  - he won't stop speaking to his ex
+  - my fiancée's ex calls all the time
+  - he puts his ex's feelings before mine
+  - she's too close to her ex boyfriend
+  - his ex is interfering in our relationship
+  - he hangs out with his ex without me
+  - why does she keep her ex around
+  - my partner wants me to stop talking to my ex
   - My boyfriend and his ex were together for six years and still speak most days. She rings him when her car breaks down or she feels sad, and he always goes. He says I have nothing to worry about but I feel like the third wheel.
   - My wife recently got back in contact with her college boyfriend. She is open about it and they have met for coffee twice. I don't think anything has happened, but I am uncomfortable. Is it unreasonable to ask her to stop?
   - My fiancé's ex will not leave us alone. She sends him old photos, turns up at his local and tells him she misses him. He doesn't encourage it but he replies, because he doesn't want to be rude.
@@ -117,6 +133,22 @@ tr:
   - eskisiyle bagini koparmiyor
   - eşim eski sevgilisiyle kahve içmiş
   - sevgilimin exi hortladı yine
+  - sevgilim hala eski sevgilisiyle görüşüyor
+  - kız arkadaşım eskisiyle iletişimde
+  - kocam eski sevgilisine mesaj atiyor
+  - eski sevgilisi ona yazıp duruyor
+  - eskisiyle arkadaş olması hoşuma gitmiyor
+  - karim eski sevgilisiyle bulusmus
+  - onun eski sevgilisi hep hayatımızda
+  - exiyle görüşmesinden endişelenmeli miyim
+  - eski sevgilisiyle konusmayi birakmiyor
+  - nişanlımın eski sevgilisi sürekli arıyor
+  - eskisini kırmamak için beni kırıyor
+  - manitam exiyle fazla samimi
+  - eşimin eski karısı ilişkimize karışıyor
+  - eski sevgilisiyle bensiz takılıyor
+  - eskisini neden hayatinda tutuyor
+  - sevgilim eski sevgilimle görüşmemi istemiyor
   reflections:
   - Eski bir ilişki gündemde olunca insan kimin nerede durduğunu merak ediyor.
   - Birbirinize güvenseniz de eski sevgiliyle temas rahatsız edebilir.

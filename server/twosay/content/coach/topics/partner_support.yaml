@@ -37,6 +37,22 @@ en:
   - how do I encourage my wife to get help
   - I have to be the strong one while he's ill
   - my gf has an eating disorder and I want to help
+  - my husband has depression and I don't know how to help
+  - how can I support my girlfriend through grief
+  - my wife is really stressed and I want to help
+  - my boyfriend is ill and I'm looking after him
+  - her anxiety is bad at the moment, what can I do
+  - he just lost his mother
+  - my fiancée got a scary diagnosis
+  - how do I comfort my partner
+  - she's having a rough time at work and cries a lot
+  - he's been so low since the accident
+  - I want to be there for her
+  - supporting him is wearing me out
+  - my wife's mental health is getting worse
+  - he's depressed and refuses help
+  - what do I say when she's struggling
+  - my husband has dementia and I'm his caregiver
   - My husband has been depressed since he was made redundant in March. He sleeps late, has stopped seeing people and says he is a failure. I try to encourage him but nothing helps. How do I support him without burning out myself?
   - My girlfriend lost her brother suddenly two months ago. Some days she wants to talk and others she can't bear company. I am so afraid of saying the wrong thing. What does a grieving person need from a partner?
   - My wife has multiple sclerosis and I have gradually become her carer as well as working full time. I love her and would not be anywhere else, but I am worn out and I feel guilty for even admitting it.
@@ -117,6 +133,22 @@ tr:
   - esim bunalimda hicbir seyden zevk almiyor
   - sınavı kazanamadı yüzünü güldürmek istiyorum
   - derdine derman olamıyorum çok üzgün
+  - kocam depresyonda nasıl yardım ederim
+  - kız arkadaşıma yas sürecinde nasıl destek olurum
+  - karim cok stresli yardim etmek istiyorum
+  - sevgilim hasta ona ben bakıyorum
+  - kaygı bozukluğu arttı onun için ne yapabilirim
+  - annesini yeni kaybetti
+  - nişanlıma kötü bir teşhis kondu
+  - eşime nasıl moral verebilirim
+  - isyerinde zor gunler geciriyor destek olmak istiyorum
+  - kazadan beri morali çok düşük
+  - onun yanında olmak istiyorum zor zamanında
+  - destek olmaktan ben de tukendim
+  - karımın ruh sağlığı kötüye gidiyor
+  - depresyonda ama yardım kabul etmiyor
+  - manitam cok uzgun ne desem iyi gelir
+  - eşimin hastalığı ikimizi de zorluyor
   reflections:
   - Sevdiğin insan zorlanırken yükünü üstünden alamamak ağır gelir.
   - Nasıl yardım edebileceğini düşünmen bile ona özen gösterdiğini anlatıyor.

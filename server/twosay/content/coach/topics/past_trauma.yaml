@@ -35,6 +35,22 @@ en:
   - my husband came back from the army with trauma
   - unresolved trauma keeps coming between us
   - I apologise for everything because of how I was raised
+  - my past is affecting my relationship
+  - I have trauma from my childhood
+  - my girlfriend has been through a lot of trauma
+  - I was badly hurt before and I carry it with me
+  - my husband has ptsd
+  - things he does innocently trigger old memories
+  - my upbringing left me with scars
+  - how do I heal from a toxic relationship I left years ago
+  - her painful past keeps coming up between us
+  - I get flashbacks when my boyfriend raises his voice at the tv
+  - my wife's childhood still haunts her
+  - I bring baggage from my ex into this relationship
+  - I never dealt with what happened when I was young
+  - his trauma responses are hard to understand
+  - I have old abandonment wounds from my mother
+  - my fiancé doesn't know about my traumatic past
   - I spent four years in a very unhealthy relationship in my twenties. I am now with a gentle man, but when he sighs or shuts a door I brace myself as if I were back there. How do I stop reacting to the past?
   - My wife went through some terrible things as a child that she has only recently told me about. Certain situations trigger her and she seems to go somewhere else. I want to understand how trauma affects her and our marriage.
   - I grew up with an alcoholic father and never knew what I was coming home to. At 36 I am still hypervigilant, and my girlfriend says she feels she is being blamed for things other people did.
@@ -150,6 +166,22 @@ tr:
   - gecmisin golgesi pesimi birakmiyor
   - bazı sözler beni o eski günlere götürüyor
   - travmam yüzünden eşime haksızlık ediyorum
+  - geçmişte yaşadıklarım ilişkimi etkiliyor
+  - çocukluğumdan kalma travmalarım var
+  - kiz arkadasim cok travma yasamis
+  - önceden çok yaralandım izi duruyor
+  - kocamda travma sonrası stres bozukluğu var
+  - masum hareketleri bile eski anilarimi tetikliyor
+  - ailem bende derin yaralar bıraktı
+  - yıllar önce biten toksik ilişkinin izini nasıl silerim
+  - aci gecmisi surekli aramiza giriyor
+  - yüksek ses duyunca çocukluğuma dönüyorum
+  - karımın çocukluğu hala peşinde
+  - onceki iliskimin travmasini bu iliskiye tasiyorum
+  - küçükken olanlarla hiç yüzleşmedim
+  - travma tepkilerini anlamakta zorlanıyorum
+  - annemin bizi birakmasinin yarasi kapanmadi
+  - nişanlım travmamı bilmiyor
   reflections:
   - Eski bir yaranın sevdiğin insanı hâlâ acıttığını görmek zor.
   - Bir tepkinin senin yanında ortaya çıkması, seninle ilgili olduğunu göstermez.

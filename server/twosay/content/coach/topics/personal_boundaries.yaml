@@ -37,6 +37,22 @@ en:
   - what's the difference between a boundary and being controlling
   - I need to be more assertive with my partner
   - he tries to change my habits and tell me what to do
+  - how do I set boundaries with my boyfriend
+  - I need time to myself
+  - my wife doesn't give me any space
+  - he ignores my boundaries
+  - I feel suffocated by my girlfriend
+  - I find it hard to say no to my husband
+  - she wants a say in everything I do
+  - I want more independence and freedom
+  - my fiancé doesn't understand that I need alone time
+  - he oversteps my limits
+  - how do I stand up for myself
+  - is it wrong to want personal space
+  - he doesn't like it when I do my own thing
+  - I say yes when I mean no
+  - my partner says he needs space
+  - she tells me how to live my life
   - I love my husband but I need an hour to myself after work, and he follows me around chatting and looks wounded if I close a door. How do I explain that wanting personal space is not a rejection?
   - I have never been good at saying no. My girlfriend suggests something, I agree to keep her happy and then feel resentful. I would like to learn to state my own needs and limits without feeling like a bad person.
   - My boyfriend has started offering views on my outfits, what I eat and how I use my weekends. He isn't nasty about it and backs off if I insist, but I want him to understand that these are my choices.
@@ -117,6 +133,22 @@ tr:
   - kendi kararlarimi kendim vermek istiyorum
   - sınırlarımı sürekli ihlal ediyor
   - eşime kendi isteklerimi kabul ettiremiyorum hep uyuyorum
+  - sevgilime nasıl sınır koyarım
+  - kendime ait zamana ihtiyacım var
+  - karim bana hic alan birakmiyor
+  - sınırlarımı umursamıyor
+  - kız arkadaşım beni bunaltıyor
+  - kocama hayir demekte zorlaniyorum
+  - yaptığım her şeye karışıyor
+  - biraz daha özgür olmak istiyorum
+  - nisanlim yalniz kalma ihtiyacimi anlamiyor
+  - sınırımı aşıyor
+  - kendi isteklerimi nasıl savunurum
+  - kisisel alan istemek yanlis mi
+  - kendi başıma bir şey yapmamdan hoşlanmıyor
+  - istemediğim halde evet diyorum planlara
+  - manitam alana ihtiyacim var diyo
+  - giyimime kuşamıma karışmasın istiyorum
   reflections:
   - Birine yakın olmak, kendin olmaktan vazgeçmek demek değil.
   - Reddetmek gibi anlaşılmasın isteyince sınırı söylemek zorlaşıyor.

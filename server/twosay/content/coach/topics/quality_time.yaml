@@ -37,6 +37,22 @@ en:
   - my wife says I'm never home
   - our weekends are all errands and no fun
   - what can we do together in the evenings
+  - we don't spend enough time together
+  - my husband works all the time and I hardly see him
+  - my girlfriend is always too busy for me
+  - we never do anything together
+  - he spends all his free time gaming
+  - I want more time with my wife
+  - our schedules never line up
+  - we never go on dates
+  - how do we make time for each other
+  - he's on his phone whenever we're together
+  - I miss hanging out with my boyfriend
+  - work leaves no time for our relationship
+  - my fiancée is never free
+  - we barely see each other during the week
+  - he'd rather watch football than spend an evening with me
+  - we need some couple time
   - My husband leaves at seven and gets home after nine, and he often works on Saturdays too. I know he is doing it for us, but I eat dinner alone most nights. How do I ask for more of his time without adding pressure?
   - My girlfriend is a nurse on nights and I work days, so we overlap for about an hour. When we do get a day off together we spend it catching up on sleep. We get on brilliantly, we just never see each other.
   - As soon as my boyfriend gets in he puts on his headset and games until midnight. I don't mind him having a hobby, but I would like one or two evenings a week when we actually do something together.
@@ -117,6 +133,22 @@ tr:
   - erkek arkadasim hep mesgul
   - eşimle daha çok vakit geçirmek istiyorum
   - yoğunluktan birbirimize zaman kalmıyo
+  - birlikte yeterince vakit geçirmiyoruz
+  - kocam hep işte yüzünü zor görüyorum
+  - kiz arkadasim hep yogun bana zaman ayirmiyor
+  - beraber hiçbir şey yapmıyoruz
+  - bütün boş vaktini oyunda geçiriyor
+  - karimla daha cok zaman gecirmek istiyorum
+  - çalışma saatlerimiz hiç uymuyor
+  - hiç baş başa dışarı çıkmıyoruz
+  - birbirimize nasil vakit ayiririz
+  - beraberken hep telefonda
+  - sevgilimle gezmeyi özledim
+  - isten iliskiye vakit kalmiyor
+  - nişanlım hiç müsait değil
+  - hafta içi neredeyse hiç görüşmüyoruz
+  - manitam benimle olmak yerine mac izliyo
+  - baş başa zamana ihtiyacımız var
   reflections:
   - Acelesi yok gibi göründüğü için ilk vazgeçilen çoğu zaman birlikte geçen vakit oluyor.
   - Aynı yerde olmak her zaman birlikte vakit geçirmek demek değil.

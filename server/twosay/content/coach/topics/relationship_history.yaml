@@ -37,6 +37,22 @@ en:
   - she's been divorced twice, is that a red flag
   - how do I accept my wife's past
   - he still has photos from old relationships in a box
+  - I can't get over my girlfriend's past
+  - my boyfriend's past relationships bother me
+  - I'm jealous of the people she was with before me
+  - he has had so many sexual partners
+  - I obsess over my wife's sexual past
+  - she wasn't a virgin when we met and it bugs me
+  - my husband holds my past against me
+  - I keep asking about his previous girlfriends
+  - her number is much higher than mine
+  - he used to sleep around before we met
+  - I feel like I'm competing with his past
+  - should I tell my fiancé how many partners I've had
+  - I hate thinking about who he dated before
+  - she talks about her old relationships and it stings
+  - his dating history makes me uneasy
+  - it was before me but I can't stop imagining it
   - My girlfriend told me early on how many people she had slept with and it was more than I expected. It was all before we met and she has done nothing wrong, but I get intrusive images daily. How do I get over her past?
   - My husband was with his first wife for twelve years. They have no contact at all, yet I obsess about their wedding, their holidays and whether he was happier then. I hate that I will never be his first anything.
   - I waited a long time before having a relationship, and my fiancé had dozens of casual flings in his twenties. He says they meant nothing. I feel inexperienced and keep wondering how I measure up to them.
@@ -117,6 +133,22 @@ tr:
   - benden once 7 yillik iliskisi olmus aklimdan cikmiyo
   - geçmişimi öğrenince bana bakışı değişti
   - kocamın bekarlık dönemindeki ilişkileri içime dert
+  - sevgilimin geçmişini aşamıyorum
+  - erkek arkadaşımın geçmiş ilişkileri beni rahatsız ediyor
+  - benden once birlikte olduklarini kiskaniyorum
+  - geçmişte çok fazla partneri olmuş
+  - karımın cinsel geçmişine takıldım
+  - benden once baskasiyla birlikte olmus kabullenemiyorum
+  - kocam geçmişimi yüzüme vuruyor
+  - önceki sevgililerini sorup duruyorum
+  - benden cok daha fazla iliskisi olmus
+  - tanışmadan önce çok takılmış
+  - geçmişiyle yarışıyor gibiyim
+  - nisanlima kac iliskim oldugunu soylesem mi
+  - benden önce kimlerle çıktığını düşünmek canımı sıkıyor
+  - eski ilişkilerini anlatınca bozuluyorum
+  - manitamin gecmisi icime sinmiyo
+  - benden önceydi ama gözümün önünden gitmiyor
   reflections:
   - Sevdiğin insanın geçmişi bazen bugün yaşanıyormuş gibi yakın gelir.
   - İkinizin de değiştiremeyeceği bir şeyin araya girmesi zor.

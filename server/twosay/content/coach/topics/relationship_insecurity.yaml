@@ -37,6 +37,22 @@ en:
   - a small change in tone sends me spiralling
   - I feel inadequate next to my successful girlfriend
   - how do I feel more secure and confident with him
+  - I'm so insecure in my relationship
+  - I feel like I'm not enough for him
+  - I constantly worry she'll leave
+  - does my husband really love me or am I being silly
+  - I overthink every little thing my girlfriend does
+  - I'm afraid of losing him
+  - my insecurities are pushing my wife away
+  - I never feel pretty enough for my boyfriend
+  - why would anyone want to stay with me
+  - I get anxious that he's going to break up with me
+  - I keep seeking reassurance
+  - I have no self confidence around my fiancée
+  - I always fear the worst about us
+  - he could do so much better than me
+  - I feel unworthy of love
+  - how do I stop worrying that it will end
   - My boyfriend is kind and tells me he loves me every day, but I am convinced he will wake up and realise he could do better. If he is a bit quiet I panic and ask if we're okay. How do I stop overthinking?
   - I have never had much confidence, and my wife is beautiful and clever. After six years I still feel like a fraud who got lucky. I keep putting myself down and she is running out of ways to reassure me.
   - Since having our second baby I hate my body and feel unlovable. My husband says I am gorgeous but I assume he is just being nice. I worry all the time that he is disappointed and will stop loving me.
@@ -117,6 +133,22 @@ tr:
   - ortada bisey yokken ayrilacak diye evham yapiyorum
   - ilişkide nasıl daha özgüvenli olurum
   - vücudumdan utanıyorum eşim soğur diye kaygılıyım
+  - ilişkide çok özgüvensizim
+  - ona yetmediğimi düşünüyorum
+  - beni terk edecek diye surekli kaygiliyim
+  - kocam beni gerçekten seviyor mu yoksa kuruyor muyum
+  - sevgilimin her hareketini fazla düşünüyorum
+  - onu kaybetmekten cok korkuyorum
+  - komplekslerim karımı yoruyor
+  - kendimi yeterince güzel hissetmiyorum
+  - benimle neden kalsin ki
+  - benden ayrılacak diye içim içimi yiyor
+  - sürekli sevdiğini duymaya ihtiyacım var
+  - nisanlimin yaninda kendime guvenemiyorum
+  - ilişkimiz için hep en kötüsünü düşünüyorum
+  - benden çok daha iyisini bulabilir
+  - kendimi degersiz ve yetersiz goruyorum iliskide
+  - bitecek diye endişelenmeyi nasıl bırakırım
   reflections:
   - Biri bu kadar önemli olunca onu kaybetme düşüncesi de büyüyebiliyor.
   - Kaygı, küçücük bir sessizliği bile bir yanıt gibi gösterebilir.

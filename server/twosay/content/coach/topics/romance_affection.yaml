@@ -37,6 +37,22 @@ en:
   - I'm not naturally affectionate and want to learn
   - all I get is a peck on the cheek
   - I miss being wooed and made to feel special
+  - my boyfriend isn't affectionate
+  - there's no romance in our marriage
+  - I wish my wife would hug me more
+  - how do we get the spark back
+  - my husband never does anything romantic
+  - I want more kisses and cuddles
+  - she doesn't show her love
+  - romantic date ideas
+  - our relationship has got boring
+  - he never surprises me
+  - how can I be more affectionate with my girlfriend
+  - I miss compliments and sweet messages
+  - what's a thoughtful gift for my fiancée
+  - my love language is touch and his isn't
+  - we've lost the passion
+  - he never tells me I'm beautiful
   - When we were dating my husband left me notes and planned little surprises. Eight years on we get along fine, but there is no romance at all and our anniversary was a takeaway. How do we get the spark back?
   - I am a very tactile person and my girlfriend is not. I am not talking about sex, I just want hugs, hand holding and a cuddle on the sofa. She says she loves me but it doesn't occur to her.
   - My wife told me that she misses feeling special. I have never been good at gestures or saying soppy things, and my family never showed affection. I would like some ideas for being more romantic that won't feel fake.
@@ -117,6 +133,22 @@ tr:
   - kivilcim sondu iliski sikicilasti
   - eşime küçük jestler yapmak istiyorum
   - koltukta sarılıp oturmayı özledim
+  - sevgilim hiç sevgi göstermiyor
+  - evliliğimizde romantizm kalmadı
+  - karim bana daha cok sarilsin istiyorum
+  - eski heyecanı nasıl yakalarız
+  - kocam hiç romantik bir şey yapmaz
+  - daha cok opulmek sarilmak istiyorum
+  - sevdiğini belli etmiyor
+  - romantik akşam fikirleri
+  - iliskimiz cok monoton
+  - bana hiç sürpriz yapmıyor
+  - kız arkadaşıma nasıl daha şefkatli olurum
+  - iltifatlari tatli mesajlari ozledim
+  - nişanlıma ne hediye alsam
+  - benim sevgi dilim dokunmak onunki değil
+  - tutkumuz bitti
+  - manitam güzelsin bile demiyo
   reflections:
   - Küçük sevgi işaretleri çok şey taşır, azalınca da hemen fark edilir.
   - Sevgi olduğunu bilmekle onu her gün hissetmek aynı şey değil.

@@ -32,6 +32,22 @@ en:
   - my partner and I are dissolving our civil partnership
   - how do I tell my family that we're separating
   - she wants a divorce and I don't
+  - I'm going through a divorce
+  - my wife wants to separate
+  - my husband asked for a divorce after 14 years
+  - we've agreed to get divorced, what now
+  - how do I get through this separation
+  - I was served with papers at work
+  - we have been separated for six months
+  - the divorce is turning ugly
+  - I filed for divorce and feel awful
+  - who keeps the house when we divorce
+  - how do I help my children through our divorce
+  - life after divorce feels strange
+  - my spouse is dragging out the proceedings
+  - can we divorce and stay on good terms
+  - our marriage is over and we need to sort out the legal side
+  - I'm recently divorced and overwhelmed
   - After eighteen years of marriage my wife sat me down and said she wants a divorce. She has already spoken to a lawyer and wants to sell the house. I am sleeping in the spare room and have no idea what happens next.
   - My husband and I separated in January and he is renting a flat nearby. Neither of us has filed yet. We still share a mortgage and two children, and I don't know what the ground rules of a separation should be.
   - I am in the middle of a messy divorce that has dragged on for two years. Every letter from his attorney ruins my week, and we can't agree on assets or custody. How do people stay sane until it is final?
@@ -112,6 +128,22 @@ tr:
   - eşim boşanmaya yanaşmıyor süreci uzatıyo
   - adliyeden çıktım içim bomboş
   - bosanma asamasindayim kafam allak bullak
+  - boşanma sürecindeyim
+  - karım ayrı yaşamak istiyor
+  - kocam 14 yil sonra bosanmak istedi
+  - boşanmaya karar verdik şimdi ne olacak
+  - eşimden boşanıyorum çok zor
+  - dava kagidi isyerime geldi
+  - altı aydır eşimden ayrı yaşıyorum
+  - boşanma iyice çirkinleşti
+  - bosanma davasi actim kotu hissediyorum
+  - boşanınca ev kimde kalacak
+  - boşanırken çocuklar zarar görmesin istiyorum
+  - yeni bosandim her sey tuhaf
+  - avukatlar mahkeme derken bittim
+  - dostça boşanmak mümkün mü
+  - evlilik bitti resmi islemler kaldi
+  - boşanmak istiyorum süreç gözümde büyüyor
   reflections:
   - Ayrılık süreci, duyguların en yoğun olduğu anda senden soğukkanlı kararlar bekliyor.
   - İlk kim istemiş olursa olsun, ortak bir hayatı ayırmak zor.

@@ -36,6 +36,22 @@ en:
   - should we schedule sex
   - we used to do it all the time and now hardly ever
   - she makes excuses whenever I try to start something in bed
+  - my husband doesn't want sex
+  - I want sex more often than my wife does
+  - I have no sex drive and my boyfriend is upset
+  - we haven't had sex in a year
+  - she always rejects me when I initiate
+  - he wants it all the time and I can't keep up
+  - there's no intimacy in the bedroom any more
+  - why has my girlfriend lost interest in sex
+  - our sex drives don't match
+  - I'm never in the mood lately
+  - low libido is hurting our marriage
+  - we rarely make love
+  - lack of sex is getting me down
+  - my fiancé never initiates
+  - how do I get my desire back
+  - sex feels like a chore I keep avoiding
   - My wife and I have been married for twelve years and have sex perhaps three times a year. I have stopped initiating because the rejection hurts too much. She says she loves me and just doesn't think about it. I miss being wanted.
   - I am 27 and my boyfriend has a much lower sex drive than I do. Everyone says men always want it, so I feel unattractive when he rolls over and goes to sleep. Everything else between us is great.
   - My husband would like sex most nights and I would be content with twice a month. He is never pushy but I can see he is disappointed, and now I avoid cuddling in case it leads somewhere. How do we meet in the middle?
@@ -116,6 +132,22 @@ tr:
   - ne zaman yaklassam bahane buluyo yatakta
   - cinsel isteklerimiz hiç denk gelmiyor
   - sex hayatimiz yok denecek kadar az
+  - kocam cinsellik istemiyor
+  - karımdan daha sık seks istiyorum
+  - hic cinsel istegim yok sevgilim uzuluyor
+  - bir yıldır birlikte olmadık
+  - ne zaman sevişmek istesem reddediyor
+  - her gece istiyor ben istemiyorum
+  - yatak hayatımız kalmadı
+  - kız arkadaşım seksten neden soğudu
+  - libidolarimiz uyusmuyor
+  - son zamanlarda hiç sevişesim yok
+  - isteksizlik evliliğimizi bozuyor
+  - cok nadir iliskiye giriyoruz
+  - cinsellik olmaması moralimi bozuyor
+  - eşim cinselliği hiç başlatmıyor
+  - cinsel istegimi nasil geri kazanirim
+  - seks görev gibi geliyor kaçıyorum
   reflections:
   - İstekler denk düşmeyince iki taraf da kendini yalnız hissedebiliyor.
   - Bu hassas bir konu, çünkü kolayca “beni istiyor mu” sorusuna dönüşüyor.

@@ -35,6 +35,22 @@ en:
   - I can't last long enough
   - I tense up whenever we try
   - he can't come and I think it's my fault
+  - my boyfriend can't get it up
+  - I have trouble maintaining an erection
+  - it hurts when we have sex
+  - I've never had an orgasm
+  - my husband ejaculates too early
+  - I can't perform in bed
+  - my wife can't climax and gets upset
+  - I'm anxious about sex and freeze up
+  - I have pain during intercourse
+  - he has erection problems and avoids the subject
+  - I can't finish during sex
+  - I'm worried I'm bad in bed
+  - I can't get wet even when I want to
+  - my fiancé comes in seconds
+  - I'm self conscious about my size during sex
+  - endometriosis makes sex difficult
   - My boyfriend is 34 and loses his erection most times we try to have sex. He says he wants me and that it is stress, but he is so embarrassed that we never discuss it. How can I help without making it worse?
   - I have been married for a year and intercourse has hurt every single time. I want to enjoy it and my husband is very gentle, but my muscles clamp up and we have to stop. I feel broken.
   - I have never been able to reach orgasm with a partner, though I can by myself. My fiancé tries really hard and takes it personally, so I have started pretending. I don't know how to tell him the truth.
@@ -115,6 +131,22 @@ tr:
   - cinsel terapiste gitmeli miyiz birlesemiyoruz
   - her denememiz başarısız oluyor yatakta moralimiz bozuluyo
   - geç boşalma sorunum var
+  - sevgilimde sertleşme olmuyor
+  - ereksiyonu sürdüremiyorum
+  - cinsel iliskide aci hissediyorum
+  - hiç orgazm olmadım
+  - kocam erken boşalıyor
+  - yatakta basarisiz oluyorum
+  - karım orgazm olamıyor üzülüyor
+  - cinsellikten çekiniyorum kasılıp kalıyorum
+  - birlesme sirasinda agri var
+  - sertleşme sorununu konuşmaktan kaçıyor
+  - ilişki sırasında boşalamıyorum
+  - yatakta performansim kotu
+  - vajinal kuruluk yaşıyorum
+  - vajinismus yüzünden birlikte olamıyoruz
+  - boyut konusunda takintim var yatakta
+  - manitam erken boşalıyo morali bozuluyor
   reflections:
   - Bunu dile getirmek zor olabilir; istediğin kadarını anlatman yeterli.
   - Ne hissedersek hissedelim, beden her zaman istediğimiz gibi davranmıyor.

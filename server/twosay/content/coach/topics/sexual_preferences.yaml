@@ -37,6 +37,22 @@ en:
   - he'd like us to sext but it's not my thing
   - are we sexually incompatible if our turn ons differ
   - my wife wants to open our marriage
+  - I want to try new things sexually
+  - my husband has a fantasy I'm unsure about
+  - how do I ask for what I want in bed
+  - my girlfriend is kinkier than me
+  - he'd like a threesome and I wouldn't
+  - sex has become boring and predictable
+  - we're curious about non monogamy
+  - I have a fetish and haven't told my wife
+  - she won't try anything different in the bedroom
+  - I don't enjoy the things he likes sexually
+  - does watching porn mean I'm not enough
+  - we want to explore bondage safely
+  - my fiancé asked to use a vibrator together
+  - how do we talk about sexual limits
+  - I like it slow and he doesn't
+  - what turns her on does nothing for me
   - My husband recently told me about a fantasy of watching me with someone else. He says it is fine if I am not interested, but I can't stop thinking that ordinary sex bores him. How do we talk about what we each want?
   - I have had a particular kink since I was young and have never told anyone. My girlfriend and I have been together two years and I would love to share it, but I am terrified she will think I am weird.
   - My wife and I have a regular sex life but it has been the same two positions for a decade. I would like to be more adventurous and try toys or role play. She is shy about it. How do I suggest it kindly?
@@ -117,6 +133,22 @@ tr:
   - kocamin fantezileri bana tuhaf geliyor
   - evliliği açmayı konuşuyoruz poliamori
   - beni tahrik eden şeyler onun ilgisini çekmiyor
+  - cinsellikte yeni şeyler denemek istiyorum
+  - kocamın bir fantezisi var emin değilim
+  - yatakta ne istedigimi nasil soylerim
+  - kız arkadaşım yatakta benden daha cesur
+  - üçlü istiyor ben istemiyorum
+  - seks cok sikici ve tekduze oldu
+  - açık ilişkiyi merak ediyoruz
+  - bir fetişim var karıma söylemedim
+  - yatakta farkli hicbir sey denemiyor
+  - onun cinsel tercihleri bana uymuyor
+  - porno izlemesi ona yetmediğim anlamına mı gelir
+  - fantezi denemek istiyoruz nasil baslariz
+  - nişanlım birlikte vibratör kullanalım dedi
+  - cinsel sınırlarımızı nasıl konuşuruz
+  - ben yavas sevismeyi seviyorum o sevmiyor
+  - manitamın yatak zevkleri çok farklı
   reflections:
   - Cinsellikte ne isteyip ne istemediğini konuşmak güven ister.
   - Birbirine çok uyan iki insan da farklı şeyleri merak edebilir.

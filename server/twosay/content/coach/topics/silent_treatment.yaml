@@ -36,6 +36,22 @@ en:
   - is it needing space or is it the silent treatment
   - neither of us will speak first
   - he shuts me out every time we disagree
+  - my boyfriend is giving me the silent treatment
+  - my wife stops talking to me when she's mad
+  - he ignores me for days
+  - my girlfriend isn't speaking to me
+  - he refuses to talk after a fight
+  - she's been silent since yesterday
+  - my husband stonewalls me
+  - I go silent when I'm angry
+  - how do I get him to stop ignoring me
+  - she's sulking again and won't reply
+  - we're not on speaking terms
+  - he shuts down and won't say a word
+  - my fiancée gives me the cold shoulder
+  - I ignore my partner when I'm upset
+  - it's been a week of silence
+  - he blanks me whenever I upset him
   - Whenever my husband is unhappy with me he stops speaking. It can last a week, and he will chat to the kids and the dog while looking straight through me. I end up apologising without knowing what I did, just to end it.
   - My girlfriend and I had a small disagreement on Sunday and she has ignored every message since. She has done this before and always comes back eventually. I can't concentrate on anything. Do I reach out again or leave her alone?
   - When I am upset I completely shut down. My wife begs me to say something and I just can't, sometimes for two days. I am not trying to punish her but I know my silence hurts. How do I change this?
@@ -150,6 +166,22 @@ tr:
   - trip cekmekten yoruldum
   - evde soğuk savaş var çıt çıkmıyor
   - küsme huyu beni bitiriyor
+  - sevgilim küstü konuşmuyor
+  - karım kızınca benimle konuşmayı kesiyor
+  - gunlerce beni yok sayiyor
+  - kız arkadaşım bana küs
+  - kavgadan sonra konuşmayı reddediyor
+  - dunden beri susuyor
+  - kocam küsünce ağzını açmıyor
+  - kızınca küsüp susuyorum
+  - kusen sevgiliyle nasil barisilir
+  - yine trip atıyor cevap yazmıyor
+  - şu an küsüz
+  - susup surat asiyor tek kelime etmiyor
+  - nişanlım tavır yapıyor konuşmuyor
+  - bozulunca eşime trip atıyorum
+  - bir haftadir kus geziyo
+  - her kırıldığında sessizliğe bürünüyor
   reflections:
   - Sevdiğin insanın sessizliği bazen kavgadan daha ağır gelir.
   - Konuşamadığın bir şeyi onarmak çok zor.

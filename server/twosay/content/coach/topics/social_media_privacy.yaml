@@ -37,6 +37,22 @@ en:
   - he won't add me on social media
   - I compare us to perfect couples online
   - I can't stop looking at who she follows
+  - my boyfriend likes other women's pictures on instagram
+  - my girlfriend goes through my phone
+  - should I give him my password
+  - my husband never posts photos of us
+  - social media is ruining our relationship
+  - she overshares about us on facebook
+  - I looked at his messages without asking
+  - he won't let me see his phone
+  - my wife wants us to share locations
+  - he follows random girls online
+  - is checking each other's phones ok
+  - she won't change her relationship status
+  - my fiancé doesn't like what I post
+  - I deserve some digital privacy
+  - we fight about likes and follows
+  - he deleted our pictures from his profile
   - We have been together for two years and there is no trace of me on my boyfriend's Instagram, although he posts his friends and his dinner. He says social media isn't real life. Am I silly for wanting one photo?
   - My wife believes that couples should have each other's passwords and an open phone policy. I have nothing to hide, but my friends tell me private things and I don't like my chats being read. Who is right?
   - I noticed that my husband likes and follows a lot of bikini accounts, and our friends can see it. He says it is only scrolling and means nothing. I find it embarrassing. What are reasonable rules for online behaviour?
@@ -117,6 +133,22 @@ tr:
   - esimle sifrelerimizi paylasmali miyiz
   - profil fotoğrafına ikimizi koymuyor
   - takipçi sayısı artınca kim bu diye soruyo
+  - sevgilim instagramda başka kızları beğeniyor
+  - kız arkadaşım telefonuma bakıyor
+  - sifremi vermeli miyim
+  - kocam hiç fotoğrafımızı paylaşmıyor
+  - sosyal medya ilişkimizi bozuyor
+  - her seyimizi sosyal medyada paylasiyor
+  - izinsiz mesajlarını okudum
+  - telefonunu bana göstermiyor
+  - karim konum paylasalim diyor
+  - tanımadığı kızları takip ediyor
+  - birbirinin telefonuna bakmak normal mi
+  - profiline iliskisi var yazmiyor
+  - nişanlım paylaşımlarımdan rahatsız
+  - telefonda biraz mahremiyet istiyorum
+  - begeni takip yuzunden kavga ediyoruz
+  - manitam instadan fotolarımızı silmiş
   reflections:
   - Ekrandaki küçücük bir şey çok gerçek duygular uyandırabiliyor.
   - Çoğu çift internetteki kurallarını ancak biri çiğnenince konuşuyor.

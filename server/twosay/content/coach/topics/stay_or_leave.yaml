@@ -36,6 +36,22 @@ en:
   - would taking a break help me decide
   - I stay because I feel guilty
   - how do I tell him I want to break up
+  - should I stay with him or move on
+  - I don't know whether to end my relationship
+  - I'm unhappy in my marriage but scared to leave
+  - should we break up
+  - I'm not sure I want to be with my girlfriend any more
+  - is it time to walk away
+  - I don't think I love him any more, what should I do
+  - I can't decide if I should leave my wife
+  - is it worth staying when nothing changes
+  - I want to break up but can't bring myself to do it
+  - maybe we'd both be happier apart
+  - should I keep fighting for us or give up
+  - I have one foot out the door
+  - my heart isn't in this relationship
+  - do I stay with my fiancé or call it off
+  - I'm wondering whether to leave my husband
   - I have been with my boyfriend for seven years and nothing is really wrong, but I have not been happy for a long time. I keep making lists of pros and cons. Is it a rough patch or is it time to let go?
   - My wife is kind and a great mother, yet I feel nothing when I look at her. I have thought about leaving every day for two years. I can't tell whether I should keep working at it or be honest and go.
   - I am 28 and engaged, and I wake up most nights wondering whether I am with the wrong person. Some days I am sure I want to end things and other days he is lovely. How do I make a decision?
@@ -116,6 +132,22 @@ tr:
   - uzatmaları oynuyoruz sanki noktayı koysam mı
   - eşimle devam etmek konusunda çok kararsızım
   - bu iliski bana iyi gelmiyor birakmali miyim
+  - ayrılsam mı devam mı etsem
+  - ilişkiyi bitirip bitirmemekte kararsızım
+  - evliligimde mutsuzum ama gitmeye cesaretim yok
+  - ayrılmamız mı gerekiyor
+  - sevgilimle olmak istediğimden emin değilim artık
+  - gitme vakti geldi mi
+  - artık sevmiyorum galiba ne yapmalıyım
+  - karımdan ayrılmalı mıyım karar veremiyorum
+  - hicbir sey degismezken kalmaya deger mi
+  - ayrılmak istiyorum ama yapamıyorum
+  - belki ayrı daha mutlu oluruz
+  - savassam mi pes mi etsem bu iliskide
+  - bi ayağım kapıda
+  - manitayı bıraksam mı bilemedim
+  - nisani bozmali miyim
+  - kocamdan boşansam mı kalsam mı
   reflections:
   - Kalmakla gitmek arasında beklemek bazen iki karardan da yorucudur.
   - Birine değer verirken de bu ilişkinin sana uygun olup olmadığını sorgulayabilirsin.

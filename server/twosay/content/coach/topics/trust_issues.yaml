@@ -37,6 +37,22 @@ en:
   - she told her friends something I confided and now I don't trust her
   - my mistrust is wrecking a good relationship
   - I've lost faith in my partner
+  - I have a hard time trusting my boyfriend
+  - my husband doesn't trust me at all
+  - I don't trust my wife
+  - how can I trust again
+  - there's a lack of trust between us
+  - my girlfriend has trust issues
+  - I want to trust him but I keep doubting
+  - she never believes me
+  - how do I get him to trust me
+  - he broke my trust
+  - I'm always suspicious for no reason
+  - I can't count on my fiancé
+  - how do we rebuild trust
+  - why can't I trust someone who's good to me
+  - he questions everything I tell him
+  - I don't know if she's trustworthy
   - My boyfriend is honest and dependable and has never done anything wrong, yet I can't bring myself to trust him. I question his stories and look for inconsistencies. He says it is wearing him down. How do I stop doubting him?
   - My wife does not trust me and I don't know why. If I am ten minutes late she wants an explanation, and she never takes my word for anything. I have always been faithful. What more can I do to show I am reliable?
   - Over four years my fiancé has let me down in lots of small ways, promising things and not following through. None of it is huge but I have stopped believing what he says. Can trust be rebuilt once it has worn away?
@@ -117,6 +133,22 @@ tr:
   - içimde hep bi acaba var tam güvenemiyom
   - sevgilim güven vermiyor
   - eşimle karşılıklı güvensizlik yaşıyoruz
+  - sevgilime güvenmekte zorlanıyorum
+  - kocam bana hiç güvenmiyor
+  - karima guvenmiyorum
+  - yeniden nasıl güvenebilirim
+  - aramızda güven eksikliği var
+  - kiz arkadasimin guven sorunu var
+  - güvenmek istiyorum ama şüphe ediyorum
+  - bana asla inanmıyor
+  - bana guvenmesini nasil saglarim
+  - güvenimi sarstı
+  - sebepsiz yere hep şüpheleniyorum
+  - nisanlima bel baglayamiyorum
+  - güveni yeniden nasıl inşa ederiz
+  - bana iyi davranan birine neden güvenemiyorum
+  - manitam her dedigimi sorguluyo
+  - güvenilir biri mi bilmiyorum
   reflections:
   - Güven sallanınca sıradan günler bile daha çok emek istiyor.
   - Şüphe, duyanı da karşısındakini de yorar.

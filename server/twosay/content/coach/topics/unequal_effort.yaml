@@ -37,6 +37,22 @@ en:
   - I feel unappreciated
   - I shouldn't have to beg for a bit of effort
   - I'm the only one who ever tries to fix things
+  - I put in all the effort
+  - my boyfriend doesn't try any more
+  - our relationship feels one-sided
+  - I do everything for her and get nothing in return
+  - my husband doesn't appreciate me
+  - I'm always the one reaching out
+  - he never plans anything, it's always me
+  - I give more than I get
+  - my girlfriend puts in zero effort
+  - why am I the only one who cares about us
+  - she takes and never gives
+  - my wife assumes I will keep giving however little she gives back
+  - he only does the minimum
+  - I'm tired of trying for both of us
+  - it's never fifty fifty in effort
+  - my fiancé never goes out of his way for me
   - I organise every date, start every conversation and drive to his place every weekend. Last month I stopped to see what would happen and he did not suggest a single thing. He says he loves me, but it feels completely one sided.
   - I have moved house for my wife, changed jobs for her and I put her first every day. I can't remember the last time she went out of her way for me or even said thank you. I am starting to feel used.
   - My husband is content to coast. I read the books, suggest the talks and think about how we are doing, and he just goes along with it. I want a partner who invests as much in this marriage as I do.
@@ -117,6 +133,22 @@ tr:
   - ben on adim atiyorum o bir adim atmiyo
   - verdiğim değerin yarısını görmüyorum
   - eşim için her şeyi yapıyorum o parmağını oynatmıyor
+  - bütün çabayı ben gösteriyorum
+  - sevgilim artık hiç uğraşmıyor
+  - iliskimiz tek tarafli gibi
+  - onun için her şeyi yapıyorum karşılığı yok
+  - kocam değerimi bilmiyor
+  - hep arayan soran benim
+  - hiç plan yapmıyor hep ben ayarlıyorum
+  - aldığımdan fazlasını veriyorum
+  - kiz arkadasim sifir emek veriyor
+  - neden bu ilişkiyi bi tek ben önemsiyorum
+  - hep alıyor hiç vermiyor
+  - karim fedakarliklarimi gormuyor
+  - en azıyla idare ediyor çabası yok
+  - ikimizin yerine çabalamaktan yoruldum
+  - emek hic karsilikli degil
+  - manitam benim için hiç zahmete girmiyo
   reflections:
   - Çaba dengesiz gelince insan küçük şeyleri bile saymaya başlıyor.
   - Emek karşılıklı olunca vermek çok daha kolay.

@@ -37,6 +37,22 @@ en:
   - we have different priorities and principles
   - she cares about status and I don't
   - he wants to wait until marriage because of his beliefs
+  - we have different beliefs
+  - my boyfriend and I have different values
+  - religion is coming between us
+  - my wife and I argue about politics
+  - he's Muslim and I'm Christian
+  - we're from different cultures
+  - my girlfriend doesn't believe in God and I do
+  - our morals don't line up
+  - my husband is far more traditional than me
+  - can opposite political views work
+  - we don't share the same faith
+  - our outlooks on life are incompatible
+  - my fiancée's opinions go against what I stand for
+  - we were raised with very different values
+  - he doesn't share my principles
+  - we disagree on fundamental issues
   - I am Jewish and my boyfriend is Catholic. It never mattered while we were dating casually, but now we are serious we keep running into questions about holidays, worship and what we each believe. Can an interfaith relationship work long term?
   - My husband's politics have shifted a long way in the last five years and I hardly recognise his opinions. We can't watch the news together. He is still a kind man at home, but I struggle to respect his worldview.
   - My wife and I met in church and built our life around it. I no longer believe, and she feels I have broken a promise. Neither of us is going to persuade the other. How do we live with the difference?
@@ -117,6 +133,22 @@ tr:
   - din konusunda anlasamiyoruz
   - haberleri birlikte izleyemiyoruz politika yüzünden
   - benim doğrularım ona yanlış geliyor
+  - farklı inançlara sahibiz
+  - sevgilimle değerlerimiz farklı
+  - din aramiza giriyor
+  - karımla siyaset yüzünden tartışıyoruz
+  - o hristiyan ben müslümanım
+  - farkli kulturlerden geliyoruz
+  - kız arkadaşım inanmıyor ben inançlıyım
+  - ahlaki değerlerimiz örtüşmüyor
+  - kocam benden cok daha gelenekci
+  - zıt siyasi görüşle ilişki yürür mü
+  - dine bakışımız aynı değil
+  - hayat goruslerimiz uyusmuyor
+  - nişanlımın fikirleri ilkelerime ters
+  - çok farklı değerlerle büyümüşüz
+  - manitamla zihniyetimiz farkli
+  - temel konularda ayrı düşünüyoruz
   reflections:
   - Bu kadar yakın olduğun birinin önemli bir konuya bambaşka bakması sarsabilir.
   - Değerler kim olduğumuza bağlı; o yüzden görüş ayrılığı çabucak kişisel gelebiliyor.
