@@ -20,7 +20,7 @@ from twosay.models.couple import CoupleMember
 from twosay.models.subscription import Subscription
 from twosay.models.user import User
 from twosay.schemas import Schema
-from twosay.subscriptions.entitlements import grant_premium, refresh_entitlement
+from twosay.subscriptions.entitlements import grant_premium, update_entitlement
 from twosay.users.schemas import MAX_DISPLAY_NAME_LENGTH, DisplayName
 from twosay.users.service import get_or_create_user
 
@@ -88,8 +88,8 @@ async def _sign_in_user(context: Context, user: User, options: LoginOptions) -> 
     has_premium = user.premium_until is not None and user.premium_until > context.now
     if options.is_premium and not has_premium:
         await grant_premium(context.db_session, user.id, PREMIUM_DURATION, context.now)
-        await refresh_entitlement(context, user.id)
+        await update_entitlement(context, user.id)
     elif options.is_premium is False and has_premium:
         await context.db_session.execute(delete(Subscription).filter_by(user_id=user.id))
-        await refresh_entitlement(context, user.id)
+        await update_entitlement(context, user.id)
     return await issue_access_token(context, user.id)

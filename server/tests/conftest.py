@@ -1,5 +1,6 @@
 """Each pytest process migrates a database of its own. Tests commit, and are cleaned up after."""
 
+import asyncio
 from random import Random
 
 import hypothesis
@@ -118,6 +119,12 @@ def sql_statements(runtime):
         statements.append(statement)
 
     return statements
+
+
+@pytest.fixture
+async def warm_connection_pool(execute_sql):
+    """Without idle connections, one racing request would finish while the other connects."""
+    await asyncio.gather(*(execute_sql("SELECT 1") for _ in range(3)))
 
 
 @pytest.fixture

@@ -5,15 +5,13 @@ from contextlib import asynccontextmanager
 from functools import partial
 from uuid import UUID
 
-import structlog
 from pydantic_core import to_jsonable_python
 
 from twosay.errors import FailedAttemptError
 from twosay.events import Event, get_user_room
+from twosay.exception_logging import log_exception
 from twosay.runtime import Runtime
 from twosay.schemas import Schema
-
-logger = structlog.get_logger()
 
 
 class Context:
@@ -55,9 +53,9 @@ class Context:
         for callback in self._commit_callbacks:
             try:
                 await callback()
-            except Exception:
+            except Exception as exception:
                 # The data is committed and clients also poll, so the remaining callbacks still run.
-                logger.exception("commit_callback_failed")
+                log_exception("commit_callback_failed", exception)
 
 
 @asynccontextmanager

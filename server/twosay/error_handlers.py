@@ -12,6 +12,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from twosay.errors import ApiError, ErrorCode, ErrorDetails, FieldError, FieldErrorCause
+from twosay.exception_logging import log_exception
 
 logger = structlog.get_logger()
 
@@ -56,10 +57,11 @@ def convert_exception(exception: Exception) -> ApiError:
             constraint = cause.diag.constraint_name
             return ApiError(ErrorCode.CONFLICT, f"A concurrent write violated {constraint=}")
         case sqlalchemy.exc.OperationalError() | sqlalchemy.exc.TimeoutError():
-            logger.warning("database_unavailable", error_type=_get_error_type(exception))
+            error_type = type(exception.__cause__ or exception).__name__
+            logger.warning("database_unavailable", error_type=error_type)
             return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable")
         case _:
-            logger.error("unhandled_exception", error_type=_get_error_type(exception))
+            log_exception("unhandled_exception", exception)
             return ApiError(ErrorCode.INTERNAL_ERROR, "Unhandled server error")
 
 
@@ -82,11 +84,6 @@ def convert_validation_errors(
     return ApiError(
         ErrorCode.VALIDATION_FAILED, "; ".join(messages), ErrorDetails(fields=tuple(fields))
     )
-
-
-def _get_error_type(exception: Exception) -> str:
-    """Only the type is logged: a driver's message can quote the values of a row."""
-    return type(exception.__cause__ or exception).__name__
 
 
 async def _handle_exception(request: Request, exception: Exception) -> JSONResponse:

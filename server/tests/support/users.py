@@ -23,8 +23,8 @@ class ApiClient(httpx.AsyncClient):
 class UserClient(ApiClient):
     """A client that sends one user's access token."""
 
-    def __init__(self, app, user, credentials):
-        super().__init__(app)
+    def __init__(self, app, user, credentials, ip_address="127.0.0.1"):
+        super().__init__(app, ip_address)
         self.id = user.id
         self.email = user.email
         self.couple_id = None
@@ -49,10 +49,10 @@ async def create_user(app, is_premium=False, **columns):
         return UserClient(app, user, await issue_access_token(context, user.id))
 
 
-async def sign_in_again(app, user):
+async def sign_in_again(app, user, ip_address="127.0.0.1"):
     """Returns a client for another device of `user`."""
     async with open_context(app.state.runtime) as context:
-        return UserClient(app, user, await issue_access_token(context, user.id))
+        return UserClient(app, user, await issue_access_token(context, user.id), ip_address)
 
 
 async def link_clients(app, inviter, joiner):

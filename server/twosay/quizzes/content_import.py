@@ -60,6 +60,7 @@ async def import_content(db_session: AsyncSession, content: Content) -> Counter[
             question,
             id=derive_content_id(question.key),
             quiz_id=quiz_ids[quiz.slug],
+            is_custom=False,
             position=position,
         )
         for quiz in content.quizzes

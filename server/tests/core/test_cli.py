@@ -1,0 +1,57 @@
+import json
+
+import pytest
+from typer.testing import CliRunner
+
+from dev.databases import create_temporary_database
+from twosay import cli
+
+ENVIRONMENT = {
+    "TWOSAY_DATABASE_URL": "postgresql:///unused",
+    "TWOSAY_TOKEN_SECRET": "test-secret-of-at-least-32-characters",
+    "TWOSAY_PUBLIC_URL": "https://twosay.example.com",
+    "TWOSAY_SMTP_HOST": "127.0.0.1",
+    "TWOSAY_SMTP_SENDER": "hello@example.com",
+}
+
+
+def run_command(*arguments, **variables):
+    return CliRunner(env=ENVIRONMENT | variables).invoke(cli.app, arguments)
+
+
+@pytest.mark.parametrize("variable", ENVIRONMENT)
+def test_serve_names_a_missing_setting(variable):
+    result = run_command("serve", **{variable: None})
+
+    assert (result.exit_code, result.stderr) == (2, f"{variable}: Field required\n")
+
+
+def test_serve_refuses_a_short_token_secret():
+    result = run_command("serve", TWOSAY_TOKEN_SECRET="short")
+
+    assert result.exit_code == 2
+    assert "TWOSAY_TOKEN_SECRET" in result.stderr
+
+
+def test_serve_refuses_several_workers_without_redis():
+    result = run_command("serve", "--workers", "2", TWOSAY_REDIS_URL=None)
+
+    assert result.exit_code == 2
+    assert "TWOSAY_REDIS_URL" in result.stderr
+
+
+def test_migrate_and_import_content_fill_an_empty_database():
+    with create_temporary_database() as database_url:
+        run_command("migrate", TWOSAY_DATABASE_URL=database_url)
+        result = run_command("import-content", TWOSAY_DATABASE_URL=database_url)
+
+    assert result.stdout.endswith(" added\n")
+
+
+def test_export_openapi_needs_no_settings(tmp_path):
+    output_path = tmp_path / "openapi.json"
+
+    run_command("export-openapi", str(output_path), **dict.fromkeys(ENVIRONMENT))
+
+    document = json.loads(output_path.read_bytes())
+    assert document["paths"]["/home"]["get"]["operationId"] == "get_home"
