@@ -24,8 +24,8 @@ def encode_photo(content: bytes) -> bytes:
     except Image.DecompressionBombError as error:
         message = f"The photo exceeds max_pixels={MAX_PHOTO_PIXELS}"
         raise FailedAttemptError(ErrorCode.PHOTO_TOO_LARGE, message) from error
-    # Pillow's decoders report corrupt data with any of these three.
-    except (OSError, SyntaxError, ValueError) as error:
+    # On corrupt data Pillow raises OSError, IndexError, struct.error and other unrelated types.
+    except Exception as error:
         message = f"The photo is corrupt or not in formats={ACCEPTED_FORMATS}"
         raise FailedAttemptError(ErrorCode.PHOTO_UNSUPPORTED, message) from error
 

@@ -43,6 +43,8 @@ class Subscription(Base):
     purchased_at: Mapped[datetime]
     period_end: Mapped[datetime]
     verified_at: Mapped[datetime]
+    # Set when a plan change superseded this Play token, which Google may still report as active.
+    is_replaced: Mapped[bool] = mapped_column(default=False)
 
     def get_status(self, now: datetime) -> SubscriptionStatus:
         return self.status if self.period_end > now else SubscriptionStatus.EXPIRED

@@ -51,9 +51,12 @@ async def apply_store_update(context: Context, store: Store, purchase: VerifiedP
         await _save_purchase(context, store, purchase, owner_id, subscription)
 
 
-async def expire_subscription(context: Context, store: Store, provider_ref: str) -> None:
+async def expire_subscription(
+    context: Context, store: Store, provider_ref: str, *, is_replaced: bool = False
+) -> None:
     if subscription := await _lock_subscription(context, store, provider_ref):
         subscription.status = SubscriptionStatus.EXPIRED
+        subscription.is_replaced |= is_replaced
         subscription.period_end = min(subscription.period_end, context.now)
         await update_entitlement(context, subscription.user_id)
 
@@ -84,11 +87,10 @@ def _is_newer(purchase: VerifiedPurchase, subscription: Subscription | None) -> 
     """Notifications arrive repeated and out of order, and a client can replay an old token."""
     if subscription is None:
         return True
+    if subscription.is_replaced:
+        return False
     if purchase.purchased_at != subscription.purchased_at:
         return purchase.purchased_at > subscription.purchased_at
-    # An expired Play token never resumes, though Google may still report a replaced one as active.
-    if subscription.store is Store.PLAY_STORE and subscription.status is SubscriptionStatus.EXPIRED:
-        return False
     return not purchase.is_status_inferred and purchase.verified_at >= subscription.verified_at
 
 
@@ -113,6 +115,6 @@ async def _save_purchase(
         )
     )
     if purchase.replaced_provider_ref:
-        await expire_subscription(context, store, purchase.replaced_provider_ref)
+        await expire_subscription(context, store, purchase.replaced_provider_ref, is_replaced=True)
     for affected_user_id in sorted(affected_user_ids):
         await update_entitlement(context, affected_user_id)

@@ -7,7 +7,7 @@ en:
   sections:
     - heading: What we store
       paragraphs:
-        - "{operator} is responsible for your data, and stores it to provide Twosay and keep it safe from abuse:"
+        - "{operator} is responsible for your data, and stores it to run the app and keep it safe from abuse:"
       items:
         - Your e-mail address, display name, language, time zone, theme, and when you accepted the disclaimer.
         - Your Apple or Google account identifier, if you sign in that way, and a record of each signed-in device with its notification token.
@@ -41,7 +41,7 @@ tr:
   sections:
     - heading: Neleri saklıyoruz?
       paragraphs:
-        - "Veri sorumlusu olan {operator}, Twosay’i sunmak ve kötüye kullanımı önlemek için şunları saklar:"
+        - "Veri sorumlusu olan {operator}, uygulamayı sunmak ve kötüye kullanımı önlemek için şunları saklar:"
       items:
         - E-posta adresin, görünen adın, dilin, saat dilimin, teman ve uyarı metnini ne zaman kabul ettiğin.
         - Apple ya da Google ile giriş yaptıysan hesap kimliğin; ayrıca giriş yaptığın her cihazın kaydı ve bildirim anahtarı.

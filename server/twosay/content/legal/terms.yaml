@@ -7,7 +7,7 @@ en:
   sections:
     - heading: Who can use Twosay
       paragraphs:
-        - "Twosay is run by {operator}. By using it you agree to these terms. You must be 18 or older, and your account is for you alone."
+        - "This app is run by {operator}. By using it you agree to these terms. You must be 18 or older, and your account is for you alone."
     - heading: For fun and reflection
       paragraphs:
         - Quizzes, scores, feedback and the coach are for entertainment and self-reflection. They are not therapy, medical care or a verdict on your relationship. Feedback and coach replies are automated and can be wrong.
@@ -36,7 +36,7 @@ tr:
   sections:
     - heading: Kimler kullanabilir?
       paragraphs:
-        - "Twosay, {operator} tarafından sunulur. Uygulamayı kullanarak bu koşulları kabul etmiş olursun. En az 18 yaşında olmalısın; hesabın yalnızca sana aittir."
+        - "Bu uygulama {operator} tarafından sunulur. Uygulamayı kullanarak bu koşulları kabul etmiş olursun. En az 18 yaşında olmalısın; hesabın yalnızca sana aittir."
     - heading: Eğlenmek ve düşünmek için
       paragraphs:
         - Testler, puanlar, yorumlar ve koç, eğlenmen ve kendin üzerine düşünmen içindir. Terapi, tıbbi bakım ya da ilişkin hakkında bir hüküm değildir. Yorumlar ve koçun yanıtları otomatik hazırlanır, hatalı olabilir.
