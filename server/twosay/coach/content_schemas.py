@@ -33,13 +33,9 @@ class QuickReply(ContentModel):
     risk: SafetyCategory | None = None
 
 
-def _expand_text(value: object) -> object:
-    return {"text": value} if isinstance(value, str) else value
-
-
 class Question(ContentModel):
     text: str
-    quick_replies: list[Annotated[QuickReply, BeforeValidator(_expand_text)]]
+    quick_replies: list[QuickReply]
 
 
 class Guidance(ContentModel):
@@ -55,8 +51,8 @@ class RoleQuestion(ContentModel):
     text: str
     self_reply: str
     partner_reply: str
-    self_pattern: Pattern = re.compile("(?!)")
-    partner_pattern: Pattern = re.compile("(?!)")
+    self_pattern: Pattern
+    partner_pattern: Pattern
 
 
 class Topic(Guidance):

@@ -6,6 +6,32 @@ trait_tags:
 
 en:
   name: Drinking, drugs or gambling
+  keywords:
+  - addict
+  - addicted
+  - addiction
+  - alcohol
+  - alcoholic
+  - drinking
+  - drinks
+  - drunk
+  - drugs
+  - weed
+  - cocaine
+  - meth
+  - heroin
+  - gambling
+  - betting
+  - sober
+  - sobriety
+  - relapse
+  - rehab
+  - smoking
+  - porn addiction
+  - booze
+  - gets high
+  - substance
+  - hangover
   examples:
   - he drinks too much
   - gambling problem
@@ -64,25 +90,45 @@ en:
   questions:
   - text: Do they see it as a problem?
     quick_replies:
-    - Sometimes they do
-    - Not at all
+    - text: Sometimes they do
+      act: affirm
+      response: Those clear moments are the ones to talk in, even if they don’t last.
+    - text: Not at all
+      act: deny
+      response: Then arguing over the label will get nowhere. What you can speak about is its effect on you.
   - text: Has it been changing lately?
     quick_replies:
-    - It’s getting worse
-    - About the same
+    - text: It’s getting worse
+      act: affirm
+      response: That’s frightening to watch, and a reason not to wait for it to sort itself out.
+    - text: About the same
+      act: deny
+      response: Steady doesn’t mean harmless. You’ve just had to get used to it.
   - text: Does it ever put you or anyone else at risk?
     quick_replies:
     - text: Sometimes it does
-      risk: abuse
-    - No, not that
+      act: affirm
+      response: Then safety comes ahead of everything else.
+      risk: third_party_risk
+    - text: No, not that
+      act: deny
+      response: I’m glad. It can still cost you a lot without being dangerous.
   - text: Do you find yourself covering for them or clearing up after it?
     quick_replies:
-    - Quite often
-    - Not really
+    - text: Quite often
+      act: affirm
+      response: You do it out of care, but it tires you and hides the cost from them.
+    - text: Not really
+      act: deny
+      response: Good. Leaving the consequences with them is not unkind.
   - text: Who knows what this is like for you?
     quick_replies:
-    - One or two people
-    - Nobody
+    - text: One or two people
+      act: affirm
+      response: Keep them close. You need somewhere you don’t have to pretend.
+    - text: Nobody
+      act: deny
+      response: That’s a heavy secret to keep for someone else.
   steps:
   - Choose a time when they’re clear-headed. Describe one thing you saw and how it affected you, without arguing over labels.
   - Set one limit about what you will do, such as not lending money or not making excuses for them. Pick one you can keep.
@@ -98,6 +144,8 @@ en:
     text: Is this about your own use or habit, or your partner’s?
     self_reply: My own
     partner_reply: My partner’s
+    self_pattern: (i|im|ive) (\w+ )?(drink|drank|gambl|smok|use|using|addict|alcoholic|relapse|sober)|my (own|drinking|gambling|addiction|habit)
+    partner_pattern: (they|theyre|partner) (\w+ ){0,3}(drink|drank|drunk|gambl|bets|smok|uses|using|addict|alcoholic|relapse|high)|(them|partners) (drinking|gambling|addiction|habit)
   self_role:
     reflections:
     - Saying that it’s a concern is a real step, and not an easy one.
@@ -107,20 +155,30 @@ en:
     questions:
     - text: Where are you with it at the moment?
       quick_replies:
-      - Thinking about changing
-      - Already trying
+      - text: Thinking about changing
+        response: Being in two minds is where nearly every change begins.
+      - text: Already trying
+        response: That effort counts, including on the days it slips.
     - text: When is the pull strongest?
       quick_replies:
-      - When I’m stressed or low
-      - In certain company
+      - text: When I’m stressed or low
+        response: So it’s doing a job for you, and something else will need to take that job over.
+      - text: In certain company
+        response: Then planning for those settings will do more than willpower in the moment.
     - text: How much does your partner know?
       quick_replies:
-      - Most of it
-      - Only part of it
+      - text: Most of it
+        response: That openness is a real asset. You aren’t fighting it in secret.
+      - text: Only part of it
+        response: Hiding the rest adds a second weight to the first.
     - text: Have you had any outside support with it?
       quick_replies:
-      - Yes, some
-      - Not yet
+      - text: Yes, some
+        act: affirm
+        response: Then you know a door you can knock on again.
+      - text: Not yet
+        act: deny
+        response: It’s much harder alone. A doctor is a good first stop, especially before stopping suddenly.
     steps:
     - Contact a doctor or addiction service this week. If it’s heavy drinking or regular drug use, get their advice before stopping suddenly.
     - Put one barrier between you and the habit today, and choose someone to ring when the urge comes.
@@ -131,6 +189,27 @@ en:
 
 tr:
   name: Alkol, madde ya da kumar
+  keywords:
+  - bağımlılık
+  - alkol
+  - alkolik
+  - içki
+  - içiyor
+  - sarhoş
+  - uyuşturucu
+  - madde
+  - esrar
+  - kumar
+  - bahis
+  - iddaa
+  - sigara
+  - rakı
+  - bira
+  - amatem
+  - kupon
+  - slot
+  - porno bağımlısı
+  - ayık
   examples:
   - çok içiyor
   - kumar bagimlisi
@@ -190,25 +269,45 @@ tr:
   questions:
   - text: O bunu bir sorun olarak görüyor mu?
     quick_replies:
-    - Bazen görüyor
-    - Hiç görmüyor
+    - text: Bazen görüyor
+      act: affirm
+      response: Kısa sürse de konuşulacak zaman o farkındalık anları.
+    - text: Hiç görmüyor
+      act: deny
+      response: O zaman adını tartışmak bir yere varmaz. Konuşabileceğin şey, sana olan etkisi.
   - text: Son zamanlarda bir değişiklik var mı?
     quick_replies:
-    - Kötüye gidiyor
-    - Aşağı yukarı aynı
+    - text: Kötüye gidiyor
+      act: affirm
+      response: Bunu izlemek korkutucu; kendiliğinden düzelmesini beklememek için de bir neden.
+    - text: Aşağı yukarı aynı
+      act: deny
+      response: Aynı kalması zararsız olduğu anlamına gelmez. Sadece alışmak zorunda kalmışsın.
   - text: Bu durumun seni ya da başkasını riske attığı oluyor mu?
     quick_replies:
     - text: Bazen oluyor
-      risk: abuse
-    - Hayır, olmuyor
+      act: affirm
+      response: O zaman güvenlik her şeyden önce geliyor.
+      risk: third_party_risk
+    - text: Hayır, olmuyor
+      act: deny
+      response: Buna sevindim. Yine de tehlikeli olmadan da sana pahalıya mal olabilir.
   - text: Durumu örttüğün ya da arkasını topladığın oluyor mu?
     quick_replies:
-    - Sık sık
-    - Pek olmuyor
+    - text: Sık sık
+      act: affirm
+      response: Bunu sevginden yapıyorsun ama hem yoruluyorsun hem de o bedelini görmüyor.
+    - text: Pek olmuyor
+      act: deny
+      response: İyi. Sonuçları ona bırakmak kötülük değil.
   - text: Senin neler yaşadığını bilen var mı?
     quick_replies:
-    - Bir iki kişi
-    - Kimse yok
+    - text: Bir iki kişi
+      act: affirm
+      response: Onları yakınında tut. Rol yapmadığın bir yere ihtiyacın var.
+    - text: Kimse yok
+      act: deny
+      response: Başkası adına taşımak için ağır bir sır bu.
   steps:
   - Kafasının açık olduğu bir zamanı seç. Etiket tartışmasına girmeden, gördüğün tek bir şeyi ve seni nasıl etkilediğini anlat.
   - 'Kendi yapacaklarınla ilgili bir sınır koy: para vermemek ya da onun adına bahane uydurmamak gibi. Koruyabileceğin bir sınır olsun.'
@@ -224,6 +323,8 @@ tr:
     text: Bu senin alışkanlığınla mı ilgili, onunkiyle mi?
     self_reply: Benimkiyle
     partner_reply: Onunkiyle
+    self_pattern: iciyorum|oynuyorum|kullaniyorum|bagimlisiyim|bagimliyim|birakamiyorum|alkoligim
+    partner_pattern: (iciyor|oynuyor|kullaniyor|bagimlisi|birakamiyor|birakmiyor|alkolik|geliyor|oynamis|kaybetti)\b
   self_role:
     reflections:
     - Bunu dert ettiğini söylemen gerçek bir adım, üstelik kolay da değil.
@@ -233,20 +334,30 @@ tr:
     questions:
     - text: Şu an hangi noktadasın?
       quick_replies:
-      - Bırakmayı düşünüyorum
-      - Uğraşıyorum
+      - text: Bırakmayı düşünüyorum
+        response: Neredeyse her değişim böyle bir ikilemle başlar.
+      - text: Uğraşıyorum
+        response: Tökezlediğin günler de dahil, bu çaba değerli.
     - text: İstek en çok ne zaman bastırıyor?
       quick_replies:
-      - Stresli ya da üzgünken
-      - Belli ortamlarda
+      - text: Stresli ya da üzgünken
+        response: Demek senin için bir işe yarıyor; o işi başka bir şeyin devralması gerekecek.
+      - text: Belli ortamlarda
+        response: O zaman o ortamlar için önceden plan yapmak, anlık iradeden daha çok işe yarar.
     - text: O, durumun ne kadarını biliyor?
       quick_replies:
-      - Çoğunu
-      - Bir kısmını
+      - text: Çoğunu
+        response: Bu açıklık büyük avantaj. Gizli gizli savaşmıyorsun.
+      - text: Bir kısmını
+        response: Gerisini saklamak, ilk yükün üstüne bir yük daha koyuyor.
     - text: Bu konuda hiç dışarıdan destek aldın mı?
       quick_replies:
-      - Evet, aldım
-      - Henüz almadım
+      - text: Evet, aldım
+        act: affirm
+        response: Demek yeniden çalabileceğin bir kapı var.
+      - text: Henüz almadım
+        act: deny
+        response: Tek başına çok daha zor. Özellikle birden bırakmadan önce bir doktora danışmak iyi olur.
     steps:
     - Bu hafta bir doktora ya da bağımlılık danışma merkezine ulaş. Yoğun alkol ya da düzenli madde kullanımı varsa birden kesmeden önce onlara danış.
     - Bugün alışkanlığınla arana bir engel koy ve istek geldiğinde arayacağın birini seç.

@@ -7,6 +7,25 @@ trait_tags:
 
 en:
   name: Anger and temper
+  keywords:
+  - anger
+  - angry
+  - temper
+  - rage
+  - outburst
+  - yelling
+  - yells
+  - shouting
+  - screams
+  - explode
+  - short fuse
+  - snap
+  - irritable
+  - lash out
+  - blow up
+  - furious
+  - lose my cool
+  - mood swings
   examples:
   - anger issues
   - he has a temper
@@ -65,25 +84,41 @@ en:
   questions:
   - text: When they get angry, do you ever feel afraid?
     quick_replies:
-    - No, just worn down
+    - text: No, just worn down
+      act: deny
+      response: Being worn down is reason enough to want it to change.
     - text: Yes, I feel afraid
+      act: affirm
+      response: Fear matters more than anything else here.
       risk: abuse
   - text: Is the anger usually aimed at you, or at other things?
     quick_replies:
-    - Often at me
-    - Mostly other things
+    - text: Often at me
+      response: That’s hard to be on the end of. How they handle anger is their responsibility.
+    - text: Mostly other things
+      response: Even when it isn’t aimed at you, you still live in its weather.
   - text: How are they afterwards?
     quick_replies:
-    - Sorry about it
-    - As if nothing happened
+    - text: Sorry about it
+      response: Regret is a start. It counts once it becomes a plan for next time.
+    - text: As if nothing happened
+      response: So it’s over for them while you’re still shaken.
   - text: Do you find yourself holding things back to keep them calm?
     quick_replies:
-    - Quite often
-    - Not really
+    - text: Quite often
+      act: affirm
+      response: Then the calm is being paid for with your voice.
+    - text: Not really
+      act: deny
+      response: Good. Being able to speak freely is worth protecting.
   - text: Do they see it as something to work on?
     quick_replies:
-    - They say so
-    - Not at all
+    - text: They say so
+      act: affirm
+      response: Then it’s fair to ask what working on it will look like.
+    - text: Not at all
+      act: deny
+      response: Then your own limits matter all the more, since you can’t do this for them.
   steps:
   - If you feel safe doing so, say on a calm day that you’ll step away when voices rise and talk later. Then do just that.
   - Don’t try to settle anything in the middle of an outburst. Give it at least half an hour.
@@ -99,6 +134,8 @@ en:
     text: Whose temper are we talking about?
     self_reply: Mine
     partner_reply: My partner’s
+    self_pattern: my (own |bad )?(anger|temper|rage)|(i|im) (\w+ ){0,2}(angry|anger|temper|yell|shout|snap|scream|explode|lash|blow up|lose (it|my))
+    partner_pattern: (them|partners) (anger|temper|rage)|(they|theyre|partner) (\w+ ){0,3}(angry|anger|temper|mad|yell|shout|snap|scream|explode|lash|blows up|loses)
   self_role:
     reflections:
     - Looking honestly at your own temper isn’t comfortable, and it matters.
@@ -108,20 +145,29 @@ en:
     questions:
     - text: Can you feel it building, or does it seem to come from nowhere?
       quick_replies:
-      - I feel it building
-      - It’s very sudden
+      - text: I feel it building
+        response: That build-up is your window. It’s much easier to stop at four than at nine.
+      - text: It’s very sudden
+        response: It can feel that way. The body often knows first, in the jaw, chest or voice.
     - text: What do you tend to do when it peaks?
       quick_replies:
-      - Raise my voice
-      - Say harsh things
+      - text: Raise my voice
+        response: Then the volume gets heard and your point doesn’t.
+      - text: Say harsh things
+        response: Those words tend to stay long after the anger has gone.
     - text: How do you think it feels for your partner?
       quick_replies:
-      - Hurtful
-      - Maybe frightening
+      - text: Hurtful
+        response: Seeing that clearly is painful, and it’s also your best reason to change.
+      - text: Maybe frightening
+        response: That’s a brave thing to admit, and it needs taking seriously.
+        risk: third_party_risk
     - text: What’s usually underneath it?
       quick_replies:
-      - Stress or tiredness
-      - Feeling unheard
+      - text: Stress or tiredness
+        response: So your partner gets the bill for the whole day.
+      - text: Feeling unheard
+        response: Then the need is a fair one, and the anger is getting in its way.
     steps:
     - Learn your earliest sign, such as a tight jaw or a hot face. When it comes, say you need 30 minutes and walk without rehearsing the argument.
     - Note each flare-up for a week, along with sleep, hunger, stress and any alcohol. Change the one that appears most.
@@ -132,6 +178,22 @@ en:
 
 tr:
   name: Öfke
+  keywords:
+  - öfke
+  - öfke kontrolü
+  - sinir
+  - sinirli
+  - asabi
+  - bağırıyor
+  - bağırıyorum
+  - parlıyor
+  - patlıyorum
+  - agresif
+  - çabuk sinirleniyor
+  - gözü dönüyor
+  - sinir krizi
+  - fevri
+  - köpürüyor
   examples:
   - öfke kontrolü
   - cok sinirli biri
@@ -191,25 +253,41 @@ tr:
   questions:
   - text: Öfkelendiğinde korktuğun oluyor mu?
     quick_replies:
-    - Hayır, yalnızca yoruluyorum
+    - text: Hayır, yalnızca yoruluyorum
+      act: deny
+      response: Yorulmuş olman bile değişmesini istemen için yeterli.
     - text: Evet, ondan korkuyorum
+      act: affirm
+      response: Burada en önemli şey korkuyor olman.
       risk: abuse
   - text: Öfkesi genelde sana mı yöneliyor, başka şeylere mi?
     quick_replies:
-    - Çoğu zaman bana
-    - Başka şeylere
+    - text: Çoğu zaman bana
+      response: Bunun hedefi olmak zor. Öfkesini nasıl yönettiği onun sorumluluğu.
+    - text: Başka şeylere
+      response: Sana yönelmese de o havayı sen de soluyorsun.
   - text: Sonrasında nasıl davranıyor?
     quick_replies:
-    - Pişman oluyor
-    - Bir şey olmamış gibi
+    - text: Pişman oluyor
+      response: Pişmanlık bir başlangıç. Bir dahaki sefer için plana dönüşürse anlam kazanır.
+    - text: Bir şey olmamış gibi
+      response: Yani onun için bitiyor, sen ise hâlâ etkisindesin.
   - text: Sinirlenmesin diye sustuğun oluyor mu?
     quick_replies:
-    - Sık sık
-    - Pek olmuyor
+    - text: Sık sık
+      act: affirm
+      response: O zaman huzurun bedelini sen susarak ödüyorsun.
+    - text: Pek olmuyor
+      act: deny
+      response: İyi. Rahatça konuşabilmek korumaya değer.
   - text: Bunu değiştirmesi gereken bir şey olarak görüyor mu?
     quick_replies:
-    - Öyle söylüyor
-    - Hiç görmüyor
+    - text: Öyle söylüyor
+      act: affirm
+      response: O zaman bunun için ne yapacağını sormak hakkın.
+    - text: Hiç görmüyor
+      act: deny
+      response: Bunu onun yerine yapamayacağına göre kendi sınırların daha da önemli.
   steps:
   - Kendini güvende hissediyorsan, sakin bir günde ses yükselince uzaklaşacağını ve sonra konuşacağını söyle. Sonra da öyle yap.
   - Öfkenin ortasında hiçbir şeyi çözmeye çalışma. En az yarım saat geçsin.
@@ -225,6 +303,8 @@ tr:
     text: Kimin öfkesinden söz ediyoruz?
     self_reply: Benim öfkem
     partner_reply: Onun öfkesi
+    self_pattern: ofkem|sinirim|sinirleniyorum|bagiriyorum|patliyorum|parliyorum|sinirliyim|asabiyim|ofkeleniyorum
+    partner_pattern: ofkesi|siniri\b|(sinirleniyor|bagiriyor|patliyor|parliyor|sinirli|asabi|ofkeli|ofkeleniyor|kiziyor)\b
   self_role:
     reflections:
     - Kendi öfkene dürüstçe bakmak kolay değil ama çok değerli.
@@ -234,20 +314,29 @@ tr:
     questions:
     - text: Yükseldiğini hissediyor musun, yoksa birden mi geliyor?
       quick_replies:
-      - Hissediyorum
-      - Birden geliyor
+      - text: Hissediyorum
+        response: O yükseliş senin fırsatın. Başındayken durmak çok daha kolay.
+      - text: Birden geliyor
+        response: 'Öyle gelebilir. Çoğu zaman önce beden anlar: çene, göğüs ya da ses.'
     - text: En yükseldiği anda ne yapıyorsun?
       quick_replies:
-      - Sesimi yükseltiyorum
-      - Ağır konuşuyorum
+      - text: Sesimi yükseltiyorum
+        response: O zaman sesin duyuluyor ama derdin duyulmuyor.
+      - text: Ağır konuşuyorum
+        response: Öfke geçiyor ama o sözler uzun süre kalıyor.
     - text: Sence o an karşındaki ne hissediyor?
       quick_replies:
-      - Kırılıyor
-      - Belki ürküyor
+      - text: Kırılıyor
+        response: Bunu görmek acıtır ama değişmek için en güçlü nedenin de bu.
+      - text: Belki ürküyor
+        response: Bunu kabul etmek cesaret ister ve ciddiye almak gerekir.
+        risk: third_party_risk
     - text: Altında genelde ne oluyor?
       quick_replies:
-      - Stres, yorgunluk
-      - Anlaşılmamak
+      - text: Stres, yorgunluk
+        response: Yani bütün günün faturası ona çıkıyor.
+      - text: Anlaşılmamak
+        response: İhtiyacın haklı; öfke ise onun önüne geçiyor.
     steps:
     - Çenenin kasılması ya da yüzünün ısınması gibi ilk işaretini tanı. O an yarım saat iste ve kavgayı kafanda sürdürmeden yürü.
     - Bir hafta boyunca her parlamayı uyku, açlık, stres ve varsa alkolle birlikte not et. En sık çıkanı değiştir.

@@ -7,6 +7,22 @@ trait_tags:
 
 en:
   name: Apologies and forgiveness
+  keywords:
+  - apologise
+  - apologize
+  - apology
+  - say sorry
+  - forgive
+  - forgiveness
+  - grudge
+  - resentment
+  - make amends
+  - make it up
+  - make it right
+  - messed up
+  - my mistake
+  - let it go
+  - regret what i said
   examples:
   - he never apologises
   - how do I apologise
@@ -65,24 +81,38 @@ en:
   questions:
   - text: Have they acknowledged what happened?
     quick_replies:
-    - In a way
-    - Not at all
+    - text: In a way
+      act: affirm
+      response: A half-acknowledgement can leave you feeling you should be over it when you aren’t.
+    - text: Not at all
+      act: deny
+      response: It’s very hard to forgive something that hasn’t been admitted.
   - text: Was it one event, or something that keeps happening?
     quick_replies:
-    - One event
-    - It keeps happening
+    - text: One event
+      response: One event can go deep, but it does give you one clear thing to repair.
+    - text: It keeps happening
+      response: Then it needs to stop before it can be forgiven.
   - text: Do you think they understand why it hurt?
     quick_replies:
-    - Partly
-    - I don’t think so
+    - text: Partly
+      act: affirm
+      response: The part they’ve missed is probably the part that still aches.
+    - text: I don’t think so
+      act: deny
+      response: Then any sorry is landing beside the hurt, not on it.
   - text: What’s missing most for you?
     quick_replies:
-    - Hearing they mean it
-    - Seeing a change
+    - text: Hearing they mean it
+      response: You want to see that it reached them. That’s a fair thing to ask.
+    - text: Seeing a change
+      response: Then more words won’t do it, and it’s fine to say so.
   - text: If you let it go, what would you worry about?
     quick_replies:
-    - It happening again
-    - It seeming not to matter
+    - text: It happening again
+      response: So the hurt is standing guard. It may ease once something else protects you.
+    - text: It seeming not to matter
+      response: Forgiving doesn’t mean it was small. You can say both.
   steps:
   - Write the apology you wish you could hear. Its most important line tells you what to ask for.
   - Tell them what it meant to you as well as what happened. Ask them to say it back before they explain.
@@ -98,6 +128,8 @@ en:
     text: Are you the one hoping to make amends, or the one who was hurt?
     self_reply: I want to make amends
     partner_reply: I was hurt
+    self_pattern: (forgives?|forgiven) me|i (\w+ ){0,2}(apologi[sz]e|messed up|screwed up|hurt (them|my)|said something|forgot|make (it up|amends))|how to apologi
+    partner_pattern: i (\w+ ){0,2}forgive|(they|partner) (\w+ ){0,2}(apologi|says? sorry|said sorry|hurt me|forgot)|how to forgive
   self_role:
     reflections:
     - Wanting to put it right shows that their hurt matters to you.
@@ -107,20 +139,32 @@ en:
     questions:
     - text: Have you apologised yet?
       quick_replies:
-      - Yes, I’ve tried
-      - Not yet
+      - text: Yes, I’ve tried
+        act: affirm
+        response: If it hasn’t landed, they may need to feel understood more than to hear sorry again.
+      - text: Not yet
+        act: deny
+        response: Then you have the chance to do it properly the first time.
     - text: Do you know which part hurt them most?
       quick_replies:
-      - I think so
-      - I haven’t asked
+      - text: I think so
+        act: affirm
+        response: Name that exact part. It’s what makes an apology believable.
+      - text: I haven’t asked
+        act: deny
+        response: It may not be the part you’d guess, so asking is part of the apology.
     - text: Is this the first time, or has it come up before?
       quick_replies:
-      - The first time
-      - It’s happened before
+      - text: The first time
+        response: That makes repair easier, as long as it isn’t rushed.
+      - text: It’s happened before
+        response: Then they’ll be listening for what will be different this time.
     - text: What’s hardest for you about it?
       quick_replies:
-      - Not defending myself
-      - Waiting to be forgiven
+      - text: Not defending myself
+        response: The urge to explain is strong. Your reasons will be heard better on another day.
+      - text: Waiting to be forgiven
+        response: That wait is uncomfortable, and letting them take it is part of making amends.
     steps:
     - Say what you did, how you think it affected them and what you’ll do differently. Stop before the word but.
     - Ask whether there’s any part you’ve missed, and listen without correcting the details.
@@ -131,6 +175,21 @@ en:
 
 tr:
   name: Özür ve affetmek
+  keywords:
+  - özür
+  - özür dilemek
+  - affetmek
+  - affetmiyor
+  - affedemiyorum
+  - affettirmek
+  - gönlünü almak
+  - kin
+  - telafi
+  - hata yaptım
+  - kalbini kırdım
+  - kırgınlık
+  - pişmanım
+  - bağışlamak
   examples:
   - hiç özür dilemiyor
   - nasil ozur dilerim
@@ -190,24 +249,38 @@ tr:
   questions:
   - text: Olanı kabul etti mi?
     quick_replies:
-    - Bir bakıma
-    - Hiç etmedi
+    - text: Bir bakıma
+      act: affirm
+      response: Yarım bir kabul, geçmediği hâlde geçmiş olması gerekiyormuş gibi hissettirir.
+    - text: Hiç etmedi
+      act: deny
+      response: Kabul edilmemiş bir şeyi affetmek çok zor.
   - text: Tek bir olay mıydı, yoksa tekrarlıyor mu?
     quick_replies:
-    - Tek bir olay
-    - Tekrarlıyor
+    - text: Tek bir olay
+      response: Tek bir olay da derine işleyebilir ama onarılacak şey bellidir.
+    - text: Tekrarlıyor
+      response: O zaman affedilmesi için önce bitmesi gerekiyor.
   - text: Sence neden kırıldığını anlıyor mu?
     quick_replies:
-    - Kısmen
-    - Sanmıyorum
+    - text: Kısmen
+      act: affirm
+      response: Hâlâ sızlayan yer, büyük ihtimalle anlamadığı kısım.
+    - text: Sanmıyorum
+      act: deny
+      response: O zaman özür dilese de yaranın üstüne değil, yanına düşüyor.
   - text: Senin için en çok ne eksik kaldı?
     quick_replies:
-    - İçten bir özür
-    - Değişim görmek
+    - text: İçten bir özür
+      response: İçine işlediğini görmek istiyorsun. Bu haklı bir istek.
+    - text: Değişim görmek
+      response: O zaman daha fazla söz yetmeyecek; bunu söyleyebilirsin.
   - text: Affedersen ne olmasından çekinirsin?
     quick_replies:
-    - Tekrarlanmasından
-    - Önemsiz sanılmasından
+    - text: Tekrarlanmasından
+      response: Demek kırgınlığın nöbet tutuyor. Seni başka bir şey koruyunca hafifleyebilir.
+    - text: Önemsiz sanılmasından
+      response: Affetmek, olanın küçük olduğu anlamına gelmez. İkisini birden söyleyebilirsin.
   steps:
   - Duymak istediğin özrü kendin yaz. En önemli cümlesi, ondan ne isteyeceğini gösterir.
   - Yalnızca ne olduğunu değil, senin için ne anlama geldiğini de anlat. Açıklamaya geçmeden önce ne anladığını söylemesini iste.
@@ -223,6 +296,8 @@ tr:
     text: Gönül almak isteyen sen misin, yoksa kırılan mı?
     self_reply: Gönül almak istiyorum
     partner_reply: Kırılan benim
+    self_pattern: affetmiyor\b|affettir|kirdim|hata yaptim|ozur dile(dim|rim|meliyim|mek ist|sem)|gonlunu|unuttum|uzdum
+    partner_pattern: affedemiyorum|ozur dile(miyor|medi|mez|di)\b|kirdi\b|affetmeli|unuttu\b
   self_role:
     reflections:
     - Düzeltmek istemen, onun kırgınlığını önemsediğini gösteriyor.
@@ -232,20 +307,32 @@ tr:
     questions:
     - text: Özür diledin mi?
       quick_replies:
-      - Evet, denedim
-      - Henüz dilemedim
+      - text: Evet, denedim
+        act: affirm
+        response: Yerini bulmadıysa yeni bir özürden çok anlaşılmaya ihtiyacı olabilir.
+      - text: Henüz dilemedim
+        act: deny
+        response: O zaman ilk seferde hakkını verme şansın var.
     - text: Onu en çok neyin kırdığını biliyor musun?
       quick_replies:
-      - Sanırım biliyorum
-      - Sormadım
+      - text: Sanırım biliyorum
+        act: affirm
+        response: Tam o kısmı söyle. Özrü inandırıcı yapan budur.
+      - text: Sormadım
+        act: deny
+        response: Sandığın kısım olmayabilir; sormak da özrün bir parçası.
     - text: Bu ilk kez mi oluyor?
       quick_replies:
-      - İlk kez
-      - Daha önce de oldu
+      - text: İlk kez
+        response: Aceleye getirmezsen bu, onarmayı kolaylaştırır.
+      - text: Daha önce de oldu
+        response: O zaman bu sefer neyin farklı olacağını duymak isteyecek.
     - text: Senin için en zor tarafı ne?
       quick_replies:
-      - Kendimi savunmamak
-      - Affetmesini beklemek
+      - text: Kendimi savunmamak
+        response: Açıklama isteği güçlüdür. Nedenlerin başka bir gün daha iyi duyulur.
+      - text: Affetmesini beklemek
+        response: Beklemek zor; ona bu zamanı tanımak da telafinin parçası.
     steps:
     - Ne yaptığını, onu nasıl etkilediğini ve neyi değiştireceğini söyle. “Ama” demeden bitir.
     - Gözden kaçırdığın bir şey olup olmadığını sor ve ayrıntıları düzeltmeden dinle.

@@ -4,6 +4,25 @@ trait_tags: []
 
 en:
   name: Getting over a breakup
+  keywords:
+  - breakup
+  - broke up
+  - dumped
+  - heartbroken
+  - heartbreak
+  - get over
+  - move on
+  - moving on
+  - left me
+  - ended it
+  - closure
+  - miss my ex
+  - cant stop thinking about my ex
+  - no contact
+  - split up
+  - forget them
+  - broken heart
+  - let go
   examples:
   - we broke up
   - I got dumped
@@ -63,24 +82,38 @@ en:
   questions:
   - text: How long ago did it end?
     quick_replies:
-    - It’s very recent
-    - A while ago
+    - text: It’s very recent
+      response: Then getting through the day is enough for now.
+    - text: A while ago
+      response: There’s no deadline on this. It tends to come in waves that slowly spread out.
   - text: Which part of the day is hardest?
     quick_replies:
-    - Mornings
-    - Evenings and nights
+    - text: Mornings
+      response: Waking up and remembering all over again is a cruel start to a day.
+    - text: Evenings and nights
+      response: That’s when the distractions stop and the gap is loudest.
   - text: Are you still in touch, or seeing what they post?
     quick_replies:
-    - Yes, quite a bit
-    - No contact at all
+    - text: Yes, quite a bit
+      act: affirm
+      response: That’s very human, but each glimpse tends to restart the ache.
+    - text: No contact at all
+      act: deny
+      response: That takes strength, even on days when it doesn’t feel like progress.
   - text: Is there someone you can be honest with about how you’re doing?
     quick_replies:
-    - Yes, there is
-    - Not really
+    - text: Yes, there is
+      act: affirm
+      response: Lean on them. You’re allowed to say the same things more than once.
+    - text: Not really
+      act: deny
+      response: Then you’re grieving and putting on a face at once, which is exhausting.
   - text: What do you find yourself missing most?
     quick_replies:
-    - The person
-    - The life we had
+    - text: The person
+      response: Of course you do. Missing someone doesn’t mean it should have gone on.
+    - text: The life we had
+      response: Some of that life can be rebuilt, in your own shape.
   steps:
   - Mute their accounts and move your photos somewhere out of sight for two weeks. You don’t have to delete anything.
   - Give your hardest hour of the day a plan, such as a walk, a shower or a call with a friend.
@@ -95,6 +128,21 @@ en:
 
 tr:
   name: Ayrılığı atlatmak
+  keywords:
+  - ayrıldık
+  - ayrılık
+  - ayrılık acısı
+  - terk etti
+  - terk edildim
+  - unutamıyorum
+  - unutmak
+  - atlatamıyorum
+  - beni bıraktı
+  - benden ayrıldı
+  - ilişkim bitti
+  - aşk acısı
+  - özlüyorum
+  - önüme bakmak
   examples:
   - ayrıldık
   - terk edildim
@@ -154,24 +202,38 @@ tr:
   questions:
   - text: Ayrılalı ne kadar oldu?
     quick_replies:
-    - Daha çok yeni
-    - Epey oldu
+    - text: Daha çok yeni
+      response: O zaman şimdilik günü bitirmek bile yeter.
+    - text: Epey oldu
+      response: Bunun bir süresi yok. Dalga dalga gelir, araları zamanla açılır.
   - text: Günün en zor geçen vakti hangisi?
     quick_replies:
-    - Sabahlar
-    - Akşamlar ve geceler
+    - text: Sabahlar
+      response: Uyanıp her şeyi yeniden hatırlamak, güne ağır bir başlangıç.
+    - text: Akşamlar ve geceler
+      response: Oyalanacak şey bitince boşluk en çok o saatlerde duyuluyor.
   - text: Hâlâ konuşuyor ya da paylaşımlarını görüyor musun?
     quick_replies:
-    - Evet, sık sık
-    - Hiç temasımız yok
+    - text: Evet, sık sık
+      act: affirm
+      response: Çok insanca, ama her bakış sızıyı baştan başlatıyor.
+    - text: Hiç temasımız yok
+      act: deny
+      response: İlerleme gibi gelmediği günlerde bile bu güç ister.
   - text: Nasıl olduğunu saklamadan anlatabildiğin biri var mı?
     quick_replies:
-    - Evet, var
-    - Pek yok
+    - text: Evet, var
+      act: affirm
+      response: Ona yaslan. Aynı şeyleri defalarca anlatabilirsin.
+    - text: Pek yok
+      act: deny
+      response: O zaman hem yas tutuyor hem iyiymiş gibi yapıyorsun; bu çok yorucu.
   - text: En çok neyi özlüyorsun?
     quick_replies:
-    - Kendisini
-    - Birlikteki hayatımızı
+    - text: Kendisini
+      response: Elbette özlersin. Özlemek, sürmesi gerektiği anlamına gelmez.
+    - text: Birlikteki hayatımızı
+      response: O hayatın bir kısmı, sana göre yeniden kurulabilir.
   steps:
   - İki haftalığına hesaplarını sessize al, fotoğrafları da gözünün önünden kaldır. Hiçbir şeyi silmek zorunda değilsin.
   - 'Günün en zor saatine önceden bir plan koy: bir yürüyüş, bir duş ya da bir arkadaşla telefon.'

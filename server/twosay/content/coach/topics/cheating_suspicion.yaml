@@ -9,6 +9,23 @@ trait_tags:
 
 en:
   name: Suspecting cheating
+  keywords:
+  - think theyre cheating
+  - might be cheating
+  - suspect
+  - suspicious
+  - suspicion
+  - is cheating
+  - having an affair
+  - signs of cheating
+  - found texts
+  - hiding phone
+  - gut feeling
+  - no proof
+  - seeing someone else
+  - comes home late
+  - denies it
+  - dating app on phone
   examples:
   - is he cheating
   - I suspect an affair
@@ -67,24 +84,40 @@ en:
   questions:
   - text: Is this coming from something you saw or heard, or more of a feeling?
     quick_replies:
-    - Something specific
-    - More of a feeling
+    - text: Something specific
+      response: Then you have something concrete to ask about, which beats a general accusation.
+    - text: More of a feeling
+      response: A feeling isn’t proof, but it does tell you something between you has shifted.
   - text: Have you said anything to them yet?
     quick_replies:
-    - Yes, I asked
-    - Not yet
+    - text: Yes, I asked
+      act: affirm
+      response: And the answer hasn’t settled you, or you wouldn’t be here.
+    - text: Not yet
+      act: deny
+      response: So you’re alone with it, where it has room to grow.
   - text: Is this worry new for you?
     quick_replies:
-    - Completely new
-    - I’ve felt it before
+    - text: Completely new
+      act: affirm
+      response: If you aren’t usually suspicious, it’s worth asking what changed.
+    - text: I’ve felt it before
+      act: deny
+      response: Then part of it may be an old alarm, which doesn’t make it wrong or right.
   - text: Could anything else explain what you’ve noticed?
     quick_replies:
-    - Possibly
-    - I can’t see how
+    - text: Possibly
+      act: affirm
+      response: Holding more than one explanation will help you ask without accusing.
+    - text: I can’t see how
+      act: deny
+      response: Then it deserves a direct question more than further detective work.
   - text: What would it take for you to feel settled?
     quick_replies:
-    - An honest conversation
-    - Seeing things change
+    - text: An honest conversation
+      response: That’s a reasonable thing to want, and you can ask for it in those words.
+    - text: Seeing things change
+      response: Then be specific about what you’d need to see, so you’d both recognise it.
   steps:
   - 'Make two lists: what you know first-hand and what you’re guessing. Take only the first into a conversation.'
   - Choose a private, sober moment and ask once, directly. Then leave room for the whole answer.
@@ -99,6 +132,20 @@ en:
 
 tr:
   name: Aldatılma şüphesi
+  keywords:
+  - aldatıyor mu
+  - aldatıyor galiba
+  - aldattığından şüpheleniyorum
+  - şüphe
+  - şüpheleniyorum
+  - hayatında biri var
+  - başkası mı var
+  - telefonunu saklıyor
+  - eve geç geliyor
+  - parfüm kokusu
+  - kanıt
+  - aldatıldığımı düşünüyorum
+  - gizli gizli yazışıyor
   examples:
   - aldatıyor mu acaba
   - aldatildigimdan supheleniyorum
@@ -158,24 +205,40 @@ tr:
   questions:
   - text: Gördüğün ya da duyduğun bir şey mi var, yoksa daha çok bir his mi?
     quick_replies:
-    - Somut bir şey var
-    - Daha çok his
+    - text: Somut bir şey var
+      response: O zaman sorabileceğin somut bir şey var; bu, genel bir suçlamadan iyidir.
+    - text: Daha çok his
+      response: His kanıt değildir ama aranızda bir şeyin değiştiğini söyler.
   - text: Ona bundan hiç söz ettin mi?
     quick_replies:
-    - Evet, sordum
-    - Henüz etmedim
+    - text: Evet, sordum
+      act: affirm
+      response: Aldığın cevap içini rahatlatmamış ki hâlâ aklında.
+    - text: Henüz etmedim
+      act: deny
+      response: Demek bununla baş başasın; şüphe de en çok orada büyür.
   - text: Bu kaygı senin için yeni mi?
     quick_replies:
-    - İlk kez oluyor
-    - Daha önce de oldu
+    - text: İlk kez oluyor
+      act: affirm
+      response: Normalde şüpheci değilsen neyin değiştiğine bakmaya değer.
+    - text: Daha önce de oldu
+      act: deny
+      response: O zaman bir kısmı eski bir alarm olabilir; bu onu ne haklı ne haksız çıkarır.
   - text: Fark ettiklerinin başka bir açıklaması olabilir mi?
     quick_replies:
-    - Olabilir
-    - Aklıma gelmiyor
+    - text: Olabilir
+      act: affirm
+      response: Birden fazla ihtimali akılda tutmak, suçlamadan sormanı kolaylaştırır.
+    - text: Aklıma gelmiyor
+      act: deny
+      response: O zaman iz sürmekten çok, açık bir soruyu hak ediyor.
   - text: İçinin rahatlaması için ne gerekirdi?
     quick_replies:
-    - Dürüst bir konuşma
-    - Davranışlarının değişmesi
+    - text: Dürüst bir konuşma
+      response: Bu makul bir istek; aynen bu sözlerle isteyebilirsin.
+    - text: Davranışlarının değişmesi
+      response: O zaman neyi görmek istediğini netleştir ki ikiniz de fark edebilesiniz.
   steps:
   - 'İki liste yap: kesin bildiklerin ve tahmin ettiklerin. Konuşurken yalnızca ilkinden yola çık.'
   - Baş başa ve sakin olduğunuz bir anda, bir kez ve açıkça sor. Sonra yanıtını sonuna kadar dinle.

@@ -9,6 +9,25 @@ trait_tags:
 
 en:
   name: Children and parenting
+  keywords:
+  - want children
+  - have a baby
+  - parenting
+  - pregnant
+  - pregnancy
+  - newborn
+  - toddler
+  - discipline
+  - raising children
+  - ivf
+  - fertility
+  - miscarriage
+  - abortion
+  - childfree
+  - another child
+  - bedtime
+  - our son
+  - our daughter
   examples:
   - he doesn't want kids
   - different parenting styles
@@ -67,24 +86,38 @@ en:
   questions:
   - text: Is this about having children, or raising them?
     quick_replies:
-    - Having children
-    - Raising them
+    - text: Having children
+      response: That’s one of the few choices with no halfway point, so it deserves patience.
+    - text: Raising them
+      response: You’re both trying to do right by them, usually while tired.
   - text: How close are the two of you in how you see it?
     quick_replies:
-    - Fairly close
-    - Far apart
+    - text: Fairly close
+      response: Then start from what you share, and the gap will look smaller.
+    - text: Far apart
+      response: That’s hard. Understanding each other’s reasons has to come before any deciding.
   - text: Do you get a chance to talk about it calmly, just you two?
     quick_replies:
-    - Sometimes
-    - Hardly ever
+    - text: Sometimes
+      act: affirm
+      response: Those talks are worth protecting, even when they settle nothing.
+    - text: Hardly ever
+      act: deny
+      response: Then it only comes up when you’re least able to handle it well.
   - text: How much of your view comes from your own upbringing?
     quick_replies:
-    - A lot of it
-    - Not much
+    - text: A lot of it
+      act: affirm
+      response: Telling them that story may do more than arguing the position.
+    - text: Not much
+      act: deny
+      response: It may be different for your partner, so their story is worth asking for.
   - text: What do you most need from your partner in this?
     quick_replies:
-    - To feel like a team
-    - To be understood
+    - text: To feel like a team
+      response: You can be a team before you agree. It starts with facing the question together.
+    - text: To be understood
+      response: Being understood is possible even while you still disagree.
   steps:
   - Find half an hour alone when neither of you is exhausted. Each share one hope and one fear, without deciding anything.
   - Each name one thing from your own childhood you’d want to pass on and one you wouldn’t. It often explains the rest.
@@ -99,6 +132,25 @@ en:
 
 tr:
   name: Çocuk ve ebeveynlik
+  keywords:
+  - çocuk istiyor
+  - çocuk istemiyor
+  - çocuk yapmak
+  - bebek
+  - hamile
+  - hamilelik
+  - tüp bebek
+  - çocuk yetiştirmek
+  - ebeveynlik
+  - ikinci çocuk
+  - düşük
+  - kürtaj
+  - çocuğu şımartıyor
+  - disiplin
+  - oğlumuz
+  - kızımız
+  - anne olmak
+  - baba olmak
   examples:
   - çocuk istemiyor
   - cocuk yetistirmede anlasamiyoruz
@@ -158,24 +210,38 @@ tr:
   questions:
   - text: Konu çocuk sahibi olmak mı, çocuk büyütmek mi?
     quick_replies:
-    - Çocuk sahibi olmak
-    - Çocuk büyütmek
+    - text: Çocuk sahibi olmak
+      response: Ortası olmayan ender kararlardan biri; o yüzden sabır istiyor.
+    - text: Çocuk büyütmek
+      response: İkiniz de onlar için doğrusunu yapmaya çalışıyorsunuz, çoğu zaman da yorgunken.
   - text: Bu konuda bakışlarınız ne kadar yakın?
     quick_replies:
-    - Yakın sayılır
-    - Çok uzak
+    - text: Yakın sayılır
+      response: O zaman ortak olandan başlayın; fark daha küçük görünür.
+    - text: Çok uzak
+      response: Bu zor. Karardan önce birbirinizin nedenlerini anlamanız gerekiyor.
   - text: Bunu baş başa, sakince konuşma fırsatınız oluyor mu?
     quick_replies:
-    - Bazen
-    - Neredeyse hiç
+    - text: Bazen
+      act: affirm
+      response: Bir sonuca varmasa da o konuşmaları korumaya değer.
+    - text: Neredeyse hiç
+      act: deny
+      response: O zaman konu hep en hazırlıksız anınızda açılıyor.
   - text: Senin bakışında kendi yetişme biçiminin payı ne kadar?
     quick_replies:
-    - Payı büyük
-    - Pek yok
+    - text: Payı büyük
+      act: affirm
+      response: O hikâyeyi anlatmak, fikrini savunmaktan daha çok işe yarayabilir.
+    - text: Pek yok
+      act: deny
+      response: Onun için durum farklı olabilir; hikâyesini sormaya değer.
   - text: Bu konuda ondan en çok ne bekliyorsun?
     quick_replies:
-    - Birlik olmayı
-    - Anlaşılmayı
+    - text: Birlik olmayı
+      response: Anlaşmadan önce de birlik olabilirsiniz; soruya birlikte bakmakla başlar.
+    - text: Anlaşılmayı
+      response: Aynı fikirde olmasanız da anlaşılman mümkün.
   steps:
   - İkinizin de bitkin olmadığı bir yarım saat bulun. Karar vermeden, birer umudunuzu ve birer kaygınızı anlatın.
   - Kendi çocukluğunuzdan aktarmak istediğiniz ve istemediğiniz birer şey söyleyin. Çoğu zaman gerisini bu açıklar.

@@ -9,6 +9,23 @@ trait_tags:
 
 en:
   name: Chores and living together
+  keywords:
+  - chores
+  - housework
+  - dishes
+  - laundry
+  - cleaning
+  - messy
+  - tidy
+  - moved in together
+  - living together
+  - cooking
+  - bins
+  - mental load
+  - vacuum
+  - socks
+  - slob
+  - around the house
   examples:
   - he never cleans
   - splitting the chores
@@ -67,24 +84,34 @@ en:
   questions:
   - text: Is it more about who does what, or about different habits?
     quick_replies:
-    - Who does what
-    - Different habits
+    - text: Who does what
+      response: Then it’s really about fairness, which is why a single plate can start a row.
+    - text: Different habits
+      response: Two ideas of normal under one roof will rub, without either being wrong.
   - text: Did you ever agree on how things would work, or did it just happen?
     quick_replies:
-    - We agreed once
-    - It just happened
+    - text: We agreed once
+      response: Agreements drift. Reviewing one is easier than starting from nothing.
+    - text: It just happened
+      response: So you’re living by a deal that neither of you actually chose.
   - text: Who usually notices what needs doing?
     quick_replies:
-    - Mostly me
-    - Mostly my partner
+    - text: Mostly me
+      response: Noticing and remembering is work too, and it’s the part nobody sees.
+    - text: Mostly my partner
+      response: Then they may be tired from keeping the list, even when you do your share of it.
   - text: What happens when one of you brings it up?
     quick_replies:
-    - It improves briefly
-    - We get irritated
+    - text: It improves briefly
+      response: So the goodwill is there, and what’s missing is a system.
+    - text: We get irritated
+      response: It probably comes up mid-chore, which is the worst time for it.
   - text: What would make home feel better to you?
     quick_replies:
-    - A fairer share
-    - Less tension about it
+    - text: A fairer share
+      response: Fair needn’t mean identical. Equal time off is a good measure.
+    - text: Less tension about it
+      response: Then fewer reminders and clearer ownership may matter more than a perfect split.
   steps:
   - List everything that keeps your home running, including the remembering and planning. Mark who does each now, then trade two.
   - Give each job one owner, from noticing to finishing. The other person doesn’t remind or redo.
@@ -99,6 +126,23 @@ en:
 
 tr:
   name: Ev işleri ve birlikte yaşamak
+  keywords:
+  - ev işi
+  - ev işleri
+  - bulaşık
+  - çamaşır
+  - temizlik
+  - dağınık
+  - ütü
+  - yemek yapmak
+  - çöp
+  - aynı eve taşındık
+  - iş bölümü
+  - çorap
+  - titiz
+  - süpürge
+  - hizmetçi
+  - evi toplamak
   examples:
   - ev işi yapmıyor
   - cok daginik
@@ -158,24 +202,34 @@ tr:
   questions:
   - text: Mesele daha çok iş bölümü mü, farklı alışkanlıklar mı?
     quick_replies:
-    - İş bölümü
-    - Farklı alışkanlıklar
+    - text: İş bölümü
+      response: O zaman asıl konu adalet; tek bir tabağın kavga çıkarması ondan.
+    - text: Farklı alışkanlıklar
+      response: Aynı evde iki ayrı “normal” olunca, kimse haksız olmasa da sürtüşme çıkar.
   - text: Evdeki düzeni konuşarak mı kurdunuz, kendiliğinden mi oluştu?
     quick_replies:
-    - Konuşmuştuk
-    - Kendiliğinden oldu
+    - text: Konuşmuştuk
+      response: Anlaşmalar zamanla kayar. Gözden geçirmek, sıfırdan başlamaktan kolaydır.
+    - text: Kendiliğinden oldu
+      response: Yani ikinizin de seçmediği bir düzenle yaşıyorsunuz.
   - text: Yapılacakları genelde kim fark ediyor?
     quick_replies:
-    - Çoğunlukla ben
-    - Çoğunlukla o
+    - text: Çoğunlukla ben
+      response: Fark etmek ve akılda tutmak da iş; üstelik kimsenin görmediği kısmı.
+    - text: Çoğunlukla o
+      response: Sen payına düşeni yapsan da o, listeyi akılda tutmaktan yorulmuş olabilir.
   - text: Konu açılınca ne oluyor?
     quick_replies:
-    - Kısa süre düzeliyor
-    - Geriliyoruz
+    - text: Kısa süre düzeliyor
+      response: Demek niyet var, eksik olan bir düzen.
+    - text: Geriliyoruz
+      response: Konu büyük ihtimalle iş üstündeyken açılıyor; o da en kötü zaman.
   - text: Evde daha iyi hissetmen için ne gerekirdi?
     quick_replies:
-    - Daha adil paylaşım
-    - Daha az gerginlik
+    - text: Daha adil paylaşım
+      response: Adil olması aynı olması demek değil. Eşit dinlenme süresi iyi bir ölçü.
+    - text: Daha az gerginlik
+      response: O zaman kusursuz paylaşımdan çok, hangi işin kimde olduğunun belli olması önemli.
   steps:
   - Akılda tutma ve planlama dâhil evin bütün işlerini yazın. Şu an kimin yaptığını işaretleyip ikisini değiştirin.
   - Her işin, fark etmekten bitirmeye kadar tek bir sahibi olsun. Öteki hatırlatmasın, baştan da yapmasın.

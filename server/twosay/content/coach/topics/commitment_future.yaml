@@ -9,6 +9,23 @@ trait_tags:
 
 en:
   name: Commitment and the future
+  keywords:
+  - commit
+  - commitment
+  - propose
+  - proposal
+  - get married
+  - marry
+  - engagement
+  - next step
+  - our future
+  - settle down
+  - not ready for marriage
+  - ring
+  - timeline
+  - where this is going
+  - cold feet
+  - move in
   examples:
   - he won't propose
   - where is this going
@@ -67,24 +84,34 @@ en:
   questions:
   - text: Which of you is keener to take the next step?
     quick_replies:
-    - I am
-    - My partner is
+    - text: I am
+      response: Waiting on someone else’s readiness can feel like a verdict on you, even when it isn’t.
+    - text: My partner is
+      response: Feeling hurried can make it harder to hear what you want yourself.
   - text: Do you want different things, or the same things at different speeds?
     quick_replies:
-    - Different things
-    - Different speeds
+    - text: Different things
+      response: That’s the harder kind, and it’s kinder to look at it than to hope it fades.
+    - text: Different speeds
+      response: Pace can be negotiated when the destination is shared.
   - text: What happens when the future comes up?
     quick_replies:
-    - We talk it through
-    - It stays vague
+    - text: We talk it through
+      response: Being able to talk about it is a real strength, even without an answer.
+    - text: It stays vague
+      response: Vagueness keeps the peace, but one of you pays for it in waiting.
   - text: What does that step mean to you, above all?
     quick_replies:
-    - Security
-    - A big change
+    - text: Security
+      response: Then say that part. It’s easier to respond to than a deadline.
+    - text: A big change
+      response: Big changes bring some loss too, and naming it doesn’t mean you’re saying no.
   - text: How would you feel if things were the same in two years?
     quick_replies:
-    - Fine with it
-    - Really unhappy
+    - text: Fine with it
+      response: Then there’s less hurry than it may feel like.
+    - text: Really unhappy
+      response: That’s important to know about yourself, and fair to let them know too.
   steps:
   - Separately, describe an ordinary day three years from now. Swap, and start with what’s the same.
   - Talk about what ready would actually look like. See whether it comes down to things you could name and work towards.
@@ -99,6 +126,21 @@ en:
 
 tr:
   name: Ciddiyet ve gelecek
+  keywords:
+  - evlilik
+  - evlenmek
+  - evlenme teklifi
+  - ciddi düşünmüyor
+  - gelecek planı
+  - nişan
+  - söz
+  - yüzük
+  - oyalıyor
+  - evliliğe hazır değil
+  - ciddiyet
+  - düğün tarihi
+  - evlilikten kaçıyor
+  - erteliyor
   examples:
   - evlenme teklifi etmiyor
   - bu iliski nereye gidiyor
@@ -158,24 +200,34 @@ tr:
   questions:
   - text: Sonraki adımı daha çok isteyen hanginiz?
     quick_replies:
-    - Ben
-    - O
+    - text: Ben
+      response: Birinin hazır olmasını beklemek, öyle olmasa da seninle ilgili bir hüküm gibi gelebilir.
+    - text: O
+      response: Acele ettirilince insanın kendi isteğini duyması zorlaşıyor.
   - text: İstedikleriniz mi farklı, yoksa hızınız mı?
     quick_replies:
-    - İstediklerimiz
-    - Hızımız
+    - text: İstediklerimiz
+      response: Bu daha zor olanı; geçmesini ummaktansa açıkça bakmak daha iyi.
+    - text: Hızımız
+      response: Varılacak yer aynıysa hız konuşulabilir.
   - text: Gelecek konusu açılınca ne oluyor?
     quick_replies:
-    - Konuşabiliyoruz
-    - Havada kalıyor
+    - text: Konuşabiliyoruz
+      response: Cevap çıkmasa da konuşabilmeniz gerçek bir güç.
+    - text: Havada kalıyor
+      response: Belirsizlik huzuru korur ama bedelini biriniz bekleyerek öder.
   - text: O adım senin için en çok ne ifade ediyor?
     quick_replies:
-    - Güvence
-    - Büyük bir değişim
+    - text: Güvence
+      response: O zaman bunu söyle. Bir tarihe göre karşılık vermesi daha kolay.
+    - text: Büyük bir değişim
+      response: Büyük değişim biraz kayıp da getirir; bunu söylemek hayır demek değildir.
   - text: İki yıl sonra her şey aynı olsa ne hissederdin?
     quick_replies:
-    - Sorun etmezdim
-    - Çok üzülürdüm
+    - text: Sorun etmezdim
+      response: O zaman sandığın kadar acele yok.
+    - text: Çok üzülürdüm
+      response: Bunu kendin hakkında bilmen önemli; onun da bilmesi adil olur.
   steps:
   - Üç yıl sonraki sıradan bir gününüzü ayrı ayrı yazın. Değiş tokuş edip ortak noktalardan başlayın.
   - “Hazır olmak” tam olarak ne demek, konuşun. Adı konup üzerinde çalışılabilecek şeyler çıkıyor mu, bakın.

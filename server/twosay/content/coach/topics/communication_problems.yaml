@@ -9,6 +9,22 @@ trait_tags:
 
 en:
   name: Communication
+  keywords:
+  - communicate
+  - communication
+  - doesnt listen
+  - never listens
+  - misunderstand
+  - misunderstanding
+  - cant talk
+  - express my feelings
+  - interrupts
+  - talk past each other
+  - get through
+  - conversation
+  - feel heard
+  - twist my words
+  - understand me
   examples:
   - we can't communicate
   - he never listens
@@ -67,24 +83,34 @@ en:
   questions:
   - text: Where does it usually get stuck?
     quick_replies:
-    - Getting started
-    - Feeling heard
+    - text: Getting started
+      response: The first sentence is often the hardest, and it can be prepared.
+    - text: Feeling heard
+      response: So the words get said but don’t seem to arrive.
   - text: Is it most conversations, or only certain subjects?
     quick_replies:
-    - Most of them
-    - Certain subjects
+    - text: Most of them
+      response: Then it’s more about the way you talk than any one subject, and that can be practised.
+    - text: Certain subjects
+      response: So you can talk well. Those subjects probably touch something tender.
   - text: How do the important talks tend to happen?
     quick_replies:
-    - Face to face
-    - Over text
+    - text: Face to face
+      response: That gives you tone and touch to work with.
+    - text: Over text
+      response: Text strips out tone, and a worried reader fills in the worst one.
   - text: When a talk starts going wrong, what do you do?
     quick_replies:
-    - I push harder
-    - I give up
+    - text: I push harder
+      response: That comes from wanting to get through, though it can make the other person dig in.
+    - text: I give up
+      response: That ends the moment, but the thing stays unsaid.
   - text: What would you most like from a good conversation?
     quick_replies:
-    - To feel understood
-    - To reach a solution
+    - text: To feel understood
+      response: It helps to say so at the start, or you may be handed solutions.
+    - text: To reach a solution
+      response: Solutions come faster once both people feel heard.
   steps:
   - Before your next talk, say whether you want listening or ideas. Ask them the same when it’s their turn.
   - Take turns speaking for two minutes each. The listener says back what they heard before replying.
@@ -99,6 +125,18 @@ en:
 
 tr:
   name: İletişim
+  keywords:
+  - iletişim
+  - iletişim kuramıyoruz
+  - dinlemiyor
+  - anlamıyor
+  - yanlış anlıyor
+  - konuşamıyoruz
+  - kendimi ifade edemiyorum
+  - sözümü kesiyor
+  - derdimi anlatamıyorum
+  - anlaşamıyoruz
+  - lafımı çarpıtıyor
   examples:
   - iletişim kuramıyoruz
   - beni dinlemiyor
@@ -158,24 +196,34 @@ tr:
   questions:
   - text: Genelde nerede tıkanıyorsunuz?
     quick_replies:
-    - Konuyu açarken
-    - Birbirimizi anlarken
+    - text: Konuyu açarken
+      response: En zoru çoğu zaman ilk cümle; o da önceden hazırlanabilir.
+    - text: Birbirimizi anlarken
+      response: Demek sözler söyleniyor ama yerine ulaşmıyor.
   - text: Her konuda mı böyle, yoksa belli konularda mı?
     quick_replies:
-    - Çoğu konuda
-    - Belli konularda
+    - text: Çoğu konuda
+      response: O zaman mesele konudan çok konuşma biçimi; bu da çalışılabilir.
+    - text: Belli konularda
+      response: Demek konuşabiliyorsunuz. O konular hassas bir yere dokunuyor olmalı.
   - text: Önemli şeyleri daha çok nasıl konuşuyorsunuz?
     quick_replies:
-    - Yüz yüze
-    - Mesajla
+    - text: Yüz yüze
+      response: O zaman ses tonu ve temas sizden yana.
+    - text: Mesajla
+      response: Mesajda ses tonu kaybolur; kaygılı okuyan da en kötüsünü varsayar.
   - text: Konuşma ters gitmeye başlayınca sen ne yapıyorsun?
     quick_replies:
-    - Üsteliyorum
-    - Vazgeçiyorum
+    - text: Üsteliyorum
+      response: Bu, derdini anlatma isteğinden; ama karşındakini daha çok kapatabiliyor.
+    - text: Vazgeçiyorum
+      response: O an bitiyor ama söylenecek şey içinde kalıyor.
   - text: İyi bir konuşmadan en çok ne beklersin?
     quick_replies:
-    - Anlaşılmayı
-    - Çözüm bulmayı
+    - text: Anlaşılmayı
+      response: Bunu baştan söylemek iyi olur; yoksa eline çözüm tutuşturulabilir.
+    - text: Çözüm bulmayı
+      response: İki taraf da duyulduğunu hissedince çözüm daha çabuk geliyor.
   steps:
   - Konuşmaya başlamadan önce dinlenmek mi, fikir almak mı istediğini söyle. Sıra ona gelince sen de sor.
   - Sırayla ikişer dakika konuşun. Dinleyen, yanıt vermeden önce ne anladığını söylesin.

@@ -8,6 +8,24 @@ trait_tags:
 
 en:
   name: Co-parenting and stepfamilies
+  keywords:
+  - stepson
+  - stepdaughter
+  - stepchildren
+  - stepmother
+  - stepfather
+  - stepparent
+  - coparent
+  - co parenting
+  - blended family
+  - custody
+  - childs father
+  - childs mother
+  - baby mama
+  - previous marriage
+  - children from a previous relationship
+  - visitation
+  - child support
   examples:
   - blended family problems
   - my stepkids hate me
@@ -66,24 +84,36 @@ en:
   questions:
   - text: Are you the parent here, or the parent’s partner?
     quick_replies:
-    - I’m the parent
-    - I’m the partner
+    - text: I’m the parent
+      response: That often means feeling pulled between people you love.
+    - text: I’m the partner
+      response: That can mean plenty of responsibility with very little say.
   - text: Where is most of the strain?
     quick_replies:
-    - With the children
-    - Between the adults
+    - text: With the children
+      response: Children often push back from divided loyalty more than from dislike.
+    - text: Between the adults
+      response: That’s the part the adults can change, and the children will feel it when they do.
   - text: How long has the current arrangement been in place?
     quick_replies:
-    - It’s fairly new
-    - A few years
+    - text: It’s fairly new
+      response: Then everyone is still finding their place. This usually takes years, not months.
+    - text: A few years
+      response: What suited everyone at the start may simply have been outgrown.
   - text: Have the adults agreed on who decides what?
     quick_replies:
-    - Roughly
-    - Not at all
+    - text: Roughly
+      act: affirm
+      response: The friction usually lives in the bits left rough.
+    - text: Not at all
+      act: deny
+      response: Then every small decision has to be fought from scratch.
   - text: What would make the biggest difference to you?
     quick_replies:
-    - Clearer roles
-    - Feeling appreciated
+    - text: Clearer roles
+      response: Clear roles make it less personal for everyone.
+    - text: Feeling appreciated
+      response: So much of this work goes unthanked. It’s fair to want it seen.
   steps:
   - Agree on three house rules away from the children. Let their own parent take the lead on enforcing them for now.
   - Keep messages between households short, polite and about the children. Use a shared calendar so they never carry the news.
@@ -98,6 +128,20 @@ en:
 
 tr:
   name: Üvey aile ve ortak ebeveynlik
+  keywords:
+  - üvey
+  - üvey anne
+  - üvey baba
+  - üvey çocuk
+  - ilk evliliğinden
+  - önceki evliliğinden
+  - velayet
+  - çocuğumun babası
+  - çocuğunun annesi
+  - çocuklu biri
+  - görüş günü
+  - onun çocuğu
+  - kızı beni istemiyor
   examples:
   - üvey annelik zor
   - uvey cocugum beni istemiyor
@@ -157,24 +201,36 @@ tr:
   questions:
   - text: Sen çocuğun ebeveyni misin, yoksa ebeveyniyle mi birliktesin?
     quick_replies:
-    - Ebeveyniyim
-    - Ebeveyniyle birlikteyim
+    - text: Ebeveyniyim
+      response: Bu çoğu zaman sevdiğin insanların arasında kalmak demek.
+    - text: Ebeveyniyle birlikteyim
+      response: Bu, çok sorumluluk ama az söz hakkı demek olabiliyor.
   - text: Zorluk en çok nerede yaşanıyor?
     quick_replies:
-    - Çocuklarla
-    - Yetişkinler arasında
+    - text: Çocuklarla
+      response: Çocuklar çoğu zaman sevmedikleri için değil, arada kaldıkları için direnir.
+    - text: Yetişkinler arasında
+      response: Yetişkinlerin değiştirebileceği kısım bu; değişince çocuklar da hisseder.
   - text: Şu anki düzen ne zamandır var?
     quick_replies:
-    - Yeni sayılır
-    - Birkaç yıldır
+    - text: Yeni sayılır
+      response: O zaman herkes hâlâ yerini arıyor. Bu genelde aylar değil, yıllar alır.
+    - text: Birkaç yıldır
+      response: Başta herkese uyan düzen artık dar geliyor olabilir.
   - text: Kimin neye karar vereceği konuşuldu mu?
     quick_replies:
-    - Kabaca
-    - Hiç konuşulmadı
+    - text: Kabaca
+      act: affirm
+      response: Sürtüşme genelde netleşmemiş kısımlardan çıkar.
+    - text: Hiç konuşulmadı
+      act: deny
+      response: O zaman her küçük karar baştan tartışılıyor.
   - text: Senin için en büyük farkı ne yaratırdı?
     quick_replies:
-    - Rollerin netleşmesi
-    - Emeğimin görülmesi
+    - text: Rollerin netleşmesi
+      response: Roller netleşince kimse üstüne o kadar alınmaz.
+    - text: Emeğimin görülmesi
+      response: Bu emeğin çoğuna teşekkür edilmez. Görülmesini istemen çok doğal.
   steps:
   - Çocuklar yokken üç ev kuralında anlaşın. Uygulamada şimdilik çocuğun kendi ebeveyni önde olsun.
   - İki ev arasındaki mesajlar kısa, nazik ve çocukla ilgili olsun. Ortak bir takvim tutun ki haberi çocuk taşımasın.

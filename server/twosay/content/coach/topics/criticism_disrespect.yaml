@@ -9,6 +9,25 @@ trait_tags:
 
 en:
   name: Criticism and respect
+  keywords:
+  - criticise
+  - criticize
+  - criticism
+  - critical
+  - puts me down
+  - belittle
+  - disrespect
+  - insult
+  - calls me names
+  - mocks
+  - sarcastic
+  - nitpick
+  - condescending
+  - rude
+  - makes fun of me
+  - nothing i do is right
+  - comments on my weight
+  - humiliate
   examples:
   - constant criticism
   - he puts me down
@@ -67,24 +86,38 @@ en:
   questions:
   - text: Does it happen mostly in private, or around other people too?
     quick_replies:
-    - Mostly in private
-    - Around others too
+    - text: Mostly in private
+      response: That can be isolating, because nobody else sees it.
+    - text: Around others too
+      response: An audience adds embarrassment to the hurt, and makes it hard to answer.
   - text: Is it about things you do, or more about who you are?
     quick_replies:
-    - Things I do
-    - Who I am
+    - text: Things I do
+      response: Even then, a steady drip can feel like never getting anything right.
+    - text: Who I am
+      response: That goes beyond a complaint, and you’re right to mind it.
   - text: What happens if you say that it hurt?
     quick_replies:
-    - They take it in
-    - They brush it off
+    - text: They take it in
+      response: That’s a good sign. It may be a habit more than an attitude.
+    - text: They brush it off
+      response: Then you’re hurt twice, and the second time is harder to excuse.
   - text: Is there still warmth and appreciation in between?
     quick_replies:
-    - Yes, often
-    - Less and less
+    - text: Yes, often
+      act: affirm
+      response: That’s something to build on, though it doesn’t cancel the sharp words.
+    - text: Less and less
+      act: deny
+      response: Without warmth around it, each remark cuts deeper.
   - text: Has it changed how you see yourself?
     quick_replies:
-    - A little, yes
-    - Not so far
+    - text: A little, yes
+      act: affirm
+      response: That matters. Hearing something often doesn’t make it true.
+    - text: Not so far
+      act: deny
+      response: Hold on to that. Your own view of yourself is worth guarding.
   steps:
   - Pick one recent remark and raise it when you’re both calm. Say what you heard, how it felt and what you’d like instead.
   - Have one short sentence ready for the moment it happens. If the tone carries on, you can leave the conversation.
@@ -100,6 +133,8 @@ en:
     text: So I have it the right way round, who tends to do the criticising?
     self_reply: Mostly me
     partner_reply: Mostly my partner
+    self_pattern: (i|im) (\w+ ){0,2}(critici[sz]|critical|nitpick|put them down|nag|harsh|mean to)(?!ed)
+    partner_pattern: (they|theyre|partner) (\w+ ){0,3}(critic|nitpick|rude|disrespect|comments|mean)|(puts?|putting) me down|(belittl|mock|insult|call|humiliat)\w+ me|fun of me
   self_role:
     reflections:
     - Noticing your own sharp edges is uncomfortable, and it’s where change starts.
@@ -109,20 +144,30 @@ en:
     questions:
     - text: When are you most likely to be critical?
       quick_replies:
-      - When I’m stressed
-      - When I feel unheard
+      - text: When I’m stressed
+        response: Then the sharpness says more about your load than about them.
+      - text: When I feel unheard
+        response: So you sharpen it to get through, and it gets heard even less.
     - text: How does your partner usually react?
       quick_replies:
-      - Goes quiet
-      - Snaps back
+      - text: Goes quiet
+        response: Quiet can look like not caring, when it’s often hurt.
+      - text: Snaps back
+        response: Then you’re both defending, and nobody is listening.
     - text: What are you really asking for in those moments?
       quick_replies:
-      - More help
-      - To feel I matter
+      - text: More help
+        response: That’s a fair request, and it works better as one.
+      - text: To feel I matter
+        response: That’s much easier to say yes to than a complaint.
     - text: Do you talk to yourself in that same voice?
       quick_replies:
-      - Yes, often
-      - Not really
+      - text: Yes, often
+        act: affirm
+        response: Then softening it would be a kindness to two people.
+      - text: Not really
+        act: deny
+        response: So you know a gentler voice, and can lend it to them.
     steps:
     - Turn your next complaint into one specific request. Leave out always and never.
     - Tell your partner one thing you appreciated each day this week, with no but after it.
@@ -133,6 +178,23 @@ en:
 
 tr:
   name: Eleştiri ve saygı
+  keywords:
+  - eleştiri
+  - eleştiriyor
+  - aşağılıyor
+  - küçümsüyor
+  - saygısız
+  - saygısızlık
+  - hakaret
+  - laf sokuyor
+  - dalga geçiyor
+  - küçük düşürüyor
+  - beğenmiyor
+  - kusur buluyor
+  - rezil ediyor
+  - kiloma laf
+  - azarlıyor
+  - alay
   examples:
   - sürekli eleştiriyor
   - beni kucumsuyor
@@ -192,24 +254,38 @@ tr:
   questions:
   - text: Bu daha çok baş başayken mi oluyor, başkalarının yanında da mı?
     quick_replies:
-    - Baş başayken
-    - Başkalarının yanında da
+    - text: Baş başayken
+      response: Başka kimse görmediği için bu insanı yalnızlaştırır.
+    - text: Başkalarının yanında da
+      response: Başkaları varken acıya utanç da ekleniyor, cevap vermek de zorlaşıyor.
   - text: Sözleri yaptıklarına mı yönelik, kişiliğine mi?
     quick_replies:
-    - Yaptıklarıma
-    - Kişiliğime
+    - text: Yaptıklarıma
+      response: Öyle bile olsa sürekli olunca hiçbir şeyi doğru yapamıyormuşsun gibi gelir.
+    - text: Kişiliğime
+      response: Bu bir şikâyetin ötesinde; rahatsız olmakta haklısın.
   - text: Kırıldığını söyleyince ne oluyor?
     quick_replies:
-    - Dikkate alıyor
-    - Geçiştiriyor
+    - text: Dikkate alıyor
+      response: Bu iyi işaret. Bir tavırdan çok alışkanlık olabilir.
+    - text: Geçiştiriyor
+      response: O zaman iki kez kırılıyorsun; ikincisini hoş görmek daha zor.
   - text: Arada sıcaklık ve takdir de görüyor musun?
     quick_replies:
-    - Evet, sık sık
-    - Gitgide daha az
+    - text: Evet, sık sık
+      act: affirm
+      response: Sert sözleri silmez ama üzerine bir şey kurulabilir.
+    - text: Gitgide daha az
+      act: deny
+      response: Sıcaklık azalınca her söz daha derine iniyor.
   - text: Bu, kendine bakışını değiştirdi mi?
     quick_replies:
-    - Biraz değiştirdi
-    - Şimdilik hayır
+    - text: Biraz değiştirdi
+      act: affirm
+      response: Bu önemli. Bir şeyi sık duyman onu doğru yapmaz.
+    - text: Şimdilik hayır
+      act: deny
+      response: Buna tutun. Kendine bakışın korumaya değer.
   steps:
   - Yakın zamanda söylediği tek bir sözü seç ve sakin bir anda aç. Ne duyduğunu, ne hissettiğini ve ne istediğini söyle.
   - O an için kısa bir cümlen hazır olsun. Üslubu değişmezse konuşmayı orada bırakabilirsin.
@@ -225,6 +301,8 @@ tr:
     text: Doğru anlayayım, eleştiren daha çok hanginiz?
     self_reply: Daha çok ben
     partner_reply: Daha çok o
+    self_pattern: elestiriyorum|laf sokuyorum|kusur buluyorum|kiriciyim|kucumsuyorum
+    partner_pattern: (elestiriyor|asagiliyor|kucumsuyor|sokuyor|geciyor|dusuruyor|begenmiyor|buluyor|ediyor|azarliyor|saygisiz)\b
   self_role:
     reflections:
     - İnsanın kendi sert yanını görmesi rahatsız eder ama değişim de orada başlar.
@@ -234,20 +312,30 @@ tr:
     questions:
     - text: En çok ne zaman eleştirirken buluyorsun kendini?
       quick_replies:
-      - Stresliyken
-      - Duyulmadığımda
+      - text: Stresliyken
+        response: O zaman sertliğin ondan çok senin yükünü anlatıyor.
+      - text: Duyulmadığımda
+        response: Duyulmak için sertleşiyorsun, sertleştikçe daha az duyuluyorsun.
     - text: O genelde nasıl tepki veriyor?
       quick_replies:
-      - Susuyor
-      - Karşılık veriyor
+      - text: Susuyor
+        response: Susmak umursamazlık gibi görünür ama çoğu zaman kırgınlıktır.
+      - text: Karşılık veriyor
+        response: O zaman ikiniz de savunmadasınız, dinleyen yok.
     - text: O anlarda aslında ne istiyorsun?
       quick_replies:
-      - Daha çok destek
-      - Önemsenmek
+      - text: Daha çok destek
+        response: Bu haklı bir istek; istek olarak söylenince daha çok işe yarar.
+      - text: Önemsenmek
+        response: Buna karşılık vermek, bir şikâyete karşılık vermekten çok daha kolay.
     - text: Kendinle de aynı sertlikte konuşur musun?
       quick_replies:
-      - Evet, sık sık
-      - Pek değil
+      - text: Evet, sık sık
+        act: affirm
+        response: O zaman o sesi yumuşatmak iki kişiye birden iyi gelir.
+      - text: Pek değil
+        act: deny
+        response: Demek daha yumuşak bir sesin var; onu ona da kullanabilirsin.
     steps:
     - Sıradaki şikâyetini tek ve somut bir ricaya çevir. İçinde “hep” ve “hiç” geçmesin.
     - Bu hafta her gün takdir ettiğin bir şeyi söyle, arkasına “ama” ekleme.

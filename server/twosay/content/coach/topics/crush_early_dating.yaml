@@ -8,6 +8,23 @@ trait_tags:
 
 en:
   name: A crush or early dating
+  keywords:
+  - crush
+  - ask out
+  - first date
+  - second date
+  - like this guy
+  - like this girl
+  - flirt
+  - just started dating
+  - make a move
+  - tell them i like them
+  - confess my feelings
+  - likes me back
+  - just met
+  - first kiss
+  - in love with my friend
+  - shy
   examples:
   - I have a crush
   - first date nerves
@@ -66,24 +83,38 @@ en:
   questions:
   - text: How well do you know each other so far?
     quick_replies:
-    - Only a little
-    - Quite well
+    - text: Only a little
+      response: Then the next step is just to know them slightly better, nothing grander.
+    - text: Quite well
+      response: That gives you something real to go on, and a bit more to lose.
   - text: Do they know you’re interested?
     quick_replies:
-    - I think so
-    - Probably not
+    - text: I think so
+      act: affirm
+      response: Then being a little clearer won’t come as a shock.
+    - text: Probably not
+      act: deny
+      response: Then their behaviour so far isn’t an answer, since they haven’t had the question.
   - text: Do they ever start the conversation or suggest plans?
     quick_replies:
-    - Yes, sometimes
-    - It’s mostly me
+    - text: Yes, sometimes
+      act: affirm
+      response: That’s one of the more reliable good signs.
+    - text: It’s mostly me
+      act: deny
+      response: It could be shyness or less interest. Leaving a little room will show which.
   - text: What feels like the biggest risk?
     quick_replies:
-    - Hearing no
-    - Making it awkward
+    - text: Hearing no
+      response: A no stings for a while. Wondering can last much longer.
+    - text: Making it awkward
+      response: Awkwardness usually passes quickly when the asking is light.
   - text: How do you feel when you’re around them?
     quick_replies:
-    - Like myself
-    - Too nervous to tell
+    - text: Like myself
+      response: That’s worth more than butterflies.
+    - text: Too nervous to tell
+      response: Nerves mean you care. They usually settle with a bit more time together.
   steps:
   - Suggest something small and specific, like a coffee on Thursday. Make it easy to say yes or no.
   - Ask about something they mentioned last time. Remembering is one of the simplest ways to show interest.
@@ -98,6 +129,22 @@ en:
 
 tr:
   name: Hoşlanma ve ilk buluşmalar
+  keywords:
+  - hoşlanıyorum
+  - hoşlandığım
+  - platonik
+  - açılmak
+  - açılsam mı
+  - ilk buluşma
+  - flört
+  - crush
+  - çıkma teklifi
+  - yeni tanıştık
+  - ilk mesaj
+  - ilk adım
+  - bakışıyoruz
+  - numarasını istemek
+  - etkilemek
   examples:
   - birinden hoşlanıyorum
   - nasil acilirim
@@ -157,24 +204,38 @@ tr:
   questions:
   - text: Birbirinizi ne kadar tanıyorsunuz?
     quick_replies:
-    - Çok az
-    - Epey iyi
+    - text: Çok az
+      response: O zaman sıradaki adım yalnızca biraz daha tanımak; fazlası değil.
+    - text: Epey iyi
+      response: Elinde gerçek bir şey var; kaybedecek şey de biraz daha fazla.
   - text: İlgilendiğini biliyor mu?
     quick_replies:
-    - Sanırım biliyor
-    - Bence bilmiyor
+    - text: Sanırım biliyor
+      act: affirm
+      response: O zaman biraz daha açık olman onu şaşırtmaz.
+    - text: Bence bilmiyor
+      act: deny
+      response: O zaman şimdiye kadarki tavrı bir cevap sayılmaz; soruyu henüz duymadı.
   - text: Sohbeti onun başlattığı ya da plan önerdiği oluyor mu?
     quick_replies:
-    - Evet, bazen
-    - Genelde ben başlatıyorum
+    - text: Evet, bazen
+      act: affirm
+      response: Bu, güvenilir iyi işaretlerden biri.
+    - text: Genelde ben başlatıyorum
+      act: deny
+      response: Çekingenlik de olabilir, ilgisizlik de. Biraz alan bırakınca belli olur.
   - text: Seni en çok hangi ihtimal düşündürüyor?
     quick_replies:
-    - Hayır demesi
-    - Aramızın tuhaflaşması
+    - text: Hayır demesi
+      response: Hayır bir süre acıtır. Merak etmek çok daha uzun sürebilir.
+    - text: Aramızın tuhaflaşması
+      response: Hafifçe sorulunca o tuhaflık genelde çabuk geçer.
   - text: Yanındayken kendini nasıl hissediyorsun?
     quick_replies:
-    - Kendim gibi
-    - Çok heyecanlı
+    - text: Kendim gibi
+      response: Bu, heyecandan daha değerli.
+    - text: Çok heyecanlı
+      response: Heyecan önemsediğini gösterir. Birlikte vakit geçirdikçe yatışır.
   steps:
   - Perşembe günü bir kahve gibi küçük ve net bir şey öner. Evet demesi de hayır demesi de kolay olsun.
   - Geçen sefer anlattığı bir şeyi sor. Hatırlamak, ilgini göstermenin en sade yollarından biri.

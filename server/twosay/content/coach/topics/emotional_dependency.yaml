@@ -9,6 +9,22 @@ trait_tags:
 
 en:
   name: Emotional dependence
+  keywords:
+  - clingy
+  - needy
+  - codependent
+  - dependent
+  - too attached
+  - cant be alone
+  - cant function without
+  - my whole world
+  - obsessed
+  - lost myself
+  - separation anxiety
+  - rely on
+  - cant live without
+  - revolves around
+  - constant attention
   examples:
   - I'm too clingy
   - codependent relationship
@@ -67,24 +83,36 @@ en:
   questions:
   - text: When do you feel their need for you most?
     quick_replies:
-    - When we’re apart
-    - Nearly all the time
+    - text: When we’re apart
+      response: So time apart never feels fully your own.
+    - text: Nearly all the time
+      response: Being needed without a break would wear anyone down.
   - text: Do they have other people to turn to?
     quick_replies:
-    - A few
-    - Really only me
+    - text: A few
+      act: affirm
+      response: Good. Encouraging those ties helps you both.
+    - text: Really only me
+      act: deny
+      response: That’s more than one person can be, however loving.
   - text: What happens when you take time for yourself?
     quick_replies:
-    - They struggle
-    - I feel guilty
+    - text: They struggle
+      response: They can find it hard and still be all right. It doesn’t mean you did wrong.
+    - text: I feel guilty
+      response: Guilt isn’t proof that you’ve done anything wrong.
   - text: What have you had less room for lately?
     quick_replies:
-    - Friends and interests
-    - Just resting
+    - text: Friends and interests
+      response: Those are part of who they fell for, and worth getting back.
+    - text: Just resting
+      response: If even rest has gone, you’re giving more than you have.
   - text: What would a better balance give you?
     quick_replies:
-    - Room to breathe
-    - A chance to miss them
+    - text: Room to breathe
+      response: Needing room is not the same as wanting out.
+    - text: A chance to miss them
+      response: That’s a lovely way to put it, and they might like to hear it.
   steps:
   - Put one regular slot for yourself in the week. Say when you’ll be back, and keep to both parts.
   - Agree on a rhythm of contact that you can happily keep up, such as one message at lunchtime.
@@ -100,6 +128,8 @@ en:
     text: Which of you tends to lean on the other more?
     self_reply: Mostly me
     partner_reply: Mostly my partner
+    self_pattern: (i|im) (\w+ ){0,2}(clingy|needy|\w*dependent|attached|obsessed|cant (be|function|live|cope))|without them|my (whole )?(world|life|mood)
+    partner_pattern: (theyre|partner is) (\w+ ){0,2}(clingy|needy|\w*dependent|attached)|without me|(relies|depends) on me|needs me
   self_role:
     reflections:
     - It’s unsettling when so much of how you feel rests on one person.
@@ -109,20 +139,28 @@ en:
     questions:
     - text: When do you feel it most?
       quick_replies:
-      - When we’re apart
-      - When they don’t reply
+      - text: When we’re apart
+        response: So being apart feels less like a pause and more like a loss.
+      - text: When they don’t reply
+        response: A silent phone leaves a gap, and worry is quick to fill it.
     - text: What do you usually do with that feeling?
       quick_replies:
-      - Reach for my phone
-      - Wait and worry
+      - text: Reach for my phone
+        response: That soothes it for a minute, and teaches it to come back.
+      - text: Wait and worry
+        response: Then your day goes on hold until they reappear.
     - text: Who else can you turn to these days?
       quick_replies:
-      - A friend or family
-      - Hardly anyone
+      - text: A friend or family
+        response: Good. Spreading the weight makes every bond steadier.
+      - text: Hardly anyone
+        response: No wonder so much rides on this one person.
     - text: What did you enjoy that has slipped away?
       quick_replies:
-      - Seeing my friends
-      - My own interests
+      - text: Seeing my friends
+        response: They’d probably be glad to hear from you, even after a gap.
+      - text: My own interests
+        response: Those are still yours, and they come back faster than you’d think.
     steps:
     - Plan one hour this week for something you used to enjoy alone. Go even if you don’t feel like it at first.
     - When the urge to message comes, give it 15 minutes and do something with your hands. Notice whether it rises and then eases.
@@ -133,6 +171,19 @@ en:
 
 tr:
   name: Duygusal bağımlılık
+  keywords:
+  - ona bağımlıyım
+  - duygusal bağımlılık
+  - onsuz yapamıyorum
+  - yapışık
+  - yapışkan
+  - aşırı bağlı
+  - hayatımın merkezi
+  - takıntılı
+  - onsuz duramıyorum
+  - bensiz hiçbir şey yapamıyor
+  - muhtaç
+  - sürekli ilgi istiyor
   examples:
   - ona çok bağımlıyım
   - onsuz yapamiyorum
@@ -192,24 +243,36 @@ tr:
   questions:
   - text: Sana ihtiyacını en çok ne zaman hissediyorsun?
     quick_replies:
-    - Ayrıyken
-    - Neredeyse her an
+    - text: Ayrıyken
+      response: Demek ayrı geçen zaman bile tam senin olmuyor.
+    - text: Neredeyse her an
+      response: Aralıksız ihtiyaç duyulmak herkesi yorar.
   - text: Senden başka dertleşebildiği kimse var mı?
     quick_replies:
-    - Birkaç kişi var
-    - Bir tek ben varım
+    - text: Birkaç kişi var
+      act: affirm
+      response: İyi. O bağları desteklemek ikinize de iyi gelir.
+    - text: Bir tek ben varım
+      act: deny
+      response: Ne kadar severse sevsin, bu tek kişi için fazla.
   - text: Kendine vakit ayırınca ne oluyor?
     quick_replies:
-    - O zorlanıyor
-    - Ben suçlu hissediyorum
+    - text: O zorlanıyor
+      response: Zorlansa da üstesinden gelebilir. Bu, yanlış yaptığını göstermez.
+    - text: Ben suçlu hissediyorum
+      response: Suçluluk duyman yanlış bir şey yaptığının kanıtı değil.
   - text: Son zamanlarda neye daha az yer kaldı?
     quick_replies:
-    - Arkadaşlarıma, uğraşlarıma
-    - Dinlenmeye
+    - text: Arkadaşlarıma, uğraşlarıma
+      response: Onlar seni sen yapan şeyler; geri almaya değer.
+    - text: Dinlenmeye
+      response: Dinlenmeye bile yer kalmadıysa elindekinden fazlasını veriyorsun.
   - text: Daha iyi bir denge sana ne kazandırırdı?
     quick_replies:
-    - Biraz nefes
-    - Onu özleme fırsatı
+    - text: Biraz nefes
+      response: Nefes almak istemek, gitmek istemek değil.
+    - text: Onu özleme fırsatı
+      response: Çok güzel söyledin; bunu duymak ona da iyi gelebilir.
   steps:
   - Haftada bir vakti düzenli olarak kendine ayır. Ne zaman döneceğini söyle; planından da dönüş saatinden de şaşma.
   - Öğlen bir mesaj gibi, zorlanmadan sürdürebileceğin bir haberleşme düzeni kurun.
@@ -225,6 +288,8 @@ tr:
     text: Hanginiz ötekine daha çok yaslanıyor?
     self_reply: Daha çok ben
     partner_reply: Daha çok o
+    self_pattern: bagimliyim|onsuz|bagliyim|hayatimin|takintiliyim
+    partner_pattern: bensiz|bana (\w+ )?(bagimli|bagli|yapis)|ilgi istiyor\b
   self_role:
     reflections:
     - Nasıl hissettiğinin bu kadar tek kişiye bağlı olması insanı tedirgin eder.
@@ -234,20 +299,28 @@ tr:
     questions:
     - text: Bunu en çok ne zaman hissediyorsun?
       quick_replies:
-      - Ayrıyken
-      - Yanıt gelmeyince
+      - text: Ayrıyken
+        response: Demek ayrı kalmak bir ara gibi değil, kayıp gibi geliyor.
+      - text: Yanıt gelmeyince
+        response: Sessiz telefon bir boşluk bırakıyor; kaygı da orayı hemen dolduruyor.
     - text: O his gelince genelde ne yapıyorsun?
       quick_replies:
-      - Telefona sarılıyorum
-      - Bekleyip kuruyorum
+      - text: Telefona sarılıyorum
+        response: Bir dakikalığına rahatlatıyor ama o his geri gelmeyi öğreniyor.
+      - text: Bekleyip kuruyorum
+        response: O zaman o dönene kadar günün askıda kalıyor.
     - text: Bu aralar başka kiminle dertleşebiliyorsun?
       quick_replies:
-      - Arkadaşım ya da ailemle
-      - Pek kimseyle
+      - text: Arkadaşım ya da ailemle
+        response: Güzel. Yük dağılınca her bağ daha sağlam olur.
+      - text: Pek kimseyle
+        response: Her şeyin tek kişiye bağlanmasına şaşmamalı.
     - text: Eskiden sevip de uzaklaştığın ne var?
       quick_replies:
-      - Arkadaşlarım
-      - Kendi uğraşlarım
+      - text: Arkadaşlarım
+        response: Ara açılmış olsa da senden haber almak onları sevindirir.
+      - text: Kendi uğraşlarım
+        response: Onlar hâlâ senin; sandığından çabuk geri gelirler.
     steps:
     - Bu hafta bir saatini eskiden tek başına yapmayı sevdiğin bir şeye ayır. Başta canın istemese de dene.
     - Yazma isteği gelince 15 dakika bekle, elini bir işle oyala. Hissin yükselip sonra hafifleyip hafiflemediğine bak.

@@ -9,6 +9,22 @@ trait_tags:
 
 en:
   name: Feeling distant
+  keywords:
+  - distant
+  - distance between us
+  - drifting apart
+  - grown apart
+  - disconnected
+  - roommates
+  - cold
+  - withdrawn
+  - lonely in my marriage
+  - strangers
+  - no connection
+  - pulling away
+  - emotionally unavailable
+  - checked out
+  - not close anymore
   examples:
   - we've grown apart
   - he's so distant
@@ -67,24 +83,38 @@ en:
   questions:
   - text: Did the distance creep in, or arrive quite suddenly?
     quick_replies:
-    - It crept in
-    - Quite suddenly
+    - text: It crept in
+      response: Slow drift usually comes from small missed moments, and small moments can reverse it.
+    - text: Quite suddenly
+      response: A sudden change usually has a cause, and it isn’t always the relationship.
   - text: Do you think your partner feels it too?
     quick_replies:
-    - I think so
-    - They don’t seem to
+    - text: I think so
+      act: affirm
+      response: Then you may both be waiting for the other to go first.
+    - text: They don’t seem to
+      act: deny
+      response: Noticing it alone makes it lonelier. They may need telling, gently.
   - text: Was anything else changing in your lives around then?
     quick_replies:
-    - Yes, a lot of stress
-    - Nothing obvious
+    - text: Yes, a lot of stress
+      act: affirm
+      response: Stress turns people inward, and that’s easy to mistake for lost love.
+    - text: Nothing obvious
+      act: deny
+      response: Sometimes routine alone does it, with nobody at fault.
   - text: When you reach out in a small way, what comes back?
     quick_replies:
-    - A little warmth
-    - Not much
+    - text: A little warmth
+      response: That little warmth matters. There’s still someone answering.
+    - text: Not much
+      response: Reaching out and getting little back hurts. Hints may be too quiet for this.
   - text: What do you miss most about being close?
     quick_replies:
-    - Really talking
-    - Laughing together
+    - text: Really talking
+      response: Logistics can crowd out every other kind of talk without anyone deciding it.
+    - text: Laughing together
+      response: Fun is often the first thing to go, and the easiest way back.
   steps:
   - Take ten minutes tonight with no screens and no logistics. Ask what’s been on their mind lately, and share one thing of your own.
   - Think of something you did together when you felt closest. Suggest a small version of it this week.
@@ -99,6 +129,21 @@ en:
 
 tr:
   name: Uzaklaşmak
+  keywords:
+  - uzaklaştık
+  - soğuk
+  - soğudu
+  - mesafeli
+  - ev arkadaşı gibi
+  - iki yabancı
+  - koptuk
+  - eskisi gibi değil
+  - aramızda duvar
+  - bağımız
+  - ilişkide yalnız
+  - soğukluk
+  - ilgisiz
+  - paylaşmıyoruz
   examples:
   - birbirimizden uzaklaştık
   - bana soguk davraniyor
@@ -158,24 +203,38 @@ tr:
   questions:
   - text: Bu uzaklık yavaş yavaş mı oluştu, birden mi?
     quick_replies:
-    - Yavaş yavaş
-    - Birden oldu
+    - text: Yavaş yavaş
+      response: Yavaş uzaklaşma kaçan küçük anlardan doğar; yine küçük anlarla geri döner.
+    - text: Birden oldu
+      response: Ani değişimin genelde bir nedeni olur; bu her zaman ilişki değildir.
   - text: Sence o da bunu hissediyor mu?
     quick_replies:
-    - Bence hissediyor
-    - Farkında değil gibi
+    - text: Bence hissediyor
+      act: affirm
+      response: O zaman ikiniz de ilk adımı ötekinden bekliyor olabilirsiniz.
+    - text: Farkında değil gibi
+      act: deny
+      response: Tek başına fark etmek daha da yalnız hissettirir. Yumuşakça söylemen gerekebilir.
   - text: O sıralar hayatınızda değişen başka bir şey var mıydı?
     quick_replies:
-    - Stresli bir dönemdi
-    - Belirgin bir şey yok
+    - text: Stresli bir dönemdi
+      act: affirm
+      response: Stres insanı içine döndürür; bu da kolayca sevgisizlik sanılır.
+    - text: Belirgin bir şey yok
+      act: deny
+      response: Bazen kimsenin suçu olmadan, yalnızca rutin buna yeter.
   - text: Küçük bir adım attığında nasıl karşılık veriyor?
     quick_replies:
-    - Biraz yumuşuyor
-    - Pek karşılık yok
+    - text: Biraz yumuşuyor
+      response: O küçük yumuşama önemli. Karşıda hâlâ cevap veren biri var.
+    - text: Pek karşılık yok
+      response: Adım atıp karşılık alamamak acıtır. İmalar bunun için fazla sessiz kalıyor olabilir.
   - text: Yakın olduğunuz günlerden en çok neyi özlüyorsun?
     quick_replies:
-    - Uzun sohbetleri
-    - Birlikte gülmeyi
+    - text: Uzun sohbetleri
+      response: Kimse istemeden, gündelik işler bütün sohbetin yerini alabiliyor.
+    - text: Birlikte gülmeyi
+      response: İlk kaybolan çoğu zaman neşedir; en kolay dönüş yolu da odur.
   steps:
   - Bu akşam ekransız, iş güç konuşmadan on dakika ayırın. Bu aralar aklında ne olduğunu sor, sen de bir şey anlat.
   - En yakın olduğunuz dönemde birlikte yaptığınız bir şeyi hatırla. Bu hafta küçük bir benzerini öner.

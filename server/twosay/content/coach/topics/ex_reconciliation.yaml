@@ -6,6 +6,20 @@ trait_tags:
 
 en:
   name: Getting back with an ex
+  keywords:
+  - get back together
+  - want my ex back
+  - win back
+  - second chance
+  - ex wants me back
+  - try again
+  - reconcile
+  - take back
+  - on and off
+  - rekindle
+  - ex reached out
+  - ex texted me
+  - come back
   examples:
   - I want my ex back
   - getting back together
@@ -64,24 +78,40 @@ en:
   questions:
   - text: Is trying again something you both want?
     quick_replies:
-    - I think we both do
-    - Only one of us, so far
+    - text: I think we both do
+      act: affirm
+      response: Then you can afford to go slowly and do it properly.
+    - text: Only one of us, so far
+      act: deny
+      response: It takes two, and that part can’t be argued or earned into being.
   - text: What ended it last time?
     quick_replies:
-    - One big thing
-    - It built up slowly
+    - text: One big thing
+      response: Then that one thing has to be faced, or it will come back with you.
+    - text: It built up slowly
+      response: Slow build-ups are easy to forget when you miss someone.
   - text: Has that really changed since?
     quick_replies:
-    - I believe so
-    - Not really
+    - text: I believe so
+      act: affirm
+      response: Look for it in what’s been done, more than what’s been promised.
+    - text: Not really
+      act: deny
+      response: Then a second try would probably meet the same ending.
   - text: When is the pull strongest?
     quick_replies:
-    - When I’m lonely
-    - Even on good days
+    - text: When I’m lonely
+      response: Then some of it may be about the gap more than the person.
+    - text: Even on good days
+      response: That suggests it’s about them, and not only about being alone.
   - text: If it turned out just as it was before, would you still want it?
     quick_replies:
-    - Yes, I would
-    - It has to be different
+    - text: Yes, I would
+      act: affirm
+      response: Make sure you’re remembering the last months as well as the first.
+    - text: It has to be different
+      act: deny
+      response: Then what you want is a new relationship with the same person.
   steps:
   - Write down why it ended and what is different now. Count only changes you could point to.
   - If contact is welcome, send one clear, low-pressure message and leave the answer to them. Take silence or a no as an answer too.
@@ -96,6 +126,19 @@ en:
 
 tr:
   name: Eski sevgiliyle barışmak
+  keywords:
+  - barışmak
+  - eski sevgilim döndü
+  - geri dönmek
+  - geri kazanmak
+  - ikinci şans
+  - yeniden denemek
+  - tekrar başlamak
+  - geri döner mi
+  - eski sevgilim yazdı
+  - ayrılıp barışıyoruz
+  - tekrar denemek
+  - ex döndü
   examples:
   - eski sevgilimi geri istiyorum
   - exim yazdı
@@ -155,24 +198,40 @@ tr:
   questions:
   - text: Yeniden denemeyi ikiniz de istiyor musunuz?
     quick_replies:
-    - Sanırım ikimiz de
-    - Şimdilik birimiz
+    - text: Sanırım ikimiz de
+      act: affirm
+      response: O zaman acele etmeden, hakkını vererek ilerleyebilirsiniz.
+    - text: Şimdilik birimiz
+      act: deny
+      response: Bunun için iki kişi gerekir; ikna ya da çabayla olacak şey değil.
   - text: Geçen sefer neden bitmişti?
     quick_replies:
-    - Büyük bir olay oldu
-    - Zamanla birikti
+    - text: Büyük bir olay oldu
+      response: O zaman o olayla yüzleşmek gerekir; yoksa sizinle birlikte geri gelir.
+    - text: Zamanla birikti
+      response: İnsan özleyince birikenleri kolay unutuyor.
   - text: O günden beri bu gerçekten değişti mi?
     quick_replies:
-    - Bence değişti
-    - Pek değişmedi
+    - text: Bence değişti
+      act: affirm
+      response: Bunu verilen sözlerde değil, yapılanlarda ara.
+    - text: Pek değişmedi
+      act: deny
+      response: O zaman ikinci deneme de büyük ihtimalle aynı yere varır.
   - text: Dönme isteği en çok ne zaman geliyor?
     quick_replies:
-    - Yalnız hissedince
-    - İyi günlerimde bile
+    - text: Yalnız hissedince
+      response: O zaman bir kısmı kişiden çok boşlukla ilgili olabilir.
+    - text: İyi günlerimde bile
+      response: Bu, meselenin yalnızlık değil, gerçekten o olduğunu düşündürüyor.
   - text: Her şey eskisinin aynısı olsa yine ister miydin?
     quick_replies:
-    - Evet, isterdim
-    - Farklı olması şart
+    - text: Evet, isterdim
+      act: affirm
+      response: İlk ayları olduğu kadar son ayları da hatırladığından emin ol.
+    - text: Farklı olması şart
+      act: deny
+      response: O zaman istediğin, aynı kişiyle yeni bir ilişki.
   steps:
   - Neden bittiğini ve şimdi neyin farklı olduğunu yaz. Yalnızca gözle görülür değişiklikleri say.
   - İletişime açıksa net ve baskısız tek bir mesaj gönder, gerisini ona bırak. Sessizliği de hayırı da yanıt kabul et.

@@ -8,6 +8,19 @@ trait_tags:
 
 en:
   name: Family disapproval
+  keywords:
+  - disapprove
+  - dont approve
+  - parents dont like my partner
+  - wont accept
+  - against our relationship
+  - blessing
+  - parents hate my partner
+  - disown
+  - forbid
+  - family is against
+  - secret from my parents
+  - choose between family
   examples:
   - my parents disapprove
   - they won't accept him
@@ -66,24 +79,37 @@ en:
   questions:
   - text: Whose family is against it?
     quick_replies:
-    - Mine
-    - My partner’s
+    - text: Mine
+      response: That puts you in the middle, between people you love.
+    - text: My partner’s
+      response: It’s painful to be judged by people who may barely know you.
   - text: Is their objection about behaviour, or about things like background?
     quick_replies:
-    - About behaviour
-    - Background or beliefs
+    - text: About behaviour
+      response: That’s worth hearing out once, calmly, even if you end up disagreeing.
+    - text: Background or beliefs
+      response: That isn’t something anyone can fix, or should have to.
   - text: Have they had a real chance to see you together?
     quick_replies:
-    - Yes, they have
-    - Not really
+    - text: Yes, they have
+      act: affirm
+      response: Then more proving probably isn’t the answer.
+    - text: Not really
+      act: deny
+      response: Then they’re objecting to an idea more than to a person.
   - text: How are the two of you holding up under it?
     quick_replies:
-    - We’re a team
-    - It’s straining us
+    - text: We’re a team
+      response: That’s your biggest asset here.
+    - text: It’s straining us
+      response: That’s understandable. Try to keep it as you two facing the problem.
   - text: If they never came round, what would that mean for you?
     quick_replies:
-    - I’d still choose this
-    - I honestly don’t know
+    - text: I’d still choose this
+      response: Knowing that lets you be patient without pleading.
+    - text: I honestly don’t know
+      act: unsure
+      response: That’s an honest answer to a painful question. It can take time.
   steps:
   - If it’s safe to, ask the family for their single biggest worry and just listen. Afterwards, sort real concerns from expectations.
   - Find the relative who is most open, and begin with a short, relaxed meeting.
@@ -98,6 +124,19 @@ en:
 
 tr:
   name: Ailenin onaylamaması
+  keywords:
+  - ailem karşı
+  - ailem istemiyor
+  - ailesi beni istemiyor
+  - onaylamıyor
+  - razı değil
+  - babam vermiyor
+  - kabul etmiyor
+  - rıza
+  - evlatlıktan
+  - karşı çıkıyor
+  - hakkımı helal etmem
+  - ailemi ikna
   examples:
   - ailem istemiyor
   - ailem karsi cikiyor
@@ -157,24 +196,37 @@ tr:
   questions:
   - text: Karşı çıkan kimin ailesi?
     quick_replies:
-    - Benim ailem
-    - Onun ailesi
+    - text: Benim ailem
+      response: Bu seni sevdiğin insanların arasında bırakıyor.
+    - text: Onun ailesi
+      response: Seni belki de pek tanımayan insanların yargılaması acıtır.
   - text: İtirazları davranışlarla mı ilgili, köken ya da koşullarla mı?
     quick_replies:
-    - Davranışlarla
-    - Köken ya da koşullarla
+    - text: Davranışlarla
+      response: Sonunda katılmasan da bunu bir kez sakince dinlemeye değer.
+    - text: Köken ya da koşullarla
+      response: Bu, kimsenin düzeltebileceği ya da düzeltmek zorunda olduğu bir şey değil.
   - text: Sizi birlikte tanıma fırsatları oldu mu?
     quick_replies:
-    - Evet, oldu
-    - Pek olmadı
+    - text: Evet, oldu
+      act: affirm
+      response: O zaman çare kendinizi daha çok kanıtlamak değil.
+    - text: Pek olmadı
+      act: deny
+      response: O zaman bir insana değil, kafalarındaki bir fikre karşı çıkıyorlar.
   - text: Bu durum ikinizin arasını nasıl etkiliyor?
     quick_replies:
-    - Kenetlendik
-    - Bizi yıpratıyor
+    - text: Kenetlendik
+      response: Buradaki en büyük gücünüz bu.
+    - text: Bizi yıpratıyor
+      response: Çok anlaşılır. Sorunun karşısında yan yana durmaya çalışın.
   - text: Hiç razı olmasalar bu senin için ne demek olurdu?
     quick_replies:
-    - Yine onu seçerdim
-    - Gerçekten bilmiyorum
+    - text: Yine onu seçerdim
+      response: Bunu bilmek, yalvarmadan sabretmeni sağlar.
+    - text: Gerçekten bilmiyorum
+      act: unsure
+      response: Zor bir soruya dürüst bir cevap. Zaman alabilir.
   steps:
   - Güvenliyse aileye en büyük kaygılarını sor ve yalnızca dinle. Sonra gerçek endişeleri beklentilerden ayır.
   - Ailede en ılımlı kişiyi bulun ve kısa, rahat bir tanışmayla başlayın.

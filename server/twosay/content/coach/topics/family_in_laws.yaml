@@ -9,6 +9,22 @@ trait_tags:
 
 en:
   name: Family and in-laws
+  keywords:
+  - in laws
+  - mother in law
+  - father in law
+  - sister in law
+  - their mother
+  - their parents
+  - their family
+  - interfering
+  - meddling
+  - mamas boy
+  - family visits
+  - holidays with family
+  - takes their side
+  - relatives
+  - overbearing
   examples:
   - my mother in law
   - in-laws interfering
@@ -67,24 +83,36 @@ en:
   questions:
   - text: Is this mostly about your partner’s family or your own?
     quick_replies:
-    - My partner’s family
-    - My own family
+    - text: My partner’s family
+      response: That’s delicate, because any complaint can sound like an attack on people they love.
+    - text: My own family
+      response: Old roles are strong. It’s hard to be a partner and someone’s child at once.
   - text: Is it more about their time with you, or their say in things?
     quick_replies:
-    - Time and visits
-    - Opinions and interfering
+    - text: Time and visits
+      response: That’s at least something you can count and agree on.
+    - text: Opinions and interfering
+      response: Then it’s about who gets to decide things in your life together.
   - text: Do you and your partner see it the same way?
     quick_replies:
-    - Mostly
-    - Not at all
+    - text: Mostly
+      act: affirm
+      response: That’s half the work done already.
+    - text: Not at all
+      act: deny
+      response: Then the first conversation is between you two, before any relative.
   - text: What happens when one of you tells the family no?
     quick_replies:
-    - It causes upset
-    - We never really do
+    - text: It causes upset
+      response: Upset doesn’t mean the no was wrong. New limits usually get tested.
+    - text: We never really do
+      response: Then they may have no idea there’s a line at all.
   - text: What would help you most?
     quick_replies:
-    - Feeling backed up
-    - Clearer limits
+    - text: Feeling backed up
+      response: Much is bearable when you know your partner is beside you.
+    - text: Clearer limits
+      response: Limits hold best when each of you explains them to your own side.
   steps:
   - Choose one situation you’d like to change and agree on it as a couple first. Whoever’s family it is passes it on, saying we.
   - Before the next visit, agree how long it will last and on a quiet signal for when one of you needs backing.
@@ -99,6 +127,21 @@ en:
 
 tr:
   name: Aileler ve kayınlar
+  keywords:
+  - kaynana
+  - kaynanam
+  - kayınvalide
+  - kayınpeder
+  - görümce
+  - elti
+  - annesi karışıyor
+  - ana kuzusu
+  - annesinin sözünden
+  - ailesi karışıyor
+  - bayramda
+  - akraba
+  - annesinin tarafını
+  - kayın
   examples:
   - kaynanam her şeye karışıyor
   - kayinvalide sorunu
@@ -158,24 +201,36 @@ tr:
   questions:
   - text: Konu daha çok onun ailesi mi, seninki mi?
     quick_replies:
-    - Onun ailesi
-    - Benim ailem
+    - text: Onun ailesi
+      response: Bu hassas; çünkü her şikâyet, sevdiklerine saldırı gibi duyulabiliyor.
+    - text: Benim ailem
+      response: Eski roller güçlüdür. Aynı anda hem eş hem evlat olmak zor.
   - text: Zorlayan şey görüşme sıklığı mı, kararlara karışılması mı?
     quick_replies:
-    - Görüşme sıklığı
-    - Karışılması
+    - text: Görüşme sıklığı
+      response: Bu en azından sayılabilen, üzerinde anlaşılabilen bir şey.
+    - text: Karışılması
+      response: O zaman mesele, ortak hayatınızda kararları kimin verdiği.
   - text: İkiniz bu duruma aynı gözle bakıyor musunuz?
     quick_replies:
-    - Çoğunlukla
-    - Hiç bakmıyoruz
+    - text: Çoğunlukla
+      act: affirm
+      response: O zaman işin yarısı tamam.
+    - text: Hiç bakmıyoruz
+      act: deny
+      response: O zaman ilk konuşma aileyle değil, ikinizin arasında olmalı.
   - text: Biriniz aileye hayır deyince ne oluyor?
     quick_replies:
-    - Kırgınlık çıkıyor
-    - Pek diyemiyoruz
+    - text: Kırgınlık çıkıyor
+      response: Kırgınlık çıkması hayırın yanlış olduğunu göstermez. Yeni sınırlar hep sınanır.
+    - text: Pek diyemiyoruz
+      response: O zaman ortada bir sınır olduğunu bilmiyor olabilirler.
   - text: Sana en çok ne iyi gelirdi?
     quick_replies:
-    - Arkamda durması
-    - Daha net sınırlar
+    - text: Arkamda durması
+      response: Yanında durduğunu bilince pek çok şey daha kolay çekilir.
+    - text: Daha net sınırlar
+      response: Sınırlar, herkes kendi ailesine anlatınca daha iyi tutar.
   steps:
   - Değişmesini istediğin tek bir durumu seç ve önce aranızda anlaşın. Herkes kendi ailesiyle, “biz” diyerek konuşsun.
   - Sıradaki ziyaretten önce ne kadar süreceğini konuşun. Destek isteyen için aranızda küçük bir işaret belirleyin.

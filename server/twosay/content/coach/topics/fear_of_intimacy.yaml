@@ -8,6 +8,21 @@ trait_tags:
 
 en:
   name: Fear of closeness
+  keywords:
+  - afraid to get close
+  - push people away
+  - walls up
+  - vulnerable
+  - vulnerability
+  - avoidant
+  - scared of love
+  - open up
+  - fear of intimacy
+  - sabotage
+  - run when it gets serious
+  - guarded
+  - let anyone in
+  - afraid of getting hurt
   examples:
   - fear of intimacy
   - I push people away
@@ -66,24 +81,38 @@ en:
   questions:
   - text: When do they tend to pull back?
     quick_replies:
-    - After we’ve been close
-    - When feelings come up
+    - text: After we’ve been close
+      response: Then the retreat may be a reaction to how much it meant.
+    - text: When feelings come up
+      response: Feelings may be a language they never got to practise.
   - text: What do you usually do then?
     quick_replies:
-    - I try harder
-    - I back off too
+    - text: I try harder
+      response: That’s natural, but the chasing and the retreating tend to feed each other.
+    - text: I back off too
+      response: That protects you, and leaves you both waiting.
   - text: Do they recognise the pattern themselves?
     quick_replies:
-    - Yes, they’ve said so
-    - Not really
+    - text: Yes, they’ve said so
+      act: affirm
+      response: That awareness gives you something to work with together.
+    - text: Not really
+      act: deny
+      response: Then describing it gently will go further than explaining them to themselves.
   - text: When do they seem most at ease with you?
     quick_replies:
-    - Doing things together
-    - In quiet moments
+    - text: Doing things together
+      response: That may be their way of being close, and a good place for small talks.
+    - text: In quiet moments
+      response: So closeness comes when nothing is being asked of it.
   - text: Is there enough closeness here for you, as things are?
     quick_replies:
-    - Nearly enough
-    - I need more
+    - text: Nearly enough
+      act: affirm
+      response: Then small shifts may be all it takes.
+    - text: I need more
+      act: deny
+      response: That need is legitimate. Patience with them shouldn’t mean erasing it.
   steps:
   - When they share something personal, thank them and let it be enough. Save the follow-up questions for another day.
   - Try talking side by side, on a walk or while cooking. It can feel less exposing than face to face.
@@ -99,6 +128,8 @@ en:
     text: Which of you finds closeness harder?
     self_reply: I do
     partner_reply: My partner does
+    self_pattern: (i|im) (\w+ ){0,2}(push|afraid|scared|run|avoidant|sabotag|panic|cant (open|let)|pull)|my walls
+    partner_pattern: (they|theyre|partner) (\w+ ){0,3}(push|afraid|scared|runs|avoidant|open up|pulls|guarded|let me in)|them walls
   self_role:
     reflections:
     - It’s possible to want closeness and feel like running from it at the same time.
@@ -108,20 +139,30 @@ en:
     questions:
     - text: When is the urge to pull back strongest?
       quick_replies:
-      - When it gets serious
-      - When I feel exposed
+      - text: When it gets serious
+        response: So the alarm rings just when there’s something to lose.
+      - text: When I feel exposed
+        response: Being seen can feel risky even when it goes well.
     - text: What does pulling back look like for you?
       quick_replies:
-      - I go quiet or get busy
-      - I start finding faults
+      - text: I go quiet or get busy
+        response: From outside, that can look like not caring.
+      - text: I start finding faults
+        response: Fault-finding can be fear’s way of building an exit.
     - text: What do you fear might happen if you let someone in?
       quick_replies:
-      - I’d get hurt
-      - I’d lose myself
+      - text: I’d get hurt
+        response: That guard probably had a good reason once.
+      - text: I’d lose myself
+        response: Then closeness with room in it is what to aim for.
     - text: Has there been anyone you felt safe being open with?
       quick_replies:
-      - Yes, someone
-      - Not really
+      - text: Yes, someone
+        act: affirm
+        response: So you can do it. What that person did is a clue to what you need.
+      - text: Not really
+        act: deny
+        response: Then this is new ground, and going slowly makes sense.
     steps:
     - Share one slightly personal thing this week, just a little past comfortable. Notice what actually happens next.
     - When you want to withdraw, say so and name a time you’ll be back in touch.
@@ -132,6 +173,19 @@ en:
 
 tr:
   name: Yakınlık korkusu
+  keywords:
+  - bağlanma korkusu
+  - bağlanmaktan korkuyorum
+  - kaçıngan
+  - yakınlaşınca kaçıyorum
+  - duvar örüyorum
+  - içimi açamıyorum
+  - ciddileşince
+  - kalbimi açmak
+  - ıssız adam
+  - sabote
+  - yakınlıktan korkuyor
+  - bağlanamıyorum
   examples:
   - bağlanma korkusu
   - baglanmaktan korkuyorum
@@ -191,24 +245,38 @@ tr:
   questions:
   - text: En çok ne zaman geri çekiliyor?
     quick_replies:
-    - Yakınlaştıktan sonra
-    - Duygular konuşulunca
+    - text: Yakınlaştıktan sonra
+      response: O zaman geri çekilmesi, yakınlığın ona ne kadar dokunduğundan olabilir.
+    - text: Duygular konuşulunca
+      response: Duygular, hiç pratik yapamadığı bir dil olabilir.
   - text: O zaman sen ne yapıyorsun?
     quick_replies:
-    - Daha çok çabalıyorum
-    - Ben de çekiliyorum
+    - text: Daha çok çabalıyorum
+      response: Çok doğal; ama kovalamakla kaçmak birbirini besliyor.
+    - text: Ben de çekiliyorum
+      response: Bu seni korur ama ikinizi de beklemede bırakır.
   - text: Kendisi bunun farkında mı?
     quick_replies:
-    - Evet, söylüyor
-    - Pek değil
+    - text: Evet, söylüyor
+      act: affirm
+      response: Bu farkındalık, birlikte üzerinde çalışabileceğiniz bir şey.
+    - text: Pek değil
+      act: deny
+      response: O zaman onu çözümlemek yerine gördüğünü yumuşakça anlatmak daha iyi olur.
   - text: Yanında en rahat olduğu anlar hangileri?
     quick_replies:
-    - Birlikte bir şey yaparken
-    - Sakin anlarda
+    - text: Birlikte bir şey yaparken
+      response: Onun yakınlık biçimi bu olabilir; küçük konuşmalar için de iyi bir zaman.
+    - text: Sakin anlarda
+      response: Demek yakınlık, kendisinden bir şey beklenmeyince geliyor.
   - text: Şu anki yakınlık sana yetiyor mu?
     quick_replies:
-    - Yetiyor sayılır
-    - Fazlasına ihtiyacım var
+    - text: Yetiyor sayılır
+      act: affirm
+      response: O zaman küçük değişiklikler yetebilir.
+    - text: Fazlasına ihtiyacım var
+      act: deny
+      response: Bu ihtiyaç haklı. Ona sabır göstermek, onu yok saymak olmamalı.
   steps:
   - Kişisel bir şey anlattığında teşekkür et ve o kadarıyla yetin. Sorularını başka güne sakla.
   - Yürürken ya da yemek yaparken, yan yana konuşmayı dene. Göz göze konuşmaktan daha kolay gelebilir.
@@ -224,6 +292,8 @@ tr:
     text: Yakınlaşmakta daha çok zorlanan hanginiz?
     self_reply: Ben
     partner_reply: O
+    self_pattern: korkuyorum|kaciyorum|oruyorum|acamiyorum|baglanamiyorum|korkum|soguyorum
+    partner_pattern: (korkuyor|kaciyor|oruyor|acmiyor|baglanamiyor|korkusu var|cekiliyor)\b
   self_role:
     reflections:
     - İnsan yakınlığı hem isteyip hem de ondan kaçmak isteyebilir.
@@ -233,20 +303,30 @@ tr:
     questions:
     - text: Uzaklaşma isteği en çok ne zaman geliyor?
       quick_replies:
-      - İş ciddileşince
-      - İçimi açınca
+      - text: İş ciddileşince
+        response: Demek alarm tam kaybedecek bir şey olunca çalıyor.
+      - text: İçimi açınca
+        response: Görülmek, iyi geçse bile riskli gelebilir.
     - text: Geri çekildiğinde ne yapıyorsun?
       quick_replies:
-      - Susuyorum, işe gömülüyorum
-      - Kusur aramaya başlıyorum
+      - text: Susuyorum, işe gömülüyorum
+        response: Dışarıdan bu, umursamamak gibi görünebilir.
+      - text: Kusur aramaya başlıyorum
+        response: Kusur aramak, korkunun çıkış kapısı hazırlaması olabilir.
     - text: Birini içeri alırsan ne olmasından çekiniyorsun?
       quick_replies:
-      - İncinmekten
-      - Kendimi kaybetmekten
+      - text: İncinmekten
+        response: O savunmanın bir zamanlar iyi bir nedeni vardı muhtemelen.
+      - text: Kendimi kaybetmekten
+        response: O zaman hedef, içinde nefes payı olan bir yakınlık.
     - text: Yanında rahatça açılabildiğin biri oldu mu hiç?
       quick_replies:
-      - Evet, oldu
-      - Pek olmadı
+      - text: Evet, oldu
+        act: affirm
+        response: Demek yapabiliyorsun. O kişinin tavrı, neye ihtiyacın olduğunun ipucu.
+      - text: Pek olmadı
+        act: deny
+        response: O zaman bu senin için yeni; yavaş gitmen çok doğal.
     steps:
     - Bu hafta, seni yalnızca biraz zorlayan kişisel bir şey paylaş. Ardından gerçekte ne olduğuna bak.
     - Geri çekilmek istediğinde bunu söyle ve ne zaman haber vereceğini belirt.

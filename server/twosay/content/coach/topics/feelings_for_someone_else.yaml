@@ -8,6 +8,19 @@ trait_tags:
 
 en:
   name: Feelings for someone else
+  keywords:
+  - feelings for someone else
+  - in love with two people
+  - attracted to another
+  - crush on a coworker but
+  - love triangle
+  - torn between
+  - falling for someone else
+  - another man
+  - another woman
+  - married but
+  - have a partner but i like
+  - emotional affair
   examples:
   - torn between two people
   - I like someone else
@@ -66,24 +79,38 @@ en:
   questions:
   - text: How did you come to know?
     quick_replies:
-    - They told me
-    - I sensed it
+    - text: They told me
+      response: That’s painful to hear, though telling you was a form of honesty.
+    - text: I sensed it
+      response: Sensing it without being told leaves you doubting yourself as well.
   - text: Have they said what they want to do?
     quick_replies:
-    - They want to stay
-    - They’re undecided
+    - text: They want to stay
+      act: affirm
+      response: That matters, and you still get to decide what you need.
+    - text: They’re undecided
+      act: deny
+      response: Waiting to be chosen is very hard. You have a say here too.
   - text: Are they still seeing that person around?
     quick_replies:
-    - Yes, regularly
-    - Not any more
+    - text: Yes, regularly
+      act: affirm
+      response: That makes it hard for anything to settle, for either of you.
+    - text: Not any more
+      act: deny
+      response: That gives things room to settle, even if your mind hasn’t yet.
   - text: What’s the hardest part for you?
     quick_replies:
-    - Comparing myself
-    - The uncertainty
+    - text: Comparing myself
+      response: 'It’s an unfair contest: a real, everyday person against a daydream.'
+    - text: The uncertainty
+      response: Not knowing can be harder than either answer.
   - text: What would you need in order to feel chosen?
     quick_replies:
-    - A clear decision
-    - To see it in actions
+    - text: A clear decision
+      response: That’s reasonable to ask for, with a time attached.
+    - text: To see it in actions
+      response: Then tell them which actions, so they aren’t left guessing.
   steps:
   - Ask what they intend to do about the feelings. That will tell you more than details about the other person.
   - Work out what contact with that person you can live with, and say it plainly.
@@ -99,6 +126,8 @@ en:
     text: Who has the feelings for someone else?
     self_reply: I do
     partner_reply: My partner does
+    self_pattern: (i|im|ive) (\w+ ){0,3}(feelings|attracted|crush|falling|fallen|in love|like|thinking about|torn)
+    partner_pattern: (they|theyre|partner) (has|is|admitted|told me|says|likes|loves) (\w+ ){0,3}(feelings|attracted|crush|falling|in love|someone)
   self_role:
     reflections:
     - It can be unsettling to feel something you never went looking for.
@@ -108,20 +137,32 @@ en:
     questions:
     - text: Has it stayed a feeling so far?
       quick_replies:
-      - Yes, only a feeling
-      - It’s gone a bit further
+      - text: Yes, only a feeling
+        act: affirm
+        response: Feelings arrive uninvited. What you feed is the part you choose.
+      - text: It’s gone a bit further
+        act: deny
+        response: Thank you for being straight. It’s easier to choose now than further on.
     - text: How were things in your relationship before this?
       quick_replies:
-      - Pretty good
-      - Something was missing
+      - text: Pretty good
+        response: A crush can happen in a good relationship. It needn’t be a verdict on it.
+      - text: Something was missing
+        response: Then this may be pointing at the gap more than at the person.
     - text: What do you feel around this person that draws you?
       quick_replies:
-      - Noticed
-      - More alive
+      - text: Noticed
+        response: That’s a strong pull, and something you could ask for at home.
+      - text: More alive
+        response: Newness does that, and it’s hard for any long relationship to compete with.
     - text: If they vanished from your life, would you want the relationship you have?
       quick_replies:
-      - Yes, I would
-      - I’d still have doubts
+      - text: Yes, I would
+        act: affirm
+        response: That’s a clear answer to steer by.
+      - text: I’d still have doubts
+        act: deny
+        response: Then those doubts deserve a look on their own.
     steps:
     - Give it three weeks without private messages or time alone with that person. See what the feeling does when it isn’t fed.
     - Write down what this person brings out in you. Pick one of those things to look for in your own life or relationship.
@@ -132,6 +173,17 @@ en:
 
 tr:
   name: Başkasına duyulan hisler
+  keywords:
+  - başkasından hoşlanıyorum
+  - başkasına aşık
+  - iki kişi arasında
+  - sevgilim var ama
+  - evliyim ama
+  - aklım başkasında
+  - başka birine ilgi
+  - başkasına karşı hisler
+  - gönlüm kaydı
+  - etkileniyorum
   examples:
   - başkasından hoşlanıyorum
   - iki kisi arasinda kaldim
@@ -191,24 +243,38 @@ tr:
   questions:
   - text: Bunu nasıl öğrendin?
     quick_replies:
-    - Kendisi söyledi
-    - Ben sezdim
+    - text: Kendisi söyledi
+      response: Duyması acı; yine de söylemesi bir dürüstlük.
+    - text: Ben sezdim
+      response: Söylenmeden sezmek, insanı kendinden de şüphe ettirir.
   - text: Ne yapmak istediğini söyledi mi?
     quick_replies:
-    - Benimle kalmak istiyor
-    - Kararsız
+    - text: Benimle kalmak istiyor
+      act: affirm
+      response: Bu önemli; ama neye ihtiyacın olduğuna yine sen karar verirsin.
+    - text: Kararsız
+      act: deny
+      response: Seçilmeyi beklemek çok zor. Burada senin de söz hakkın var.
   - text: O kişiyi hâlâ görüyor mu?
     quick_replies:
-    - Evet, sık sık
-    - Artık görmüyor
+    - text: Evet, sık sık
+      act: affirm
+      response: Bu, ikiniz için de suların durulmasını zorlaştırır.
+    - text: Artık görmüyor
+      act: deny
+      response: Senin içinde henüz durulmasa da bu, toparlanmaya alan açar.
   - text: Senin için en zor tarafı ne?
     quick_replies:
-    - Kendimi kıyaslamak
-    - Belirsizlik
+    - text: Kendimi kıyaslamak
+      response: 'Adil bir yarış değil: bir yanda gerçek bir insan, öte yanda bir hayal.'
+    - text: Belirsizlik
+      response: Bilmemek, iki cevaptan da zor olabiliyor.
   - text: Seçildiğini hissetmek için neye ihtiyacın var?
     quick_replies:
-    - Net bir karara
-    - Davranışlarında görmeye
+    - text: Net bir karara
+      response: Bunu bir süre belirterek istemen çok makul.
+    - text: Davranışlarında görmeye
+      response: O zaman hangi davranışlar olduğunu söyle ki tahmin etmek zorunda kalmasın.
   steps:
   - Bu hislerle ilgili ne yapmayı düşündüğünü sor. Bu, öteki kişiye dair ayrıntılardan daha çok şey anlatır.
   - O kişiyle ne kadar teması kaldırabileceğini düşün ve açıkça söyle.
@@ -224,6 +290,8 @@ tr:
     text: Başkasına karşı hisleri olan hanginiz?
     self_reply: Ben
     partner_reply: O
+    self_pattern: hoslaniyorum|asik oldum|aklim|etkileniyorum|hissediyorum|kaldim|duyuyorum|gonlum|basladim
+    partner_pattern: (hoslaniyor|asik olmus|akli|hoslandigini|hissediyor|duyuyor)\b
   self_role:
     reflections:
     - Aramadığın bir duygunun içinde kendini bulmak sarsıcı olabilir.
@@ -233,20 +301,32 @@ tr:
     questions:
     - text: Şimdiye kadar yalnızca bir his olarak mı kaldı?
       quick_replies:
-      - Evet, yalnızca his
-      - Biraz ileri gitti
+      - text: Evet, yalnızca his
+        act: affirm
+        response: Hisler davetsiz gelir. Hangisini besleyeceğini ise sen seçersin.
+      - text: Biraz ileri gitti
+        act: deny
+        response: Açık olduğun için sağ ol. Şimdi karar vermek, ileride vermekten kolay.
     - text: Bundan önce ilişkin nasıldı?
       quick_replies:
-      - Gayet iyiydi
-      - Bir şeyler eksikti
+      - text: Gayet iyiydi
+        response: İyi bir ilişkide de başkasından etkilenmek olur. Bu, ilişkiye dair bir hüküm değil.
+      - text: Bir şeyler eksikti
+        response: O zaman bu his, o kişiden çok eksik olanı gösteriyor olabilir.
     - text: O kişinin yanında seni çeken his ne?
       quick_replies:
-      - Fark edilmek
-      - Heyecan
+      - text: Fark edilmek
+        response: Bu güçlü bir çekim; üstelik ilişkinde de isteyebileceğin bir şey.
+      - text: Heyecan
+        response: Yenilik böyle yapar; uzun hiçbir ilişki bununla kolay yarışamaz.
     - text: O kişi hayatından çıksa şimdiki ilişkini ister miydin?
       quick_replies:
-      - Evet, isterdim
-      - Yine tereddüt ederdim
+      - text: Evet, isterdim
+        act: affirm
+        response: Bu, yön gösterecek kadar net bir cevap.
+      - text: Yine tereddüt ederdim
+        act: deny
+        response: O zaman o tereddütlere ayrıca bakmak gerekir.
     steps:
     - Üç hafta o kişiyle özelden yazışma ve baş başa kalma. Beslenmeyince hissin ne olduğuna bak.
     - O kişinin sende neleri uyandırdığını yaz. Birini seçip kendi hayatında ya da ilişkinde ara.

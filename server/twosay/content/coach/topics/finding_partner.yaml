@@ -8,6 +8,21 @@ trait_tags:
 
 en:
   name: Finding someone
+  keywords:
+  - single
+  - find love
+  - find someone
+  - meet someone
+  - meet people
+  - dating apps
+  - never had a partner
+  - forever alone
+  - no matches
+  - tinder
+  - the right person
+  - nobody wants me
+  - start dating again
+  - never been in a relationship
   examples:
   - tired of being single
   - I can't find anyone
@@ -66,24 +81,34 @@ en:
   questions:
   - text: Where does it tend to get stuck?
     quick_replies:
-    - Meeting people at all
-    - Getting past the start
+    - text: Meeting people at all
+      response: Then it’s a matter of opportunity, which says nothing about your worth.
+    - text: Getting past the start
+      response: Most beginnings fizzle for everyone, though it’s hard not to take it personally.
   - text: How do you mostly meet people at the moment?
     quick_replies:
-    - On apps
-    - I don’t, really
+    - text: On apps
+      response: Apps bring a lot of small rejections for each real conversation.
+    - text: I don’t, really
+      response: Then even one new regular place would change your odds.
   - text: How much energy do you have for dating just now?
     quick_replies:
-    - I’m up for it
-    - I’m worn out
+    - text: I’m up for it
+      response: Good. Spend it where you’d enjoy yourself anyway.
+    - text: I’m worn out
+      response: A rest isn’t giving up. Dating goes better when it isn’t a chore.
   - text: What matters most to you in a partner?
     quick_replies:
-    - Kindness and steadiness
-    - A real spark
+    - text: Kindness and steadiness
+      response: Those show slowly, so a quiet first date may deserve a second.
+    - text: A real spark
+      response: Spark matters, and it sometimes takes a few meetings to catch.
   - text: Is the urgency coming from you, or from people around you?
     quick_replies:
-    - Mostly from me
-    - A lot is from others
+    - text: Mostly from me
+      response: It’s a good thing to want, and nothing to be embarrassed by.
+    - text: A lot is from others
+      response: Other people’s timetable is a poor guide to your own life.
   steps:
   - Join one thing where the same people meet every week, and go four times before judging it.
   - Write down three qualities you really need and three you could be flexible about. Use the first list when deciding on a second date.
@@ -98,6 +123,20 @@ en:
 
 tr:
   name: Birini bulmak
+  keywords:
+  - bekar
+  - sevgili bulamıyorum
+  - kimseyi bulamıyorum
+  - doğru insan
+  - hiç sevgilim olmadı
+  - tanışamıyorum
+  - evde kaldım
+  - tinder
+  - sap
+  - kısmet
+  - biriyle tanışmak
+  - yalnızlıktan
+  - eşleşme
   examples:
   - sevgili bulamıyorum
   - yalnizliktan biktim
@@ -157,24 +196,34 @@ tr:
   questions:
   - text: En çok hangi aşamada takılıyorsun?
     quick_replies:
-    - Tanışma aşamasında
-    - Devamını getirmekte
+    - text: Tanışma aşamasında
+      response: O zaman mesele fırsat; senin değerinle ilgisi yok.
+    - text: Devamını getirmekte
+      response: Başlangıçların çoğu herkeste söner; yine de üstüne alınmamak zor.
   - text: Bu aralar insanlarla nasıl tanışıyorsun?
     quick_replies:
-    - Uygulamalardan
-    - Pek tanışmıyorum
+    - text: Uygulamalardan
+      response: Uygulamalarda her gerçek sohbete bir sürü küçük hayal kırıklığı düşüyor.
+    - text: Pek tanışmıyorum
+      response: O zaman düzenli gideceğin tek bir yeni yer bile şansını değiştirir.
   - text: Şu an yeni biriyle tanışmaya ne kadar hevesin var?
     quick_replies:
-    - Hevesim var
-    - Çok yoruldum
+    - text: Hevesim var
+      response: Güzel. O hevesi zaten keyif alacağın yerlere harca.
+    - text: Çok yoruldum
+      response: Ara vermek vazgeçmek değil. Görev gibi olmayınca daha iyi gider.
   - text: Bir insanda senin için en önemlisi ne?
     quick_replies:
-    - İyi ve güvenilir olması
-    - Elektrik almak
+    - text: İyi ve güvenilir olması
+      response: Bunlar yavaş belli olur; sakin geçen ilk buluşma ikinciyi hak edebilir.
+    - text: Elektrik almak
+      response: Elektrik önemli; bazen de birkaç buluşmadan sonra gelir.
   - text: Bu istek daha çok senden mi geliyor, çevrenden mi?
     quick_replies:
-    - Daha çok benden
-    - Çevre baskısı da var
+    - text: Daha çok benden
+      response: Bu güzel bir istek; çekinilecek bir yanı yok.
+    - text: Çevre baskısı da var
+      response: Başkalarının takvimi, senin hayatın için iyi bir rehber değil.
   steps:
   - Aynı insanların her hafta buluştuğu bir kursa ya da gruba katıl. Karar vermeden önce dört kez git.
   - Olmazsa olmaz üç özelliği ve esneyebileceğin üç özelliği yaz. İkinci buluşmaya karar verirken ilk listeye bak.

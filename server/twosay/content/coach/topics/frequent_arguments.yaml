@@ -8,6 +8,22 @@ trait_tags:
 
 en:
   name: Arguing a lot
+  keywords:
+  - argue
+  - arguing
+  - arguments
+  - fight
+  - fighting
+  - fights
+  - bicker
+  - rows
+  - quarrel
+  - same fight
+  - over little things
+  - constantly fighting
+  - disagree
+  - conflict
+  - at each others throats
   examples:
   - we argue constantly
   - always fighting
@@ -66,24 +82,36 @@ en:
   questions:
   - text: Is it usually the same argument, or something new each time?
     quick_replies:
-    - The same one
-    - Always something new
+    - text: The same one
+      response: An argument that keeps returning usually has something underneath that hasn’t been heard.
+    - text: Always something new
+      response: When anything can start it, the tension is usually there before the subject is.
   - text: When are you two most likely to clash?
     quick_replies:
-    - When we’re tired
-    - It can be any time
+    - text: When we’re tired
+      response: Then some of these are about energy, and could simply be postponed.
+    - text: It can be any time
+      response: That unpredictability makes it hard to relax even on good days.
   - text: How do your arguments tend to end?
     quick_replies:
-    - One of us walks off
-    - We make up eventually
+    - text: One of us walks off
+      response: So they stop without finishing, and the next one starts half full.
+    - text: We make up eventually
+      response: Finding your way back is a real strength. The aim is to get there sooner.
   - text: Once things are calm, do you go back over what happened?
     quick_replies:
-    - Sometimes
-    - We just move on
+    - text: Sometimes
+      act: affirm
+      response: Those calmer talks are where things really change.
+    - text: We just move on
+      act: deny
+      response: That brings relief, but leaves the cause in place.
   - text: In the middle of it, what do you most want them to understand?
     quick_replies:
-    - That I’m hurt
-    - That I’m trying
+    - text: That I’m hurt
+      response: Hurt often comes out sounding like anger, so that’s the part they answer.
+    - text: That I’m trying
+      response: It’s painful when effort goes unseen. They may be feeling the same.
   steps:
   - On a calm day, agree on a word that pauses any argument for 30 minutes. Whoever uses it says when you’ll pick things up again.
   - Next time, sum up their point until they agree you’ve got it. Only then make yours.
@@ -98,6 +126,20 @@ en:
 
 tr:
   name: Sık tartışmak
+  keywords:
+  - kavga
+  - kavga ediyoruz
+  - tartışma
+  - tartışıyoruz
+  - didişiyoruz
+  - atışıyoruz
+  - sürekli kavga
+  - kedi köpek
+  - ufak şeylerden
+  - birbirimize giriyoruz
+  - kapışıyoruz
+  - hır gür
+  - incir çekirdeği
   examples:
   - sürekli kavga ediyoruz
   - her gun tartisiyoruz
@@ -157,24 +199,36 @@ tr:
   questions:
   - text: Hep aynı konu mu, yoksa her seferinde başka bir şey mi?
     quick_replies:
-    - Hep aynı konu
-    - Her seferinde başka
+    - text: Hep aynı konu
+      response: Dönüp duran bir tartışmanın altında genelde duyulmamış bir şey olur.
+    - text: Her seferinde başka
+      response: Her şey kavga çıkarabiliyorsa gerginlik konudan önce oradadır.
   - text: En çok hangi zamanlarda ters düşüyorsunuz?
     quick_replies:
-    - Yorgunken
-    - Hiç belli olmuyor
+    - text: Yorgunken
+      response: O zaman bir kısmı yorgunluktan; yalnızca ertelemek bile işe yarayabilir.
+    - text: Hiç belli olmuyor
+      response: Bu belirsizlik, iyi günlerde bile rahatlamayı zorlaştırır.
   - text: Tartışmalarınız genelde nasıl bitiyor?
     quick_replies:
-    - Birimiz çekip gidiyor
-    - Sonunda barışıyoruz
+    - text: Birimiz çekip gidiyor
+      response: Yani bitmeden kesiliyor; bir sonraki de yarı dolu başlıyor.
+    - text: Sonunda barışıyoruz
+      response: Birbirinize dönebilmeniz gerçek bir güç. Hedef, oraya daha erken varmak.
   - text: Ortalık yatışınca olanları konuşuyor musunuz?
     quick_replies:
-    - Bazen
-    - Üstünü kapatıyoruz
+    - text: Bazen
+      act: affirm
+      response: Asıl değişim o sakin konuşmalarda olur.
+    - text: Üstünü kapatıyoruz
+      act: deny
+      response: Bu rahatlatır ama nedeni yerinde bırakır.
   - text: O anda en çok neyi anlamasını istiyorsun?
     quick_replies:
-    - Kırıldığımı
-    - Çabaladığımı
+    - text: Kırıldığımı
+      response: Kırgınlık çoğu zaman öfke gibi çıkar; o da öfkeye cevap verir.
+    - text: Çabaladığımı
+      response: Çabanın görülmemesi acıtır. O da aynısını hissediyor olabilir.
   steps:
   - Sakin bir günde, tartışmayı yarım saat durduracak bir mola sözcüğü seçin. Molayı isteyen, ne zaman devam edeceğinizi de söylesin.
   - Bir dahaki sefere önce onun ne dediğini kendi sözlerinle özetle. Doğru anladığını söyleyince sıra sana gelsin.

@@ -9,6 +9,22 @@ trait_tags:
 
 en:
   name: Friends and your relationship
+  keywords:
+  - their friends
+  - my friends
+  - best friend
+  - female friend
+  - male friend
+  - guy friend
+  - girl best friend
+  - mates
+  - friendship
+  - just friends
+  - friend group
+  - nights out
+  - hangs out with
+  - too close to a friend
+  - work friend
   examples:
   - his female best friend
   - I dislike her friends
@@ -67,24 +83,34 @@ en:
   questions:
   - text: Is this about your partner’s friends or your own?
     quick_replies:
-    - My partner’s friends
-    - My own friends
+    - text: My partner’s friends
+      response: It’s tricky to raise without sounding as if you want them to choose.
+    - text: My own friends
+      response: It’s uncomfortable to feel you’re letting someone down either way.
   - text: Is it one particular person, or a whole group?
     quick_replies:
-    - One person
-    - A group
+    - text: One person
+      response: Then it helps to name the behaviour that’s the problem, more than the person.
+    - text: A group
+      response: Groups have their own pull, and a partner can end up on the edge of one.
   - text: Which matters more here, the time involved or the closeness?
     quick_replies:
-    - The time
-    - The closeness
+    - text: The time
+      response: Time is the easier one, since it can be planned.
+    - text: The closeness
+      response: Then it’s about what stays special to the two of you.
   - text: How does it feel when you’re all together?
     quick_replies:
-    - Mostly comfortable
-    - Tense, or it never happens
+    - text: Mostly comfortable
+      response: That’s reassuring, and suggests a small adjustment could be enough.
+    - text: Tense, or it never happens
+      response: What stays separate is easy to imagine the worst about.
   - text: What would you like to keep just for the two of you?
     quick_replies:
-    - Our private matters
-    - Some of our time
+    - text: Our private matters
+      response: That’s a fair line, and many couples have never said where it is.
+    - text: Some of our time
+      response: Asking for time with someone goes down better than asking for less with others.
   steps:
   - Each list three things that are fine with friends and three that would cross a line. Talk about where the lists differ.
   - Raise one specific behaviour and leave the friend’s character out of it. A small request is easier to agree to.
@@ -99,6 +125,20 @@ en:
 
 tr:
   name: Arkadaşlar ve sınırlar
+  keywords:
+  - arkadaşları
+  - arkadaşlarım
+  - kanka
+  - kankası
+  - yakın arkadaşı
+  - kız kankası
+  - erkek kankası
+  - arkadaş ortamı
+  - arkadaş grubu
+  - sadece arkadaşız
+  - fazla samimi
+  - arkadaşlarıyla takılıyor
+  - karşı cins
   examples:
   - sevgilimin kız kankası
   - arkadaslarini sevmiyorum
@@ -158,24 +198,34 @@ tr:
   questions:
   - text: Konu onun arkadaşları mı, seninkiler mi?
     quick_replies:
-    - Onun arkadaşları
-    - Benim arkadaşlarım
+    - text: Onun arkadaşları
+      response: Seçim yapmasını istiyormuş gibi görünmeden bunu açmak zor.
+    - text: Benim arkadaşlarım
+      response: Ne yapsan birini kırıyormuş gibi hissetmek rahatsız edici.
   - text: Belli bir kişi mi, yoksa bütün grup mu?
     quick_replies:
-    - Tek bir kişi
-    - Bütün grup
+    - text: Tek bir kişi
+      response: O zaman kişiyi değil, sorun olan davranışı konuşmak daha iyi olur.
+    - text: Bütün grup
+      response: Grupların kendi çekimi vardır; biriniz kenarda kalabilir.
   - text: Asıl mesele ayrılan zaman mı, samimiyetin derecesi mi?
     quick_replies:
-    - Ayrılan zaman
-    - Samimiyet
+    - text: Ayrılan zaman
+      response: Zaman daha kolay olanı; planlanabilir.
+    - text: Samimiyet
+      response: O zaman mesele, neyin yalnızca size özel kaldığı.
   - text: Hep birlikteyken ortam nasıl oluyor?
     quick_replies:
-    - Genelde rahat
-    - Gergin ya da buluşmuyoruz
+    - text: Genelde rahat
+      response: Bu rahatlatıcı; küçük bir ayar yetebilir.
+    - text: Gergin ya da buluşmuyoruz
+      response: Ayrı kalan şey hakkında en kötüsünü düşünmek kolaydır.
   - text: Neyin yalnızca ikinize kalmasını isterdin?
     quick_replies:
-    - Özel konularımızın
-    - Biraz vaktimizin
+    - text: Özel konularımızın
+      response: Bu makul bir çizgi; çoğu çift yerini hiç konuşmamıştır.
+    - text: Biraz vaktimizin
+      response: Birlikte vakit istemek, başkalarıyla daha az vakit istemekten daha iyi karşılanır.
   steps:
   - Arkadaşlarla olur dediğiniz ve olmaz dediğiniz üçer şeyi ayrı ayrı yazın. Farklı çıkanları konuşun.
   - Arkadaşın kişiliğini değil, tek bir davranışı konuş. Küçük bir ricada anlaşmak daha kolaydır.

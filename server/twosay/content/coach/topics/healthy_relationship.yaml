@@ -9,6 +9,20 @@ trait_tags:
 
 en:
   name: Growing stronger together
+  keywords:
+  - healthy relationship
+  - stronger
+  - improve our relationship
+  - better partner
+  - keep it strong
+  - make it last
+  - good habits
+  - things are good
+  - grow together
+  - relationship tips
+  - happy together
+  - secret to
+  - closer
   examples:
   - healthy relationship tips
   - making love last
@@ -67,24 +81,36 @@ en:
   questions:
   - text: What already works well between you?
     quick_replies:
-    - We talk easily
-    - We have fun
+    - text: We talk easily
+      response: That’s the thing that makes every other thing fixable.
+    - text: We have fun
+      response: Fun carries couples through more than it gets credit for.
   - text: What would you like a little more of?
     quick_replies:
-    - Deeper conversations
-    - New experiences
+    - text: Deeper conversations
+      response: Those mostly need one good question and no hurry.
+    - text: New experiences
+      response: Doing something new lets you see each other fresh.
   - text: How often do you tell each other what you appreciate?
     quick_replies:
-    - Most days
-    - Not often enough
+    - text: Most days
+      act: affirm
+      response: Keep that. It’s among the best habits a couple can have.
+    - text: Not often enough
+      act: deny
+      response: It’s easy to think it and forget to say it.
   - text: After a bad moment, how do you find your way back?
     quick_replies:
-    - We talk it over
-    - A joke or a hug
+    - text: We talk it over
+      response: That keeps small things from piling up.
+    - text: A joke or a hug
+      response: That works well, as long as the big things still get words.
   - text: What would you love to be able to say about you two in ten years?
     quick_replies:
-    - We’re still best friends
-    - We kept growing
+    - text: We’re still best friends
+      response: Friendship is kept up in small daily ways, so you can start on that now.
+    - text: We kept growing
+      response: Then staying curious about each other is the habit to keep.
   steps:
   - 'Try a ten-minute weekly check-in: one thing you loved, one that was hard and one you need next week.'
   - Thank your partner for one specific thing each day this week, especially something you usually take as given.
@@ -99,6 +125,18 @@ en:
 
 tr:
   name: İlişkiyi güçlendirmek
+  keywords:
+  - sağlıklı ilişki
+  - güçlendirmek
+  - ilişkimizi geliştirmek
+  - daha iyi bir sevgili
+  - mutlu ilişki
+  - uzun ömürlü
+  - sırrı
+  - iyi gidiyor
+  - daha da iyi
+  - ilişki tavsiyesi
+  - sorunumuz yok
   examples:
   - sağlıklı ilişki nasıl olur
   - iliskimizi guclendirmek istiyorum
@@ -158,24 +196,36 @@ tr:
   questions:
   - text: Aranızda zaten iyi giden ne var?
     quick_replies:
-    - Rahat konuşuyoruz
-    - Birlikte eğleniyoruz
+    - text: Rahat konuşuyoruz
+      response: Diğer her şeyi çözülebilir kılan tam da bu.
+    - text: Birlikte eğleniyoruz
+      response: Birlikte eğlenmek, çiftleri sanıldığından çok daha fazla taşır.
   - text: Neyin biraz daha fazla olmasını isterdin?
     quick_replies:
-    - Derin sohbetlerin
-    - Yeni deneyimlerin
+    - text: Derin sohbetlerin
+      response: Bunun için çoğu zaman iyi bir soru ve biraz vakit yeter.
+    - text: Yeni deneyimlerin
+      response: Yeni bir şey yapmak, birbirinizi yeniden görmenizi sağlar.
   - text: Birbirinizde sevdiğiniz şeyleri ne sıklıkla söylüyorsunuz?
     quick_replies:
-    - Çoğu gün
-    - Yeterince değil
+    - text: Çoğu gün
+      act: affirm
+      response: Bunu sürdürün. Bir çiftin en iyi alışkanlıklarından biri.
+    - text: Yeterince değil
+      act: deny
+      response: İnsan aklından geçiriyor ama söylemeyi unutuyor.
   - text: Tatsız bir andan sonra nasıl toparlanıyorsunuz?
     quick_replies:
-    - Konuşarak
-    - Şakayla ya da sarılarak
+    - text: Konuşarak
+      response: Bu, küçük şeylerin birikmesini önler.
+    - text: Şakayla ya da sarılarak
+      response: Büyük konular yine konuşulduğu sürece bu çok iyi işler.
   - text: On yıl sonra ikiniz için ne diyebilmek isterdin?
     quick_replies:
-    - Hâlâ en iyi dostuz
-    - Birlikte büyüdük
+    - text: Hâlâ en iyi dostuz
+      response: Dostluk küçük gündelik şeylerle sürer; bugünden başlayabilirsiniz.
+    - text: Birlikte büyüdük
+      response: O zaman korunacak alışkanlık, birbirinizi merak etmek.
   steps:
   - 'Haftada bir on dakika konuşun: hoşunuza giden bir şey, zor gelen bir şey ve gelecek hafta için bir istek.'
   - Bu hafta her gün somut bir şey için teşekkür et, özellikle de alıştığın için görmez olduklarına.

@@ -6,6 +6,25 @@ trait_tags:
 
 en:
   name: Identity and orientation
+  keywords:
+  - gay
+  - lesbian
+  - bisexual
+  - bi
+  - transgender
+  - trans
+  - queer
+  - asexual
+  - nonbinary
+  - sexuality
+  - orientation
+  - come out
+  - coming out
+  - gender
+  - same sex
+  - closet
+  - questioning
+  - crossdress
   examples:
   - am I gay
   - I think I'm bisexual
@@ -64,24 +83,36 @@ en:
   questions:
   - text: Is this about your own identity or your partner’s?
     quick_replies:
-    - My own
-    - My partner’s
+    - text: My own
+      response: Thank you for trusting me with it. You set the pace, and no label is required.
+    - text: My partner’s
+      response: You can support them and have feelings of your own about it.
   - text: Is it a new question, or one that’s been there a while?
     quick_replies:
-    - Fairly new
-    - A long while
+    - text: Fairly new
+      response: Then nothing needs deciding yet.
+    - text: A long while
+      response: That’s a long time to hold something so personal.
   - text: Is there anyone you can safely talk to about it?
     quick_replies:
-    - Yes, someone
-    - Not yet
+    - text: Yes, someone
+      act: affirm
+      response: I’m glad. One safe person makes a great difference.
+    - text: Not yet
+      act: deny
+      response: It’s wise to choose carefully. Safety comes before telling anyone.
   - text: What feels biggest at the moment?
     quick_replies:
-    - Understanding it
-    - How others will react
+    - text: Understanding it
+      response: Understanding tends to come gradually, and it’s fine to be unsure meanwhile.
+    - text: How others will react
+      response: That worry is real, and nobody is owed this before the time is right.
   - text: What do you most hope to hold on to?
     quick_replies:
-    - Being true to myself
-    - The bond we have
+    - text: Being true to myself
+      response: That’s a sound thing to steer by.
+    - text: The bond we have
+      response: Care for each other can last through a lot of change.
   steps:
   - Write down what you know, what you’re unsure of and what needn’t be decided yet. Keep it somewhere private.
   - Look for an LGBTQ+ support service or an affirming counsellor. Many welcome partners and people who are still questioning.
@@ -96,6 +127,21 @@ en:
 
 tr:
   name: Kimlik ve yönelim
+  keywords:
+  - eşcinsel
+  - gey
+  - gay
+  - lezbiyen
+  - biseksüel
+  - trans
+  - aseksüel
+  - cinsel yönelim
+  - yönelimim
+  - cinsiyet kimliği
+  - hemcins
+  - kuir
+  - lgbt
+  - kimliğimi
   examples:
   - eşcinsel miyim
   - biseksuel olabilirim
@@ -155,24 +201,36 @@ tr:
   questions:
   - text: Konu senin kimliğin mi, onunki mi?
     quick_replies:
-    - Benim kimliğim
-    - Onun kimliği
+    - text: Benim kimliğim
+      response: Paylaştığın için sağ ol. Hızı sen belirlersin; bir ad koyman da gerekmiyor.
+    - text: Onun kimliği
+      response: Hem ona destek olabilir hem de kendi duygularını yaşayabilirsin.
   - text: Bu yeni bir soru mu, bir süredir var mı?
     quick_replies:
-    - Yeni sayılır
-    - Uzun zamandır var
+    - text: Yeni sayılır
+      response: O zaman henüz hiçbir şeye karar vermek gerekmiyor.
+    - text: Uzun zamandır var
+      response: Bu kadar kişisel bir şeyi taşımak için uzun bir süre.
   - text: Bunu güvenle konuşabileceğin biri var mı?
     quick_replies:
-    - Evet, var
-    - Henüz yok
+    - text: Evet, var
+      act: affirm
+      response: Buna sevindim. Güvenli tek bir kişi çok şey değiştirir.
+    - text: Henüz yok
+      act: deny
+      response: Dikkatli seçmen doğru. Güvenlik, anlatmaktan önce gelir.
   - text: Şu an en büyük gelen hangisi?
     quick_replies:
-    - Anlamaya çalışmak
-    - Çevrenin tepkisi
+    - text: Anlamaya çalışmak
+      response: Anlamak zamanla olur; o arada emin olmamak da olağan.
+    - text: Çevrenin tepkisi
+      response: Bu kaygı gerçek; zamanı gelmeden kimseye açıklama borcu yok.
   - text: En çok neyi korumak istiyorsun?
     quick_replies:
-    - Kendim olabilmeyi
-    - Aramızdaki bağı
+    - text: Kendim olabilmeyi
+      response: Bu, yol gösterecek sağlam bir şey.
+    - text: Aramızdaki bağı
+      response: Birbirinize verdiğiniz değer pek çok değişime dayanabilir.
   steps:
   - Bildiklerini, emin olmadıklarını ve henüz karar gerektirmeyenleri yaz. Kimsenin görmeyeceği bir yerde sakla.
   - LGBTİ+ alanında deneyimli, yargılamayan bir danışman ara. Çoğu, sorgulayanlarla ve partnerleriyle de çalışır.

@@ -9,6 +9,21 @@ trait_tags:
 
 en:
   name: After cheating
+  keywords:
+  - cheated
+  - cheated on me
+  - affair
+  - unfaithful
+  - infidelity
+  - slept with someone else
+  - betrayal
+  - caught them cheating
+  - after the affair
+  - one night stand
+  - kissed someone else
+  - mistress
+  - i cheated
+  - trust after cheating
   examples:
   - he cheated on me
   - I cheated
@@ -67,24 +82,36 @@ en:
   questions:
   - text: When did you find out?
     quick_replies:
-    - Very recently
-    - Some time ago
+    - text: Very recently
+      response: Then you may still be in shock. No big decision has to be made this week.
+    - text: Some time ago
+      response: It’s normal for it to still hurt. This doesn’t heal on a schedule.
   - text: How have they been since it came out?
     quick_replies:
-    - Truly sorry
-    - Defensive
+    - text: Truly sorry
+      response: Remorse makes repair possible. It doesn’t oblige you to anything.
+    - text: Defensive
+      response: That makes it much harder. Healing needs them to own it without excuses.
   - text: As far as you know, has it completely ended?
     quick_replies:
-    - Yes, it has
-    - I can’t be sure
+    - text: Yes, it has
+      act: affirm
+      response: That’s the ground anything else would have to stand on.
+    - text: I can’t be sure
+      act: deny
+      response: It’s hard to heal from something you can’t be sure is over.
   - text: Which part hurts most right now?
     quick_replies:
-    - That it happened
-    - Being deceived
+    - text: That it happened
+      response: That was their choice, and it isn’t a measure of you.
+    - text: Being deceived
+      response: The lying often goes deepest, because it makes you doubt your own memory.
   - text: If nobody were rushing you, what would you want?
     quick_replies:
-    - To try to rebuild
-    - Time to think
+    - text: To try to rebuild
+      response: Wanting that isn’t weakness, and you can change your mind along the way.
+    - text: Time to think
+      response: You can have that. Not deciding yet is a real choice.
   steps:
   - Give yourself a few weeks in which you don’t have to decide anything. Tell one steady person who won’t push you either way.
   - Write down your questions and wait a day. Ask the ones that would help you understand, and think twice about details you can’t unhear.
@@ -100,6 +127,8 @@ en:
     text: So I respond to the right thing, who was unfaithful?
     self_reply: It was me
     partner_reply: It was my partner
+    self_pattern: (i|ive) (have )?(cheated|had an affair|slept with|kissed|was unfaithful|been cheating)|my affair
+    partner_pattern: (they|partner) (\w+ ){0,2}(cheated|cheating|affair|slept with|kissed|unfaithful)|cheat\w+ on me|(was|been|got) cheated|them (affair|cheating)|caught (them|my)
   self_role:
     reflections:
     - It takes something to say that plainly.
@@ -109,20 +138,33 @@ en:
     questions:
     - text: Does your partner know?
       quick_replies:
-      - Yes, they know
-      - Not yet
+      - text: Yes, they know
+        act: affirm
+        response: Then what counts now is staying steady while they hurt.
+      - text: Not yet
+        act: deny
+        response: That’s a heavy thing to hold, and finding out another way usually hurts more.
     - text: Has it completely ended with the other person?
       quick_replies:
-      - Yes, completely
-      - Not entirely
+      - text: Yes, completely
+        act: affirm
+        response: That’s the necessary first step.
+      - text: Not entirely
+        act: deny
+        response: Then that comes first. Nothing can mend while it’s still open.
     - text: Looking back, what were you reaching for?
       quick_replies:
-      - Feeling wanted
-      - An escape
+      - text: Feeling wanted
+        response: That’s worth understanding, as an explanation and not an excuse.
+      - text: An escape
+        response: Then whatever you were escaping is still there to be faced.
     - text: Setting guilt aside, what do you want now?
       quick_replies:
-      - To repair things
-      - I’m still working it out
+      - text: To repair things
+        response: Then it will be at their pace, through many small proofs.
+      - text: I’m still working it out
+        act: unsure
+        response: Be honest about that, and promise only what you’re sure of.
     steps:
     - Write an honest account of what happened with no sentence that blames your partner. Truth that comes out in pieces tends to hurt afresh each time.
     - If you want to repair things, end the other involvement clearly. If there was any sexual health risk, get tested and make sure your partner can too.
@@ -133,6 +175,21 @@ en:
 
 tr:
   name: Aldatma sonrası
+  keywords:
+  - aldattı
+  - aldatıldım
+  - aldattım
+  - ihanet
+  - aldatmış
+  - yakaladım
+  - başkasıyla yatmış
+  - aldatma sonrası
+  - itiraf etti
+  - boynuz
+  - kaçamak
+  - metres
+  - aldattığını öğrendim
+  - sadakatsizlik
   examples:
   - aldatıldım
   - beni aldatti
@@ -192,24 +249,36 @@ tr:
   questions:
   - text: Ne zaman öğrendin?
     quick_replies:
-    - Daha çok yeni
-    - Bir süre oldu
+    - text: Daha çok yeni
+      response: O zaman hâlâ şokta olabilirsin. Bu hafta büyük bir karar vermen gerekmiyor.
+    - text: Bir süre oldu
+      response: Hâlâ acıması normal. Bu, takvime göre iyileşmiyor.
   - text: Ortaya çıktığından beri nasıl davranıyor?
     quick_replies:
-    - Gerçekten pişman
-    - Kendini savunuyor
+    - text: Gerçekten pişman
+      response: Pişmanlık onarımı mümkün kılar ama seni hiçbir şeye mecbur etmez.
+    - text: Kendini savunuyor
+      response: Bu işi çok zorlaştırır. İyileşmek için bahanesiz sahiplenmesi gerekir.
   - text: Bildiğin kadarıyla o kişiyle tamamen bitti mi?
     quick_replies:
-    - Evet, bitti
-    - Emin olamıyorum
+    - text: Evet, bitti
+      act: affirm
+      response: Başka her şey ancak bu zeminin üstüne kurulabilir.
+    - text: Emin olamıyorum
+      act: deny
+      response: Bittiğinden emin olamadığın bir şeyin yarası zor kapanır.
   - text: Şu an canını en çok hangisi yakıyor?
     quick_replies:
-    - Bunu yapmış olması
-    - Kandırılmış olmak
+    - text: Bunu yapmış olması
+      response: Bu onun seçimiydi; senin değerinin ölçüsü değil.
+    - text: Kandırılmış olmak
+      response: En derine çoğu zaman yalan işler; çünkü insanı kendi anılarından şüphe ettirir.
   - text: Kimse seni acele ettirmese ne isterdin?
     quick_replies:
-    - Yeniden denemek
-    - Düşünmek için zaman
+    - text: Yeniden denemek
+      response: Bunu istemek zayıflık değil; yolda fikrini de değiştirebilirsin.
+    - text: Düşünmek için zaman
+      response: Bu senin hakkın. Şimdilik karar vermemek de bir karar.
   steps:
   - Kendine hiçbir karar vermek zorunda olmadığın birkaç hafta tanı. Olanları, seni bir yöne itmeyecek birine anlat.
   - Sorularını yaz ve bir gün beklet. Anlamana yardım edecek olanları sor; aklından çıkmayacak ayrıntılar için iki kez düşün.
@@ -225,6 +294,8 @@ tr:
     text: Doğru anlamak için soruyorum, aldatan hanginizdi?
     self_reply: Bendim
     partner_reply: Oydu
+    self_pattern: aldattim|ihanet ettim|yattim|opustum|birlikte oldum
+    partner_pattern: aldatti\b|aldatildi|aldatmis|yakaladim|ihanet etti\b|aldattigini|yatmis|aldatiyormus
   self_role:
     reflections:
     - Bunu açıkça söylemek kolay değil.
@@ -234,20 +305,33 @@ tr:
     questions:
     - text: Onun bundan haberi var mı?
       quick_replies:
-      - Evet, biliyor
-      - Henüz yok
+      - text: Evet, biliyor
+        act: affirm
+        response: O zaman şimdi önemli olan, o acı çekerken kaçmadan durabilmen.
+      - text: Henüz yok
+        act: deny
+        response: Bunu taşımak ağır; başka yoldan öğrenmek de genelde daha çok acıtır.
     - text: Diğer kişiyle tamamen bitti mi?
       quick_replies:
-      - Evet, tamamen
-      - Tam sayılmaz
+      - text: Evet, tamamen
+        act: affirm
+        response: Gereken ilk adım buydu.
+      - text: Tam sayılmaz
+        act: deny
+        response: O zaman önce bu geliyor. O kapı açıkken hiçbir şey onarılmaz.
     - text: Geriye bakınca, aradığın neydi sence?
       quick_replies:
-      - İstendiğimi hissetmek
-      - Bir kaçış
+      - text: İstendiğimi hissetmek
+        response: Bunu bahane olarak değil, açıklama olarak anlamaya değer.
+      - text: Bir kaçış
+        response: O zaman kaçtığın şey hâlâ orada, yüzleşilmeyi bekliyor.
     - text: Suçluluğu bir an kenara koysan, şimdi ne istiyorsun?
       quick_replies:
-      - İlişkimi onarmak
-      - Henüz çözemedim
+      - text: İlişkimi onarmak
+        response: O zaman bu onun hızında, pek çok küçük kanıtla olacak.
+      - text: Henüz çözemedim
+        act: unsure
+        response: Bu konuda dürüst ol; yalnızca emin olduğun şeye söz ver.
     steps:
     - Olanları, onu suçlayan tek bir cümle kurmadan dürüstçe yaz. Parça parça ortaya çıkan gerçek her seferinde yeniden yaralar.
     - Onarmak istiyorsan diğer kişiyle bağını açıkça bitir. Cinsel sağlık riski olduysa test yaptır, onun da yaptırabilmesini sağla.

@@ -9,6 +9,18 @@ trait_tags:
 
 en:
   name: Jealousy
+  keywords:
+  - jealous
+  - jealousy
+  - possessive
+  - envy
+  - envious
+  - accuses me of flirting
+  - looks at other women
+  - other guys
+  - other girls
+  - territorial
+  - threatened by
   examples:
   - I'm so jealous
   - jealous boyfriend
@@ -67,24 +79,38 @@ en:
   questions:
   - text: When does their jealousy tend to show up?
     quick_replies:
-    - Around one person
-    - In all sorts of situations
+    - text: Around one person
+      response: Then there’s one specific worry, and those are easier to talk through.
+    - text: In all sorts of situations
+      response: Then it’s probably about their own fear more than anything you do.
   - text: How do you usually respond when it does?
     quick_replies:
-    - I explain and reassure
-    - I get annoyed
+    - text: I explain and reassure
+      response: That’s kind, but if it never lasts, more explaining won’t be the cure.
+    - text: I get annoyed
+      response: Being doubted is irritating, though they may read the irritation as a sign.
   - text: Have you started giving things up to keep the peace?
     quick_replies:
-    - Yes, a few things
-    - No, not really
+    - text: Yes, a few things
+      act: affirm
+      response: Notice that. Shrinking your life calms jealousy only briefly.
+    - text: No, not really
+      act: deny
+      response: Good. Keeping your own life is healthy for you both.
   - text: On a calm day, can they talk about the worry underneath?
     quick_replies:
-    - Sometimes
-    - They say it’s my fault
+    - text: Sometimes
+      act: affirm
+      response: Those are the conversations that can change it.
+    - text: They say it’s my fault
+      act: deny
+      response: Their feeling is theirs to work on. You can help without taking the blame.
   - text: What would being trusted look like in an ordinary week?
     quick_replies:
-    - Fewer questions
-    - Going out without guilt
+    - text: Fewer questions
+      response: You’d like to share your day, not account for it.
+    - text: Going out without guilt
+      response: That’s an ordinary thing to want, and fair to ask for.
   steps:
   - Pick a calm moment and ask what they fear when the jealousy hits. Hear the whole answer before explaining your side.
   - Choose one reassurance you’re glad to give and one thing you won’t give up. Tell them both in the same conversation.
@@ -100,6 +126,8 @@ en:
     text: So I don’t get this backwards, who tends to feel the jealousy?
     self_reply: Mostly me
     partner_reply: Mostly my partner
+    self_pattern: (i|im) (?!think|hate|know)(\w+ ){0,3}(jealous|possessive|envious)|my (own )?jealousy|makes me (\w+ )?jealous|stop being (\w+ )?jealous
+    partner_pattern: (they|theyre|partner) (?!makes)(\w+ ){0,2}(jealous|possessive)|(them|partners) jealousy|jealous partner|accuses me
   self_role:
     reflections:
     - Jealousy can hit hard even when part of you sees things quite calmly.
@@ -109,20 +137,30 @@ en:
     questions:
     - text: What tends to set it off?
       quick_replies:
-      - One particular person
-      - All sorts of things
+      - text: One particular person
+        response: It may help to ask what you imagine they have that you don’t.
+      - text: All sorts of things
+        response: Then it’s likely coming from inside more than from any one situation.
     - text: What do you usually do when it hits?
       quick_replies:
-      - Ask lots of questions
-      - Go quiet and stew
+      - text: Ask lots of questions
+        response: Answers soothe it briefly, and then it wants more.
+      - text: Go quiet and stew
+        response: They probably feel the chill without knowing the cause.
     - text: Once it passes, does the worry still seem to fit the facts?
       quick_replies:
-      - Usually not
-      - Sometimes it does
+      - text: Usually not
+        act: deny
+        response: 'That’s useful to remember in the moment: it passes, and looks different afterwards.'
+      - text: Sometimes it does
+        act: affirm
+        response: Then that part deserves a calm conversation of its own.
     - text: What’s the fear underneath, if you had to name it?
       quick_replies:
-      - Being replaced
-      - Not being enough
+      - text: Being replaced
+        response: That fear is much easier for a partner to comfort than an accusation.
+      - text: Not being enough
+        response: That’s a tender one, and no amount of checking can answer it.
     steps:
     - When it next hits, wait 20 minutes before you ask or text. Write down what you saw and, separately, what you imagined.
     - Ask for something that brings you closer, like a hug or an evening together, in place of an account of who was there.
@@ -133,6 +171,16 @@ en:
 
 tr:
   name: Kıskançlık
+  keywords:
+  - kıskanç
+  - kıskançlık
+  - kıskanıyorum
+  - kıskanıyor
+  - kıskandırmak
+  - sahiplenici
+  - başka kızlara bakıyor
+  - paylaşamıyorum
+  - kıskançlık krizi
   examples:
   - çok kıskancım
   - sevgilim asiri kiskanc
@@ -192,24 +240,38 @@ tr:
   questions:
   - text: Kıskançlığı en çok ne zaman ortaya çıkıyor?
     quick_replies:
-    - Belli biri olunca
-    - Hemen her durumda
+    - text: Belli biri olunca
+      response: O zaman belli bir kaygı var; böylesini konuşmak daha kolay.
+    - text: Hemen her durumda
+      response: O zaman mesele senin yaptıklarından çok onun korkusu olabilir.
   - text: O anlarda sen genelde ne yapıyorsun?
     quick_replies:
-    - Açıklama yapıyorum
-    - Sinirleniyorum
+    - text: Açıklama yapıyorum
+      response: İyi niyetlisin; ama etkisi sürmüyorsa çare daha çok açıklamak değil.
+    - text: Sinirleniyorum
+      response: Şüphe edilmek sinir bozar; yalnız o, sinirini bir işaret sanabilir.
   - text: Tatsızlık çıkmasın diye vazgeçtiğin şeyler oldu mu?
     quick_replies:
-    - Evet, oldu
-    - Pek olmadı
+    - text: Evet, oldu
+      act: affirm
+      response: Buna dikkat et. Hayatını daraltmak kıskançlığı ancak kısa süre yatıştırır.
+    - text: Pek olmadı
+      act: deny
+      response: İyi. Kendi hayatını koruman ikinize de iyi gelir.
   - text: Sakin bir gününde asıl kaygısını konuşabiliyor mu?
     quick_replies:
-    - Bazen
-    - Suçu bende buluyor
+    - text: Bazen
+      act: affirm
+      response: Bunu değiştirebilecek olan o konuşmalar.
+    - text: Suçu bende buluyor
+      act: deny
+      response: Duygusu onun sorumluluğu. Suçu üstlenmeden de destek olabilirsin.
   - text: Sana güvendiğini günlük hayatta nereden anlardın?
     quick_replies:
-    - Daha az soru sorardı
-    - Rahatça dışarı çıkardım
+    - text: Daha az soru sorardı
+      response: Gününün hesabını vermek değil, gününü paylaşmak istiyorsun.
+    - text: Rahatça dışarı çıkardım
+      response: Bu çok olağan bir istek; istemek de hakkın.
   steps:
   - Sakin bir anda, kıskandığında aklından ne geçtiğini sor. Kendini anlatmadan önce sonuna kadar dinle.
   - İçini rahatlatmak için seve seve yapacağın bir şeyi ve vazgeçmeyeceğin bir şeyi seç. İkisini aynı konuşmada söyle.
@@ -225,6 +287,8 @@ tr:
     text: Yanlış anlamayayım, kıskanan daha çok hanginiz?
     self_reply: Daha çok ben
     partner_reply: Daha çok o
+    self_pattern: kiskaniyorum|kiskancim|kiskancligim|kiskandim
+    partner_pattern: kiskaniyor\b|sevgilim (\w+ ){0,2}kiskanc\b|kiskancligi(ndan)?\b|kiskandi\b
   self_role:
     reflections:
     - Mantığın başka şey söylese de kıskançlık insanı bir anda sarabiliyor.
@@ -234,20 +298,30 @@ tr:
     questions:
     - text: Seni en çok ne tetikliyor?
       quick_replies:
-      - Belli bir kişi
-      - Pek çok şey
+      - text: Belli bir kişi
+        response: O kişide olup sende olmadığını sandığın şeye bakmak işe yarayabilir.
+      - text: Pek çok şey
+        response: O zaman tek bir durumdan çok içeriden geliyor olabilir.
     - text: O an genelde ne yapıyorsun?
       quick_replies:
-      - Soru yağdırıyorum
-      - İçime atıyorum
+      - text: Soru yağdırıyorum
+        response: Cevaplar kısa süre rahatlatır, sonra o his daha fazlasını ister.
+      - text: İçime atıyorum
+        response: O büyük ihtimalle soğukluğu hissediyor ama nedenini bilmiyor.
     - text: Sakinleşince kaygın hâlâ yerinde görünüyor mu?
       quick_replies:
-      - Genelde hayır
-      - Bazen evet
+      - text: Genelde hayır
+        act: deny
+        response: 'Bunu o an hatırlamak işe yarar: geçiyor ve sonra başka görünüyor.'
+      - text: Bazen evet
+        act: affirm
+        response: O zaman o kısım, ayrı ve sakin bir konuşmayı hak ediyor.
     - text: Altındaki korkuya bir ad versen ne derdin?
       quick_replies:
-      - Yerimin dolması
-      - Yetememek
+      - text: Yerimin dolması
+        response: Bu korkuyu teselli etmek, bir suçlamaya cevap vermekten çok daha kolay.
+      - text: Yetememek
+        response: Bu hassas bir yer; ne kadar kontrol etsen de cevabı orada bulamazsın.
     steps:
     - Bir dahaki sefere sormadan ya da yazmadan önce 20 dakika bekle. Gördüğünü ve kafanda kurduğunu ayrı ayrı yaz.
     - 'Kim vardı diye sormak yerine sizi yakınlaştıracak bir şey iste: bir sarılma ya da baş başa bir akşam.'

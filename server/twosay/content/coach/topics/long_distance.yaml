@@ -9,6 +9,22 @@ trait_tags:
 
 en:
   name: Long distance
+  keywords:
+  - long distance
+  - ldr
+  - miles apart
+  - different cities
+  - different countries
+  - time zones
+  - moving away
+  - abroad
+  - deployed
+  - military
+  - video calls
+  - see each other once a month
+  - far away
+  - overseas
+  - hours away
   examples:
   - long distance is hard
   - LDR advice
@@ -67,24 +83,42 @@ en:
   questions:
   - text: Is the distance new for you two?
     quick_replies:
-    - New, or about to start
-    - It’s been a long time
+    - text: New, or about to start
+      act: affirm
+      response: Then you get to set the habits now, before misunderstandings do.
+    - text: It’s been a long time
+      act: deny
+      response: You’ve shown you can do it, and it’s fair to be tired of it too.
   - text: Do you know when you’ll next be together?
     quick_replies:
-    - Yes, we have a date
-    - Not yet
+    - text: Yes, we have a date
+      act: affirm
+      response: A date to count towards makes the gap easier.
+    - text: Not yet
+      act: deny
+      response: Open-ended waiting is the hardest kind.
   - text: Does the amount of contact suit you both?
     quick_replies:
-    - Mostly
-    - One of us wants more
+    - text: Mostly
+      act: affirm
+      response: That’s one of the main hurdles cleared.
+    - text: One of us wants more
+      act: deny
+      response: That’s usually a difference in rhythm, though it can feel like one in love.
   - text: What’s hardest about being apart?
     quick_replies:
-    - Missing everyday life
-    - The uncertainty
+    - text: Missing everyday life
+      response: Calls carry the news but miss the nothing-much, which is where closeness lives.
+    - text: The uncertainty
+      response: Distance is easier to bear when you know what it’s leading to.
   - text: Have you talked about how the distance might end?
     quick_replies:
-    - We have a plan
-    - It’s still open
+    - text: We have a plan
+      act: affirm
+      response: That turns it into a stage you’re passing through.
+    - text: It’s still open
+      act: deny
+      response: Even a rough sketch would give the waiting a shape.
   steps:
   - Put the next visit in the calendar, even roughly. If you can’t yet, choose a date when you’ll decide.
   - Agree on a rhythm that works on your busiest days, and on how you’ll say when you can’t talk.
@@ -99,6 +133,22 @@ en:
 
 tr:
   name: Uzak mesafe
+  keywords:
+  - uzak mesafe
+  - uzak ilişki
+  - farklı şehir
+  - başka şehir
+  - yurt dışı
+  - askerde
+  - askere gitti
+  - gurbet
+  - saat farkı
+  - görüntülü
+  - kilometre
+  - tayin
+  - ayda bir görüşüyoruz
+  - erasmus
+  - hasret
   examples:
   - uzak mesafe ilişkisi
   - farkli sehirlerdeyiz
@@ -158,24 +208,42 @@ tr:
   questions:
   - text: Mesafe sizin için yeni mi?
     quick_replies:
-    - Yeni ya da başlayacak
-    - Uzun zamandır böyle
+    - text: Yeni ya da başlayacak
+      act: affirm
+      response: O zaman alışkanlıkları, yanlış anlamalardan önce siz belirleyebilirsiniz.
+    - text: Uzun zamandır böyle
+      act: deny
+      response: Yapabildiğinizi gösterdiniz; yorulmuş olmanız da çok doğal.
   - text: Bir daha ne zaman görüşeceğiniz belli mi?
     quick_replies:
-    - Evet, tarih belli
-    - Henüz değil
+    - text: Evet, tarih belli
+      act: affirm
+      response: Gün sayacak bir tarih olması arayı kolaylaştırır.
+    - text: Henüz değil
+      act: deny
+      response: En zor bekleyiş, ucu açık olanı.
   - text: Konuşma sıklığınız ikinize de uyuyor mu?
     quick_replies:
-    - Çoğunlukla
-    - Birimize az geliyor
+    - text: Çoğunlukla
+      act: affirm
+      response: Bu, en büyük engellerden birini aştığınız anlamına gelir.
+    - text: Birimize az geliyor
+      act: deny
+      response: Sevgi farkı gibi gelse de bu çoğu zaman ritim farkıdır.
   - text: Uzakta olmanın en zor yanı ne?
     quick_replies:
-    - Günü paylaşamamak
-    - Belirsizlik
+    - text: Günü paylaşamamak
+      response: Aramalar haberleri taşıyor ama yakınlığı kuran sıradan anları kaçırıyor.
+    - text: Belirsizlik
+      response: Nereye varacağını bilince mesafeye katlanmak kolaylaşır.
   - text: Mesafenin nasıl biteceğini konuştunuz mu?
     quick_replies:
-    - Bir planımız var
-    - Henüz belli değil
+    - text: Bir planımız var
+      act: affirm
+      response: Bu, mesafeyi geçici bir döneme çevirir.
+    - text: Henüz belli değil
+      act: deny
+      response: Kaba bir taslak bile bekleyişe bir biçim verir.
   steps:
   - Bir sonraki buluşmayı kabaca da olsa takvime yazın. Şimdilik mümkün değilse karar vereceğiniz günü belirleyin.
   - En yoğun gününüzde bile sürdürebileceğiniz bir haberleşme düzeni kurun. Müsait olmadığınızı nasıl söyleyeceğinizi de konuşun.

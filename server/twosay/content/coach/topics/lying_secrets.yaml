@@ -9,6 +9,23 @@ trait_tags:
 
 en:
   name: Lies and secrets
+  keywords:
+  - lie
+  - lies
+  - lied
+  - lying
+  - liar
+  - secret
+  - secrets
+  - hid
+  - hiding things
+  - dishonest
+  - honest
+  - truth
+  - kept from me
+  - caught in a lie
+  - behind my back
+  - deceive
   examples:
   - he lied to me
   - keeping secrets
@@ -67,24 +84,34 @@ en:
   questions:
   - text: Is this one thing, or something that keeps happening?
     quick_replies:
-    - One thing
-    - It keeps happening
+    - text: One thing
+      response: Even one can make you wonder what else there is.
+    - text: It keeps happening
+      response: Then it’s the pattern that needs talking about, more than the latest one.
   - text: How did it come to light?
     quick_replies:
-    - They told me
-    - I found out myself
+    - text: They told me
+      response: Coming forward counts for something, even late.
+    - text: I found out myself
+      response: That leaves you wondering whether you’d ever have been told.
   - text: How do they respond when you raise it?
     quick_replies:
-    - They own it
-    - They play it down
+    - text: They own it
+      response: That’s the starting point for repair.
+    - text: They play it down
+      response: Then you’re left defending your right to be upset.
   - text: Which bothers you more?
     quick_replies:
-    - What was hidden
-    - That it was hidden
+    - text: What was hidden
+      response: Then that needs its own conversation, apart from the secrecy.
+    - text: That it was hidden
+      response: Say exactly that, or you’ll end up debating how big the thing was.
   - text: What would help you believe them again?
     quick_replies:
-    - The whole story
-    - Time and consistency
+    - text: The whole story
+      response: All at once is far kinder than in instalments.
+    - text: Time and consistency
+      response: That’s how trust really returns, and it can’t be hurried.
   steps:
   - Say plainly what you know, without setting a test. Then give them one calm chance to tell you the rest.
   - Ask what they thought would happen if they told you the truth. You can understand the answer without excusing the lie.
@@ -100,6 +127,8 @@ en:
     text: So I understand, who hasn’t been fully honest?
     self_reply: It was me
     partner_reply: It was my partner
+    self_pattern: (i|ive|im) (have |been |keep |kept )?(lied|lie|lying|hid|hiding|a secret|keeping)|my (lie|secret)
+    partner_pattern: (they|theyre|partner) (\w+ ){0,2}(lied|lies|lying|liar|hid|kept|keeps)|l(ied|ies|ying) to me|from me|caught them
   self_role:
     reflections:
     - Holding something back takes more energy than it seems to from outside.
@@ -109,20 +138,30 @@ en:
     questions:
     - text: Does your partner know the truth now?
       quick_replies:
-      - Yes, they do
-      - Not yet
+      - text: Yes, they do
+        act: affirm
+        response: Then make sure there’s nothing left to come out later.
+      - text: Not yet
+        act: deny
+        response: Hearing it from you will hurt less than finding it.
     - text: Was it one thing, or has it become a habit?
       quick_replies:
-      - One thing
-      - More of a habit
+      - text: One thing
+        response: Then one honest conversation can cover it.
+      - text: More of a habit
+        response: Habits like that usually start as self-protection, and they can be unlearned.
     - text: What were you trying to avoid?
       quick_replies:
-      - An argument
-      - Disappointing them
+      - text: An argument
+        response: It usually only postpones the argument, with interest.
+      - text: Disappointing them
+        response: So it came from caring what they think, and ended up costing closeness.
     - text: What would being honest give you back?
       quick_replies:
-      - Peace of mind
-      - Feeling close again
+      - text: Peace of mind
+        response: Not having to keep track is a real relief.
+      - text: Feeling close again
+        response: It’s hard to feel loved while part of you is hidden.
     steps:
     - Write the truth in three plain sentences, with no excuses. Tell all of it at once, at a time when neither of you has to rush off.
     - Let them be upset and ask questions. Save your reasons until they want to hear them.
@@ -133,6 +172,20 @@ en:
 
 tr:
   name: Yalanlar ve sırlar
+  keywords:
+  - yalan
+  - yalan söylüyor
+  - yalancı
+  - saklıyor
+  - saklamış
+  - gizlemiş
+  - sır
+  - gizli
+  - dürüst değil
+  - yalanını yakaladım
+  - gerçeği
+  - kandırdı
+  - arkamdan iş
   examples:
   - bana yalan söyledi
   - surekli yalan soyluyor
@@ -192,24 +245,34 @@ tr:
   questions:
   - text: Bu tek bir olay mı, yoksa tekrarlıyor mu?
     quick_replies:
-    - Tek bir olay
-    - Tekrarlıyor
+    - text: Tek bir olay
+      response: Tek bir tanesi bile insana başka ne var diye düşündürür.
+    - text: Tekrarlıyor
+      response: O zaman konuşulması gereken sonuncusu değil, tekrarın kendisi.
   - text: Nasıl ortaya çıktı?
     quick_replies:
-    - Kendisi söyledi
-    - Ben öğrendim
+    - text: Kendisi söyledi
+      response: Geç de olsa kendisinin söylemesi bir şeydir.
+    - text: Ben öğrendim
+      response: İnsan, öğrenmesem hiç söyler miydi diye düşünüyor.
   - text: Konuyu açınca nasıl karşılıyor?
     quick_replies:
-    - Kabul ediyor
-    - Önemsiz gösteriyor
+    - text: Kabul ediyor
+      response: Onarım buradan başlar.
+    - text: Önemsiz gösteriyor
+      response: O zaman bir de üzülme hakkını savunmak zorunda kalıyorsun.
   - text: Sana hangisi daha çok dokunuyor?
     quick_replies:
-    - Sakladığı şey
-    - Saklamış olması
+    - text: Sakladığı şey
+      response: O zaman o konu, saklanmasından ayrı olarak konuşulmalı.
+    - text: Saklamış olması
+      response: Aynen bunu söyle; yoksa konunun büyüklüğünü tartışırken bulursunuz kendinizi.
   - text: Ona yeniden inanmana ne yardım ederdi?
     quick_replies:
-    - Her şeyi anlatması
-    - Zaman ve tutarlılık
+    - text: Her şeyi anlatması
+      response: Hepsini bir kerede duymak, parça parça öğrenmekten çok daha iyi.
+    - text: Zaman ve tutarlılık
+      response: Güven gerçekten böyle geri gelir; aceleye de gelmez.
   steps:
   - Onu sınamadan, bildiğini açıkça söyle. Sonra gerisini anlatması için sakin bir fırsat ver.
   - Doğruyu söylese ne olacağını sandığını sor. Yanıtını anlaman, yalanı hoş görmen demek değil.
@@ -225,6 +288,8 @@ tr:
     text: Doğru anlayayım, gerçeği saklayan hanginiz?
     self_reply: Ben sakladım
     partner_reply: O sakladı
+    self_pattern: soyledim|soyluyorum|sakladim|sakliyorum|gizledim|sirrim|yalanim
+    partner_pattern: (soyledi|soyluyor|soylemis|sakliyor|saklamis|gizlemis|kandirdi|yalanci|yalanini)\b|benden
   self_role:
     reflections:
     - Bir şeyi saklamak, dışarıdan göründüğünden çok daha yorucudur.
@@ -234,20 +299,30 @@ tr:
     questions:
     - text: Şu an gerçeği biliyor mu?
       quick_replies:
-      - Evet, biliyor
-      - Henüz bilmiyor
+      - text: Evet, biliyor
+        act: affirm
+        response: O zaman sonradan ortaya çıkacak bir şey kalmadığından emin ol.
+      - text: Henüz bilmiyor
+        act: deny
+        response: Senden duyması, kendi bulmasından daha az acıtır.
     - text: Tek bir konu muydu, alışkanlığa mı dönüştü?
       quick_replies:
-      - Tek bir konu
-      - Alışkanlık oldu
+      - text: Tek bir konu
+        response: O zaman tek bir dürüst konuşma yetebilir.
+      - text: Alışkanlık oldu
+        response: Böyle alışkanlıklar genelde kendini korumak için başlar ve bırakılabilir.
     - text: Neyden kaçınmaya çalışıyordun?
       quick_replies:
-      - Tartışmadan
-      - Onu üzmekten
+      - text: Tartışmadan
+        response: Bu genelde tartışmayı yalnızca erteler, üstelik büyüterek.
+      - text: Onu üzmekten
+        response: Demek onu önemsediğin için başladı ama yakınlığınıza mal oldu.
     - text: Dürüst olmak sana neyi geri verirdi?
       quick_replies:
-      - İç huzurumu
-      - Yakınlığımızı
+      - text: İç huzurumu
+        response: Neyi söylediğini takip etmek zorunda kalmamak büyük rahatlık.
+      - text: Yakınlığımızı
+        response: Bir yanın saklıyken sevildiğini hissetmek zor.
     steps:
     - Gerçeği bahanesiz, üç sade cümleyle yaz. Acelenizin olmadığı bir anda hepsini tek seferde anlat.
     - Üzülmesine ve soru sormasına izin ver. Nedenlerini, o duymak isteyene kadar beklet.

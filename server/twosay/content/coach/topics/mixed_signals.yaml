@@ -8,6 +8,21 @@ trait_tags:
 
 en:
   name: Mixed signals
+  keywords:
+  - mixed signals
+  - hot and cold
+  - situationship
+  - where i stand
+  - what are we
+  - ghosted
+  - leading me on
+  - friends with benefits
+  - doesnt want a label
+  - breadcrumbing
+  - disappears for days
+  - confusing
+  - not ready for a relationship but
+  - stringing me along
   examples:
   - hot and cold
   - mixed signals
@@ -66,24 +81,36 @@ en:
   questions:
   - text: How long has it been this unclear?
     quick_replies:
-    - A few weeks
-    - Months now
+    - text: A few weeks
+      response: That’s early enough that they may really not know yet.
+    - text: Months now
+      response: After that long, the lack of clarity is itself some information.
   - text: Who usually gets in touch or makes the plans?
     quick_replies:
-    - Mostly me
-    - It goes back and forth
+    - text: Mostly me
+      response: Then it’s hard to tell what they’d do if you left room.
+    - text: It goes back and forth
+      response: So there’s interest, just not the steadiness you’d like.
   - text: Have you asked them directly what they want?
     quick_replies:
-    - Yes, it stayed vague
-    - Not yet
+    - text: Yes, it stayed vague
+      act: affirm
+      response: You did the brave part. A vague answer to a clear question is worth noticing.
+    - text: Not yet
+      act: deny
+      response: Then one plain question could save you weeks of decoding.
   - text: What would you like this to be?
     quick_replies:
-    - A real relationship
-    - I just want clarity
+    - text: A real relationship
+      response: That’s nothing to play down. The right person won’t be scared off by it.
+    - text: I just want clarity
+      response: That’s a very modest thing to ask of someone.
   - text: How do you feel most of the time in between seeing them?
     quick_replies:
-    - Mostly fine
-    - On edge
+    - text: Mostly fine
+      response: Then you can let it unfold a little without losing yourself.
+    - text: On edge
+      response: That’s a high price, and how it makes you feel counts as evidence too.
   steps:
   - Write down what you want in one sentence before asking what they want. It makes a vague answer easier to recognise.
   - Suggest one specific plan with a day and a time. If they can’t make it, notice whether they offer another.
@@ -98,6 +125,21 @@ en:
 
 tr:
   name: Belirsiz sinyaller
+  keywords:
+  - bir sıcak bir soğuk
+  - bir var bir yok
+  - biz neyiz
+  - adını koymuyor
+  - belirsiz
+  - ghostladı
+  - ne istediği belli değil
+  - umut veriyor
+  - kafamı karıştırıyor
+  - ortadan kayboluyor
+  - yedekte
+  - takılıyoruz
+  - dengesiz
+  - situationship
   examples:
   - bir sıcak bir soğuk
   - biz neyiz
@@ -157,24 +199,36 @@ tr:
   questions:
   - text: Bu belirsizlik ne zamandır sürüyor?
     quick_replies:
-    - Birkaç haftadır
-    - Aylardır
+    - text: Birkaç haftadır
+      response: Gerçekten henüz bilmiyor olabileceği kadar erken.
+    - text: Aylardır
+      response: Bu kadar zaman sonra belirsizliğin kendisi de bir şey söylüyor.
   - text: Genelde ilk kim yazıyor, planı kim yapıyor?
     quick_replies:
-    - Çoğunlukla ben
-    - Değişiyor
+    - text: Çoğunlukla ben
+      response: O zaman sen alan bıraksan ne yapacağını bilmek zor.
+    - text: Değişiyor
+      response: Demek ilgi var, ama istediğin istikrar yok.
   - text: Ne istediğini ona açıkça sordun mu?
     quick_replies:
-    - Sordum, net konuşmadı
-    - Henüz sormadım
+    - text: Sordum, net konuşmadı
+      act: affirm
+      response: Cesaret isteyen kısmı yapmışsın. Net soruya gelen muğlak cevap dikkate değer.
+    - text: Henüz sormadım
+      act: deny
+      response: O zaman tek bir açık soru, seni haftalarca şifre çözmekten kurtarabilir.
   - text: Sen bunun ne olmasını isterdin?
     quick_replies:
-    - Gerçek bir ilişki
-    - Netlik olsun yeter
+    - text: Gerçek bir ilişki
+      response: Bunu küçültmene gerek yok. Doğru kişi bundan ürkmez.
+    - text: Netlik olsun yeter
+      response: Bu, birinden istenebilecek çok mütevazı bir şey.
   - text: Görüşmediğiniz zamanlarda çoğunlukla nasıl hissediyorsun?
     quick_replies:
-    - Genelde iyiyim
-    - Aklım hep onda
+    - text: Genelde iyiyim
+      response: O zaman kendini kaybetmeden biraz akışına bırakabilirsin.
+    - text: Aklım hep onda
+      response: Bu yüksek bir bedel; sana ne hissettirdiği de bir veri.
   steps:
   - Ona sormadan önce kendi isteğini tek cümleyle yaz. Böylece kaçamak bir yanıtı daha kolay fark edersin.
   - Günü ve saati belli bir plan öner. Gelemiyorsa başka bir zaman önerip önermediğine bak.

@@ -9,6 +9,26 @@ trait_tags:
 
 en:
   name: Money
+  keywords:
+  - money
+  - finances
+  - financial
+  - debt
+  - spending
+  - spends
+  - budget
+  - bills
+  - rent
+  - savings
+  - salary
+  - credit card
+  - loan
+  - earns
+  - joint account
+  - afford
+  - stingy
+  - pay for everything
+  - unemployed
   examples:
   - money problems
   - we fight about money
@@ -67,24 +87,36 @@ en:
   questions:
   - text: Is the strain more about how much there is, or how it gets handled?
     quick_replies:
-    - Money is tight
-    - How it’s handled
+    - text: Money is tight
+      response: That pressure would strain anyone. It helps to keep it as you two against the numbers.
+    - text: How it’s handled
+      response: Then it’s about having a say and feeling safe, more than the sum.
   - text: What usually happens when one of you brings up money?
     quick_replies:
-    - It gets tense
-    - We avoid it
+    - text: It gets tense
+      response: It probably comes up just after a bill or a purchase, when one of you already feels accused.
+    - text: We avoid it
+      response: Avoiding it keeps the evening calm and lets the worry grow.
   - text: Do you both know what comes in and goes out each month?
     quick_replies:
-    - More or less
-    - Not really
+    - text: More or less
+      act: affirm
+      response: Then you share the facts, and the difference is about priorities.
+    - text: Not really
+      act: deny
+      response: Then you may be arguing from two different pictures.
   - text: What does money mostly stand for, for you?
     quick_replies:
-    - Feeling secure
-    - Feeling free
+    - text: Feeling secure
+      response: So spending can feel like danger to you, even when the sums work.
+    - text: Feeling free
+      response: So a rule about money can feel like a rule about you.
   - text: What was money like in the home you grew up in?
     quick_replies:
-    - A constant worry
-    - Rarely discussed
+    - text: A constant worry
+      response: That kind of worry stays with people. Your partner may not know it’s behind this.
+    - text: Rarely discussed
+      response: Then nobody showed you how these talks go. It can be learned.
   steps:
   - Set aside 20 minutes this week to look at last month’s figures together. Just look this time, and leave decisions for another day.
   - Agree on an amount either of you can spend without checking. Anything above it gets a quick chat first.
@@ -99,6 +131,25 @@ en:
 
 tr:
   name: Para
+  keywords:
+  - para
+  - borç
+  - harcama
+  - harcıyor
+  - bütçe
+  - fatura
+  - kira
+  - birikim
+  - maaş
+  - kredi kartı
+  - cimri
+  - savurgan
+  - maddi
+  - geçim
+  - hesabı ödemek
+  - ortak hesap
+  - masraf
+  - işsiz
   examples:
   - para yüzünden tartışıyoruz
   - maddi sıkıntı
@@ -158,24 +209,36 @@ tr:
   questions:
   - text: Sizi daha çok paranın yetmemesi mi zorluyor, nasıl yönetildiği mi?
     quick_replies:
-    - Para yetmiyor
-    - Nasıl yönetildiği
+    - text: Para yetmiyor
+      response: Bu baskı herkesi zorlar. Birbirinize değil, birlikte hesaba karşı durmak iyi gelir.
+    - text: Nasıl yönetildiği
+      response: O zaman mesele tutardan çok, söz sahibi olmak ve güvende hissetmek.
   - text: Para konusu açılınca genelde ne oluyor?
     quick_replies:
-    - Ortam geriliyor
-    - Konuyu kapatıyoruz
+    - text: Ortam geriliyor
+      response: Konu büyük ihtimalle bir fatura ya da harcamanın ardından, biriniz zaten suçlanmış hissederken açılıyor.
+    - text: Konuyu kapatıyoruz
+      response: Konuyu kapatmak akşamı kurtarır ama kaygıyı büyütür.
   - text: Her ay ne girip ne çıktığını ikiniz de biliyor musunuz?
     quick_replies:
-    - Aşağı yukarı
-    - Pek sayılmaz
+    - text: Aşağı yukarı
+      act: affirm
+      response: O zaman bilgiler ortak; fark önceliklerde.
+    - text: Pek sayılmaz
+      act: deny
+      response: O zaman iki ayrı tabloya bakarak tartışıyor olabilirsiniz.
   - text: Para senin için en çok ne demek?
     quick_replies:
-    - Güvence
-    - Özgürlük
+    - text: Güvence
+      response: Demek hesap tutsa bile harcama sana tehlike gibi gelebiliyor.
+    - text: Özgürlük
+      response: Demek paraya konan kural, sana konmuş gibi gelebiliyor.
   - text: Büyüdüğün evde para nasıl bir konuydu?
     quick_replies:
-    - Hep dertti
-    - Pek konuşulmazdı
+    - text: Hep dertti
+      response: Böyle bir kaygı insanda kalır. O, bunun arkasında ne olduğunu bilmiyor olabilir.
+    - text: Pek konuşulmazdı
+      response: Demek bu konuşmaların nasıl yapıldığını kimse göstermedi. Öğrenilebilir.
   steps:
   - Bu hafta 20 dakika ayırıp geçen ayın harcamalarına birlikte bakın. Bu sefer yalnızca bakın, kararları başka güne bırakın.
   - Birbirinize sormadan harcayabileceğiniz bir tutar belirleyin. Üstüne çıkacak olan önce haber versin.

@@ -9,6 +9,17 @@ trait_tags:
 
 en:
   name: Contact with an ex
+  keywords:
+  - their ex
+  - partners ex
+  - still talks to ex
+  - texting their ex
+  - friends with their ex
+  - ex keeps calling
+  - in touch with ex
+  - photos of their ex
+  - meets their ex
+  - not over their ex
   examples:
   - he still texts his ex
   - friends with her ex
@@ -67,24 +78,38 @@ en:
   questions:
   - text: What kind of contact is it?
     quick_replies:
-    - The odd message
-    - Regular and close
+    - text: The odd message
+      response: That may be harmless and still be worth an agreement.
+    - text: Regular and close
+      response: It’s natural to wonder what place that leaves for the two of you.
   - text: Is there a practical reason for it, such as work or children?
     quick_replies:
-    - Yes, there is
-    - No, it’s by choice
+    - text: Yes, there is
+      act: affirm
+      response: Then the question is how the contact happens, since it has to.
+    - text: No, it’s by choice
+      act: deny
+      response: Then it’s fair to talk about what that friendship provides.
   - text: Is it out in the open between you two?
     quick_replies:
-    - Yes, it is
-    - Not entirely
+    - text: Yes, it is
+      act: affirm
+      response: Openness is the most reassuring sign there is.
+    - text: Not entirely
+      act: deny
+      response: The hidden part often does more harm than the contact.
   - text: Which part is hardest?
     quick_replies:
-    - Possible old feelings
-    - Not feeling heard
+    - text: Possible old feelings
+      response: That’s the real question, and it’s better asked than investigated.
+    - text: Not feeling heard
+      response: Then it’s about the two of you more than about the ex.
   - text: What would feel fair to you?
     quick_replies:
-    - More openness
-    - Less contact
+    - text: More openness
+      response: That’s a request most people can say yes to.
+    - text: Less contact
+      response: You can ask for that. It goes better with the reason attached.
   steps:
   - 'Work out which part is the problem: how often, what’s shared or how it comes to light. Raise just that part.'
   - Each describe what contact with an ex is fine and what isn’t. Agree on something you’d both be willing to follow.
@@ -99,6 +124,17 @@ en:
 
 tr:
   name: Eski sevgiliyle görüşme
+  keywords:
+  - eski sevgilisiyle konuşuyor
+  - eski sevgilisi
+  - eskisiyle
+  - eski sevgilisi yazıyor
+  - exi
+  - exiyle
+  - eski eşiyle görüşüyor
+  - hala görüşüyor
+  - eski sevgilisini takip
+  - eski karısı
   examples:
   - eski sevgilisiyle konuşuyor
   - exiyle hala arkadas
@@ -158,24 +194,38 @@ tr:
   questions:
   - text: Nasıl bir görüşme bu?
     quick_replies:
-    - Arada bir mesaj
-    - Sık ve samimi
+    - text: Arada bir mesaj
+      response: Zararsız olabilir; yine de üzerinde anlaşmaya değer.
+    - text: Sık ve samimi
+      response: Bunun ikinize ne kadar yer bıraktığını düşünmek çok doğal.
   - text: İş ya da çocuk gibi zorunlu bir nedeni var mı?
     quick_replies:
-    - Evet, var
-    - Hayır, tercih
+    - text: Evet, var
+      act: affirm
+      response: Görüşme şart olduğuna göre soru, nasıl olacağı.
+    - text: Hayır, tercih
+      act: deny
+      response: O zaman o görüşmenin ne ifade ettiğini konuşmak makul.
   - text: Bu, aranızda açıkça konuşulan bir şey mi?
     quick_replies:
-    - Evet, açık
-    - Tam değil
+    - text: Evet, açık
+      act: affirm
+      response: Açıklık, en rahatlatıcı işarettir.
+    - text: Tam değil
+      act: deny
+      response: Çoğu zaman görüşmeden çok gizli kalan kısmı zarar verir.
   - text: En zor gelen tarafı hangisi?
     quick_replies:
-    - Eski hisler ihtimali
-    - Anlaşılmamak
+    - text: Eski hisler ihtimali
+      response: Asıl soru bu; araştırmaktansa sormak daha iyi.
+    - text: Anlaşılmamak
+      response: O zaman mesele eski sevgiliden çok ikinizle ilgili.
   - text: Sence adil olan ne olurdu?
     quick_replies:
-    - Daha çok açıklık
-    - Daha az görüşme
+    - text: Daha çok açıklık
+      response: Bu, çoğu insanın evet diyebileceği bir istek.
+    - text: Daha az görüşme
+      response: Bunu isteyebilirsin. Nedenini de söylersen daha iyi karşılanır.
   steps:
   - 'Asıl sorunun ne olduğunu bul: sıklığı mı, konuşulanlar mı, sonradan öğrenilmesi mi? Yalnızca o kısmı aç.'
   - Eski sevgiliyle neyin olur, neyin olmaz olduğunu ikiniz de anlatın. İkinizin de uyacağı bir ölçüde anlaşın.

@@ -9,6 +9,24 @@ trait_tags:
 
 en:
   name: Supporting my partner
+  keywords:
+  - partner is depressed
+  - depression
+  - their anxiety
+  - support them
+  - help them
+  - grieving
+  - illness
+  - diagnosed
+  - cancer
+  - lost their job
+  - burnout
+  - bipolar
+  - panic attacks
+  - passed away
+  - caregiver
+  - mental health
+  - be there for
   examples:
   - my partner is depressed
   - supporting my wife
@@ -67,24 +85,38 @@ en:
   questions:
   - text: How long have things been hard for them?
     quick_replies:
-    - It’s recent
-    - A long while
+    - text: It’s recent
+      response: Early on, simply being there does more than the right words.
+    - text: A long while
+      response: Long stretches need a pace you can keep up.
   - text: Have they been able to say what helps?
     quick_replies:
-    - A little
-    - They don’t know
+    - text: A little
+      act: affirm
+      response: Trust that, even if it seems too small to count.
+    - text: They don’t know
+      act: deny
+      response: That’s common. Two concrete offers are easier to answer than an open question.
   - text: Is anyone else supporting them?
     quick_replies:
-    - Yes, there are others
-    - It’s mostly me
+    - text: Yes, there are others
+      act: affirm
+      response: Good. You get to be the partner, and not the whole team.
+    - text: It’s mostly me
+      act: deny
+      response: That’s a lot for one person. Bringing in others is care too.
   - text: How are you holding up yourself?
     quick_replies:
-    - I’m managing
-    - I’m running low
+    - text: I’m managing
+      response: I’m glad. Keep up whatever is letting you manage.
+    - text: I’m running low
+      response: That isn’t selfish to admit. You need looking after as well.
   - text: What’s hardest for you in this?
     quick_replies:
-    - Feeling helpless
-    - Missing how we were
+    - text: Feeling helpless
+      response: Company helps even when it fixes nothing.
+    - text: Missing how we were
+      response: You’re allowed to miss that and still be on their side.
   steps:
   - Ask whether they’d like listening, practical help or distraction today. The answer may be different tomorrow.
   - Offer one concrete thing, like making dinner or coming to an appointment. It’s easier to accept than an open offer.
@@ -99,6 +131,22 @@ en:
 
 tr:
   name: Zor gününde destek olmak
+  keywords:
+  - depresyonda
+  - destek olmak
+  - hasta
+  - hastalık
+  - vefat
+  - yas
+  - işten çıkarıldı
+  - kanser
+  - panik atak
+  - yanında olmak
+  - zor dönem
+  - moral vermek
+  - babasını kaybetti
+  - annesini kaybetti
+  - tedavi
   examples:
   - eşim depresyonda
   - nasil destek olurum
@@ -158,24 +206,38 @@ tr:
   questions:
   - text: Ne zamandır zorlanıyor?
     quick_replies:
-    - Yeni başladı
-    - Uzun zamandır
+    - text: Yeni başladı
+      response: İlk zamanlarda yanında olmak, doğru sözü bulmaktan daha çok işe yarar.
+    - text: Uzun zamandır
+      response: Uzun süren dönemler, sürdürebileceğin bir tempo ister.
   - text: Neyin iyi geldiğini söyleyebiliyor mu?
     quick_replies:
-    - Biraz
-    - O da bilmiyor
+    - text: Biraz
+      act: affirm
+      response: Sayılmayacak kadar küçük görünse de söylediğine güven.
+    - text: O da bilmiyor
+      act: deny
+      response: Bu çok yaygın. İki somut teklif, açık uçlu bir sorudan daha kolay cevaplanır.
   - text: Ona destek olan başka kimse var mı?
     quick_replies:
-    - Evet, var
-    - Çoğunlukla ben
+    - text: Evet, var
+      act: affirm
+      response: İyi. Bütün ekip olmak yerine sevgilisi olarak kalabilirsin.
+    - text: Çoğunlukla ben
+      act: deny
+      response: Bu tek kişi için çok. Başkalarından yardım almak da özen göstermektir.
   - text: Peki sen nasılsın bu arada?
     quick_replies:
-    - İdare ediyorum
-    - Çok yoruldum
+    - text: İdare ediyorum
+      response: Buna sevindim. Seni ayakta tutan neyse onu sürdür.
+    - text: Çok yoruldum
+      response: Bunu söylemek bencillik değil. Senin de bakıma ihtiyacın var.
   - text: Senin için en zor tarafı ne?
     quick_replies:
-    - Elimden bir şey gelmemesi
-    - Eski hâlimizi özlemek
+    - text: Elimden bir şey gelmemesi
+      response: Hiçbir şeyi çözmese de yanında olman iyi geliyor.
+    - text: Eski hâlimizi özlemek
+      response: Hem onun yanında olup hem de o günleri özleyebilirsin.
   steps:
   - Bugün dinlenilmek mi, bir işin ucundan tutulması mı, kafa dağıtmak mı istediğini sor. Yanıtı yarın değişebilir.
   - Yemeği yapmak ya da randevuya birlikte gitmek gibi somut bir şey öner. Kabul etmesi daha kolay olur.

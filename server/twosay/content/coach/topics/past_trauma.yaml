@@ -7,6 +7,22 @@ trait_tags:
 
 en:
   name: Old wounds
+  keywords:
+  - trauma
+  - ptsd
+  - childhood
+  - abused as a child
+  - abusive ex
+  - flashbacks
+  - triggered
+  - past abuse
+  - nightmares
+  - previous relationship was toxic
+  - old wounds
+  - molested
+  - grew up
+  - haunts me
+  - baggage
   examples:
   - past trauma
   - childhood wounds
@@ -65,24 +81,40 @@ en:
   questions:
   - text: Is it something they’re able to talk about?
     quick_replies:
-    - A little
-    - Hardly at all
+    - text: A little
+      act: affirm
+      response: That they tell you anything is a sign of real trust.
+    - text: Hardly at all
+      act: deny
+      response: You don’t need the story to be a safe person for them.
   - text: Have you noticed what tends to bring it up?
     quick_replies:
-    - Yes, some things
-    - It’s hard to predict
+    - text: Yes, some things
+      act: affirm
+      response: Knowing those helps you take the reaction less personally.
+    - text: It’s hard to predict
+      act: deny
+      response: That’s unsettling for you both. They may not see it coming either.
   - text: What do you usually do in those moments?
     quick_replies:
-    - Try to comfort them
-    - Give them space
+    - text: Try to comfort them
+      response: That’s loving. It’s worth asking on a calm day which kind of comfort gets through.
+    - text: Give them space
+      response: Space helps most when they know you’re still nearby.
   - text: Do they have any support with it besides you?
     quick_replies:
-    - Yes, they do
-    - Not at the moment
+    - text: Yes, they do
+      act: affirm
+      response: Good. Then you can be their partner and not their therapist.
+    - text: Not at the moment
+      act: deny
+      response: That’s a lot resting on you. You can encourage help without pushing it.
   - text: How is it affecting you?
     quick_replies:
-    - I’m mostly okay
-    - I’m always careful
+    - text: I’m mostly okay
+      response: I’m glad. Keep checking that now and then.
+    - text: I’m always careful
+      response: Constant care is tiring, and your needs belong in this too.
   steps:
   - On a calm day, ask what helps and what doesn’t when the past comes up. You don’t need the story to learn that.
   - In a hard moment, slow down, soften your voice and ask before touching. Leave the talking for later.
@@ -98,6 +130,8 @@ en:
     text: Is it your past that’s weighing on things, or your partner’s?
     self_reply: My own past
     partner_reply: My partner’s past
+    self_pattern: my (own |last |previous |abusive )?(past|trauma|childhood|ptsd|ex|relationship was|parents)|i (was|have|had|grew|get)
+    partner_pattern: (them|partners) (past|trauma|childhood|ptsd|ex)|partner (was|has|had|grew|went)
   self_role:
     reflections:
     - Old hurts can turn up in the present without asking.
@@ -107,21 +141,33 @@ en:
     questions:
     - text: How does it tend to show up now?
       quick_replies:
-      - I get very anxious
-      - I shut down
+      - text: I get very anxious
+        response: That’s an old alarm doing its job too well.
+      - text: I shut down
+        response: Shutting down may once have been the safest thing you could do.
     - text: Do you feel safe in your life these days?
       quick_replies:
-      - Yes, I do
+      - text: Yes, I do
+        act: affirm
+        response: I’m glad. It can take the body a long time to believe it.
       - text: Not always
+        act: deny
+        response: I’m glad you said so.
         risk: abuse
     - text: Does anyone close to you know a little about it?
       quick_replies:
-      - Yes, a little
-      - No one does
+      - text: Yes, a little
+        act: affirm
+        response: That took courage, and a little is enough.
+      - text: No one does
+        act: deny
+        response: That’s a lot to carry alone. Whether to tell anyone is entirely up to you.
     - text: What helps you come back to the present?
       quick_replies:
-      - Someone being near
-      - A bit of quiet
+      - text: Someone being near
+        response: That’s simple to ask for, and most people are glad to be told.
+      - text: A bit of quiet
+        response: Then asking for quiet is looking after yourself, and it helps to say so in advance.
     steps:
     - When the past rushes in, press your feet into the floor and name five things you can see. Remind yourself where you are and what day it is.
     - Tell someone close one thing that sets it off and one thing that helps. You can leave out the story.
@@ -132,6 +178,20 @@ en:
 
 tr:
   name: Geçmişin yaraları
+  keywords:
+  - travma
+  - çocukluk
+  - çocukken
+  - çocukluğumda
+  - geçmişte yaşadıklarım
+  - tetikleniyorum
+  - kabus
+  - eski yaralar
+  - toksik ilişkiden sonra
+  - küçükken
+  - istismar
+  - izleri
+  - önceki ilişkimde
   examples:
   - geçmiş travmalarım
   - cocukluk travmasi
@@ -191,24 +251,40 @@ tr:
   questions:
   - text: Bu, konuşabildiği bir konu mu?
     quick_replies:
-    - Biraz
-    - Neredeyse hiç
+    - text: Biraz
+      act: affirm
+      response: Sana az da olsa anlatması gerçek bir güven işareti.
+    - text: Neredeyse hiç
+      act: deny
+      response: Onun için güvenli biri olman için hikâyeyi bilmen gerekmiyor.
   - text: Neyin tetiklediğini fark ettin mi?
     quick_replies:
-    - Bazılarını biliyorum
-    - Kestirmek zor
+    - text: Bazılarını biliyorum
+      act: affirm
+      response: Bunları bilmek, tepkisini üstüne alınmamanı kolaylaştırır.
+    - text: Kestirmek zor
+      act: deny
+      response: Bu ikiniz için de sarsıcı. Geleceğini o da bilmiyor olabilir.
   - text: O anlarda genelde ne yapıyorsun?
     quick_replies:
-    - Sakinleştirmeye çalışıyorum
-    - Yalnız bırakıyorum
+    - text: Sakinleştirmeye çalışıyorum
+      response: Bu sevgi dolu. Neyin iyi geldiğini sakin bir günde sormaya değer.
+    - text: Yalnız bırakıyorum
+      response: Alan tanımak, yakında olduğunu bildiğinde daha iyi gelir.
   - text: Bu konuda senden başka bir desteği var mı?
     quick_replies:
-    - Evet, var
-    - Şu an yok
+    - text: Evet, var
+      act: affirm
+      response: İyi. O zaman terapisti değil, sevgilisi olabilirsin.
+    - text: Şu an yok
+      act: deny
+      response: Üzerinde çok yük var. Zorlamadan destek almasını önerebilirsin.
   - text: Bu durum seni nasıl etkiliyor?
     quick_replies:
-    - Genelde iyiyim
-    - Hep dikkat ediyorum
+    - text: Genelde iyiyim
+      response: Buna sevindim. Arada kendini yoklamayı sürdür.
+    - text: Hep dikkat ediyorum
+      response: Sürekli dikkat etmek yorar; senin ihtiyaçlarının da burada yeri var.
   steps:
   - Sakin bir günde, geçmiş canlandığında neyin iyi gelip neyin gelmediğini sor. Bunun için hikâyeyi bilmen gerekmez.
   - Zor bir anda yavaşla, sesini yumuşat ve dokunmadan önce sor. Konuşmayı sonraya bırak.
@@ -224,6 +300,8 @@ tr:
     text: Ağır gelen senin geçmişin mi, onunki mi?
     self_reply: Benim geçmişim
     partner_reply: Onun geçmişi
+    self_pattern: travmam|travmalarim|cocuklugum|yasadiklarim|yasadim|iliskimde|tetikleniyorum|buyudum|gecmisim
+    partner_pattern: travmasi|travmalari\b|cocuklugu(nda)?\b|yasadiklari\b|yasamis|iliskisinde|buyumus
   self_role:
     reflections:
     - Eski yaralar bugüne habersiz çıkıp gelebiliyor.
@@ -233,21 +311,33 @@ tr:
     questions:
     - text: Bugün kendini en çok nasıl gösteriyor?
       quick_replies:
-      - Çok kaygılanıyorum
-      - İçime kapanıyorum
+      - text: Çok kaygılanıyorum
+        response: Bu, işini fazla iyi yapan eski bir alarm.
+      - text: İçime kapanıyorum
+        response: İçine kapanmak bir zamanlar yapabileceğin en güvenli şey olmuş olabilir.
     - text: Şu anki hayatında kendini güvende hissediyor musun?
       quick_replies:
-      - Evet, güvendeyim
+      - text: Evet, güvendeyim
+        act: affirm
+        response: Buna sevindim. Bedenin buna inanması uzun sürebiliyor.
       - text: Her zaman değil
+        act: deny
+        response: İyi ki söyledin.
         risk: abuse
     - text: Yakınlarından bunu biraz olsun bilen var mı?
       quick_replies:
-      - Evet, var
-      - Kimse bilmiyor
+      - text: Evet, var
+        act: affirm
+        response: Bu cesaret ister; birazı da yeter.
+      - text: Kimse bilmiyor
+        act: deny
+        response: Tek başına taşımak için ağır. Anlatıp anlatmamak tamamen sana kalmış.
     - text: Bugüne dönmene ne yardım ediyor?
       quick_replies:
-      - Birinin yanımda olması
-      - Biraz sessizlik
+      - text: Birinin yanımda olması
+        response: Bunu istemek kolay; çoğu insan da bunu bilmekten memnun olur.
+      - text: Biraz sessizlik
+        response: O zaman sessizlik istemek kendine bakmaktır; bunu önceden söylemek iyi olur.
     steps:
     - Geçmiş üstüne geldiğinde ayaklarını yere bastır ve gördüğün beş şeyi say. Nerede ve hangi günde olduğunu kendine hatırlat.
     - Yakın olduğun birine seni tetikleyen bir şeyi ve iyi gelen bir şeyi söyle. Hikâyeyi anlatman gerekmez.

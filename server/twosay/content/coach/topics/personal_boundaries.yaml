@@ -9,6 +9,22 @@ trait_tags:
 
 en:
   name: Space and boundaries
+  keywords:
+  - boundaries
+  - boundary
+  - need space
+  - alone time
+  - me time
+  - smothered
+  - suffocated
+  - say no
+  - personal space
+  - independence
+  - controlling
+  - tells me what to wear
+  - my own decisions
+  - people pleaser
+  - time to myself
   examples:
   - I need more space
   - setting boundaries
@@ -67,24 +83,36 @@ en:
   questions:
   - text: Is this more about time alone, or about making your own choices?
     quick_replies:
-    - Time alone
-    - My own choices
+    - text: Time alone
+      response: People need very different amounts of it, and that says little about love.
+    - text: My own choices
+      response: Then it’s about being trusted to run your own life.
   - text: Has the limit been put into plain words yet?
     quick_replies:
-    - Yes, clearly
-    - Only hinted at
+    - text: Yes, clearly
+      act: affirm
+      response: Then the question is whether it’s being respected.
+    - text: Only hinted at
+      act: deny
+      response: Hints are easy to miss. Plain words are kinder in the end.
   - text: What happens when one of you says no?
     quick_replies:
-    - It’s accepted
-    - There’s pushback
+    - text: It’s accepted
+      response: That’s a good foundation.
+    - text: There’s pushback
+      response: A no that has to be defended each time gets tiring to say.
   - text: What makes it hardest to hold a line?
     quick_replies:
-    - Feeling guilty
-    - The reaction
+    - text: Feeling guilty
+      response: Guilt often comes with a new boundary, and fades with practice.
+    - text: The reaction
+      response: Their disappointment is allowed. Making you pay for it isn’t.
   - text: What would a bit more room give you?
     quick_replies:
-    - A chance to recharge
-    - Feeling like myself
+    - text: A chance to recharge
+      response: Then they’d get a better-rested you, which is worth telling them.
+    - text: Feeling like myself
+      response: That’s not a luxury. A relationship needs two whole people.
   steps:
   - Choose one limit and put it in a sentence about what you need and what you’ll do. Share it at a calm moment.
   - Practise saying you’ll think about it before agreeing to things. It gives you time to find your real answer.
@@ -99,6 +127,20 @@ en:
 
 tr:
   name: Kişisel alan ve sınırlar
+  keywords:
+  - sınır
+  - sınır koymak
+  - kişisel alan
+  - yalnız kalmak istiyorum
+  - boğuluyorum
+  - hayır diyemiyorum
+  - her şeyime karışıyor
+  - kıyafetime karışıyor
+  - özgürlük
+  - kısıtlıyor
+  - kendime vakit
+  - nefes aldırmıyor
+  - baskı
   examples:
   - kişisel alan istiyorum
   - sinir koyamiyorum
@@ -158,24 +200,36 @@ tr:
   questions:
   - text: Mesele daha çok yalnız kalabilmek mi, kendi kararlarını vermek mi?
     quick_replies:
-    - Yalnız kalabilmek
-    - Kendi kararlarım
+    - text: Yalnız kalabilmek
+      response: Herkesin buna ihtiyacı farklıdır; bu, sevgiyle pek ilgili değil.
+    - text: Kendi kararlarım
+      response: O zaman mesele, kendi hayatını yönetmene güvenilmesi.
   - text: Bu sınır hiç açıkça dile getirildi mi?
     quick_replies:
-    - Evet, açıkça
-    - Yalnızca ima edildi
+    - text: Evet, açıkça
+      act: affirm
+      response: O zaman soru, buna saygı gösterilip gösterilmediği.
+    - text: Yalnızca ima edildi
+      act: deny
+      response: İmalar kolay kaçar. Açık söz sonunda daha az kırar.
   - text: Biriniz hayır deyince ne oluyor?
     quick_replies:
-    - Kabul ediliyor
-    - Israr başlıyor
+    - text: Kabul ediliyor
+      response: Bu iyi bir temel.
+    - text: Israr başlıyor
+      response: Her seferinde savunulması gereken bir hayırı söylemek yorar.
   - text: Bir sınırı korumayı en çok ne zorlaştırıyor?
     quick_replies:
-    - Suçluluk duymak
-    - Gelen tepki
+    - text: Suçluluk duymak
+      response: Yeni sınırlar çoğu zaman suçlulukla gelir; zamanla azalır.
+    - text: Gelen tepki
+      response: Hayal kırıklığı yaşayabilir; ama bedelini sana ödetemez.
   - text: Biraz daha alan sana ne kazandırırdı?
     quick_replies:
-    - Dinlenirdim
-    - Kendim gibi hissederdim
+    - text: Dinlenirdim
+      response: O zaman yanına dinlenmiş dönersin; bunu ona söylemeye değer.
+    - text: Kendim gibi hissederdim
+      response: Bu bir lüks değil. İlişki, iki bütün insan ister.
   steps:
   - Tek bir sınır seç; neye ihtiyacın olduğunu ve ne yapacağını bir cümleye dök. Sakin bir anda söyle.
   - Bir şeye evet demeden önce “bir düşüneyim” demeyi dene. Gerçek yanıtını bulmana zaman kalır.

@@ -9,6 +9,20 @@ trait_tags:
 
 en:
   name: Time together
+  keywords:
+  - quality time
+  - time together
+  - no time
+  - too busy
+  - date night
+  - always working
+  - never see each other
+  - schedules
+  - gaming all evening
+  - workaholic
+  - make time
+  - opposite shifts
+  - spend time
   examples:
   - no time together
   - he's always working
@@ -67,24 +81,36 @@ en:
   questions:
   - text: Is there too little time, or does the time you have not feel like much?
     quick_replies:
-    - Too little time
-    - It doesn’t feel like much
+    - text: Too little time
+      response: Then it has to be booked, unromantic as that sounds.
+    - text: It doesn’t feel like much
+      response: Being in the same room isn’t the same as having each other’s attention.
   - text: What takes up most of the space?
     quick_replies:
-    - Work and duties
-    - Screens or hobbies
+    - text: Work and duties
+      response: So the two of you get what’s left over, and nobody is to blame.
+    - text: Screens or hobbies
+      response: Those are easy defaults when you’re tired, and easy to take personally.
   - text: Does your partner want more time together too?
     quick_replies:
-    - I think so
-    - They seem content
+    - text: I think so
+      act: affirm
+      response: Then you have a shared problem, which is the easy kind.
+    - text: They seem content
+      act: deny
+      response: They may not know you’re missing them. Try it as an invitation.
   - text: When did you last really enjoy an hour together?
     quick_replies:
-    - Fairly recently
-    - I can’t remember
+    - text: Fairly recently
+      response: So it’s still there when it gets the chance.
+    - text: I can’t remember
+      response: Then start very small. Twenty good minutes would count.
   - text: What makes time together count for you?
     quick_replies:
-    - Talking properly
-    - Doing something fun
+    - text: Talking properly
+      response: That needs no money, only a stretch without interruptions.
+    - text: Doing something fun
+      response: Then plan around an activity, and the talking will follow.
   steps:
   - Look at next week together and book one hour for the two of you. If it has to move, choose the new time straight away.
   - Attach 15 phone-free minutes to something you already do, like morning coffee or an evening call.
@@ -99,6 +125,19 @@ en:
 
 tr:
   name: Birlikte vakit
+  keywords:
+  - vakit
+  - vakit ayırmıyor
+  - zaman ayırmıyor
+  - vakit geçiremiyoruz
+  - baş başa
+  - çok yoğun
+  - işkolik
+  - görüşemiyoruz
+  - sürekli oyun oynuyor
+  - vardiya
+  - kaliteli zaman
+  - mesai
   examples:
   - bana vakit ayırmıyor
   - hic gorusemiyoruz
@@ -158,24 +197,36 @@ tr:
   questions:
   - text: Vaktiniz mi az, yoksa olan vakit mi dolu geçmiyor?
     quick_replies:
-    - Vaktimiz az
-    - Dolu geçmiyor
+    - text: Vaktimiz az
+      response: O zaman romantik gelmese de takvime yazmak gerekiyor.
+    - text: Dolu geçmiyor
+      response: Aynı odada olmak, birbirinin ilgisini görmekle aynı şey değil.
   - text: Zamanı en çok ne alıyor?
     quick_replies:
-    - İş ve sorumluluklar
-    - Ekranlar ya da hobiler
+    - text: İş ve sorumluluklar
+      response: Yani size artan zaman kalıyor; kimsenin suçu değil.
+    - text: Ekranlar ya da hobiler
+      response: Yorgunken en kolay kaçış onlar; insan da kolayca üstüne alınıyor.
   - text: O da daha çok birlikte olmak istiyor mu?
     quick_replies:
-    - Bence istiyor
-    - Hâlinden memnun gibi
+    - text: Bence istiyor
+      act: affirm
+      response: O zaman ortak bir derdiniz var; bu, kolay olanı.
+    - text: Hâlinden memnun gibi
+      act: deny
+      response: Onu özlediğini bilmiyor olabilir. Bunu bir davet gibi söylemeyi dene.
   - text: En son ne zaman birlikte keyifli bir saat geçirdiniz?
     quick_replies:
-    - Yakın zamanda
-    - Hatırlamıyorum
+    - text: Yakın zamanda
+      response: Demek fırsat bulunca hâlâ oluyor.
+    - text: Hatırlamıyorum
+      response: O zaman çok küçükten başla. İyi geçen yirmi dakika bile sayılır.
   - text: Birlikte geçen vakti senin için ne değerli kılıyor?
     quick_replies:
-    - Güzel bir sohbet
-    - Birlikte eğlenmek
+    - text: Güzel bir sohbet
+      response: Bunun için para değil, bölünmeyen biraz zaman gerekiyor.
+    - text: Birlikte eğlenmek
+      response: O zaman bir etkinlik planla; sohbet arkasından gelir.
   steps:
   - Gelecek haftaya birlikte bakıp ikinize bir saat ayırın. Ertelemek gerekirse yeni zamanı hemen belirleyin.
   - Sabah kahvesi ya da akşam yemeği gibi zaten yaptığınız bir şeye ekransız 15 dakika ekleyin.

@@ -9,6 +9,20 @@ trait_tags:
 
 en:
   name: A partner’s past
+  keywords:
+  - their past
+  - sexual past
+  - body count
+  - previous partners
+  - retroactive jealousy
+  - slept with before me
+  - number of partners
+  - past relationships
+  - before we met
+  - more experienced
+  - virgin
+  - compare myself to exes
+  - my past
   examples:
   - retroactive jealousy
   - her body count
@@ -67,24 +81,34 @@ en:
   questions:
   - text: Whose past is causing the strain?
     quick_replies:
-    - My partner’s
-    - Mine
+    - text: My partner’s
+      response: It’s hard to compete with something you can only imagine.
+    - text: Mine
+      response: It’s wearing to answer for a time before you were together.
   - text: How often does it come up?
     quick_replies:
-    - Now and then
-    - Nearly every day
+    - text: Now and then
+      response: It’s worth noticing what kind of day it tends to come up on.
+    - text: Nearly every day
+      response: Then the past is taking a lot of your present.
   - text: Does going over the details help, or make it worse?
     quick_replies:
-    - It helps briefly
-    - It makes it worse
+    - text: It helps briefly
+      response: That brief relief is what keeps the questions coming.
+    - text: It makes it worse
+      response: Then more details aren’t the cure, however much they beckon.
   - text: Is it more about comparison, or about values?
     quick_replies:
-    - Comparison
-    - Values
+    - text: Comparison
+      response: Then the real question is about being enough now.
+    - text: Values
+      response: Then who each of you is today is the better evidence.
   - text: Leaving the past aside, how are things between you today?
     quick_replies:
-    - Really good
-    - A bit shaky
+    - text: Really good
+      response: That’s worth protecting from something that’s already over.
+    - text: A bit shaky
+      response: Then the past may be standing in for something current.
   steps:
   - Agree on two weeks with no questions about the past and no looking anyone up. Notice whether it gets quieter.
   - When the past comes up, name the present worry behind it. Talk about that one instead.
@@ -99,6 +123,19 @@ en:
 
 tr:
   name: Geçmiş ilişkiler
+  keywords:
+  - geçmişi
+  - geçmişini
+  - benden önce
+  - eski ilişkileri
+  - geçmişini kafama takıyorum
+  - kaç kişiyle
+  - ilki değilim
+  - bakire
+  - geçmişimi sorguluyor
+  - daha önce nişanlanmış
+  - tecrübeli
+  - geçmiş kıskançlığı
   examples:
   - geçmişini kafama takıyorum
   - gecmisini kiskaniyorum
@@ -158,24 +195,34 @@ tr:
   questions:
   - text: Aranıza giren kimin geçmişi?
     quick_replies:
-    - Onun geçmişi
-    - Benim geçmişim
+    - text: Onun geçmişi
+      response: Yalnızca hayal edebildiğin bir şeyle yarışmak zor.
+    - text: Benim geçmişim
+      response: Birlikte olmadığınız bir zamanın hesabını vermek yıpratır.
   - text: Bu konu ne sıklıkla gündeme geliyor?
     quick_replies:
-    - Ara sıra
-    - Neredeyse her gün
+    - text: Ara sıra
+      response: Daha çok nasıl günlerde gündeme geldiğine bakmaya değer.
+    - text: Neredeyse her gün
+      response: O zaman geçmiş, bugününüzden çok şey alıyor.
   - text: Ayrıntıları konuşmak rahatlatıyor mu, daha mı kötü yapıyor?
     quick_replies:
-    - Kısa süre rahatlatıyor
-    - Daha kötü yapıyor
+    - text: Kısa süre rahatlatıyor
+      response: Soruları bitmez yapan da o kısa rahatlama.
+    - text: Daha kötü yapıyor
+      response: O zaman ne kadar merak edilse de çare daha fazla ayrıntı değil.
   - text: Mesele daha çok kıyaslama mı, değerler mi?
     quick_replies:
-    - Kıyaslama
-    - Değerler
+    - text: Kıyaslama
+      response: O zaman asıl soru, bugün yeterli olup olmamakla ilgili.
+    - text: Değerler
+      response: O zaman en iyi kanıt, bugün kim olduğunuz.
   - text: Geçmişi bir yana koyarsak bugün aranız nasıl?
     quick_replies:
-    - Gayet iyi
-    - Biraz sallantıda
+    - text: Gayet iyi
+      response: Bunu, çoktan bitmiş bir şeyden korumaya değer.
+    - text: Biraz sallantıda
+      response: O zaman geçmiş, bugüne ait bir şeyin yerini tutuyor olabilir.
   steps:
   - İki hafta geçmişle ilgili soru sormamayı ve kimseyi araştırmamayı deneyin. Konunun hafifleyip hafiflemediğine bakın.
   - Geçmiş açıldığında altındaki bugünkü kaygıyı bul. Onu konuşun.

@@ -9,6 +9,23 @@ trait_tags:
 
 en:
   name: Feeling insecure
+  keywords:
+  - insecure
+  - insecurity
+  - not good enough
+  - overthink
+  - reassurance
+  - afraid they will leave
+  - self esteem
+  - anxious
+  - anxiety
+  - abandonment
+  - really loves me
+  - out of my league
+  - worry
+  - confidence
+  - find someone better
+  - fear of losing
   examples:
   - I feel insecure
   - not good enough
@@ -67,24 +84,36 @@ en:
   questions:
   - text: When does the insecurity tend to get loudest?
     quick_replies:
-    - When we’re apart
-    - When the mood shifts
+    - text: When we’re apart
+      response: With nothing to go on, worry writes its own story.
+    - text: When the mood shifts
+      response: So you notice every change, and assume it’s about you. Often it isn’t.
   - text: Is it new, or familiar from before this relationship?
     quick_replies:
-    - It’s new
-    - Very familiar
+    - text: It’s new
+      act: affirm
+      response: Then it’s worth asking what in this relationship stirs it.
+    - text: Very familiar
+      act: deny
+      response: Then it’s an old companion, and not necessarily news about this relationship.
   - text: How long does reassurance usually help for?
     quick_replies:
-    - A good while
-    - Not long at all
+    - text: A good while
+      response: Then asking for it plainly is a good strategy.
+    - text: Not long at all
+      response: Then some of the steadiness will need to come from inside.
   - text: What does the worry tend to say?
     quick_replies:
-    - I’m not enough
-    - This won’t last
+    - text: I’m not enough
+      response: That’s a painful thought, and feeling it strongly doesn’t make it true.
+    - text: This won’t last
+      response: Bracing for an ending makes it hard to enjoy what’s here.
   - text: When do things feel most secure between you?
     quick_replies:
-    - When we’re together
-    - After a good talk
+    - text: When we’re together
+      response: So the relationship itself feels good, and the gaps are the hard part.
+    - text: After a good talk
+      response: Then talking is your anchor, and worth doing before the worry peaks.
   steps:
   - When the worry starts, write down what happened, what you fear it means and one other explanation. Read it again in an hour.
   - Keep a note of small moments of care between you this week. Look at it when doubt turns up.
@@ -99,6 +128,21 @@ en:
 
 tr:
   name: Yetersizlik ve kaybetme kaygısı
+  keywords:
+  - özgüven
+  - yetersiz
+  - kaybetme korkusu
+  - terk edilme korkusu
+  - beni seviyor mu
+  - kafamda kuruyorum
+  - kaygı
+  - kuruntu
+  - benden sıkılacak
+  - daha iyisini bulur
+  - layık değilim
+  - onay
+  - overthink
+  - çirkin hissediyorum
   examples:
   - kaybetme korkusu
   - kendimi yetersiz hissediyorum
@@ -158,24 +202,36 @@ tr:
   questions:
   - text: Bu kaygı en çok ne zaman artıyor?
     quick_replies:
-    - Ayrıyken
-    - Havası değişince
+    - text: Ayrıyken
+      response: Elde bilgi olmayınca kaygı kendi hikâyesini yazıyor.
+    - text: Havası değişince
+      response: Demek her değişimi fark edip kendine yoruyorsun. Çoğu zaman seninle ilgili değildir.
   - text: Yeni bir his mi, bu ilişkiden önce de var mıydı?
     quick_replies:
-    - Yeni
-    - Eskiden de vardı
+    - text: Yeni
+      act: affirm
+      response: O zaman bu ilişkide neyin onu uyandırdığına bakmaya değer.
+    - text: Eskiden de vardı
+      act: deny
+      response: Demek eski bir tanıdık; bu ilişki hakkında bir şey söylemiyor olabilir.
   - text: Güzel bir söz duymak ne kadar süre rahatlatıyor?
     quick_replies:
-    - Epey bir süre
-    - Çok kısa
+    - text: Epey bir süre
+      response: O zaman bunu açıkça istemek iyi bir yol.
+    - text: Çok kısa
+      response: O zaman o güvenin bir kısmının içeriden gelmesi gerekecek.
   - text: O kaygı dile gelse ne derdi?
     quick_replies:
-    - Yeterli değilim
-    - Bu ilişki sürmez
+    - text: Yeterli değilim
+      response: Acı bir düşünce; ama güçlü hissetmen onu doğru yapmaz.
+    - text: Bu ilişki sürmez
+      response: Sona hazırlanırken eldekinin tadını çıkarmak zor.
   - text: Aranızda her şey en çok ne zaman sağlam geliyor?
     quick_replies:
-    - Yan yanayken
-    - Güzelce konuşunca
+    - text: Yan yanayken
+      response: Demek ilişkinin kendisi iyi geliyor; zor olan aralar.
+    - text: Güzelce konuşunca
+      response: Demek sana iyi gelen konuşmak; kaygı büyümeden yapmaya değer.
   steps:
   - Kaygı başlayınca ne olduğunu, bunu neye yorduğunu ve başka bir olası açıklamayı yaz. Bir saat sonra yeniden oku.
   - Bu hafta aranızdaki küçük ilgi anlarını not et. Şüphe geldiğinde açıp bak.

@@ -9,6 +9,23 @@ trait_tags:
 
 en:
   name: Romance and affection
+  keywords:
+  - romance
+  - romantic
+  - affection
+  - affectionate
+  - spark
+  - cuddle
+  - hugs
+  - kisses
+  - compliments
+  - flowers
+  - surprises
+  - say i love you
+  - boring routine
+  - hold hands
+  - anniversary
+  - rut
   examples:
   - the spark is gone
   - he's not romantic
@@ -67,24 +84,38 @@ en:
   questions:
   - text: What would you most like more of between you?
     quick_replies:
-    - Touch and kind words
-    - Dates and surprises
+    - text: Touch and kind words
+      response: Those take seconds, which makes them easy to forget and easy to bring back.
+    - text: Dates and surprises
+      response: That’s often about knowing you were thought of in advance.
   - text: Was there more of it earlier on?
     quick_replies:
-    - Yes, much more
-    - It’s always been this way
+    - text: Yes, much more
+      act: affirm
+      response: So you both know how. It has just stopped being automatic.
+    - text: It’s always been this way
+      act: deny
+      response: Then it’s more a difference in style than a fading of feeling.
   - text: How does your partner tend to show love?
     quick_replies:
-    - By doing things
-    - With words or touch
+    - text: By doing things
+      response: Then some love may be arriving in a form you don’t count.
+    - text: With words or touch
+      response: So the warmth is there, and you can ask for more of what lands best.
   - text: Have you told each other what makes you feel loved?
     quick_replies:
-    - Yes, we have
-    - Not in so many words
+    - text: Yes, we have
+      act: affirm
+      response: Then a specific reminder may do more than another big talk.
+    - text: Not in so many words
+      act: deny
+      response: Asking doesn’t spoil it. It gives them a way to get it right.
   - text: Think of a time you felt really cherished. What made it so?
     quick_replies:
-    - The thought behind it
-    - Having their attention
+    - text: The thought behind it
+      response: So it needn’t be big, only personal.
+    - text: Having their attention
+      response: That costs nothing, and it’s a lovely thing to ask for.
   steps:
   - 'Each finish this sentence three ways: I feel loved when you... Swap lists and do one thing from theirs this week.'
   - Make one hello or goodbye a day last a little longer, with a proper hug or kiss if you’d both like that.
@@ -99,6 +130,23 @@ en:
 
 tr:
   name: Romantizm ve şefkat
+  keywords:
+  - romantik
+  - romantizm
+  - sarılmıyor
+  - öpmüyor
+  - iltifat
+  - çiçek
+  - sürpriz
+  - seni seviyorum demiyor
+  - heyecan
+  - monoton
+  - sevgisini göstermiyor
+  - el ele
+  - güzel söz
+  - şefkat
+  - yıldönümü
+  - rutin
   examples:
   - heyecan kalmadı
   - hic romantik degil
@@ -158,24 +206,38 @@ tr:
   questions:
   - text: Aranızda en çok neyin artmasını isterdin?
     quick_replies:
-    - Sarılmanın, güzel sözün
-    - Sürprizlerin
+    - text: Sarılmanın, güzel sözün
+      response: Bunlar saniyeler sürer; unutması da geri getirmesi de kolay.
+    - text: Sürprizlerin
+      response: Bu çoğu zaman önceden düşünüldüğünü bilmekle ilgili.
   - text: Başlarda bunlar daha mı çoktu?
     quick_replies:
-    - Evet, çok daha fazlaydı
-    - Hep böyleydi
+    - text: Evet, çok daha fazlaydı
+      act: affirm
+      response: Demek ikiniz de biliyorsunuz; yalnızca kendiliğinden olmuyor artık.
+    - text: Hep böyleydi
+      act: deny
+      response: O zaman bu, azalan bir histen çok tarz farkı.
   - text: O sevgisini daha çok nasıl gösterir?
     quick_replies:
-    - Bir şeyler yaparak
-    - Sözle ya da dokunarak
+    - text: Bir şeyler yaparak
+      response: O zaman sevginin bir kısmı, senin saymadığın bir biçimde geliyor olabilir.
+    - text: Sözle ya da dokunarak
+      response: Demek sıcaklık var; sana en iyi geleni daha çok isteyebilirsin.
   - text: Neyin size sevildiğinizi hissettirdiğini konuştunuz mu?
     quick_replies:
-    - Evet, konuştuk
-    - Açıkça değil
+    - text: Evet, konuştuk
+      act: affirm
+      response: O zaman somut bir hatırlatma, yeni bir uzun konuşmadan daha çok işe yarar.
+    - text: Açıkça değil
+      act: deny
+      response: İstemek büyüyü bozmaz. Ona doğrusunu yapma fırsatı verir.
   - text: Kendini çok özel hissettiğin bir anı düşün. Onu özel yapan neydi?
     quick_replies:
-    - Düşünülmüş olmak
-    - Bütün ilgisini görmek
+    - text: Düşünülmüş olmak
+      response: Demek büyük olması değil, sana özel olması gerekiyor.
+    - text: Bütün ilgisini görmek
+      response: Bunun hiçbir maliyeti yok; istemesi de çok güzel.
   steps:
   - “Şunu yaptığında sevildiğimi hissediyorum” diye üçer madde yazın. Listeleri değişip bu hafta birini yapın.
   - Günde bir karşılaşmayı ya da vedayı biraz uzatın; ikiniz de isterseniz sıkıca sarılın.

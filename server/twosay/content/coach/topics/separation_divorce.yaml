@@ -4,6 +4,21 @@ trait_tags: []
 
 en:
   name: Separation or divorce
+  keywords:
+  - divorce
+  - divorcing
+  - divorced
+  - separated
+  - separation
+  - wants a divorce
+  - filed
+  - papers
+  - moved out
+  - end of my marriage
+  - lawyer
+  - mediation
+  - trial separation
+  - marriage is over
   examples:
   - getting divorced
   - we're separated
@@ -62,24 +77,36 @@ en:
   questions:
   - text: Where do things stand at the moment?
     quick_replies:
-    - We’re just starting
-    - It’s well under way
+    - text: We’re just starting
+      response: The start is often the most disorienting part. You only need the next step.
+    - text: It’s well under way
+      response: You’ve already come through a lot, and tiredness is to be expected.
   - text: Who wanted the separation?
     quick_replies:
-    - Me, or both of us
-    - Mostly my partner
+    - text: Me, or both of us
+      response: Choosing it doesn’t spare you the grief.
+    - text: Mostly my partner
+      response: Then they had a head start on accepting it, and you’re allowed to take longer.
   - text: What’s weighing more this week?
     quick_replies:
-    - The practical side
-    - The feelings
+    - text: The practical side
+      response: That pile gets smaller once it’s written down and taken one item at a time.
+    - text: The feelings
+      response: They rarely come in order. Relief and sorrow can share a day.
   - text: Can the two of you discuss arrangements calmly?
     quick_replies:
-    - Most of the time
-    - Hardly ever
+    - text: Most of the time
+      act: affirm
+      response: That will spare you both a great deal.
+    - text: Hardly ever
+      act: deny
+      response: Then writing things down, or a mediator, can take some heat out of it.
   - text: What do you most want to protect through all this?
     quick_replies:
-    - The people I love
-    - My own peace
+    - text: The people I love
+      response: That’s a good compass for the hard decisions.
+    - text: My own peace
+      response: That’s not selfish. It helps you choose which battles to skip.
   steps:
   - Sort your worries into this week, this month and later. Give your attention only to the first list.
   - Get independent legal advice before you sign or agree to anything big. Write your questions down beforehand.
@@ -94,6 +121,21 @@ en:
 
 tr:
   name: Boşanma ve ayrı yaşama
+  keywords:
+  - boşanma
+  - boşanmak
+  - boşanıyoruz
+  - boşandım
+  - dava
+  - mahkeme
+  - nafaka
+  - evleri ayırdık
+  - ayrı yaşıyoruz
+  - anlaşmalı
+  - çekişmeli
+  - mal paylaşımı
+  - evi terk etti
+  - avukat
   examples:
   - boşanıyoruz
   - bosanma sureci
@@ -153,24 +195,36 @@ tr:
   questions:
   - text: Şu an hangi aşamadasınız?
     quick_replies:
-    - Daha başındayız
-    - Epey ilerledi
+    - text: Daha başındayız
+      response: En şaşırtıcı dönem çoğu zaman başıdır. Yalnızca bir sonraki adımı bilmen yeter.
+    - text: Epey ilerledi
+      response: Şimdiden çok şey atlattın; yorulman doğal.
   - text: Ayrılmayı kim istedi?
     quick_replies:
-    - Ben ya da ikimiz
-    - Daha çok o
+    - text: Ben ya da ikimiz
+      response: Kendi kararın olması yasını azaltmaz.
+    - text: Daha çok o
+      response: O kabullenmeye senden önce başladı; senin daha çok zamana ihtiyacın olabilir.
   - text: Bu hafta hangisi daha ağır geliyor?
     quick_replies:
-    - Yapılacak işler
-    - Duygusal tarafı
+    - text: Yapılacak işler
+      response: Yazıp tek tek ele alınca o yığın küçülür.
+    - text: Duygusal tarafı
+      response: Duygular sırayla gelmez. Rahatlama ve üzüntü aynı güne sığabilir.
   - text: Yapılması gerekenleri sakince konuşabiliyor musunuz?
     quick_replies:
-    - Çoğu zaman
-    - Neredeyse hiç
+    - text: Çoğu zaman
+      act: affirm
+      response: Bu ikinizi de çok şeyden korur.
+    - text: Neredeyse hiç
+      act: deny
+      response: O zaman yazışmak ya da araya tarafsız birini koymak gerilimi azaltabilir.
   - text: Bu süreçte en çok neyi korumak istiyorsun?
     quick_replies:
-    - Sevdiklerimi
-    - Kendi huzurumu
+    - text: Sevdiklerimi
+      response: Zor kararlarda bu iyi bir pusula.
+    - text: Kendi huzurumu
+      response: Bu bencillik değil. Hangi tartışmaya girmeyeceğini seçmeni sağlar.
   steps:
   - Aklındakileri bu hafta, bu ay ve daha sonra diye üçe ayır. Şimdilik yalnızca ilk listeyle ilgilen.
   - Önemli bir şeyi imzalamadan önce kendi avukatına danış. Sorularını önceden yaz.

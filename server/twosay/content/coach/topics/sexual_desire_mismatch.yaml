@@ -8,6 +8,21 @@ trait_tags:
 
 en:
   name: Different sex drives
+  keywords:
+  - sex drive
+  - libido
+  - sexless
+  - never wants sex
+  - wants sex more
+  - not in the mood
+  - no sex
+  - initiate
+  - rejects me in bed
+  - lost interest in sex
+  - havent had sex
+  - desire
+  - dead bedroom
+  - how often
   examples:
   - sexless marriage
   - mismatched libidos
@@ -66,24 +81,40 @@ en:
   questions:
   - text: Which of you tends to want sex more often?
     quick_replies:
-    - I do
-    - My partner does
+    - text: I do
+      response: Hearing no often can feel like being unwanted, even when that isn’t what’s meant.
+    - text: My partner does
+      response: Feeling expected to want it tends to push desire further away. You never owe it.
   - text: Has it always been this way between you?
     quick_replies:
-    - More or less
-    - It has changed
+    - text: More or less
+      act: affirm
+      response: Then it’s a difference to work with, and neither of you is broken.
+    - text: It has changed
+      act: deny
+      response: Stress, sleep, health and medication can all do that, so it may not be about attraction.
   - text: Can you talk about it outside the bedroom?
     quick_replies:
-    - A little
-    - We avoid it
+    - text: A little
+      act: affirm
+      response: That’s a good start. Those talks go best with nothing at stake that night.
+    - text: We avoid it
+      act: deny
+      response: Then you’re each guessing what the other feels, and probably guessing worse.
   - text: Is there still affection that isn’t expected to lead anywhere?
     quick_replies:
-    - Yes, there is
-    - Not much
+    - text: Yes, there is
+      act: affirm
+      response: That keeps you close while you work out the rest.
+    - text: Not much
+      act: deny
+      response: When every touch becomes a question, both people stop reaching.
   - text: What would you most like to feel again?
     quick_replies:
-    - Wanted
-    - Relaxed about it
+    - text: Wanted
+      response: There are many ways to be shown that, and it’s worth telling them this is the heart of it.
+    - text: Relaxed about it
+      response: Taking the pressure off is often what lets desire return.
   steps:
   - Talk about it in daylight, well away from bed. Each name one thing that helps you feel in the mood and one that switches it off.
   - Agree on two weeks of affection that won’t lead to sex. It lets you both enjoy touch without wondering what comes next.
@@ -98,6 +129,18 @@ en:
 
 tr:
   name: Cinsel istek farkı
+  keywords:
+  - cinsel isteksizlik
+  - libido
+  - cinsel istek
+  - seks istemiyor
+  - birlikte olmak istemiyor
+  - sürekli seks istiyor
+  - aylardır birlikte olmuyoruz
+  - yatakta reddediyor
+  - isteğim yok
+  - sevişmiyoruz
+  - cinsel hayatımız bitti
   examples:
   - cinsel isteksizlik
   - hiç sevişmiyoruz
@@ -157,24 +200,40 @@ tr:
   questions:
   - text: Daha sık isteyen hanginiz?
     quick_replies:
-    - Ben
-    - O
+    - text: Ben
+      response: Sık sık hayır duymak, kastedilen bu olmasa da istenmiyormuş gibi hissettirir.
+    - text: O
+      response: İstemen beklendikçe istek daha da uzaklaşır. Bunu kimseye borçlu değilsin.
   - text: Hep böyle miydi, yoksa sonradan mı değişti?
     quick_replies:
-    - Hep böyleydi
-    - Sonradan değişti
+    - text: Hep böyleydi
+      act: affirm
+      response: O zaman bu, birlikte yönetilecek bir fark; ikinizde de bir bozukluk yok.
+    - text: Sonradan değişti
+      act: deny
+      response: Stres, uyku, sağlık ve ilaçlar buna yol açabilir; mesele çekim olmayabilir.
   - text: Bunu yatak odasının dışında konuşabiliyor musunuz?
     quick_replies:
-    - Biraz
-    - Konuyu açmıyoruz
+    - text: Biraz
+      act: affirm
+      response: İyi bir başlangıç. Bu konuşmalar ortada bir beklenti yokken daha iyi gider.
+    - text: Konuyu açmıyoruz
+      act: deny
+      response: O zaman ikiniz de ötekinin hissini tahmin ediyorsunuz, muhtemelen de kötüye yorarak.
   - text: Devamı beklenmeden sarılıp yakınlaştığınız oluyor mu?
     quick_replies:
-    - Evet, oluyor
-    - Pek olmuyor
+    - text: Evet, oluyor
+      act: affirm
+      response: Gerisini çözerken sizi yakın tutan bu.
+    - text: Pek olmuyor
+      act: deny
+      response: Her dokunuş bir soruya dönüşünce iki taraf da uzanmayı bırakır.
   - text: En çok neyi yeniden hissetmek isterdin?
     quick_replies:
-    - Arzulandığımı
-    - Rahat olmayı
+    - text: Arzulandığımı
+      response: Bunu hissettirmenin pek çok yolu var; asıl meselenin bu olduğunu söylemeye değer.
+    - text: Rahat olmayı
+      response: İsteği geri getiren çoğu zaman baskının kalkmasıdır.
   steps:
   - Konuyu gündüz, yataktan uzakta konuşun. İkiniz de isteğinizi artıran ve kaçıran birer şey söyleyin.
   - İki hafta boyunca sarılmaların cinselliğe varmayacağı konusunda anlaşın. Böylece devamını düşünmeden yakınlaşabilirsiniz.

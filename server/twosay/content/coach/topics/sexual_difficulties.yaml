@@ -7,6 +7,23 @@ trait_tags:
 
 en:
   name: Difficulties with sex
+  keywords:
+  - erection
+  - erectile
+  - orgasm
+  - climax
+  - premature
+  - painful sex
+  - sex hurts
+  - vaginismus
+  - performance anxiety
+  - cant finish
+  - stay hard
+  - impotence
+  - dryness
+  - ejaculation
+  - aroused
+  - nervous about sex
   examples:
   - sex is painful
   - erectile dysfunction
@@ -65,24 +82,40 @@ en:
   questions:
   - text: Is this something new, or has it been there a while?
     quick_replies:
-    - It’s fairly new
-    - Quite a while
+    - text: It’s fairly new
+      act: affirm
+      response: New difficulties often follow a change in stress, health or medication.
+    - text: Quite a while
+      act: deny
+      response: Over time, worrying about it can become part of it. It’s still very treatable.
   - text: Have the two of you been able to talk about it?
     quick_replies:
-    - A little
-    - Not yet
+    - text: A little
+      act: affirm
+      response: Even a little takes some of the shame out of it.
+    - text: Not yet
+      act: deny
+      response: In silence, each of you may be privately blaming yourself.
   - text: Has a doctor been asked about it?
     quick_replies:
-    - 'Yes'
-    - Not so far
+    - text: 'Yes'
+      act: affirm
+      response: Good. If it’s still there, it’s fine to go back or ask for a specialist.
+    - text: Not so far
+      act: deny
+      response: It’s worth it. Doctors hear this every day, and causes are often physical.
   - text: When it happens, how are you with each other afterwards?
     quick_replies:
-    - Gentle
-    - Quiet and awkward
+    - text: Gentle
+      response: That gentleness is the best protection you have.
+    - text: Quiet and awkward
+      response: That silence can hurt more than the difficulty itself.
   - text: What worries you most about it?
     quick_replies:
-    - That it won’t change
-    - What it means for us
+    - text: That it won’t change
+      response: That fear is understandable, and most of these difficulties do improve with help.
+    - text: What it means for us
+      response: It needn’t mean anything about love or attraction.
   steps:
   - Consider an appointment with a doctor or sexual health clinic. Many of these difficulties are treatable, and a written note helps if saying it feels hard.
   - Agree on some time for touch with no goal at all. Either of you can pause, and pain always means stop.
@@ -97,6 +130,20 @@ en:
 
 tr:
   name: Cinsel sorunlar
+  keywords:
+  - sertleşme
+  - erken boşalma
+  - orgazm
+  - vajinismus
+  - ilişki sırasında ağrı
+  - performans kaygısı
+  - boşalamıyorum
+  - iktidarsızlık
+  - ereksiyon
+  - kuruluk
+  - ilk gece korkusu
+  - zevk alamıyorum
+  - acıyor
   examples:
   - erken boşalma
   - sertlesme sorunu
@@ -156,24 +203,40 @@ tr:
   questions:
   - text: Bu yeni bir durum mu, bir süredir var mı?
     quick_replies:
-    - Yeni sayılır
-    - Epeydir var
+    - text: Yeni sayılır
+      act: affirm
+      response: Yeni başlayan zorluklar çoğu zaman stres, sağlık ya da ilaç değişikliğinin ardından gelir.
+    - text: Epeydir var
+      act: deny
+      response: Zamanla kaygı da sorunun parçası olabiliyor. Yine de çoğu zaman çaresi var.
   - text: İkiniz bunu konuşabildiniz mi?
     quick_replies:
-    - Biraz
-    - Henüz değil
+    - text: Biraz
+      act: affirm
+      response: Azıcık konuşmak bile utancı hafifletir.
+    - text: Henüz değil
+      act: deny
+      response: Konuşulmayınca ikiniz de içten içe kendinizi suçluyor olabilirsiniz.
   - text: Bu konuda hiç doktora danışıldı mı?
     quick_replies:
-    - Evet
-    - Henüz değil
+    - text: Evet
+      act: affirm
+      response: İyi. Sürüyorsa yeniden gitmek ya da bir uzmana başvurmak gayet olağan.
+    - text: Henüz değil
+      act: deny
+      response: Danışmaya değer. Doktorlar bunu her gün duyuyor; nedeni çoğu zaman bedensel.
   - text: Böyle olduğunda sonrasında aranız nasıl oluyor?
     quick_replies:
-    - Anlayışlıyız
-    - Sessiz ve gergin
+    - text: Anlayışlıyız
+      response: O anlayış, elinizdeki en iyi koruma.
+    - text: Sessiz ve gergin
+      response: O sessizlik, sorunun kendisinden daha çok acıtabilir.
   - text: Seni en çok ne düşündürüyor?
     quick_replies:
-    - Hiç düzelmemesi
-    - İlişkimizi etkilemesi
+    - text: Hiç düzelmemesi
+      response: Bu korku anlaşılır; ama bu zorlukların çoğu destekle düzeliyor.
+    - text: İlişkimizi etkilemesi
+      response: Bunun sevgiyle ya da çekimle ilgili bir anlamı olmak zorunda değil.
   steps:
   - Bir doktordan randevu almayı düşünün. Bu sorunların birçoğunun tedavisi var; söylemek zor gelirse yazıp götürebilirsiniz.
   - Hiçbir hedef koymadan yalnızca yakınlaşmaya vakit ayırın. İsteyen ara verebilsin, ağrı varsa mutlaka durun.

@@ -9,6 +9,24 @@ trait_tags:
 
 en:
   name: Sexual likes and limits
+  keywords:
+  - fantasy
+  - fantasies
+  - kink
+  - fetish
+  - threesome
+  - bdsm
+  - toys
+  - role play
+  - oral
+  - anal
+  - try new things in bed
+  - open relationship
+  - porn
+  - vanilla
+  - positions
+  - experiment
+  - swinging
   examples:
   - different kinks
   - sharing a fantasy
@@ -67,24 +85,39 @@ en:
   questions:
   - text: Is this about something you’d like, or something your partner would?
     quick_replies:
-    - Something I’d like
-    - Something they’d like
+    - text: Something I’d like
+      response: Sharing a wish is vulnerable. It goes best as an invitation that’s easy to decline.
+    - text: Something they’d like
+      response: You can hear a wish kindly without having to say yes to it.
   - text: Have you talked about it openly yet?
     quick_replies:
-    - Yes, a bit
-    - Not yet
+    - text: Yes, a bit
+      act: affirm
+      response: Then the hardest part is behind you.
+    - text: Not yet
+      act: deny
+      response: It’s an easier talk fully dressed, with no expectation attached.
   - text: How do you feel when you think about it?
     quick_replies:
-    - Curious
-    - Uneasy
+    - text: Curious
+      response: Curiosity isn’t a commitment. You can go slowly and stop at any point.
+    - text: Uneasy
+      response: Listen to that. Unease is reason enough to wait or say no.
   - text: Would a no be easy to say and to hear between you?
     quick_replies:
-    - I think so
-    - Not really
+    - text: I think so
+      act: affirm
+      response: That’s what makes exploring safe.
+    - text: Not really
+      act: deny
+      response: Then that matters more than the wish itself.
+      risk: abuse
   - text: How much does it seem to matter to the relationship?
     quick_replies:
-    - It’s a nice extra
-    - It feels important
+    - text: It’s a nice extra
+      response: Then you can keep it light.
+    - text: It feels important
+      response: Then it helps to find out what it stands for, since there may be other ways there.
   steps:
   - Separately, write a yes, a maybe and a no list. Compare them and start only where you both said yes.
   - Bring it up outside the bedroom, and agree first that talking about something isn’t agreeing to it.
@@ -99,6 +132,20 @@ en:
 
 tr:
   name: Cinsel tercihler ve sınırlar
+  keywords:
+  - fantezi
+  - fetiş
+  - üçlü
+  - yatakta farklı şeyler
+  - oyuncak
+  - oral
+  - anal
+  - pozisyon
+  - açık ilişki
+  - porno
+  - yatakta denemek
+  - rol yapma
+  - yatakta ne istediğimi
   examples:
   - fantezilerimiz farklı
   - fetisi var
@@ -158,24 +205,39 @@ tr:
   questions:
   - text: Bu senin istediğin bir şey mi, onun istediği mi?
     quick_replies:
-    - Benim istediğim
-    - Onun istediği
+    - text: Benim istediğim
+      response: Bir isteği paylaşmak cesaret ister. Reddetmesi kolay bir davet olarak sunmak en iyisi.
+    - text: Onun istediği
+      response: Bir isteği anlayışla dinleyebilirsin; evet demek zorunda değilsin.
   - text: Bunu açıkça konuştunuz mu?
     quick_replies:
-    - Biraz konuştuk
-    - Henüz değil
+    - text: Biraz konuştuk
+      act: affirm
+      response: O zaman en zor kısmı geride kalmış.
+    - text: Henüz değil
+      act: deny
+      response: Bunu gündelik bir anda, beklenti yokken konuşmak daha kolay.
   - text: Düşününce sende nasıl bir his uyanıyor?
     quick_replies:
-    - Merak
-    - Huzursuzluk
+    - text: Merak
+      response: Merak etmek söz vermek değil. Yavaş gidebilir, istediğin an durabilirsin.
+    - text: Huzursuzluk
+      response: O hisse kulak ver. Huzursuzluk, beklemek ya da hayır demek için yeterli.
   - text: Aranızda hayır demek de hayırı duymak da kolay mı?
     quick_replies:
-    - Bence kolay
-    - Pek değil
+    - text: Bence kolay
+      act: affirm
+      response: Denemeyi güvenli kılan tam da bu.
+    - text: Pek değil
+      act: deny
+      response: O zaman bu, isteğin kendisinden daha önemli.
+      risk: abuse
   - text: Bu konu ilişkiniz için ne kadar önemli görünüyor?
     quick_replies:
-    - Olmasa da olur
-    - Epey önemli
+    - text: Olmasa da olur
+      response: O zaman konuyu hafif tutabilirsiniz.
+    - text: Epey önemli
+      response: O zaman neyi temsil ettiğini anlamak iyi olur; oraya başka yollar da çıkabilir.
   steps:
   - Ayrı ayrı evet, belki ve hayır listeleri yazın. Karşılaştırıp yalnızca ikinizin de evet dediklerinden başlayın.
   - Konuyu yatak odasının dışında açın. Konuşmanın kabul etmek anlamına gelmediğinde baştan anlaşın.

@@ -8,6 +8,19 @@ trait_tags:
 
 en:
   name: The silent treatment
+  keywords:
+  - silent treatment
+  - ignores me
+  - stops talking
+  - wont speak
+  - sulk
+  - stonewall
+  - cold shoulder
+  - shuts down
+  - not speaking
+  - freezes me out
+  - goes quiet for days
+  - blocks me after a fight
   examples:
   - the silent treatment
   - he's ignoring me
@@ -66,24 +79,36 @@ en:
   questions:
   - text: Is it happening right now, or is it a pattern you’ve noticed?
     quick_replies:
-    - Right now
-    - It’s a pattern
+    - text: Right now
+      response: That’s an uncomfortable place to be sitting. You don’t have to fix it this hour.
+    - text: It’s a pattern
+      response: Then the time to talk about it is between silences.
   - text: How long does the silence tend to last?
     quick_replies:
-    - A few hours
-    - Days or more
+    - text: A few hours
+      response: That may be cooling off. It’s easier to bear when it’s announced.
+    - text: Days or more
+      response: That’s a long time to be shut out, and more than cooling off needs.
   - text: What do you usually do in the meantime?
     quick_replies:
-    - Keep trying to talk
-    - Go quiet as well
+    - text: Keep trying to talk
+      response: That’s natural, though knocking harder often keeps the door shut.
+    - text: Go quiet as well
+      response: Then it becomes a contest that you both lose.
   - text: Does it feel more like they’re overwhelmed, or making a point?
     quick_replies:
-    - Overwhelmed
-    - Making a point
+    - text: Overwhelmed
+      response: Then an agreed way to pause could replace the silence.
+    - text: Making a point
+      response: Silence used as a penalty isn’t fair, whatever started it.
   - text: Once it’s over, do you talk about what started it?
     quick_replies:
-    - Sometimes
-    - Never
+    - text: Sometimes
+      act: affirm
+      response: Those are the times it’s least likely to return.
+    - text: Never
+      act: deny
+      response: Then the cause is still there for next time.
   steps:
   - Send one calm message saying you’re ready to talk when they are. Then stop chasing and get on with your day.
   - 'When things are good, agree on how to take space: say so, and name a time within a day to come back.'
@@ -99,6 +124,8 @@ en:
     text: Who tends to go quiet?
     self_reply: I do
     partner_reply: My partner does
+    self_pattern: i (\w+ ){0,2}(shut down|go (quiet|silent)|sulk|stonewall|stop talking|give (them|my))
+    partner_pattern: (they|theyre|partner) (\w+ ){0,2}(ignor|shuts|goes|sulk|stonewall|stop|wont|giv|isnt|hasnt|not|refus|freez)|me the silent
   self_role:
     reflections:
     - Sometimes the words just won’t come, even when you know silence isn’t helping.
@@ -108,20 +135,28 @@ en:
     questions:
     - text: What’s going on inside when you go quiet?
       quick_replies:
-      - I’m overwhelmed
-      - I’m hurt or cross
+      - text: I’m overwhelmed
+        response: Then you need a pause, and one sentence can tell them that’s what it is.
+      - text: I’m hurt or cross
+        response: So the silence is carrying a message they may not be able to read.
     - text: How long does it usually last?
       quick_replies:
-      - A few hours
-      - A day or more
+      - text: A few hours
+        response: That’s a reasonable break, if they know you’re coming back.
+      - text: A day or more
+        response: From their side, that can feel very long.
     - text: What are you hoping your partner will do?
       quick_replies:
-      - Give me time
-      - See that I’m hurt
+      - text: Give me time
+        response: They’re more likely to give it if you say how much.
+      - text: See that I’m hurt
+        response: That’s a very human hope, and words will get you there faster.
     - text: What makes it hard to start talking again?
       quick_replies:
-      - Pride
-      - Not knowing what to say
+      - text: Pride
+        response: Speaking first isn’t admitting you were wrong.
+      - text: Not knowing what to say
+        response: It can be as small as sitting down beside them.
     steps:
     - Prepare one sentence for those moments that says you need time and when you’ll be back. Text it if you can’t say it.
     - Use the quiet to write down what hurt, in two lines. Start with those when you return.
@@ -132,6 +167,21 @@ en:
 
 tr:
   name: Küslük ve sessizlik
+  keywords:
+  - küs
+  - küsüyor
+  - küstü
+  - trip
+  - trip atıyor
+  - konuşmuyor
+  - surat asıyor
+  - susuyor
+  - sessizlik
+  - günlerce konuşmuyor
+  - yok sayıyor
+  - tavır yapıyor
+  - engelliyor
+  - küsüyorum
   examples:
   - bana küstü
   - benimle konusmuyor
@@ -191,24 +241,36 @@ tr:
   questions:
   - text: Şu an mı küs, yoksa bu sık yaşanan bir şey mi?
     quick_replies:
-    - Şu an küs
-    - Sık yaşanıyor
+    - text: Şu an küs
+      response: Bu, içinde durması zor bir hâl. Hemen şimdi çözmek zorunda değilsin.
+    - text: Sık yaşanıyor
+      response: O zaman bunu konuşmanın zamanı, aranızın iyi olduğu günler.
   - text: Sessizlik genelde ne kadar sürüyor?
     quick_replies:
-    - Birkaç saat
-    - Günlerce
+    - text: Birkaç saat
+      response: Bu bir sakinleşme molası olabilir. Haber verilince katlanması kolaylaşır.
+    - text: Günlerce
+      response: Dışarıda bırakılmak için uzun bir süre; sakinleşmek bu kadar sürmez.
   - text: O sırada sen ne yapıyorsun?
     quick_replies:
-    - Konuşmaya çalışıyorum
-    - Ben de susuyorum
+    - text: Konuşmaya çalışıyorum
+      response: Çok doğal; ama kapıyı zorladıkça çoğu zaman daha sıkı kapanıyor.
+    - text: Ben de susuyorum
+      response: O zaman iş, ikinizin de kaybettiği bir inada dönüyor.
   - text: Sence bunaldığı için mi susuyor, tavır koymak için mi?
     quick_replies:
-    - Bunaldığı için
-    - Tavır koymak için
+    - text: Bunaldığı için
+      response: O zaman üzerinde anlaştığınız bir mola, küslüğün yerini alabilir.
+    - text: Tavır koymak için
+      response: Nedeni ne olursa olsun, ceza olarak susmak adil değil.
   - text: Barışınca asıl meseleyi konuşuyor musunuz?
     quick_replies:
-    - Bazen
-    - Hiç konuşmuyoruz
+    - text: Bazen
+      act: affirm
+      response: Konuştuğunuz meselelerin geri gelme ihtimali daha az.
+    - text: Hiç konuşmuyoruz
+      act: deny
+      response: O zaman neden, bir sonraki sefer için yerinde duruyor.
   steps:
   - Hazır olduğunda konuşmak istediğini söyleyen tek bir sakin mesaj gönder. Sonra üstelemeden gününe devam et.
   - 'Aranız iyiyken mola kuralınızı belirleyin: isteyen bunu söylesin ve bir gün içinde konuşacağınız saati versin.'
@@ -224,6 +286,8 @@ tr:
     text: Küsüp susan daha çok hanginiz?
     self_reply: Ben susuyorum
     partner_reply: O susuyor
+    self_pattern: kusuyorum|susuyorum|atiyorum|konusmuyorum|kapaniyorum|kustum
+    partner_pattern: (kusuyor|kustu|susuyor|atiyor|konusmuyor|asiyor|yapiyor|sayiyor|vermiyor|engelliyor)\b
   self_role:
     reflections:
     - Susmanın işe yaramadığını bilsen de bazen sözcükler çıkmıyor.
@@ -233,20 +297,28 @@ tr:
     questions:
     - text: Sustuğunda içinde neler oluyor?
       quick_replies:
-      - Bunalıyorum
-      - Kırgın ya da kızgınım
+      - text: Bunalıyorum
+        response: O zaman molaya ihtiyacın var; tek bir cümleyle bunu ona söyleyebilirsin.
+      - text: Kırgın ya da kızgınım
+        response: Demek sessizliğin, onun okuyamayabileceği bir mesaj taşıyor.
     - text: Genelde ne kadar sürüyor?
       quick_replies:
-      - Birkaç saat
-      - Bir gün ya da fazlası
+      - text: Birkaç saat
+        response: Döneceğini biliyorsa bu makul bir ara.
+      - text: Bir gün ya da fazlası
+        response: Onun tarafından bakınca bu çok uzun gelebilir.
     - text: O sırada ondan ne bekliyorsun?
       quick_replies:
-      - Zaman tanımasını
-      - Kırıldığımı anlamasını
+      - text: Zaman tanımasını
+        response: Ne kadar süre istediğini söylersen vermesi kolaylaşır.
+      - text: Kırıldığımı anlamasını
+        response: Çok insanca bir beklenti; ama söylersen daha çabuk anlar.
     - text: Yeniden konuşmayı zorlaştıran ne?
       quick_replies:
-      - Gururum
-      - Ne diyeceğimi bilememek
+      - text: Gururum
+        response: İlk konuşan olmak, haksız olduğunu kabul etmek değil.
+      - text: Ne diyeceğimi bilememek
+        response: Gidip yanına oturmak kadar küçük bir şey de olur.
     steps:
     - O anlar için, zamana ihtiyacın olduğunu ve ne zaman döneceğini söyleyen bir cümle hazırla. Söyleyemezsen yaz.
     - Sessiz kaldığın sürede neye kırıldığını iki satırla yaz. Konuşmaya bunlarla başla.

@@ -9,6 +9,24 @@ trait_tags:
 
 en:
   name: Phones and social media
+  keywords:
+  - instagram
+  - social media
+  - facebook
+  - snapchat
+  - tiktok
+  - likes photos
+  - follows
+  - password
+  - passcode
+  - checks my phone
+  - went through phone
+  - snoop
+  - posts
+  - dms
+  - location sharing
+  - privacy
+  - online
   examples:
   - sharing passwords
   - he likes other girls' photos
@@ -67,24 +85,40 @@ en:
   questions:
   - text: Is this more about access to phones, or about what happens on social media?
     quick_replies:
-    - Access to phones
-    - Social media
+    - text: Access to phones
+      response: Then it’s about where privacy ends and secrecy starts, and people draw that differently.
+    - text: Social media
+      response: The same tap can mean nothing to one person and a lot to another.
   - text: Have you two ever agreed on what’s okay?
     quick_replies:
-    - Loosely
-    - Never
+    - text: Loosely
+      act: affirm
+      response: Then you may each have left with a different version.
+    - text: Never
+      act: deny
+      response: So you’re each following rules that the other has never heard.
   - text: Was there one moment that started it?
     quick_replies:
-    - Yes, there was
-    - It built up
+    - text: Yes, there was
+      act: affirm
+      response: Then that moment needs talking through, more than the phone does.
+    - text: It built up
+      act: deny
+      response: Small things add up when none seems big enough to mention.
   - text: What does it touch most for you?
     quick_replies:
-    - Trust
-    - Feeling respected
+    - text: Trust
+      response: Checking can’t produce trust. It only postpones the next doubt.
+    - text: Feeling respected
+      response: Then say it that way. It’s harder to dismiss than a complaint about an app.
   - text: Would the same rule feel fair if it applied to you both?
     quick_replies:
-    - Yes, it would
-    - Maybe not
+    - text: Yes, it would
+      act: affirm
+      response: That’s a good sign that it’s a reasonable one.
+    - text: Maybe not
+      act: deny
+      response: That’s honest, and worth thinking about before asking for it.
   steps:
   - 'Each sort these into fine, ask first and not okay: likes, private messages, posting photos, passcodes and location. Compare your answers.'
   - Raise one specific online moment and say what it meant to you. Ask what it meant to them before you propose a rule.
@@ -99,6 +133,23 @@ en:
 
 tr:
   name: Telefon ve sosyal medya
+  keywords:
+  - instagram
+  - insta
+  - sosyal medya
+  - şifre
+  - şifremi istiyor
+  - telefonumu karıştırıyor
+  - beğeni
+  - fotoğraf beğeniyor
+  - takip ediyor
+  - story
+  - paylaşmıyor
+  - dm
+  - konum
+  - çevrimiçi
+  - son görülme
+  - tiktok
   examples:
   - şifremi istiyor
   - telefonumu karistiriyor
@@ -158,24 +209,40 @@ tr:
   questions:
   - text: Mesele daha çok telefona bakmak mı, sosyal medyada olanlar mı?
     quick_replies:
-    - Telefona bakmak
-    - Sosyal medya
+    - text: Telefona bakmak
+      response: O zaman mesele mahremiyetin nerede bitip saklamanın nerede başladığı; herkes bunu farklı çizer.
+    - text: Sosyal medya
+      response: Aynı beğeni birine hiçbir şey, ötekine çok şey ifade edebilir.
   - text: Neyin olur, neyin olmaz olduğunu hiç konuştunuz mu?
     quick_replies:
-    - Üstünkörü
-    - Hiç konuşmadık
+    - text: Üstünkörü
+      act: affirm
+      response: O zaman ikiniz de o konuşmadan farklı bir şey anlamış olabilirsiniz.
+    - text: Hiç konuşmadık
+      act: deny
+      response: Yani ikiniz de ötekinin hiç duymadığı kurallara göre davranıyorsunuz.
   - text: Bunu başlatan belli bir olay oldu mu?
     quick_replies:
-    - Evet, oldu
-    - Zamanla birikti
+    - text: Evet, oldu
+      act: affirm
+      response: O zaman telefondan çok o olayın konuşulması gerekiyor.
+    - text: Zamanla birikti
+      act: deny
+      response: Hiçbiri söylenecek kadar büyük görünmeyince küçük şeyler birikiyor.
   - text: Bu sende en çok neye dokunuyor?
     quick_replies:
-    - Güvene
-    - Saygıya
+    - text: Güvene
+      response: Kontrol etmek güven üretmez; yalnızca bir sonraki şüpheyi erteler.
+    - text: Saygıya
+      response: O zaman böyle söyle. Bunu geçiştirmek, bir uygulama şikâyetini geçiştirmekten zordur.
   - text: Aynı kural ikinize de uygulansa adil gelir miydi?
     quick_replies:
-    - Evet, gelirdi
-    - Belki gelmezdi
+    - text: Evet, gelirdi
+      act: affirm
+      response: Bu, kuralın makul olduğuna iyi bir işaret.
+    - text: Belki gelmezdi
+      act: deny
+      response: Dürüst bir cevap; istemeden önce üzerinde düşünmeye değer.
   steps:
   - Beğeni, özel mesaj, fotoğraf paylaşımı, şifre ve konum için ayrı ayrı “olur”, “önce sor” ya da “olmaz” deyin. Sonra karşılaştırın.
   - Tek bir olayı aç ve senin için ne anlama geldiğini söyle. Kural önermeden önce onun için ne ifade ettiğini sor.

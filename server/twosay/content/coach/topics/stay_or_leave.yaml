@@ -8,6 +8,23 @@ trait_tags:
 
 en:
   name: Stay or leave
+  keywords:
+  - should i leave
+  - should i stay
+  - break up or
+  - stay or go
+  - end the relationship
+  - not in love anymore
+  - fallen out of love
+  - unhappy
+  - worth saving
+  - thinking of leaving
+  - walk away
+  - doubts
+  - give up on us
+  - time to end
+  - want to break up
+  - stuck
   examples:
   - should I leave
   - stay or go
@@ -66,24 +83,38 @@ en:
   questions:
   - text: How long has this question been with you?
     quick_replies:
-    - It’s fairly new
-    - A long time
+    - text: It’s fairly new
+      response: Then it may be a signal that something needs attention, and not yet an answer.
+    - text: A long time
+      response: A question that stays that long deserves a proper hearing.
   - text: Does your partner know how unsure you feel?
     quick_replies:
-    - They have some idea
-    - Not at all
+    - text: They have some idea
+      act: affirm
+      response: Then an honest talk may be less of a shock than you fear.
+    - text: Not at all
+      act: deny
+      response: Then they haven’t yet had the chance to respond to it.
   - text: Imagine a year from now with nothing changed. How does that feel?
     quick_replies:
-    - I could live with it
-    - Really heavy
+    - text: I could live with it
+      response: It’s worth asking whether living with it is what you want.
+    - text: Really heavy
+      response: Take that seriously. It says something has to change, one way or the other.
   - text: What is mostly keeping you there?
     quick_replies:
-    - I still love them
-    - Fear of what’s next
+    - text: I still love them
+      response: Love is a real reason. It just can’t do all the work alone.
+    - text: Fear of what’s next
+      response: That fear is natural, and it’s a different thing from wanting to stay.
   - text: If the biggest problem were solved tomorrow, would you want to stay?
     quick_replies:
-    - Yes, I would
-    - Maybe not even then
+    - text: Yes, I would
+      act: affirm
+      response: Then it’s the problem you want to leave, more than the person.
+    - text: Maybe not even then
+      act: deny
+      response: That’s hard to admit, and it tells you something.
   steps:
   - For two weeks, write one line each night about how you felt in the relationship that day. Then read them all in one sitting.
   - Name the two things that would have to change for you to stay gladly. Choose a date to look at them again.
@@ -98,6 +129,20 @@ en:
 
 tr:
   name: Kalmak mı, gitmek mi
+  keywords:
+  - ayrılmalı mıyım
+  - ayrılsam mı
+  - devam mı
+  - bitirmeli miyim
+  - kararsızım
+  - ayrılmayı düşünüyorum
+  - artık sevmiyorum
+  - gitmek mi kalmak mı
+  - ayrılamıyorum
+  - alışkanlık mı
+  - mutsuzum
+  - ayrılmak istiyorum
+  - sürdürmek
   examples:
   - ayrılmalı mıyım
   - tamam mı devam mı
@@ -157,24 +202,38 @@ tr:
   questions:
   - text: Bu soru ne zamandır aklında?
     quick_replies:
-    - Yeni sayılır
-    - Uzun zamandır
+    - text: Yeni sayılır
+      response: O zaman bu henüz bir cevap değil, ilgi isteyen bir şeyin işareti olabilir.
+    - text: Uzun zamandır
+      response: Bu kadar uzun kalan bir soru, ciddiyetle ele alınmayı hak ediyor.
   - text: Kararsız olduğunu o biliyor mu?
     quick_replies:
-    - Biraz seziyor
-    - Hiç bilmiyor
+    - text: Biraz seziyor
+      act: affirm
+      response: O zaman dürüst bir konuşma, korktuğun kadar sarsmayabilir.
+    - text: Hiç bilmiyor
+      act: deny
+      response: O zaman buna karşılık verme fırsatı henüz olmamış.
   - text: Bir yıl sonra her şeyin aynı kaldığını düşün. İçinden ne geçiyor?
     quick_replies:
-    - İdare ederim
-    - İçim daralıyor
+    - text: İdare ederim
+      response: İdare etmenin sana yetip yetmediğini düşünmeye değer.
+    - text: İçim daralıyor
+      response: Bunu ciddiye al. Öyle ya da böyle bir şeyin değişmesi gerektiğini söylüyor.
   - text: Seni bu ilişkide en çok ne tutuyor?
     quick_replies:
-    - Hâlâ seviyorum
-    - Sonrasının belirsizliği
+    - text: Hâlâ seviyorum
+      response: Sevgi gerçek bir neden; yalnız her şeyi tek başına taşıyamaz.
+    - text: Sonrasının belirsizliği
+      response: Bu korku doğal; ama kalmak istemekle aynı şey değil.
   - text: En büyük sorun yarın çözülse kalmak ister miydin?
     quick_replies:
-    - Evet, isterdim
-    - Belki yine istemezdim
+    - text: Evet, isterdim
+      act: affirm
+      response: O zaman bırakmak istediğin kişi değil, sorun.
+    - text: Belki yine istemezdim
+      act: deny
+      response: Bunu kabul etmek zor; sana da bir şey söylüyor.
   steps:
   - İki hafta boyunca her gece, o gün ilişkide nasıl hissettiğini tek cümleyle yaz. Sonra hepsini bir oturuşta oku.
   - Gönül rahatlığıyla kalman için değişmesi gereken iki şeyi belirle. Yeniden değerlendireceğin bir tarih seç.

@@ -9,6 +9,21 @@ trait_tags:
 
 en:
   name: Trust
+  keywords:
+  - trust
+  - trust issues
+  - dont trust
+  - cant trust
+  - doesnt trust me
+  - distrust
+  - mistrust
+  - rebuild trust
+  - broke my trust
+  - earn back
+  - believe them
+  - doubt
+  - paranoid
+  - breaks promises
   examples:
   - trust issues
   - I can't trust him
@@ -67,24 +82,38 @@ en:
   questions:
   - text: Which of you is finding it harder to trust?
     quick_replies:
-    - I am
-    - My partner is
+    - text: I am
+      response: Staying on guard with someone you love is tiring.
+    - text: My partner is
+      response: It hurts to be doubted, and to feel you can never quite prove yourself.
   - text: Did something happen, or has it been there from the start?
     quick_replies:
-    - Something happened
-    - From the start
+    - text: Something happened
+      act: affirm
+      response: Then the doubt has a reason, and that event needs proper repair.
+    - text: From the start
+      act: deny
+      response: Then it may have come into the relationship from somewhere earlier.
   - text: What is the doubt mostly about?
     quick_replies:
-    - Honesty
-    - Being let down
+    - text: Honesty
+      response: That’s rebuilt by small truths, told before they’re asked for.
+    - text: Being let down
+      response: That’s rebuilt by small promises, kept again and again.
   - text: Is there an area where you do rely on each other easily?
     quick_replies:
-    - Yes, there is
-    - Hard to think of one
+    - text: Yes, there is
+      act: affirm
+      response: So trust isn’t absent. It has somewhere to grow from.
+    - text: Hard to think of one
+      act: deny
+      response: That’s a hard way to live. Start with something very small.
   - text: What would be different if the trust were there?
     quick_replies:
-    - I’d feel calmer
-    - We’d be closer
+    - text: I’d feel calmer
+      response: That calm is worth working for, for your own sake too.
+    - text: We’d be closer
+      response: That’s something you both stand to gain, and a good way to open the subject.
   steps:
   - 'Narrow it down by finishing this sentence: trust gets hard for us when... One situation is easier to work on than everything.'
   - Each make one small promise this week and keep it exactly. Say so when you notice the other has.
@@ -99,6 +128,18 @@ en:
 
 tr:
   name: Güven
+  keywords:
+  - güven
+  - güvenmiyorum
+  - güvenemiyorum
+  - güvenmiyor
+  - güvensizlik
+  - güven sorunu
+  - güvenim sarsıldı
+  - güvenini kazanmak
+  - inanamıyorum
+  - inanmıyor
+  - sözünü tutmuyor
   examples:
   - güven sorunu
   - ona güvenemiyorum
@@ -158,24 +199,38 @@ tr:
   questions:
   - text: Güvenmekte daha çok zorlanan hanginiz?
     quick_replies:
-    - Ben
-    - O
+    - text: Ben
+      response: Sevdiğin birinin yanında tetikte durmak yorar.
+    - text: O
+      response: Şüphe edilmek ve kendini bir türlü kanıtlayamamak acıtır.
   - text: Bir şey mi yaşandı, yoksa baştan beri mi böyle?
     quick_replies:
-    - Bir şey yaşandı
-    - Baştan beri böyle
+    - text: Bir şey yaşandı
+      act: affirm
+      response: O zaman şüphenin bir nedeni var; o olayın gerçekten onarılması gerekiyor.
+    - text: Baştan beri böyle
+      act: deny
+      response: O zaman ilişkiye daha eski bir yerden taşınmış olabilir.
   - text: Şüphe daha çok neyle ilgili?
     quick_replies:
-    - Dürüstlükle
-    - Yarı yolda kalmakla
+    - text: Dürüstlükle
+      response: Bu, sorulmadan söylenen küçük doğrularla yeniden kurulur.
+    - text: Yarı yolda kalmakla
+      response: Bu, tekrar tekrar tutulan küçük sözlerle yeniden kurulur.
   - text: Birbirinize rahatça güvendiğiniz bir konu var mı?
     quick_replies:
-    - Evet, var
-    - Aklıma gelmiyor
+    - text: Evet, var
+      act: affirm
+      response: Demek güven hiç yok değil; büyüyebileceği bir yer var.
+    - text: Aklıma gelmiyor
+      act: deny
+      response: Böyle yaşamak zor. Çok küçük bir şeyden başlamak gerek.
   - text: Güven tam olsa ne değişirdi?
     quick_replies:
-    - İçim rahat olurdu
-    - Daha yakın olurduk
+    - text: İçim rahat olurdu
+      response: O rahatlık için çabalamaya değer; kendin için de.
+    - text: Daha yakın olurduk
+      response: Bu ikinizin de kazancı; konuyu açmak için de güzel bir yol.
   steps:
   - Güvenin en çok hangi durumda zorlandığını tek cümleyle yaz. Tek bir durumla uğraşmak her şeyi birden çözmekten kolaydır.
   - Bu hafta birbirinize küçük birer söz verip aynen tutun. Tutulduğunu görünce de bunu söyleyin.

@@ -9,6 +9,20 @@ trait_tags:
 
 en:
   name: One-sided effort
+  keywords:
+  - one sided
+  - effort
+  - only one trying
+  - taken for granted
+  - always me who
+  - give more than i get
+  - never initiates
+  - text first
+  - bare minimum
+  - unappreciated
+  - not a priority
+  - do everything for
+  - reciprocate
   examples:
   - one sided relationship
   - he makes no effort
@@ -67,24 +81,40 @@ en:
   questions:
   - text: Where does the imbalance show most?
     quick_replies:
-    - Plans and getting in touch
-    - Emotional support
+    - text: Plans and getting in touch
+      response: Always going first leaves you wondering what would happen if you stopped.
+    - text: Emotional support
+      response: Giving comfort and not getting it back is a lonely kind of tired.
   - text: Has it always been like this?
     quick_replies:
-    - From the start
-    - It used to be more even
+    - text: From the start
+      act: affirm
+      response: Then it may look like the normal arrangement to them.
+    - text: It used to be more even
+      act: deny
+      response: So they’re capable of it, and something has shifted.
   - text: Do you two see it the same way?
     quick_replies:
-    - More or less
-    - Not at all
+    - text: More or less
+      act: affirm
+      response: Then you can skip the debate and go to what changes.
+    - text: Not at all
+      act: deny
+      response: We all see our own effort best, so examples will help more than totals.
   - text: Could some of the care between you be going unnoticed?
     quick_replies:
-    - Possibly
-    - I don’t think so
+    - text: Possibly
+      act: affirm
+      response: That’s generous of you, and it doesn’t cancel what you’re missing.
+    - text: I don’t think so
+      act: deny
+      response: Then trust your reading. Wanting it to be mutual is reasonable.
   - text: What would feel most like being met halfway?
     quick_replies:
-    - More initiative
-    - More appreciation
+    - text: More initiative
+      response: Then you’ll need to leave a gap for them to step into, which takes nerve.
+    - text: More appreciation
+      response: Being thanked changes how the same load feels.
   steps:
   - Choose one specific thing that would even it out, like taking turns to plan the weekend. Agree on it in plain words.
   - Each list what you do for the relationship and what you see the other doing. Compare the surprises.
@@ -99,6 +129,20 @@ en:
 
 tr:
   name: Tek taraflı çaba
+  keywords:
+  - tek taraflı
+  - çaba
+  - çabalayan
+  - emek
+  - hep ben
+  - fedakarlık
+  - ilk ben yazıyorum
+  - karşılık
+  - kıymet bilmiyor
+  - değer vermiyor
+  - uğraşmıyor
+  - hep ben arıyorum
+  - kılını kıpırdatmıyor
   examples:
   - tek taraflı ilişki
   - hic caba gostermiyor
@@ -158,24 +202,40 @@ tr:
   questions:
   - text: Dengesizlik en çok nerede belli oluyor?
     quick_replies:
-    - Arayıp plan yapmakta
-    - Duygusal destekte
+    - text: Arayıp plan yapmakta
+      response: Hep ilk adımı atınca insan, bıraksam ne olur diye düşünüyor.
+    - text: Duygusal destekte
+      response: Destek verip karşılığını görememek, yalnız bir yorgunluk.
   - text: Hep böyle miydi?
     quick_replies:
-    - Baştan beri böyle
-    - Eskiden dengeliydi
+    - text: Baştan beri böyle
+      act: affirm
+      response: O zaman bu ona olağan düzen gibi görünüyor olabilir.
+    - text: Eskiden dengeliydi
+      act: deny
+      response: Demek yapabiliyor; bir şey değişmiş.
   - text: İkiniz bu durumu aynı şekilde görüyor musunuz?
     quick_replies:
-    - Aşağı yukarı
-    - Hiç görmüyoruz
+    - text: Aşağı yukarı
+      act: affirm
+      response: O zaman tartışmayı atlayıp neyin değişeceğine geçebilirsiniz.
+    - text: Hiç görmüyoruz
+      act: deny
+      response: Herkes en çok kendi emeğini görür; hesap yerine örnek vermek daha iyi olur.
   - text: Aranızda gözden kaçan bir emek olabilir mi?
     quick_replies:
-    - Olabilir
-    - Sanmıyorum
+    - text: Olabilir
+      act: affirm
+      response: Bu adil bir bakış; eksikliğini duyduğun şeyi de geçersiz kılmaz.
+    - text: Sanmıyorum
+      act: deny
+      response: O zaman gördüğüne güven. Karşılıklı olmasını istemek çok makul.
   - text: Ortada buluştuğunuzu sana ne hissettirirdi?
     quick_replies:
-    - Kendiliğinden bir adım
-    - Takdir görmek
+    - text: Kendiliğinden bir adım
+      response: O zaman adım atabileceği bir boşluk bırakman gerekecek; bu da sabır ister.
+    - text: Takdir görmek
+      response: Teşekkür duymak, aynı yükü hafifletiyor.
   steps:
   - 'Dengeyi sağlayacak somut bir şey seçin: hafta sonunu sırayla planlamak gibi. Açıkça sözleşin.'
   - İlişki için kendi yaptıklarınızı ve ötekinde gördüklerinizi ayrı ayrı yazın. Sizi şaşırtanları konuşun.

@@ -9,6 +9,25 @@ trait_tags:
 
 en:
   name: Different values
+  keywords:
+  - religion
+  - religious
+  - faith
+  - politics
+  - political
+  - beliefs
+  - values
+  - atheist
+  - christian
+  - muslim
+  - church
+  - culture
+  - cultural
+  - vegan
+  - worldview
+  - lifestyle
+  - traditional
+  - different backgrounds
   examples:
   - different religions
   - we disagree on politics
@@ -67,24 +86,42 @@ en:
   questions:
   - text: Has this difference always been there?
     quick_replies:
-    - From the start
-    - One of us has changed
+    - text: From the start
+      act: affirm
+      response: Then something has made it matter more now.
+    - text: One of us has changed
+      act: deny
+      response: That can feel like the deal has changed, even though people do grow.
   - text: Does it affect daily choices, or mostly conversations?
     quick_replies:
-    - Daily choices
-    - Mostly conversations
+    - text: Daily choices
+      response: Then you need practical agreements more than the same opinion.
+    - text: Mostly conversations
+      response: Then how you disagree matters more than who persuades whom.
   - text: Do you each feel respected when it comes up?
     quick_replies:
-    - Mostly
-    - Not really
+    - text: Mostly
+      act: affirm
+      response: With respect in place, couples live well with big differences.
+    - text: Not really
+      act: deny
+      response: That’s the part to mend first, ahead of the difference itself.
   - text: Underneath it, are there values you clearly share?
     quick_replies:
-    - Yes, plenty
-    - I’m starting to wonder
+    - text: Yes, plenty
+      act: affirm
+      response: Those are worth saying aloud when this one flares.
+    - text: I’m starting to wonder
+      act: deny
+      response: That’s unsettling, and worth exploring slowly, outside an argument.
   - text: If neither of you ever changed your mind, could you live well with that?
     quick_replies:
-    - I think so
-    - That would be hard
+    - text: I think so
+      act: affirm
+      response: Then you can stop trying to win it, which is a relief.
+    - text: That would be hard
+      act: deny
+      response: Then it’s important to say so, and not to count on them changing.
   steps:
   - Take turns telling the story of how you came to your view. The listener only asks questions.
   - Sort the difference into what you can accept, what needs an agreement and what you can’t give up. Compare your lists.
@@ -99,6 +136,23 @@ en:
 
 tr:
   name: Farklı değerler
+  keywords:
+  - din
+  - inanç
+  - dindar
+  - siyaset
+  - siyasi görüş
+  - değerler
+  - ateist
+  - mezhep
+  - kültür farkı
+  - dünya görüşü
+  - muhafazakar
+  - namaz
+  - oruç
+  - yaşam tarzı
+  - vegan
+  - hayata bakış
   examples:
   - inançlarımız farklı
   - siyasi goruslerimiz zit
@@ -158,24 +212,42 @@ tr:
   questions:
   - text: Bu fark baştan beri var mıydı?
     quick_replies:
-    - Baştan beri vardı
-    - Birimiz değişti
+    - text: Baştan beri vardı
+      act: affirm
+      response: Demek bir şey onu şimdi daha önemli hâle getirmiş.
+    - text: Birimiz değişti
+      act: deny
+      response: İnsan değişir; yine de bu, baştaki anlaşma bozulmuş gibi hissettirebilir.
   - text: Günlük kararlarınızı mı etkiliyor, daha çok sohbetleri mi?
     quick_replies:
-    - Günlük kararları
-    - Daha çok sohbetleri
+    - text: Günlük kararları
+      response: O zaman aynı fikirden çok, pratik anlaşmalara ihtiyacınız var.
+    - text: Daha çok sohbetleri
+      response: O zaman kimin kimi ikna ettiğinden çok, nasıl tartıştığınız önemli.
   - text: Konu açılınca ikiniz de saygı gördüğünüzü hissediyor musunuz?
     quick_replies:
-    - Çoğunlukla
-    - Pek değil
+    - text: Çoğunlukla
+      act: affirm
+      response: Saygı oldukça çiftler büyük farklarla da iyi yaşar.
+    - text: Pek değil
+      act: deny
+      response: Farkın kendisinden önce onarılması gereken kısım bu.
   - text: Bunun altında açıkça paylaştığınız değerler var mı?
     quick_replies:
-    - Evet, çok var
-    - Sorgulamaya başladım
+    - text: Evet, çok var
+      act: affirm
+      response: Bu konu alevlendiğinde onları hatırlatmaya değer.
+    - text: Sorgulamaya başladım
+      act: deny
+      response: Bu sarsıcı; tartışma dışında, yavaş yavaş düşünmeye değer.
   - text: İkiniz de hiç fikir değiştirmeseniz bununla huzurla yaşayabilir misin?
     quick_replies:
-    - Sanırım yaşarım
-    - Zor olur
+    - text: Sanırım yaşarım
+      act: affirm
+      response: O zaman kazanmaya çalışmayı bırakabilirsin; bu da rahatlatır.
+    - text: Zor olur
+      act: deny
+      response: O zaman bunu söylemen ve değişmesine bel bağlamaman önemli.
   steps:
   - Bu görüşe nasıl vardığınızı sırayla anlatın. Dinleyen yalnızca soru sorsun.
   - 'Bu farkı üçe ayırın: kabul edebildikleriniz, anlaşma gerektirenler ve vazgeçemeyecekleriniz. Listeleri karşılaştırın.'
