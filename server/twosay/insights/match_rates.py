@@ -1,6 +1,6 @@
 """Rates weigh every question equally, so a daily session counts less than a full quiz."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import date, timedelta
 from typing import NamedTuple
@@ -10,7 +10,7 @@ from twosay.insights.schemas import CategoryMatchRate, InsightQuiz, MatchRatePoi
 from twosay.quiz_sessions.scoring import calculate_match_percent
 
 # A day often has only three questions, and its own rate would jump between 0 and 100.
-SMOOTHING_WINDOW = timedelta(days=7)
+SMOOTHING_WINDOW_DAYS = 7
 
 
 class SessionScore(NamedTuple):
@@ -27,12 +27,19 @@ def calculate_overall_percent(scores: Sequence[SessionScore]) -> int:
 
 
 def build_series(scores: Sequence[SessionScore]) -> tuple[MatchRatePoint, ...]:
-    def build_point(day: date) -> MatchRatePoint:
-        window_start = day - SMOOTHING_WINDOW
-        window = [score for score in scores if window_start < score.day <= day]
-        return MatchRatePoint(date=day, match_percent=calculate_overall_percent(window))
+    match_counts, question_counts = Counter[date](), Counter[date]()
+    for score in scores:
+        match_counts[score.day] += score.match_count
+        question_counts[score.day] += score.question_count
 
-    return tuple(build_point(day) for day in sorted({score.day for score in scores}))
+    def build_point(last_day: date) -> MatchRatePoint:
+        days = [last_day - timedelta(days=offset) for offset in range(SMOOTHING_WINDOW_DAYS)]
+        match_percent = calculate_match_percent(
+            sum(match_counts[day] for day in days), sum(question_counts[day] for day in days)
+        )
+        return MatchRatePoint(date=last_day, match_percent=match_percent)
+
+    return tuple(build_point(day) for day in sorted(question_counts))
 
 
 def build_category_rates(

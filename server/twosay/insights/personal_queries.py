@@ -12,7 +12,7 @@ from twosay.models.quiz import Question, Quiz, Trait
 from twosay.models.quiz_session import Answer, Participant, SessionMode
 
 # Views change, so the axes follow recent sessions. This also bounds the rows that are read.
-TRAIT_SESSION_LIMIT = 200
+TRAIT_SESSION_LIMIT = 100
 
 
 async def load_trait_axes(context: Context, user_id: UUID) -> list[TraitAxis]:
@@ -27,17 +27,26 @@ async def load_trait_axes(context: Context, user_id: UUID) -> list[TraitAxis]:
         .order_by(Participant.finished_at.desc())
         .limit(TRAIT_SESSION_LIMIT)
     )
-    rows = await context.db_session.execute(
-        select(Trait, func.count().filter(Answer.choice == Question.high_pole_choice), func.count())
-        .join_from(Answer, Question, Question.id == Answer.question_id)
-        .join(Trait, Trait.tag == Question.trait_tag)
+    counts = (
+        select(
+            Question.trait_tag,
+            func.count().filter(Answer.choice == Question.high_pole_choice).label("high_pole"),
+            func.count().label("total"),
+        )
+        .join(Answer, Answer.question_id == Question.id)
         .where(
             Answer.quiz_session_id.in_(recent_session_ids),
             Answer.user_id == user_id,
             ~Answer.is_guess,
         )
-        .group_by(Trait.tag)
+        .group_by(Question.trait_tag)
         .having(func.count() >= MIN_PATTERN_ANSWER_COUNT)
+        .subquery()
+    )
+    rows = await context.db_session.execute(
+        select(Trait, counts.c.high_pole, counts.c.total).join(
+            counts, counts.c.trait_tag == Trait.tag
+        )
     )
     axes = (
         TraitAxis(

@@ -1,8 +1,8 @@
 from twosay.auth.caller import Caller
 from twosay.context import Context
 from twosay.insights.couple_queries import (
-    count_undiscussed_mismatches,
     load_guess_rates,
+    load_hidden_session_ids,
     load_quizzes,
     load_session_scores,
     load_undiscussed_mismatches,
@@ -23,9 +23,13 @@ async def load_insights(context: Context, caller: Caller) -> Insights:
     if couple is None:
         return Insights(trait_axes=trait_axes, suggested_quiz=suggested_quiz)
 
-    scores = await load_session_scores(context, couple, user_id)
+    hidden_session_ids = await load_hidden_session_ids(context, user_id)
+    scores = await load_session_scores(context, couple, hidden_session_ids)
     quizzes_by_id = await load_quizzes(context, {score.quiz_id for score in scores})
-    guess_rates = await load_guess_rates(context, couple, user_id)
+    guess_rates = await load_guess_rates(context, couple, hidden_session_ids)
+    undiscussed_count, undiscussed_mismatches = await load_undiscussed_mismatches(
+        context, couple, hidden_session_ids
+    )
     return Insights(
         trait_axes=trait_axes,
         suggested_quiz=suggested_quiz,
@@ -35,6 +39,6 @@ async def load_insights(context: Context, caller: Caller) -> Insights:
         categories=build_category_rates(scores, quizzes_by_id),
         own_guesses=guess_rates.get(user_id),
         partner_guesses=guess_rates.get(caller.require_partner().id),
-        undiscussed_count=await count_undiscussed_mismatches(context, couple, user_id),
-        undiscussed_mismatches=await load_undiscussed_mismatches(context, couple, user_id),
+        undiscussed_count=undiscussed_count,
+        undiscussed_mismatches=undiscussed_mismatches,
     )
