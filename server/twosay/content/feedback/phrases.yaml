@@ -87,7 +87,7 @@ matches_choice_b:
 - en: You both chose “{label}” for {subjects}.
   tr: '{subjects} için ikiniz de “{label}” dediniz.'
 matches_choice_a:
-- en: You were united in choosing “{label}” for {subjects}.
+- en: '{subjects} got “{label}” from both of you.'
   tr: '{subjects} ikinizden de “{label}” cevabını aldı.'
 matches_theme:
 - en: On {topic}, you agreed every time.

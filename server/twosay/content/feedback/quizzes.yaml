@@ -65,7 +65,7 @@ effort:
     chosen:
     - en: For you, the basics include {subjects}.
       tr: '{subjects} sana göre zaten olmalı.'
-    - en: You count {subjects} as simply part of being together.
+    - en: To you, being together simply includes {subjects}.
       tr: '{subjects} senin için birlikte olmanın doğal bir parçası.'
     never_chosen:
       en: You took none of these for granted. Care never goes unnoticed with you.
@@ -74,7 +74,7 @@ effort:
     chosen:
     - en: You would feel properly spoiled by {subjects}.
       tr: '{subjects} sana el üstünde tutulduğunu hissettiriyor.'
-    - en: You see {subjects} as going above and beyond.
+    - en: You would be really touched by {subjects}.
       tr: '{subjects} beklentinin üstüne çıkıyor.'
     never_chosen:
       en: None of these struck you as a luxury. To you, this much care is what a relationship is made of.
@@ -183,7 +183,7 @@ loyalty:
 social_boundaries:
   A:
     chosen:
-    - en: It gets too much for you with {subjects}.
+    - en: You aren’t comfortable with {subjects}.
       tr: '{subjects} sana fazla geliyor.'
     - en: You draw the line at {subjects}.
       tr: '{subjects} sınırını zorluyor.'
@@ -273,7 +273,7 @@ family:
   B:
     chosen:
     - en: You would go along with {subjects}.
-      tr: '{subjects} senden “Olur” cevabını alıyor.'
+      tr: '{subjects} sana makul geliyor.'
     - en: You can make room for {subjects}.
       tr: '{subjects} sana ters gelmiyor.'
     never_chosen:
@@ -292,7 +292,7 @@ home_life:
       tr: Bunların hiçbiri sinirine dokunmadı. Seninle aynı evi paylaşmak kolay olmalı.
   B:
     chosen:
-    - en: You can share a roof with {subjects}.
+    - en: At home, you can live with {subjects}.
       tr: '{subjects} evdeki huzurunu bozmuyor.'
     - en: At home, you don’t mind {subjects}.
       tr: '{subjects} sana batmıyor.'

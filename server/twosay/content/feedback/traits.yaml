@@ -192,8 +192,8 @@ reassurance:
 
 exclusivity:
   topic:
-    en: what is just for the two of you
-    tr: ikinize özel kalanlar
+    en: closeness with other people
+    tr: başkalarıyla yakınlık
   low:
     headlines:
     - en: make room for other bonds
@@ -800,7 +800,7 @@ spending:
 
 joint_decisions:
   topic:
-    en: who gets a say
+    en: making decisions
     tr: karar verme
   low:
     headlines:
@@ -821,7 +821,7 @@ joint_decisions:
     - en: like to decide together
       tr: birlikte karar vermek istiyorsun
     - en: want both voices heard
-      tr: iki tarafa da söz veriyorsun
+      tr: ortak kararı önemsiyorsun
     descriptions:
     - en: Being asked matters to you, often more than the outcome does.
       tr: Fikrinin sorulması, senin için çoğu zaman sonuçtan daha önemli.
@@ -887,7 +887,7 @@ orderliness:
     descriptions:
     - en: You don’t need everything in its place to feel at ease.
       tr: Rahat etmek için her şeyin yerli yerinde olması gerekmiyor.
-    - en: Lived-in suits you better than perfectly arranged.
+    - en: A lived-in space suits you better than a perfectly arranged one.
       tr: Kusursuz bir düzendense yaşanmışlık sana daha çok uyuyor.
     suggestion:
       en: Ask your partner which one spot matters most to keep tidy. Looking after that one buys a lot of peace.
