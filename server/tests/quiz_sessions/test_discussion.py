@@ -57,6 +57,12 @@ async def test_note_on_an_unfinished_session_is_refused(maya):
     assert get_error(await post_note(maya, session)) == (409, "session_not_complete")
 
 
+async def test_note_on_a_session_that_the_author_deleted_is_refused(maya, session):
+    await maya.delete(f"/sessions/{session['id']}")
+
+    assert get_error(await post_note(maya, session)) == (404, "session_not_found")
+
+
 async def test_note_over_the_rate_limit_is_not_stored(maya, session, settings):
     settings.partner_texts_per_user_per_hour = 1
     await post_note(maya, session)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 
 from twosay.auth.caller import Caller
 from twosay.badges.evaluation import schedule_badge_evaluation
@@ -17,35 +17,48 @@ from twosay.quiz_sessions.details import build_session_note
 from twosay.quiz_sessions.schemas import NoteCreate, SessionNote
 from twosay.rate_limits import consume_partner_text_limit
 
-_INSERT_NOTE = insert(Note).on_conflict_do_nothing(index_elements=[Note.id]).returning(Note)
+# Inserts only under a mismatch that the author can see, so a valid note needs no prior read.
+_INSERT_NOTE = text("""
+    INSERT INTO notes (id, quiz_session_id, question_id, author_id, body, created_at)
+    SELECT :id, quiz_session_id, question_id, user_id, :body, :now
+    FROM mismatches JOIN participants USING (quiz_session_id)
+    WHERE quiz_session_id = :quiz_session_id AND question_id = :question_id
+        AND user_id = :author_id AND hidden_at IS NULL
+    ON CONFLICT (id) DO NOTHING
+    RETURNING (
+        SELECT user_id FROM participants
+        WHERE quiz_session_id = :quiz_session_id AND user_id <> :author_id AND hidden_at IS NULL
+    ) AS recipient_id
+""")
 
 
 async def create_note(
     context: Context, caller: Caller, quiz_session_id: UUID, request: NoteCreate
 ) -> SessionNote:
-    participation = await get_participation(context, caller, quiz_session_id)
-    await _get_mismatch(context, participation.quiz_session, request.question_id)
-    note = await context.db_session.scalar(
+    result = await context.db_session.execute(
         _INSERT_NOTE,
         {
             **dict(request),
             "quiz_session_id": quiz_session_id,
             "author_id": caller.user.id,
-            "created_at": context.now,
+            "now": context.now,
         },
     )
-    if note is None:
+    row = result.one_or_none()
+    if row is None:
+        # Either one of these checks raises the cause, or the request is a repetition.
+        participation = await get_participation(context, caller, quiz_session_id)
+        await _get_mismatch(context, participation.quiz_session, request.question_id)
         return await _get_repeated_note(context, caller, request.id)
 
     await consume_partner_text_limit(context, caller.user.id)
-    partner = participation.partner_participant
-    if partner and partner.hidden_at is None:
-        payload = {"sessionId": quiz_session_id, "noteId": note.id}
-        context.emit_event(Event.SESSION_UPDATED, [partner.user_id], payload)
+    if row.recipient_id:
+        payload = {"sessionId": quiz_session_id, "noteId": request.id}
+        context.emit_event(Event.SESSION_UPDATED, [row.recipient_id], payload)
         await send_notification(
-            context, Notification.NOTE_RECEIVED, caller.user, partner.user_id, quiz_session_id
+            context, Notification.NOTE_RECEIVED, caller.user, row.recipient_id, quiz_session_id
         )
-    return build_session_note(note, caller.user.id)
+    return SessionNote(id=request.id, is_mine=True, body=request.body, created_at=context.now)
 
 
 async def set_discussed(
