@@ -1,0 +1,7 @@
+export const QUESTIONS_PER_SESSION = 10;
+/** A draw avoids the questions of this many previous sessions of the same quiz. */
+export const RECENT_SESSION_COUNT = 3;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const MAX_DISPLAY_NAME_LENGTH = 30;
+export const MAX_NOTE_LENGTH = 280;

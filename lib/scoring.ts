@@ -1,0 +1,31 @@
+type Choice = "A" | "B";
+
+export interface Score {
+  matchCount: number;
+  questionCount: number;
+  matchPercent: number;
+}
+
+export interface Tally {
+  choiceACount: number;
+  choiceBCount: number;
+}
+
+export function tallyChoices(choices: readonly Choice[]): Tally {
+  const choiceACount = choices.filter((choice) => choice === "A").length;
+  return { choiceACount, choiceBCount: choices.length - choiceACount };
+}
+
+/** Compares two lists of choices for the same questions. The percentage rounds half up. */
+export function calculateScore(
+  firstChoices: readonly Choice[],
+  secondChoices: readonly Choice[],
+): Score {
+  const questionCount = Math.min(firstChoices.length, secondChoices.length);
+  const matchCount = firstChoices.filter((choice, index) => choice === secondChoices[index]).length;
+  return {
+    matchCount,
+    questionCount,
+    matchPercent: Math.round((matchCount * 100) / questionCount),
+  };
+}

@@ -1,0 +1,31 @@
+import enAuth from "./en/auth";
+import enCommon from "./en/common";
+import enErrors from "./en/errors";
+import enHome from "./en/home";
+import enPlay from "./en/play";
+import trAuth from "./tr/auth";
+import trCommon from "./tr/common";
+import trErrors from "./tr/errors";
+import trHome from "./tr/home";
+import trPlay from "./tr/play";
+
+export const resources = {
+  en: {
+    translation: {
+      auth: enAuth,
+      common: enCommon,
+      errors: enErrors,
+      home: enHome,
+      play: enPlay,
+    },
+  },
+  tr: {
+    translation: {
+      auth: trAuth,
+      common: trCommon,
+      errors: trErrors,
+      home: trHome,
+      play: trPlay,
+    },
+  },
+};
