@@ -1,0 +1,11 @@
+import { useEffect, useState } from "react";
+
+/** The whole seconds until `deadlineMs` (epoch milliseconds), never below 0. */
+export function useCountdown(deadlineMs: number): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  return Math.max(0, Math.ceil((deadlineMs - nowMs) / 1000));
+}
