@@ -1,0 +1,15 @@
+import type { ReactNode } from "react";
+
+import { useCoupleChangeReset } from "@/hooks/useCoupleChangeReset";
+import { usePreferenceUpload } from "@/hooks/usePreferenceUpload";
+import { useRealtimeUpdates } from "@/hooks/useRealtimeUpdates";
+import { useUploadWorker } from "@/hooks/useUploadWorker";
+
+/** The work that runs for as long as a user is signed in, whichever screen is open. */
+export function SignedInEffects(): ReactNode {
+  useRealtimeUpdates();
+  useUploadWorker();
+  usePreferenceUpload();
+  useCoupleChangeReset();
+  return null;
+}

@@ -1,0 +1,23 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { type ReactNode, useState } from "react";
+
+import { FREE_THEME_ID, PRESET_PALETTES } from "@/constants/themes";
+import { createQueryClient } from "@/services/api/queryClient";
+
+import { NavigationRoot } from "./navigation/NavigationRoot";
+import { SignedOutNavigator } from "./navigation/SignedOutNavigator";
+import { ThemeProvider } from "./providers/ThemeProvider";
+
+export function SignedOutApp({ overlay }: { overlay: ReactNode }): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider palette={PRESET_PALETTES[FREE_THEME_ID]}>
+        <NavigationRoot>
+          <SignedOutNavigator />
+        </NavigationRoot>
+        {overlay}
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}

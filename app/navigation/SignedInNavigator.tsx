@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+
+import { DisclaimerScreen } from "@/app/screens/DisclaimerScreen";
+import { DisplayNameScreen } from "@/app/screens/DisplayNameScreen";
+import { useFirstRunStep } from "@/hooks/useHome";
+
+import type { StackParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function SignedInNavigator(): ReactNode {
+  const firstRunStep = useFirstRunStep();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {firstRunStep === "disclaimer" && (
+        <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+      )}
+      {firstRunStep === "displayName" && (
+        <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+      )}
+      {firstRunStep === "complete" && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

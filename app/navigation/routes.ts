@@ -1,0 +1,47 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParamList = {
+  Inbox: undefined;
+  History: undefined;
+  Home: undefined;
+  /** The parameters name a mismatch to ask about. */
+  Coach: { sessionId: string; questionId: string } | undefined;
+  CoupleProfile: undefined;
+};
+
+export type StackParamList = {
+  Welcome: undefined;
+  EmailSignIn: undefined;
+  VerificationCode: { email: string; resendAtMs: number };
+  Disclaimer: undefined;
+  DisplayName: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  QuizIntro: { quizId: string };
+  Swipe: { sessionId: string };
+  Result: { sessionId: string };
+  SharedDevice: { quizId: string };
+  Invitation: undefined;
+  CustomQuizEditor: undefined;
+  Settings: undefined;
+  SupportResources: undefined;
+  Paywall: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<"Tabs">
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging types useNavigation
+    interface RootParamList extends StackParamList {}
+  }
+}

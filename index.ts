@@ -1,0 +1,14 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { App } from "@/app/App";
+import { createDeviceServices } from "@/app/createDeviceServices";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl?.startsWith("https://")) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// address at build time, got ${apiUrl}`);
+}
+
+const services = createDeviceServices(apiUrl.replace(/\/$/, ""));
+
+registerRootComponent(() => createElement(App, { services }));
