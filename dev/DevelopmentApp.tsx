@@ -1,0 +1,27 @@
+import { App } from "@/app/App";
+import { createDeviceServices } from "@/app/createDeviceServices";
+import type { AppServices } from "@/services/AppServices";
+import type { ReactNode } from "react";
+import { Platform } from "react-native";
+
+import { browserCredentialStorage } from "./browser/browserCredentialStorage";
+import { browserSharing } from "./browser/browserSharing";
+import { DevelopmentMenu } from "./DevelopmentMenu";
+import { getDevelopmentApiUrl } from "./developmentServer";
+import { fakeRewardedAd } from "./fakeRewardedAd";
+
+/** Stand-ins for the native modules that have no browser implementation. */
+const browserServices: Partial<AppServices> = {
+  credentialStorage: browserCredentialStorage,
+  sharing: browserSharing,
+};
+
+const services: AppServices = {
+  ...createDeviceServices(getDevelopmentApiUrl()),
+  ...(Platform.OS === "web" ? browserServices : {}),
+  rewardedAd: fakeRewardedAd,
+};
+
+export function DevelopmentApp(): ReactNode {
+  return <App services={services} overlay={<DevelopmentMenu />} />;
+}

@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Twosay</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        max-width: 480px;
+        margin: 0 auto;
+      }
+      /* A phone draws no focus outline, and the app's fields show focus with their border. */
+      input,
+      textarea {
+        min-width: 0;
+        outline: none;
+      }
+    </style>
+    <script src="/canvaskit/canvaskit.js"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
