@@ -8,6 +8,7 @@ import { browserCredentialStorage } from "./browser/browserCredentialStorage";
 import { browserSharing } from "./browser/browserSharing";
 import { DevelopmentMenu } from "./DevelopmentMenu";
 import { getDevelopmentApiUrl } from "./developmentServer";
+import { fakePush } from "./fakePush";
 import { fakeRewardedAd } from "./fakeRewardedAd";
 
 /** Stand-ins for the native modules that have no browser implementation. */
@@ -19,6 +20,7 @@ const browserServices: Partial<AppServices> = {
 const services: AppServices = {
   ...createDeviceServices(getDevelopmentApiUrl()),
   ...(Platform.OS === "web" ? browserServices : {}),
+  push: fakePush,
   rewardedAd: fakeRewardedAd,
 };
 

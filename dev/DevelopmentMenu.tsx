@@ -6,13 +6,14 @@ import { useAppSelector } from "@/hooks/useAppSelector";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { notificationPermissionSetting } from "./fakePush";
 import { rewardedAdSetting } from "./fakeRewardedAd";
 import type { FakeSetting } from "./fakeSetting";
 import { FakeSettingPicker } from "./FakeSettingPicker";
 import { SignedInTools } from "./SignedInTools";
 import { TestLogins } from "./TestLogins";
 
-const FAKE_SETTINGS: FakeSetting[] = [rewardedAdSetting];
+const FAKE_SETTINGS: FakeSetting[] = [rewardedAdSetting, notificationPermissionSetting];
 
 /** A tab on the screen's right edge that opens the test logins and the fakes' settings. */
 export function DevelopmentMenu(): ReactNode {

@@ -5,6 +5,7 @@ import { useRefresh } from "@/hooks/useRefresh";
 import type { ReactNode } from "react";
 
 import { postDevelopmentRoute } from "./developmentServer";
+import { NotificationTools } from "./NotificationTools";
 
 export function SignedInTools({ onSelect }: { onSelect: () => void }): ReactNode {
   const signOutLocally = useLocalSignOut();
@@ -20,6 +21,7 @@ export function SignedInTools({ onSelect }: { onSelect: () => void }): ReactNode
     <>
       <Button variant="secondary" size="small" label="Lapse premium" onPress={lapsePremium} />
       <Button variant="secondary" size="small" label="Switch user" onPress={signOutLocally} />
+      <NotificationTools onSelect={onSelect} />
     </>
   );
 }

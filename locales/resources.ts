@@ -2,11 +2,13 @@ import enAuth from "./en/auth";
 import enCommon from "./en/common";
 import enErrors from "./en/errors";
 import enHome from "./en/home";
+import enNotifications from "./en/notifications";
 import enPlay from "./en/play";
 import trAuth from "./tr/auth";
 import trCommon from "./tr/common";
 import trErrors from "./tr/errors";
 import trHome from "./tr/home";
+import trNotifications from "./tr/notifications";
 import trPlay from "./tr/play";
 
 export const resources = {
@@ -16,6 +18,7 @@ export const resources = {
       common: enCommon,
       errors: enErrors,
       home: enHome,
+      notifications: enNotifications,
       play: enPlay,
     },
   },
@@ -25,6 +28,7 @@ export const resources = {
       common: trCommon,
       errors: trErrors,
       home: trHome,
+      notifications: trNotifications,
       play: trPlay,
     },
   },

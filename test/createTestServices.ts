@@ -8,6 +8,15 @@ export function createTestServices(): AppServices {
       writeCredentials: jest.fn(async () => {}),
       deleteCredentials: jest.fn(async () => {}),
     },
+    push: {
+      getPermissionStatus: jest.fn(async () => "undetermined"),
+      requestPermission: jest.fn(async () => {}),
+      openSystemSettings: jest.fn(async () => {}),
+      register: jest.fn(async () => null),
+      showNotification: jest.fn(async () => {}),
+      onReceive: jest.fn(() => jest.fn()),
+      onTap: jest.fn(() => jest.fn()),
+    },
     rewardedAd: { load: jest.fn(async () => {}), show: jest.fn(async () => "earned") },
     sharing: {
       shareText: jest.fn(async () => {}),

@@ -9,6 +9,7 @@ export const QUERY_KEYS = {
   home: ["home"],
   inbox: ["inbox"],
   insights: ["insights"],
+  notificationPermission: ["notificationPermission"],
   questionBank: ["questionBank"],
   quizSession: ["quizSession"],
   recentSessions: ["recentSessions"],
