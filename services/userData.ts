@@ -24,6 +24,8 @@ export interface UserData {
   unfinishedSessions: PersistentMap<QuizSession>;
   /** The latest draws made on this device, newest first, by quiz id. */
   recentDraws: PersistentMap<RecentSession[]>;
+  /** The couples that the user has ended on this device since launch. */
+  locallyUnlinkedCoupleIds: Set<string>;
 }
 
 export async function loadUserData(userId: string, apiUrl: string): Promise<UserData> {
@@ -46,6 +48,7 @@ export async function loadUserData(userId: string, apiUrl: string): Promise<User
     uploadQueue,
     unfinishedSessions,
     recentDraws,
+    locallyUnlinkedCoupleIds: new Set(),
   };
 }
 
