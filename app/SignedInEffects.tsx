@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { useCoupleChangeReset } from "@/hooks/useCoupleChangeReset";
 import { usePreferenceUpload } from "@/hooks/usePreferenceUpload";
+import { usePurchaseRecovery } from "@/hooks/usePurchaseRecovery";
 import { useRealtimeUpdates } from "@/hooks/useRealtimeUpdates";
 import { useUploadWorker } from "@/hooks/useUploadWorker";
 
@@ -10,6 +11,7 @@ export function SignedInEffects(): ReactNode {
   useRealtimeUpdates();
   useUploadWorker();
   usePreferenceUpload();
+  usePurchaseRecovery();
   useCoupleChangeReset();
   return null;
 }

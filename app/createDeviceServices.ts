@@ -1,6 +1,7 @@
 import { premiumPromotionAd } from "@/services/ads/premiumPromotionAd";
 import type { AppServices } from "@/services/AppServices";
 import { secureCredentialStorage } from "@/services/auth/credentialStorage";
+import { unavailableBilling } from "@/services/billing/unavailableBilling";
 import { createDevicePush } from "@/services/push/devicePush";
 import { deviceSharing } from "@/services/sharing/sharing";
 
@@ -8,6 +9,7 @@ import { deviceSharing } from "@/services/sharing/sharing";
 export function createDeviceServices(apiUrl: string): AppServices {
   return {
     apiUrl,
+    billing: unavailableBilling,
     credentialStorage: secureCredentialStorage,
     push: createDevicePush(),
     rewardedAd: premiumPromotionAd,

@@ -8,6 +8,7 @@ import { browserCredentialStorage } from "./browser/browserCredentialStorage";
 import { browserSharing } from "./browser/browserSharing";
 import { DevelopmentMenu } from "./DevelopmentMenu";
 import { getDevelopmentApiUrl } from "./developmentServer";
+import { fakeBilling } from "./fakeBilling";
 import { fakePush } from "./fakePush";
 import { fakeRewardedAd } from "./fakeRewardedAd";
 
@@ -21,6 +22,7 @@ const services: AppServices = {
   ...createDeviceServices(getDevelopmentApiUrl()),
   ...(Platform.OS === "web" ? browserServices : {}),
   push: fakePush,
+  billing: fakeBilling,
   rewardedAd: fakeRewardedAd,
 };
 

@@ -6,6 +6,7 @@ import { useAppSelector } from "@/hooks/useAppSelector";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { billingSetting } from "./fakeBilling";
 import { notificationPermissionSetting } from "./fakePush";
 import { rewardedAdSetting } from "./fakeRewardedAd";
 import type { FakeSetting } from "./fakeSetting";
@@ -13,7 +14,11 @@ import { FakeSettingPicker } from "./FakeSettingPicker";
 import { SignedInTools } from "./SignedInTools";
 import { TestLogins } from "./TestLogins";
 
-const FAKE_SETTINGS: FakeSetting[] = [rewardedAdSetting, notificationPermissionSetting];
+const FAKE_SETTINGS: FakeSetting[] = [
+  billingSetting,
+  rewardedAdSetting,
+  notificationPermissionSetting,
+];
 
 /** A tab on the screen's right edge that opens the test logins and the fakes' settings. */
 export function DevelopmentMenu(): ReactNode {

@@ -4,12 +4,16 @@ import enErrors from "./en/errors";
 import enHome from "./en/home";
 import enNotifications from "./en/notifications";
 import enPlay from "./en/play";
+import enPremium from "./en/premium";
+import enSupport from "./en/support";
 import trAuth from "./tr/auth";
 import trCommon from "./tr/common";
 import trErrors from "./tr/errors";
 import trHome from "./tr/home";
 import trNotifications from "./tr/notifications";
 import trPlay from "./tr/play";
+import trPremium from "./tr/premium";
+import trSupport from "./tr/support";
 
 export const resources = {
   en: {
@@ -20,6 +24,8 @@ export const resources = {
       home: enHome,
       notifications: enNotifications,
       play: enPlay,
+      premium: enPremium,
+      support: enSupport,
     },
   },
   tr: {
@@ -30,6 +36,8 @@ export const resources = {
       home: trHome,
       notifications: trNotifications,
       play: trPlay,
+      premium: trPremium,
+      support: trSupport,
     },
   },
 };

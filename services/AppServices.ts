@@ -1,11 +1,13 @@
 import type { RewardedAd } from "./ads/RewardedAd";
 import type { CredentialStorage } from "./auth/credentialStorage";
+import type { Billing } from "./billing/Billing";
 import type { Push } from "./push/Push";
 import type { Sharing } from "./sharing/sharing";
 
 /** Everything that an entry point hands to the app. */
 export interface AppServices {
   apiUrl: string;
+  billing: Billing;
   credentialStorage: CredentialStorage;
   push: Push;
   rewardedAd: RewardedAd;

@@ -5,6 +5,7 @@ import type { Socket } from "socket.io-client";
 import type { RecentSession } from "./api/generated/types.gen";
 import { createQueryClient } from "./api/queryClient";
 import { QUERY_KEYS } from "./api/queryKeys";
+import type { StorePurchase } from "./billing/Billing";
 import type { QuizSession } from "./quizSessions/quizSession";
 import { createSocket } from "./realtime/socket";
 import { listKeys } from "./storage/jsonStorage";
@@ -24,6 +25,8 @@ export interface UserData {
   unfinishedSessions: PersistentMap<QuizSession>;
   /** The latest draws made on this device, newest first, by quiz id. */
   recentDraws: PersistentMap<RecentSession[]>;
+  /** Paid purchases that the server has not verified yet, by store. */
+  unconfirmedPurchases: PersistentMap<StorePurchase>;
   /** The couples that the user has ended on this device since launch. */
   locallyUnlinkedCoupleIds: Set<string>;
 }
@@ -31,13 +34,15 @@ export interface UserData {
 export async function loadUserData(userId: string, apiUrl: string): Promise<UserData> {
   const keyPrefix = getUserKeyPrefix(userId);
   const queryClient = createQueryClient();
-  const [uploadQueue, unfinishedSessions, recentDraws, questionBank] = await Promise.all([
-    PersistentMap.load<Upload>(`${keyPrefix}uploads.`),
-    PersistentMap.load<QuizSession>(`${keyPrefix}unfinishedSessions.`),
-    PersistentMap.load<RecentSession[]>(`${keyPrefix}recentDraws.`),
-    readStoredQuestionBank(),
-    restoreQueryCache(queryClient, userId),
-  ]);
+  const [uploadQueue, unfinishedSessions, recentDraws, unconfirmedPurchases, questionBank] =
+    await Promise.all([
+      PersistentMap.load<Upload>(`${keyPrefix}uploads.`),
+      PersistentMap.load<QuizSession>(`${keyPrefix}unfinishedSessions.`),
+      PersistentMap.load<RecentSession[]>(`${keyPrefix}recentDraws.`),
+      PersistentMap.load<StorePurchase>(`${keyPrefix}unconfirmedPurchases.`),
+      readStoredQuestionBank(),
+      restoreQueryCache(queryClient, userId),
+    ]);
   // `updatedAt: 0` marks the stored bank as stale, so that its ETag is checked at each launch.
   if (questionBank)
     queryClient.setQueryData(QUERY_KEYS.questionBank, questionBank, { updatedAt: 0 });
@@ -48,6 +53,7 @@ export async function loadUserData(userId: string, apiUrl: string): Promise<User
     uploadQueue,
     unfinishedSessions,
     recentDraws,
+    unconfirmedPurchases,
     locallyUnlinkedCoupleIds: new Set(),
   };
 }

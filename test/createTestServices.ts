@@ -3,6 +3,16 @@ import type { AppServices } from "@/services/AppServices";
 export function createTestServices(): AppServices {
   return {
     apiUrl: "",
+    billing: {
+      getPlans: jest.fn(async () => [
+        { plan: "weekly", price: 2.99, displayPrice: "$2.99" },
+        { plan: "monthly", price: 7.99, displayPrice: "$7.99" },
+        { plan: "yearly", price: 39.99, displayPrice: "$39.99" },
+      ]),
+      purchase: jest.fn(async () => ({ store: "app_store", purchaseToken: "purchase-token" })),
+      restore: jest.fn(async () => null),
+      currentEntitlement: jest.fn(async () => null),
+    },
     credentialStorage: {
       readCredentials: jest.fn(async () => null),
       writeCredentials: jest.fn(async () => {}),

@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 
 import { DisclaimerScreen } from "@/app/screens/DisclaimerScreen";
 import { DisplayNameScreen } from "@/app/screens/DisplayNameScreen";
+import { PaywallScreen } from "@/app/screens/PaywallScreen";
+import { SupportResourcesScreen } from "@/app/screens/SupportResourcesScreen";
 import { useFirstRunStep } from "@/hooks/useHome";
 
 import type { StackParamList } from "./routes";
@@ -23,8 +25,15 @@ export function SignedInNavigator(): ReactNode {
       {firstRunStep === "complete" && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       )}
+      {/* Last, so that it is never the initial route. The key closes it when the step changes. */}
+      <Stack.Screen
+        name="SupportResources"
+        component={SupportResourcesScreen}
+        navigationKey={firstRunStep}
+      />
     </Stack.Navigator>
   );
 }

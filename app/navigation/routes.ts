@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { ThemeId } from "@/constants/themes";
+
 export type TabParamList = {
   Inbox: undefined;
   History: undefined;
@@ -25,8 +27,12 @@ export type StackParamList = {
   Invitation: undefined;
   CustomQuizEditor: undefined;
   Settings: undefined;
+  EditDisplayName: undefined;
+  CustomColor: undefined;
+  Subscription: undefined;
   SupportResources: undefined;
-  Paywall: undefined;
+  /** `themeId` is the locked theme to apply after a purchase. */
+  Paywall: { themeId: ThemeId } | undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

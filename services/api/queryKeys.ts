@@ -10,6 +10,7 @@ export const QUERY_KEYS = {
   inbox: ["inbox"],
   insights: ["insights"],
   notificationPermission: ["notificationPermission"],
+  planOffers: ["planOffers"],
   questionBank: ["questionBank"],
   quizSession: ["quizSession"],
   recentSessions: ["recentSessions"],

@@ -1,0 +1,76 @@
+export default {
+  title: "Twosay Premium",
+  tagline: "One subscription covers you both.",
+  features: {
+    coach: "A coach that knows your results",
+    feedback: "Feedback at once, with no ads",
+    coupleProfile: "Your couple profile and 36 badges",
+    themes: "Every theme, and your own colour",
+  },
+  planGroup: "Plans",
+  plans: {
+    weekly: {
+      name: "Weekly",
+      period: "a week",
+      price: "{{price}} a week",
+      renewal: "Renews each week until you cancel in your store account.",
+    },
+    monthly: {
+      name: "Monthly",
+      period: "a month",
+      price: "{{price}} a month",
+      renewal: "Renews each month until you cancel in your store account.",
+    },
+    yearly: {
+      name: "Yearly",
+      period: "a year",
+      price: "{{price}} a year",
+      renewal: "Renews each year until you cancel in your store account.",
+    },
+  },
+  saving: "Save {{percent}}%",
+  subscribe: "Subscribe for {{price}}",
+  restore: "Restore purchases",
+  terms: "Terms",
+  privacy: "Privacy",
+  outcomes: {
+    activated: "Welcome to Twosay Premium!",
+    canceled: "Purchase cancelled. You haven’t been charged.",
+    expired: "That subscription has ended. Choose a plan to start again.",
+    notFound: "We found no Twosay subscription in your store account.",
+    failed: "The store couldn’t complete that. Check your store account and try again.",
+    unavailable: "The store isn’t available on this phone right now.",
+  },
+  lapsed: "Your Premium ended on {{date}}. Renew to get your theme, profile and badges back.",
+  unavailable: {
+    title: "The store isn’t available",
+    message: "Premium can’t be bought on this phone right now. Every quiz stays free.",
+  },
+  offlineMessage: "Plans and prices appear once you’re connected.",
+  unconfirmed: {
+    title: "Your purchase is safe",
+    message: "We couldn’t confirm it yet. We’ll keep trying, and you won’t pay twice.",
+  },
+  subscription: {
+    title: "Subscription",
+    free: "Free plan",
+    included: "What you get",
+    excluded: "With Premium",
+    seePlans: "See plans",
+    manage: "Manage subscription",
+    manageIn: {
+      app_store: "Change or cancel your plan in the App Store.",
+      play_store: "Change or cancel your plan in Google Play.",
+    },
+    status: {
+      free: "Every quiz and result is free, with an ad before feedback.",
+      active: "Renews on {{date}}.",
+      canceled: "Cancelled. You keep Premium until {{date}}.",
+      past_due:
+        "Your last payment failed. Update it in your store account by {{date}} to keep Premium.",
+      expired: "Your Premium ended on {{date}}.",
+      paidByPartner: "{{name}} has Premium, which covers you both until {{date}}.",
+      granted: "Yours until {{date}}, with nothing to pay.",
+    },
+  },
+};
