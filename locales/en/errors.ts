@@ -9,6 +9,7 @@ export default {
     not_found: "We couldn’t find that. It may have been removed.",
     method_not_allowed: "This version of Twosay can’t do that. Please update the app.",
     conflict: "Something changed at the same moment. Please try again.",
+    request_too_large: "That’s too much to send at once. Shorten it and try again.",
     validation_failed: "Something you entered isn’t valid. Check it and try again.",
     rate_limited: "Too many tries. Try again in {{waitTime}}.",
     internal_error: "Something went wrong on our side. Please try again.",

@@ -11,6 +11,7 @@ export default {
     not_found: "Bunu bulamadık. Silinmiş olabilir.",
     method_not_allowed: "Bu sürüm bunu yapamıyor. Lütfen uygulamayı güncelle.",
     conflict: "Tam o anda bir şey değişti. Lütfen tekrar dene.",
+    request_too_large: "Bu, tek seferde göndermek için çok uzun. Kısaltıp tekrar dene.",
     validation_failed: "Yazdıklarında geçersiz bir şey var. Kontrol edip tekrar dene.",
     rate_limited: "Çok fazla deneme oldu. {{waitTime}} sonra tekrar dene.",
     internal_error: "Bizim tarafta bir sorun çıktı. Lütfen tekrar dene.",

@@ -6,7 +6,6 @@ from pathlib import Path
 from typing import Annotated, TypeVar
 
 import typer
-import uvicorn
 from pydantic import ValidationError
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -21,6 +20,7 @@ from twosay.models.user import User
 from twosay.quizzes.content_files import load_content
 from twosay.quizzes.content_import import import_content
 from twosay.reports.service import list_reports
+from twosay.serving import run_server
 from twosay.subscriptions.entitlements import grant_premium
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -36,7 +36,7 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         return settings_type()
     except ValidationError as validation_error:
         for error in validation_error.errors():
-            variable = "_".join(map(str, ("twosay", *error["loc"]))).upper()
+            variable = f"TWOSAY_{error['loc'][0]}".upper()
             typer.echo(f"{variable}: {error['msg']}", err=True)
         raise typer.Exit(2) from None
 
@@ -57,15 +57,7 @@ def serve_api(workers: Annotated[int, typer.Option(min=1)] = 1) -> None:
     settings = load_settings(Settings)
     if workers > 1 and not settings.redis_url:
         raise typer.BadParameter(f"{workers=} requires TWOSAY_REDIS_URL")
-    uvicorn.run(
-        "twosay.main:create_production_app",
-        factory=True,
-        host=settings.host,
-        port=settings.port,
-        workers=workers,
-        # Uvicorn's access log prints paths, which contain invitation codes.
-        access_log=False,
-    )
+    run_server("twosay.main:create_production_app", settings, workers)
 
 
 @app.command("migrate")

@@ -1,8 +1,20 @@
+import re
+from ipaddress import ip_network
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, FilePath, HttpUrl, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import BeforeValidator, Field, FilePath, HttpUrl, IPvAnyNetwork, SecretStr
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+ItemT = TypeVar("ItemT")
+
+
+def _split_list(value: object) -> object:
+    """Reads a comma-separated variable. The brackets and quotes of a JSON array are ignored."""
+    return re.findall(r'[^\s,"\[\]]+', value) if isinstance(value, str) else value
+
+
+SettingList = Annotated[list[ItemT], NoDecode, BeforeValidator(_split_list)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -21,8 +33,11 @@ class Settings(DatabaseSettings):
     public_url: HttpUrl
 
     host: str = "127.0.0.1"
-    port: int = 8000
-    redis_url: str | None = Field(default=None, repr=False)
+    port: int = Field(default=8000, ge=0, le=65_535)
+    # Only these peers may name the client in X-Forwarded-For.
+    trusted_proxies: SettingList[IPvAnyNetwork] = [ip_network("127.0.0.1"), ip_network("::1")]
+    redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
+    log_level: Literal["info", "warning", "error"] = "info"
 
     smtp_host: str
     smtp_port: int = 587
@@ -42,7 +57,7 @@ class Settings(DatabaseSettings):
     # A sign-in provider or store is disabled until its settings are present.
     ios_bundle_id: str | None = None
     android_package_name: str | None = None
-    google_client_ids: list[str] = []
+    google_client_ids: SettingList[str] = []
     app_store_root_certificate_path: FilePath | None = None
     app_store_allow_sandbox: bool = False
     play_service_account_path: FilePath | None = None

@@ -11,6 +11,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
+from twosay.body_limits import BodyTooLargeError
 from twosay.errors import ApiError, ErrorCode, ErrorDetails, FieldError, FieldErrorCause
 from twosay.exception_logging import log_exception
 
@@ -48,6 +49,8 @@ def convert_exception(exception: Exception) -> ApiError:
         case RequestValidationError():
             # The first element of `loc` is the request part: body, query or path.
             return convert_validation_errors(exception.errors(), path_start_index=1)
+        case BodyTooLargeError():
+            return ApiError(exception.code, exception.detail)
         case HTTPException():
             code = CODES_BY_HTTP_STATUS.get(exception.status_code, ErrorCode.BAD_REQUEST)
             return ApiError(code, exception.detail)

@@ -10,9 +10,11 @@ from sqlalchemy import func, select
 from twosay.auth.auth_sessions import delete_expired_auth_sessions
 from twosay.auth.service import delete_expired_sign_in_codes
 from twosay.context import Context, open_context
+from twosay.couple_profile.photo_cleanup import delete_orphaned_photos
 from twosay.invitations.service import delete_expired_invitations
 from twosay.quiz_sessions.lifecycle import expire_sessions
 from twosay.rate_limits import delete_expired_counters
+from twosay.realtime import close_revoked_sockets
 from twosay.runtime import Runtime
 from twosay.subscriptions.reverification import reverify_play_subscriptions
 
@@ -21,6 +23,7 @@ from twosay.subscriptions.reverification import reverify_play_subscriptions
 class Job:
     run: Callable[[Context], Awaitable[None]]
     interval: timedelta
+    is_per_worker: bool = False
 
 
 JOBS = [
@@ -30,6 +33,8 @@ JOBS = [
     Job(reverify_play_subscriptions, timedelta(minutes=2)),
     Job(delete_expired_auth_sessions, timedelta(hours=1)),
     Job(delete_expired_counters, timedelta(minutes=10)),
+    Job(delete_orphaned_photos, timedelta(hours=1)),
+    Job(close_revoked_sockets, timedelta(minutes=1), is_per_worker=True),
 ]
 
 
@@ -47,8 +52,12 @@ def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
 
 
 async def run_job(runtime: Runtime, job: Job) -> None:
-    """Every worker schedules every job; an advisory lock keeps their runs from overlapping."""
     async with open_context(runtime) as context:
-        lock_query = select(func.pg_try_advisory_xact_lock(func.hashtext(job.run.__name__)))
-        if await context.db_session.scalar(lock_query):
+        if job.is_per_worker or await _try_lock_job(context, job):
             await job.run(context)
+
+
+async def _try_lock_job(context: Context, job: Job) -> bool:
+    """Every worker schedules every job; an advisory lock keeps their runs from overlapping."""
+    lock_query = select(func.pg_try_advisory_xact_lock(func.hashtext(job.run.__name__)))
+    return bool(await context.db_session.scalar(lock_query))

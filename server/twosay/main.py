@@ -4,12 +4,15 @@ from importlib.metadata import version
 from typing import Any
 
 import socketio
+import structlog
 from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 from twosay.account.router import router as account_router
 from twosay.adapters import Adapters
 from twosay.auth.router import router as auth_router
 from twosay.badges.router import router as badges_router
+from twosay.body_limits import BodyLimitMiddleware
 from twosay.coach.classification.worker import start_training
 from twosay.coach.router import router as coach_router
 from twosay.coach.router import send_handler, socket_event_docs
@@ -26,14 +29,18 @@ from twosay.insights.router import router as insights_router
 from twosay.invitations.router import router as invitations_router
 from twosay.jobs import create_scheduler
 from twosay.legal.router import router as legal_router
+from twosay.log_config import configure_logging
 from twosay.platform_auth.router import router as platform_auth_router
 from twosay.quiz_sessions.router import router as quiz_sessions_router
 from twosay.quizzes.router import router as quizzes_router
 from twosay.realtime import SocketHandler, register_socket_handlers
 from twosay.reports.router import router as reports_router
+from twosay.request_logging import RequestLogMiddleware
 from twosay.runtime import Runtime
 from twosay.subscriptions.router import router as subscriptions_router
 from twosay.users.router import router as users_router
+
+logger = structlog.get_logger()
 
 # Routes are matched in order, so the most frequently requested come first.
 ROUTERS = [
@@ -69,9 +76,11 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     return app
 
 
-def create_production_app() -> FastAPI:
+def create_production_app() -> ASGIApp:
     """The factory that each worker of `twosay serve` calls."""
-    return create_app(Settings(), Adapters())
+    settings = Settings()
+    configure_logging(settings.log_level)
+    return RequestLogMiddleware(create_app(settings, Adapters()))
 
 
 def create_http_api() -> FastAPI:
@@ -89,6 +98,7 @@ def create_http_api() -> FastAPI:
             "5XX": {"model": ErrorResponse, "description": "Server fault"},
         },
     )
+    app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
@@ -101,7 +111,9 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     scheduler = create_scheduler(runtime)
     scheduler.start()
     start_training()
+    logger.info("worker_started", version=app.version, port=runtime.settings.port)
     yield
     scheduler.shutdown()
     await runtime.socket_server.shutdown()
     await runtime.engine.dispose()
+    logger.info("worker_stopped")

@@ -8,11 +8,14 @@ from typing import Any, Generic, TypeVar
 import socketio.exceptions
 from pydantic import ValidationError
 
-from twosay.auth.auth_sessions import attach_socket, detach_socket
+from twosay.auth.auth_sessions import attach_socket, detach_socket, find_attached_socket_ids
 from twosay.auth.caller import Caller, authenticate_token, load_caller
 from twosay.context import Context, open_context
 from twosay.error_handlers import convert_exception, convert_validation_errors
+from twosay.errors import ApiError, ErrorCode
 from twosay.events import get_user_room
+from twosay.exception_logging import log_exception
+from twosay.request_logging import RequestLog
 from twosay.runtime import Runtime
 from twosay.schemas import Schema
 
@@ -34,8 +37,17 @@ class SocketHandler(Generic[PayloadT]):
 def register_socket_handlers(runtime: Runtime, handlers: Iterable[SocketHandler[Any]]) -> None:
     runtime.socket_server.on("connect", partial(_handle_connect, runtime))
     runtime.socket_server.on("disconnect", partial(_handle_disconnect, runtime))
+    runtime.socket_server.on("*", _handle_unknown_event)
     for handler in handlers:
         runtime.socket_server.on(handler.event, partial(_handle_event, runtime, handler))
+
+
+async def close_revoked_sockets(context: Context) -> None:
+    """Closes this worker's sockets whose sign-out, on another worker, Redis did not deliver."""
+    socket_server = context.runtime.socket_server
+    socket_ids = {socket_id for socket_id, _ in socket_server.manager.get_participants("/", None)}
+    for socket_id in socket_ids - await find_attached_socket_ids(context, socket_ids):
+        await socket_server.disconnect(socket_id, ignore_queue=True)
 
 
 async def _handle_connect(
@@ -57,14 +69,20 @@ async def _handle_connect(
 
 
 async def _handle_disconnect(runtime: Runtime, socket_id: str, reason: str) -> None:
-    socket_state = await runtime.socket_server.get_session(socket_id)
-    async with open_context(runtime) as context:
-        await detach_socket(context, socket_state["auth_session_id"], socket_id)
+    try:
+        socket_state = await runtime.socket_server.get_session(socket_id)
+        async with open_context(runtime) as context:
+            await detach_socket(context, socket_state["auth_session_id"], socket_id)
+    except Exception as exception:
+        # If this handler raised, python-socketio would keep the socket in its rooms forever.
+        log_exception("socket_detach_failed", exception)
 
 
 async def _handle_event(
     runtime: Runtime, handler: SocketHandler[Any], socket_id: str, *arguments: object
 ) -> dict[str, object]:
+    request_log = RequestLog()
+    error = None
     try:
         socket_state = await runtime.socket_server.get_session(socket_id)
         payload = _parse_payload(handler.payload_type, arguments[0] if arguments else None)
@@ -72,8 +90,14 @@ async def _handle_event(
             caller = await load_caller(context, socket_state["auth_session_id"])
             await handler.handle(context, caller, payload)
     except Exception as exception:
-        return {"error": _serialize_exception(exception)}
-    return {"error": None}
+        error = _serialize_exception(exception)
+    error_code = error["code"] if error else None
+    request_log.write_summary("socket_event", name=handler.event, error_code=error_code)
+    return {"error": error}
+
+
+def _handle_unknown_event(event: str, socket_id: str, *arguments: object) -> dict[str, object]:
+    return {"error": _serialize_exception(ApiError(ErrorCode.NOT_FOUND, f"Unknown {event=}"))}
 
 
 def _parse_payload(payload_type: type[PayloadT], data: object) -> PayloadT:

@@ -1,4 +1,5 @@
 import asyncio
+import logging
 
 import socketio
 from sqlalchemy.ext.asyncio import async_sessionmaker
@@ -49,4 +50,7 @@ def _create_socket_server(settings: Settings) -> socketio.AsyncServer:
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         # Sockets authenticate with a token, never a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
+        # The default loggers add handlers of their own, which would print exception messages.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )

@@ -2,7 +2,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, func, update
+from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select, update
 
 from twosay.auth.schemas import AccessToken
 from twosay.auth.tokens import encode_token
@@ -53,6 +53,13 @@ async def attach_socket(context: Context, auth_session_id: UUID, socket_id: str)
 async def detach_socket(context: Context, auth_session_id: UUID, socket_id: str) -> None:
     socket_ids = func.array_remove(AuthSession.socket_ids, socket_id)
     await _update_auth_session(context, auth_session_id, socket_ids=socket_ids)
+
+
+async def find_attached_socket_ids(context: Context, socket_ids: set[str]) -> set[str]:
+    """Returns those of `socket_ids` whose device is still signed in."""
+    attached = select(func.unnest(AuthSession.socket_ids).label("id")).subquery()
+    is_requested = attached.c.id == any_(literal(list(socket_ids), ARRAY(Text)))
+    return set(await context.db_session.scalars(select(attached.c.id).where(is_requested)))
 
 
 async def set_push_token(context: Context, auth_session_id: UUID, push_token: str | None) -> None:

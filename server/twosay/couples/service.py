@@ -52,6 +52,6 @@ async def lock_couple_if_exists(context: Context, couple: Couple) -> bool:
 async def unlink_couple(context: Context, couple: Couple) -> None:
     await context.db_session.execute(delete(Couple).where(Couple.id == couple.id))
     context.emit_event(Event.COUPLE_UNLINKED, couple.user_ids, {"coupleId": couple.id})
-    context.call_after_commit(
-        partial(context.runtime.photo_storage.delete_couple_photos, couple.id)
-    )
+    storage = context.runtime.photo_storage
+    await storage.write_deletion_marker(couple.id)
+    context.call_after_commit(partial(storage.delete_couple_photos, couple.id))
