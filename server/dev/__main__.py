@@ -1,7 +1,6 @@
 """`python -m dev` prepares a database and serves the development app."""
 
 import asyncio
-import signal
 import sys
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -21,6 +20,7 @@ from dev.smtp_inbox import serve_smtp_inbox
 from twosay.database import migrate_database, open_db_session
 from twosay.quizzes.content_files import load_content
 from twosay.quizzes.content_import import import_content
+from twosay.serving import install_sigterm_handler
 
 DATA_DIRECTORY = Path(__file__).parent.parent / "var"
 SHUTDOWN_TIMEOUT_SECONDS = 3
@@ -31,8 +31,7 @@ def run_development_server(
         bool, typer.Option(help="Use a new database and photo directory, and delete both on exit.")
     ] = False,
 ) -> None:
-    # Uvicorn raises the signal again after its shutdown; the default action would skip cleanup.
-    signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
+    install_sigterm_handler()
     try:
         if temporary_database:
             with create_temporary_database() as database_url, TemporaryDirectory() as directory:

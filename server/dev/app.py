@@ -3,11 +3,12 @@
 import os
 from pathlib import Path
 
+from httpx import URL
 from pydantic import SecretStr
 from starlette.types import ASGIApp
 
 from dev import aging, fake_purchases, logins
-from dev.local_network import restrict_to_local_network
+from dev.local_network import find_local_address, restrict_to_local_network
 from dev.smtp_inbox import SmtpInbox
 from twosay.adapters import Adapters
 from twosay.config import Settings
@@ -17,12 +18,13 @@ DEV_ROUTERS = [logins.router, aging.router, fake_purchases.router]
 
 # Every client of an end-to-end run has the address 127.0.0.1.
 PER_IP_LIMIT = 100_000
+ALL_INTERFACES = "0.0.0.0"
 
 
 class DevelopmentSettings(Settings):
     """Defaults for the settings that production requires. TWOSAY_ variables still override."""
 
-    host: str = "0.0.0.0"
+    host: str = ALL_INTERFACES
     token_secret: SecretStr = SecretStr("twosay-development-secret-not-for-production")
     smtp_sender: str = "Twosay <hello@example.com>"
     code_sends_per_ip_per_hour: int = PER_IP_LIMIT
@@ -31,10 +33,9 @@ class DevelopmentSettings(Settings):
 
 
 def create_settings(database_url: str, data_directory: Path, inbox: SmtpInbox) -> Settings:
-    default_public_url = f"http://localhost:{os.environ.get('TWOSAY_PORT') or 8000}"
     return DevelopmentSettings(
         database_url=database_url,
-        public_url=os.environ.get("TWOSAY_PUBLIC_URL") or default_public_url,
+        public_url=os.environ.get("TWOSAY_PUBLIC_URL") or build_local_url(),
         photo_directory=data_directory / "photos",
         smtp_host="127.0.0.1",
         smtp_port=inbox.port,
@@ -42,6 +43,12 @@ def create_settings(database_url: str, data_directory: Path, inbox: SmtpInbox) -
         smtp_username=None,
         smtp_password=None,
     )
+
+
+def build_local_url() -> str:
+    host = os.environ.get("TWOSAY_HOST") or ALL_INTERFACES
+    address = find_local_address() if host == ALL_INTERFACES else host
+    return str(URL(scheme="http", host=address, port=int(os.environ.get("TWOSAY_PORT") or 8000)))
 
 
 def create_development_app(settings: Settings, inbox: SmtpInbox) -> ASGIApp:
