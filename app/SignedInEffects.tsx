@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { BadgeUnlockPresenter } from "@/components/badges/BadgeUnlockPresenter";
 import { useCoupleChangeReset } from "@/hooks/useCoupleChangeReset";
 import { usePreferenceUpload } from "@/hooks/usePreferenceUpload";
 import { usePurchaseRecovery } from "@/hooks/usePurchaseRecovery";
@@ -13,5 +14,5 @@ export function SignedInEffects(): ReactNode {
   usePreferenceUpload();
   usePurchaseRecovery();
   useCoupleChangeReset();
-  return null;
+  return <BadgeUnlockPresenter />;
 }

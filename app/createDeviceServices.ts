@@ -1,7 +1,9 @@
+import { DeviceDatePicker } from "@/components/datePicker/DeviceDatePicker";
 import { premiumPromotionAd } from "@/services/ads/premiumPromotionAd";
 import type { AppServices } from "@/services/AppServices";
 import { secureCredentialStorage } from "@/services/auth/credentialStorage";
 import { unavailableBilling } from "@/services/billing/unavailableBilling";
+import { devicePhotoLibrary } from "@/services/photos/photoLibrary";
 import { createDevicePush } from "@/services/push/devicePush";
 import { deviceSharing } from "@/services/sharing/sharing";
 
@@ -11,6 +13,8 @@ export function createDeviceServices(apiUrl: string): AppServices {
     apiUrl,
     billing: unavailableBilling,
     credentialStorage: secureCredentialStorage,
+    DatePicker: DeviceDatePicker,
+    photoLibrary: devicePhotoLibrary,
     push: createDevicePush(),
     rewardedAd: premiumPromotionAd,
     sharing: deviceSharing,

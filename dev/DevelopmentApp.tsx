@@ -5,6 +5,8 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { browserCredentialStorage } from "./browser/browserCredentialStorage";
+import { BrowserDatePicker } from "./browser/BrowserDatePicker";
+import { browserPhotoLibrary } from "./browser/browserPhotoLibrary";
 import { browserSharing } from "./browser/browserSharing";
 import { DevelopmentMenu } from "./DevelopmentMenu";
 import { getDevelopmentApiUrl } from "./developmentServer";
@@ -15,6 +17,8 @@ import { fakeRewardedAd } from "./fakeRewardedAd";
 /** Stand-ins for the native modules that have no browser implementation. */
 const browserServices: Partial<AppServices> = {
   credentialStorage: browserCredentialStorage,
+  DatePicker: BrowserDatePicker,
+  photoLibrary: browserPhotoLibrary,
   sharing: browserSharing,
 };
 

@@ -6,6 +6,7 @@ import { useAppSelector } from "@/hooks/useAppSelector";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { photoPermissionSetting } from "./browser/browserPhotoLibrary";
 import { billingSetting } from "./fakeBilling";
 import { notificationPermissionSetting } from "./fakePush";
 import { rewardedAdSetting } from "./fakeRewardedAd";
@@ -18,6 +19,7 @@ const FAKE_SETTINGS: FakeSetting[] = [
   billingSetting,
   rewardedAdSetting,
   notificationPermissionSetting,
+  photoPermissionSetting,
 ];
 
 /** A tab on the screen's right edge that opens the test logins and the fakes' settings. */

@@ -1,6 +1,8 @@
 import type { RewardedAd } from "./ads/RewardedAd";
 import type { CredentialStorage } from "./auth/credentialStorage";
 import type { Billing } from "./billing/Billing";
+import type { DatePicker } from "./datePicker/DatePicker";
+import type { PhotoLibrary } from "./photos/photoLibrary";
 import type { Push } from "./push/Push";
 import type { Sharing } from "./sharing/sharing";
 
@@ -9,6 +11,8 @@ export interface AppServices {
   apiUrl: string;
   billing: Billing;
   credentialStorage: CredentialStorage;
+  DatePicker: DatePicker;
+  photoLibrary: PhotoLibrary;
   push: Push;
   rewardedAd: RewardedAd;
   sharing: Sharing;

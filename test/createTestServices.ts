@@ -18,6 +18,12 @@ export function createTestServices(): AppServices {
       writeCredentials: jest.fn(async () => {}),
       deleteCredentials: jest.fn(async () => {}),
     },
+    DatePicker: jest.fn(() => null),
+    photoLibrary: {
+      requestPermission: jest.fn(async () => true),
+      openPermissionSettings: jest.fn(async () => {}),
+      pickPhoto: jest.fn(async () => null),
+    },
     push: {
       getPermissionStatus: jest.fn(async () => "undetermined"),
       requestPermission: jest.fn(async () => {}),

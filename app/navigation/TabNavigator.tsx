@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
+import { CoachScreen } from "@/app/screens/CoachScreen";
+import { CoupleProfileScreen } from "@/app/screens/CoupleProfileScreen";
 import { HomeScreen } from "@/app/screens/HomeScreen";
 
 import type { TabParamList } from "./routes";
@@ -17,6 +19,8 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Coach" component={CoachScreen} />
+      <Tab.Screen name="CoupleProfile" component={CoupleProfileScreen} />
     </Tab.Navigator>
   );
 }

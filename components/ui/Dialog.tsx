@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet, View } from "react-native";
 
 import { BRAND_COLORS, RADIUS, SHADOW, SPACING } from "@/constants/tokens";
 import type { ConfirmationOptions } from "@/hooks/useConfirmation";
+import { useModalRegistration } from "@/hooks/useOpenModals";
 import { usePalette } from "@/hooks/usePalette";
 import { applyAlpha } from "@/lib/palette";
 
@@ -26,6 +27,7 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  useModalRegistration();
   const accentColor = isDestructive ? palette.danger : palette.primary;
   return (
     <Modal

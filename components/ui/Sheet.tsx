@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SCREEN_PADDING, SPACING } from "@/constants/tokens";
+import { useModalRegistration } from "@/hooks/useOpenModals";
 import { usePalette } from "@/hooks/usePalette";
 
 import { IconButton } from "./IconButton";
@@ -37,6 +38,8 @@ function SheetHandle(): ReactNode {
 
 interface SheetProps {
   title: string;
+  /** Leaves drags on the content to it, for a wheel or slider. The handle still drags the sheet. */
+  hasDraggableContent?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -45,10 +48,11 @@ interface SheetProps {
  * A bottom sheet that is open while it is mounted. The surrounding `Modal` confines the screen
  * reader to it and handles Android's back button.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, hasDraggableContent, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  useModalRegistration();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView>
@@ -57,6 +61,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          enableContentPanningGesture={!hasDraggableContent}
           topInset={insets.top + SPACING.sm}
           backdropComponent={SheetBackdrop}
           handleComponent={SheetHandle}

@@ -24,6 +24,10 @@
         min-width: 0;
         outline: none;
       }
+      /* A multiline field grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
     <script src="/canvaskit/canvaskit.js"></script>
   </head>

@@ -52,6 +52,12 @@ export class TestUser {
     await partner.sendRequest("POST", `/invitations/${code}/accept`);
   }
 
+  async markBadgesSeen() {
+    const { unseenBadges } = await this.sendRequest("GET", "/home");
+    const codes = unseenBadges.map(({ code }) => code);
+    if (codes.length > 0) await this.sendRequest("POST", "/badges/seen", { codes });
+  }
+
   async startSession(mode: "solo" | "couple" | "guess", slug = "trust"): Promise<SessionDetails> {
     const { quizzes } = await this.sendRequest("GET", "/quizzes");
     const quiz = quizzes.find((candidate) => candidate.slug === slug);

@@ -25,6 +25,8 @@ export const test = baseTest.extend<Fixtures>({
     const consoleErrors: string[] = [];
 
     await provideFixture(async (user, options) => {
+      // The unlock sheet of a badge earned during set-up would cover the screen under test.
+      await user?.markBadgesSeen();
       const localStorage = [{ name: BROWSER_API_URL_KEY, value: API_URL }];
       if (user)
         localStorage.push({

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CoupleProfileContent } from "@/components/coupleProfile/CoupleProfileContent";
+import { CoupleProfileSkeleton } from "@/components/coupleProfile/CoupleProfileSkeleton";
+import { Paywall } from "@/components/paywall/Paywall";
+import { OfflineBanner } from "@/components/status/OfflineBanner";
+import { QueryContent } from "@/components/status/QueryContent";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
+import { TabHeader } from "@/components/ui/ScreenHeader";
+import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { useBadges } from "@/hooks/useBadges";
+import { useCoupleProfile } from "@/hooks/useCoupleProfile";
+import { useHome } from "@/hooks/useHome";
+import { useRefresh } from "@/hooks/useRefresh";
+
+function UnlinkedProfile(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isWaiting = useHome().linkStatus === "waiting";
+  return (
+    <Screen>
+      <TabHeader title={t("common.tabs.CoupleProfile")} />
+      <OfflineBanner />
+      <ScreenScrollView>
+        <EmptyState
+          illustration="linkPartner"
+          title={t("coupleProfile.notLinked.title")}
+          message={t("coupleProfile.notLinked.message")}
+        >
+          <Button
+            icon="heart"
+            label={t(`coupleProfile.notLinked.${isWaiting ? "waitingAction" : "action"}`)}
+            onPress={() => navigation.navigate("Invitation")}
+          />
+        </EmptyState>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function LinkedProfile(): ReactNode {
+  const profileQuery = useCoupleProfile();
+  const badgesQuery = useBadges();
+  const { data: profile } = profileQuery;
+  const { data: badges } = badgesQuery;
+  const combinedQuery = {
+    data: profile && badges && { profile, badges },
+    error: profileQuery.error ?? badgesQuery.error,
+    isPaused: profileQuery.isPaused || badgesQuery.isPaused,
+    refetch: useRefresh("coupleProfile", "badges"),
+  };
+  return (
+    <Screen isFullBleed>
+      <QueryContent query={combinedQuery} skeleton={<CoupleProfileSkeleton />}>
+        {(data) => <CoupleProfileContent {...data} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export function CoupleProfileScreen(): ReactNode {
+  const { me, couple } = useHome();
+  if (!me.isPremium) return <Paywall feature="coupleProfile" />;
+  return couple ? <LinkedProfile key={couple.id} /> : <UnlinkedProfile />;
+}

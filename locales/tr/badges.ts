@@ -1,0 +1,18 @@
+import type en from "../en/badges";
+
+export default {
+  title: "Rozetler",
+  fraction: "{{value}} / {{total}}",
+  progress: "İlerleme",
+  unlockedLabel: "{{name}}, kazanıldı",
+  lockedLabel: "{{name}}, kilitli, {{progress}} / {{threshold}}",
+  unlockedTitle: "Rozetiniz",
+  lockedTitle: "Sizi bekleyen rozet",
+  unlockedOn: "{{date}} tarihinde kazanıldı",
+  locked: "Henüz kazanılmadı",
+  unlock: {
+    title_one: "Yeni bir rozet kazandınız!",
+    title_other: "{{count}} yeni rozet kazandınız!",
+    action: "Harika",
+  },
+} satisfies typeof en;
