@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { PremiumPromotion } from "@/components/feedback/PremiumPromotion";
 import { HomeSkeleton } from "@/components/home/HomeSkeleton";
 import { QueryContent } from "@/components/status/QueryContent";
 import { Screen } from "@/components/ui/Screen";
@@ -25,6 +26,7 @@ function HomeGate({ overlay }: { overlay: ReactNode }): ReactNode {
               <NavigationRoot>
                 <SignedInNavigator />
                 <SignedInEffects />
+                <PremiumPromotion />
               </NavigationRoot>
             </HomeContext>
           )}

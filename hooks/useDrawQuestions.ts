@@ -13,14 +13,14 @@ import { useUserData } from "./useUserData";
  * Returns a function that draws a session's questions without waiting for the network. It avoids
  * this device's recent draws, and those of the user's other recent sessions if they have loaded.
  */
-export function useDrawQuestions(quiz: BankQuiz): (sessionId: string) => BankQuestion[] {
+export function useDrawQuestions(quiz: BankQuiz): () => BankQuestion[] {
   const { recentDraws } = useUserData();
   const { data: serverDraws = [] } = useQuery({
     queryKey: [...QUERY_KEYS.recentSessions, quiz.id],
     queryFn: async () => (await listRecentSessions({ path: { quiz_id: quiz.id } })).data.items,
   });
 
-  return (sessionId) => {
+  return () => {
     const deviceDraws = recentDraws.get(quiz.id) ?? [];
     const recentQuestionIds = sortNewestFirst([...deviceDraws, ...serverDraws]).map(
       (draw) => draw.questionIds,
@@ -33,7 +33,6 @@ export function useDrawQuestions(quiz: BankQuiz): (sessionId: string) => BankQue
     );
 
     const draw = {
-      id: sessionId,
       createdAt: new Date().toISOString(),
       questionIds: questions.map((question) => question.id),
     };

@@ -9,7 +9,7 @@ import { findUpload } from "@/services/uploads/uploadQueue";
 
 import { usePersistentMap, useUserData } from "./useUserData";
 
-interface QuizSessionQuery extends Pick<UseQueryResult, "error" | "isPaused" | "refetch"> {
+export interface QuizSessionQuery extends Pick<UseQueryResult, "error" | "isPaused" | "refetch"> {
   data: QuizSession | undefined;
   /** The session was declined, cancelled or deleted. */
   isDeleted: boolean;

@@ -19,8 +19,7 @@ export function useStartSoloSession(quiz: BankQuiz): () => QuizSession {
   const userData = useUserData();
   const drawQuestions = useDrawQuestions(quiz);
   return () => {
-    const sessionId = randomUUID();
-    const session = createSoloSession(sessionId, quiz, drawQuestions(sessionId), new Date());
+    const session = createSoloSession(randomUUID(), quiz, drawQuestions(), new Date());
     void saveSessionProgress(userData, session);
     return session;
   };

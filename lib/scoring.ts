@@ -29,3 +29,9 @@ export function calculateScore(
     matchPercent: Math.round((matchCount * 100) / questionCount),
   };
 }
+
+export function getScoreLevel(matchPercent: number): "perfect" | "high" | "medium" | "low" {
+  if (matchPercent === 100) return "perfect";
+  if (matchPercent >= 65) return "high";
+  return matchPercent >= 40 ? "medium" : "low";
+}

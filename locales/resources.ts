@@ -10,11 +10,14 @@ import enHistory from "./en/history";
 import enHome from "./en/home";
 import enInbox from "./en/inbox";
 import enInsights from "./en/insights";
+import enInvitation from "./en/invitation";
 import enNotifications from "./en/notifications";
+import enPlatformSignIn from "./en/platformSignIn";
 import enPlay from "./en/play";
 import enPremium from "./en/premium";
 import enResult from "./en/result";
 import enSessionList from "./en/sessionList";
+import enSettings from "./en/settings";
 import enSupport from "./en/support";
 import trAuth from "./tr/auth";
 import trBadges from "./tr/badges";
@@ -28,11 +31,14 @@ import trHistory from "./tr/history";
 import trHome from "./tr/home";
 import trInbox from "./tr/inbox";
 import trInsights from "./tr/insights";
+import trInvitation from "./tr/invitation";
 import trNotifications from "./tr/notifications";
+import trPlatformSignIn from "./tr/platformSignIn";
 import trPlay from "./tr/play";
 import trPremium from "./tr/premium";
 import trResult from "./tr/result";
 import trSessionList from "./tr/sessionList";
+import trSettings from "./tr/settings";
 import trSupport from "./tr/support";
 
 export const resources = {
@@ -50,11 +56,14 @@ export const resources = {
       home: enHome,
       inbox: enInbox,
       insights: enInsights,
+      invitation: enInvitation,
       notifications: enNotifications,
+      platformSignIn: enPlatformSignIn,
       play: enPlay,
       premium: enPremium,
       result: enResult,
       sessionList: enSessionList,
+      settings: enSettings,
       support: enSupport,
     },
   },
@@ -72,11 +81,14 @@ export const resources = {
       home: trHome,
       inbox: trInbox,
       insights: trInsights,
+      invitation: trInvitation,
       notifications: trNotifications,
+      platformSignIn: trPlatformSignIn,
       play: trPlay,
       premium: trPremium,
       result: trResult,
       sessionList: trSessionList,
+      settings: trSettings,
       support: trSupport,
     },
   },

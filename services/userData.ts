@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { QueryClient } from "@tanstack/react-query";
 import type { Socket } from "socket.io-client";
 
-import type { RecentSession } from "./api/generated/types.gen";
+import type { NoteCreate, RecentSession } from "./api/generated/types.gen";
 import { createQueryClient } from "./api/queryClient";
 import { QUERY_KEYS } from "./api/queryKeys";
 import type { StorePurchase } from "./billing/Billing";
@@ -15,6 +15,8 @@ import { readStoredQuestionBank } from "./storage/questionBankStorage";
 import { getUserKeyPrefix } from "./storage/storageKeys";
 import type { Upload, UploadQueue } from "./uploads/uploadQueue";
 
+type QuestionDraw = Omit<RecentSession, "id">;
+
 /** The state that belongs to one signed-in user on this device. */
 export interface UserData {
   userId: string;
@@ -24,7 +26,9 @@ export interface UserData {
   /** Started sessions with unanswered cards, by session id. */
   unfinishedSessions: PersistentMap<QuizSession>;
   /** The latest draws made on this device, newest first, by quiz id. */
-  recentDraws: PersistentMap<RecentSession[]>;
+  recentDraws: PersistentMap<QuestionDraw[]>;
+  /** Unsent notes, by session id and question id. */
+  noteDrafts: PersistentMap<NoteCreate>;
   /** Paid purchases that the server has not verified yet, by store. */
   unconfirmedPurchases: PersistentMap<StorePurchase>;
   /** The couples that the user has ended on this device since launch. */
@@ -34,15 +38,22 @@ export interface UserData {
 export async function loadUserData(userId: string, apiUrl: string): Promise<UserData> {
   const keyPrefix = getUserKeyPrefix(userId);
   const queryClient = createQueryClient();
-  const [uploadQueue, unfinishedSessions, recentDraws, unconfirmedPurchases, questionBank] =
-    await Promise.all([
-      PersistentMap.load<Upload>(`${keyPrefix}uploads.`),
-      PersistentMap.load<QuizSession>(`${keyPrefix}unfinishedSessions.`),
-      PersistentMap.load<RecentSession[]>(`${keyPrefix}recentDraws.`),
-      PersistentMap.load<StorePurchase>(`${keyPrefix}unconfirmedPurchases.`),
-      readStoredQuestionBank(),
-      restoreQueryCache(queryClient, userId),
-    ]);
+  const [
+    uploadQueue,
+    unfinishedSessions,
+    recentDraws,
+    noteDrafts,
+    unconfirmedPurchases,
+    questionBank,
+  ] = await Promise.all([
+    PersistentMap.load<Upload>(`${keyPrefix}uploads.`),
+    PersistentMap.load<QuizSession>(`${keyPrefix}unfinishedSessions.`),
+    PersistentMap.load<QuestionDraw[]>(`${keyPrefix}recentDraws.`),
+    PersistentMap.load<NoteCreate>(`${keyPrefix}noteDrafts.`),
+    PersistentMap.load<StorePurchase>(`${keyPrefix}unconfirmedPurchases.`),
+    readStoredQuestionBank(),
+    restoreQueryCache(queryClient, userId),
+  ]);
   // `updatedAt: 0` marks the stored bank as stale, so that its ETag is checked at each launch.
   if (questionBank)
     queryClient.setQueryData(QUERY_KEYS.questionBank, questionBank, { updatedAt: 0 });
@@ -53,6 +64,7 @@ export async function loadUserData(userId: string, apiUrl: string): Promise<User
     uploadQueue,
     unfinishedSessions,
     recentDraws,
+    noteDrafts,
     unconfirmedPurchases,
     locallyUnlinkedCoupleIds: new Set(),
   };

@@ -4,7 +4,11 @@ import type { ReactNode } from "react";
 import { DisclaimerScreen } from "@/app/screens/DisclaimerScreen";
 import { DisplayNameScreen } from "@/app/screens/DisplayNameScreen";
 import { PaywallScreen } from "@/app/screens/PaywallScreen";
+import { QuizIntroScreen } from "@/app/screens/QuizIntroScreen";
+import { ResultScreen } from "@/app/screens/ResultScreen";
+import { SharedDeviceScreen } from "@/app/screens/SharedDeviceScreen";
 import { SupportResourcesScreen } from "@/app/screens/SupportResourcesScreen";
+import { SwipeScreen } from "@/app/screens/SwipeScreen";
 import { useFirstRunStep } from "@/hooks/useHome";
 
 import type { StackParamList } from "./routes";
@@ -25,6 +29,10 @@ export function SignedInNavigator(): ReactNode {
       {firstRunStep === "complete" && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="QuizIntro" component={QuizIntroScreen} />
+          <Stack.Screen name="Swipe" component={SwipeScreen} />
+          <Stack.Screen name="Result" component={ResultScreen} />
+          <Stack.Screen name="SharedDevice" component={SharedDeviceScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       )}

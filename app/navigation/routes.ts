@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { ThemeId } from "@/constants/themes";
+import type { BankQuestion } from "@/services/api/generated/types.gen";
 
 export type TabParamList = {
   Inbox: undefined;
@@ -23,7 +24,7 @@ export type StackParamList = {
   QuizIntro: { quizId: string };
   Swipe: { sessionId: string };
   Result: { sessionId: string };
-  SharedDevice: { quizId: string };
+  SharedDevice: { quizId: string; questions: BankQuestion[] };
   Invitation: undefined;
   CustomQuizEditor: undefined;
   Settings: undefined;

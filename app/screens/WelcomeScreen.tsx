@@ -1,12 +1,13 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { LanguageSelector } from "@/components/auth/LanguageSelector";
 import { LegalNotice } from "@/components/auth/LegalNotice";
+import { PlatformSignInButtons } from "@/components/auth/PlatformSignInButtons";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { LightStatusBar } from "@/components/ui/LightStatusBar";
@@ -15,15 +16,14 @@ import { Text } from "@/components/ui/Text";
 import { WELCOME_ARTWORK } from "@/constants/artwork";
 import { BRAND_COLORS, RADIUS, SPACING } from "@/constants/tokens";
 import { useAppSelector } from "@/hooks/useAppSelector";
+import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 import { usePalette } from "@/hooks/usePalette";
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const wasRevoked = useAppSelector((state) => state.auth.wasRevoked);
   return (
     <Screen isFullBleed>
@@ -69,6 +69,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
             label={t("auth.welcome.continueWithEmail")}
             onPress={() => navigation.navigate("EmailSignIn")}
           />
+          <PlatformSignInButtons />
           <LegalNotice />
         </View>
       </ScrollView>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,9 +16,19 @@ function getMessageKey(daily: DailySummary): "new" | "partnerAnswered" | "waitin
 
 export function DailyQuizCard({ daily }: { daily: DailySummary }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const partnerName = usePartnerName();
   const openSession = useOpenSession();
   const startSession = useStartSharedSession();
+
+  function handlePress(): void {
+    const { sessionId, status } = daily;
+    if (sessionId) navigation.navigate(status === "yourTurn" ? "Swipe" : "Result", { sessionId });
+    // A complete session has no id once the user has deleted its result.
+    else if (status === "complete") navigation.navigate("Tabs", { screen: "History" });
+    else startSession.mutate({ mode: "daily" }, { onSuccess: openSession });
+  }
+
   return (
     <FeatureCard
       streakLabel={
@@ -29,7 +40,7 @@ export function DailyQuizCard({ daily }: { daily: DailySummary }): ReactNode {
       message={t(`home.daily.${getMessageKey(daily)}`, { name: partnerName })}
       actionLabel={t(`home.daily.actions.${daily.status}`)}
       isLoading={startSession.isPending}
-      onPress={() => startSession.mutate({ mode: "daily" }, { onSuccess: openSession })}
+      onPress={handlePress}
     />
   );
 }

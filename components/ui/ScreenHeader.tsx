@@ -9,6 +9,7 @@ import { Text } from "./Text";
 
 interface ScreenHeaderProps {
   title?: string;
+  titleAlign?: "left" | "center";
   /** `close` is for a screen that ends a flow. */
   leadingAction?: "back" | "close";
   onLeave: () => void;
@@ -19,6 +20,7 @@ interface ScreenHeaderProps {
 /** The header of a stack screen. */
 export function ScreenHeader({
   title,
+  titleAlign = "center",
   leadingAction = "back",
   onLeave,
   children,
@@ -36,7 +38,7 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant="label"
-            align="center"
+            align={titleAlign}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >

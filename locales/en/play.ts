@@ -50,7 +50,7 @@ export default {
     handoverMessage: "The first answers are hidden. Next up: {{name}}. No peeking!",
     ready: "I’m ready",
     notSaved: "Played on one phone, so this result isn’t saved.",
-    invite: "Link to keep your results",
+    invite: "Link to save future results",
     leaveTitle: "Leave this game?",
     leaveMessage: "A game on one phone isn’t saved, so the answers so far will be lost.",
     leave: "Leave",

@@ -52,7 +52,7 @@ export default {
     handoverMessage: "İlk yanıtlar gizlendi. Sıradaki: {{name}}. Kopya çekmek yok!",
     ready: "Hazırım",
     notSaved: "Tek telefonda oynandığı için bu sonuç kaydedilmez.",
-    invite: "Sonuçları saklamak için bağlan",
+    invite: "Bağlan, sonrakiler kaydedilsin",
     leaveTitle: "Oyundan çıkılsın mı?",
     leaveMessage: "Tek telefonda oynanan oyun kaydedilmez, şimdiye kadarki yanıtlar silinir.",
     leave: "Çık",

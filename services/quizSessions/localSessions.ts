@@ -33,8 +33,10 @@ export async function discardLocalSession(userData: UserData, sessionId: string)
   ]);
 }
 
-/** Discards the progress and uploads of every session that was played with a partner. */
+/** Discards the progress, uploads and note drafts of every session that was played with a partner. */
 export async function discardSharedSessions(userData: UserData): Promise<void> {
+  for (const key of userData.noteDrafts.getSnapshot().keys()) void userData.noteDrafts.delete(key);
+
   const sharedSessionIds = new Set<string>();
   for (const session of userData.unfinishedSessions.getSnapshot().values()) {
     if (session.mode !== "solo") sharedSessionIds.add(session.id);

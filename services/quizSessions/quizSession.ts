@@ -13,6 +13,14 @@ export interface QuizSession extends SessionDetails {
   myAnswers: AnswerSubmission[];
 }
 
+export interface AnsweredQuestion {
+  question: SessionQuestion;
+  choice: Choice;
+}
+
+/** What a match means: the same answer, or a correct prediction. */
+export type ScoreKind = "couple" | "guess";
+
 export function createSoloSession(
   id: string,
   quiz: BankQuiz,
@@ -60,14 +68,16 @@ export function replaceAnswers(
   return { ...updatedSession, state: "complete", completedAt: now.toISOString() };
 }
 
+export function getScoreKind(session: QuizSession): ScoreKind {
+  return session.mode === "guess" ? "guess" : "couple";
+}
+
 export function getChoiceLabel(quiz: QuizSummary, choice: Choice): QuizSummary["labelA"] {
   return choice === "A" ? quiz.labelA : quiz.labelB;
 }
 
 /** The user's answers with their questions, in card order. */
-export function listAnsweredQuestions(
-  session: QuizSession,
-): { question: SessionQuestion; choice: Choice }[] {
+export function listAnsweredQuestions(session: QuizSession): AnsweredQuestion[] {
   return session.questions.flatMap((question) => {
     const answer = session.myAnswers.find(({ questionId }) => questionId === question.id);
     return answer ? [{ question, choice: answer.choice }] : [];

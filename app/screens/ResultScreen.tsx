@@ -1,0 +1,71 @@
+import { type ReactNode, useEffect } from "react";
+
+import type { StackScreenProps } from "@/app/navigation/routes";
+import { SessionContent } from "@/components/quiz/SessionContent";
+import { LanguageToggle } from "@/components/result/LanguageToggle";
+import { ResultBackground } from "@/components/result/ResultBackground";
+import { SessionResultView } from "@/components/result/SessionResultView";
+import { ShareSessionButton } from "@/components/result/ShareSessionButton";
+import { YourTurnState } from "@/components/result/YourTurnState";
+import { OfflineBanner } from "@/components/status/OfflineBanner";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { RADIUS } from "@/constants/tokens";
+import { useLanguage } from "@/hooks/useLanguage";
+import { useQuizSession } from "@/hooks/useQuizSession";
+import { useMarkResultSeen } from "@/hooks/useSessionActions";
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock width={160} height={160} borderRadius={RADIUS.pill} alignSelf="center" />
+    <SkeletonBlock width={220} height={44} alignSelf="center" />
+    <SkeletonBlock height={32} />
+    <SkeletonBlock height={180} />
+    <SkeletonBlock height={180} />
+  </Skeleton>
+);
+
+export function ResultScreen({ navigation, route }: StackScreenProps<"Result">): ReactNode {
+  const { sessionId } = route.params;
+  const language = useLanguage();
+  const sessionQuery = useQuizSession(sessionId);
+  const session = sessionQuery.data;
+
+  const { mutate: markResultSeen } = useMarkResultSeen();
+  const hasUnseenResult = Boolean(session?.result) && !session?.hasSeenResult;
+  useEffect(() => {
+    if (hasUnseenResult) markResultSeen(sessionId);
+  }, [hasUnseenResult, markResultSeen, sessionId]);
+
+  // Closing ends the play flow, so it skips the intro; opened from a list, it returns to that list.
+  function handleClose(): void {
+    if (navigation.getState().routes.at(-2)?.name === "QuizIntro") navigation.popToTop();
+    else navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <ResultBackground />
+      <ScreenHeader
+        leadingAction="close"
+        title={session?.quiz.title[language]}
+        titleAlign="left"
+        onLeave={handleClose}
+      >
+        <LanguageToggle />
+        {session?.state === "complete" && <ShareSessionButton session={session} />}
+      </ScreenHeader>
+      <OfflineBanner />
+      <SessionContent query={sessionQuery} skeleton={SKELETON}>
+        {(loadedSession) =>
+          loadedSession.hasFinished ? (
+            <SessionResultView key={sessionId} session={loadedSession} />
+          ) : (
+            <YourTurnState sessionId={sessionId} />
+          )
+        }
+      </SessionContent>
+    </Screen>
+  );
+}

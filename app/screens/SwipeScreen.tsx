@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect } from "react";
+
+import type { StackScreenProps } from "@/app/navigation/routes";
+import { SessionContent } from "@/components/quiz/SessionContent";
+import { SessionDeck } from "@/components/swipe/SessionDeck";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { RADIUS } from "@/constants/tokens";
+import { useQuizSession } from "@/hooks/useQuizSession";
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={6} />
+    <SkeletonBlock height={480} borderRadius={RADIUS.sheet} />
+    <SkeletonBlock height={64} />
+  </Skeleton>
+);
+
+export function SwipeScreen({ navigation, route }: StackScreenProps<"Swipe">): ReactNode {
+  const { sessionId } = route.params;
+  const sessionQuery = useQuizSession(sessionId);
+  const session = sessionQuery.data;
+
+  useEffect(() => {
+    if (session?.hasFinished) navigation.replace("Result", { sessionId });
+  }, [session?.hasFinished, navigation, sessionId]);
+
+  if (session && session.state !== "expired") {
+    return (
+      <Screen>
+        <SessionDeck session={session} onClose={navigation.popToTop} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader leadingAction="close" onLeave={navigation.popToTop} />
+      <SessionContent query={sessionQuery} skeleton={SKELETON} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+
+import { RoundButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { useLanguage } from "@/hooks/useLanguage";
+import { languageSelected } from "@/store/preferencesSlice";
+
+export function LanguageToggle(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const otherLanguage = useLanguage() === "en" ? "tr" : "en";
+  return (
+    <RoundButton
+      label={t("result.switchLanguage")}
+      onPress={() => dispatch(languageSelected(otherLanguage))}
+    >
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.4}>
+        {otherLanguage.toUpperCase()}
+      </Text>
+    </RoundButton>
+  );
+}

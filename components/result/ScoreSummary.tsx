@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/tokens";
+import { getScoreLevel, type Score } from "@/lib/scoring";
+import type { ScoreKind } from "@/services/quizSessions/quizSession";
+
+import { ResultHeadline } from "./ResultHeadline";
+import { ScoreRing } from "./ScoreRing";
+
+function Player({ character, name }: { character: "self" | "partner"; name: string }): ReactNode {
+  return (
+    <View style={styles.player}>
+      <Avatar character={character} size={56} />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+      >
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+interface ScoreSummaryProps {
+  kind: ScoreKind;
+  score: Score;
+  ownName: string;
+  partnerName: string;
+}
+
+export function ScoreSummary({ kind, score, ownName, partnerName }: ScoreSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { matchCount, questionCount, matchPercent } = score;
+  const sentences = [t(`result.${kind}.summary`, { matchCount, questionCount })];
+  if (matchCount < questionCount)
+    sentences.push(t("result.mismatchCount", { count: questionCount - matchCount }));
+  return (
+    <>
+      <View style={styles.row}>
+        <Player character="self" name={ownName} />
+        <ScoreRing percent={matchPercent} label={t(`result.${kind}.scoreLabel`)} />
+        <Player character="partner" name={partnerName} />
+      </View>
+      <ResultHeadline
+        title={t(`result.${kind}.headline.${getScoreLevel(matchPercent)}`)}
+        message={sentences.join(" ")}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  player: { flex: 1, alignItems: "center", gap: SPACING.xs },
+});

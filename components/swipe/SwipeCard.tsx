@@ -1,0 +1,110 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  interpolate,
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  withTiming,
+} from "react-native-reanimated";
+
+import { Poster } from "@/components/quiz/Poster";
+import { Chip } from "@/components/ui/Chip";
+import { Text } from "@/components/ui/Text";
+import { RADIUS, SHADOW, SPACING } from "@/constants/tokens";
+import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
+import { useLanguage } from "@/hooks/useLanguage";
+import { usePalette } from "@/hooks/usePalette";
+import { EXIT_DURATION_MS, useSwipeGesture } from "@/hooks/useSwipeGesture";
+import type { Choice, QuizSummary } from "@/services/api/generated/types.gen";
+
+import { ChoiceStamp } from "./ChoiceStamp";
+
+const MAX_TILT_DEGREES = 8;
+
+interface SwipeCardProps {
+  quiz: QuizSummary;
+  text: string;
+  reminder: string | undefined;
+  isCurrent: boolean;
+  choice: Choice | undefined;
+  onSwipe: (choice: Choice) => void;
+}
+
+export function SwipeCard({
+  quiz,
+  text,
+  reminder,
+  isCurrent,
+  choice,
+  onSwipe,
+}: SwipeCardProps): ReactNode {
+  const palette = usePalette();
+  const language = useLanguage();
+  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
+  const { gesture, offsetX } = useSwipeGesture({ isEnabled: isCurrent, choice, onSwipe });
+  const isFadingOut = useReducedMotion() && choice !== undefined;
+
+  const motionStyle = useAnimatedStyle(() => {
+    const translateX = isFadingOut ? 0 : offsetX.get();
+    const tilt = interpolate(
+      translateX,
+      [-width / 2, width / 2],
+      [-MAX_TILT_DEGREES, MAX_TILT_DEGREES],
+      "clamp",
+    );
+    return { transform: [{ translateX }, { rotate: `${tilt}deg` }] };
+  });
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isFadingOut ? 0 : 1, {
+      duration: EXIT_DURATION_MS,
+      reduceMotion: ReduceMotion.Never,
+    }),
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        testID={isCurrent ? "current-card" : undefined}
+        aria-hidden={!isCurrent}
+        style={[
+          styles.card,
+          isCurrent ? styles.current : styles.inactive,
+          { backgroundColor: palette.surface },
+          motionStyle,
+          fadeStyle,
+        ]}
+      >
+        <Poster
+          quiz={quiz}
+          contentPosition={{ top: isCompact ? "56%" : "45%", left: "50%" }}
+          style={{ height: isCompact ? "32%" : "43%" }}
+        />
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+          {reminder !== undefined && <Chip label={reminder} />}
+          <Text role="heading" variant={isCompact ? "heading" : "question"} align="center">
+            {text}
+          </Text>
+        </ScrollView>
+        <ChoiceStamp choice="A" label={quiz.labelA[language]} offsetX={offsetX} />
+        <ChoiceStamp choice="B" label={quiz.labelB[language]} offsetX={offsetX} />
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.sheet, overflow: "hidden" },
+  current: { boxShadow: SHADOW.raised },
+  inactive: { pointerEvents: "none" },
+  body: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.md,
+    paddingHorizontal: 20,
+    paddingVertical: SPACING.md,
+  },
+});
