@@ -26,6 +26,8 @@ export function createExpoConfig(rootDirectory: string): ExpoConfig {
     },
     android: {
       package: APPLICATION_ID,
+      // Google sign-in redirects to this scheme. On iOS, prebuild registers the bundle identifier itself.
+      scheme: APPLICATION_ID,
       // A cloud backup would copy cached answers and coach messages off the device.
       allowBackup: false,
       adaptiveIcon: {

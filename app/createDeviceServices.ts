@@ -2,6 +2,7 @@ import { DeviceDatePicker } from "@/components/datePicker/DeviceDatePicker";
 import { premiumPromotionAd } from "@/services/ads/premiumPromotionAd";
 import type { AppServices } from "@/services/AppServices";
 import { secureCredentialStorage } from "@/services/auth/credentialStorage";
+import { listPlatformSignIns } from "@/services/auth/listPlatformSignIns";
 import { unavailableBilling } from "@/services/billing/unavailableBilling";
 import { devicePhotoLibrary } from "@/services/photos/photoLibrary";
 import { createDevicePush } from "@/services/push/devicePush";
@@ -13,6 +14,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     apiUrl,
     billing: unavailableBilling,
     credentialStorage: secureCredentialStorage,
+    platformSignIns: listPlatformSignIns(),
     DatePicker: DeviceDatePicker,
     photoLibrary: devicePhotoLibrary,
     push: createDevicePush(),

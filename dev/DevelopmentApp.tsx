@@ -4,6 +4,7 @@ import type { AppServices } from "@/services/AppServices";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
+import { browserAppleSignIn } from "./browser/browserAppleSignIn";
 import { browserCredentialStorage } from "./browser/browserCredentialStorage";
 import { BrowserDatePicker } from "./browser/BrowserDatePicker";
 import { browserPhotoLibrary } from "./browser/browserPhotoLibrary";
@@ -17,6 +18,7 @@ import { fakeRewardedAd } from "./fakeRewardedAd";
 /** Stand-ins for the native modules that have no browser implementation. */
 const browserServices: Partial<AppServices> = {
   credentialStorage: browserCredentialStorage,
+  platformSignIns: [browserAppleSignIn],
   DatePicker: BrowserDatePicker,
   photoLibrary: browserPhotoLibrary,
   sharing: browserSharing,

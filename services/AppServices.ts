@@ -1,5 +1,6 @@
 import type { RewardedAd } from "./ads/RewardedAd";
 import type { CredentialStorage } from "./auth/credentialStorage";
+import type { PlatformSignIn } from "./auth/PlatformSignIn";
 import type { Billing } from "./billing/Billing";
 import type { DatePicker } from "./datePicker/DatePicker";
 import type { PhotoLibrary } from "./photos/photoLibrary";
@@ -11,6 +12,8 @@ export interface AppServices {
   apiUrl: string;
   billing: Billing;
   credentialStorage: CredentialStorage;
+  /** One button each on Welcome. */
+  platformSignIns: PlatformSignIn[];
   DatePicker: DatePicker;
   photoLibrary: PhotoLibrary;
   push: Push;

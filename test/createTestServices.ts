@@ -24,6 +24,7 @@ export function createTestServices(): AppServices {
       openPermissionSettings: jest.fn(async () => {}),
       pickPhoto: jest.fn(async () => null),
     },
+    platformSignIns: [],
     push: {
       getPermissionStatus: jest.fn(async () => "undetermined"),
       requestPermission: jest.fn(async () => {}),

@@ -1,8 +1,11 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
+import { CustomQuizEditorScreen } from "@/app/screens/CustomQuizEditorScreen";
 import { DisclaimerScreen } from "@/app/screens/DisclaimerScreen";
 import { DisplayNameScreen } from "@/app/screens/DisplayNameScreen";
+import { InsightsScreen } from "@/app/screens/InsightsScreen";
+import { MismatchesScreen } from "@/app/screens/MismatchesScreen";
 import { PaywallScreen } from "@/app/screens/PaywallScreen";
 import { QuizIntroScreen } from "@/app/screens/QuizIntroScreen";
 import { ResultScreen } from "@/app/screens/ResultScreen";
@@ -33,6 +36,9 @@ export function SignedInNavigator(): ReactNode {
           <Stack.Screen name="Swipe" component={SwipeScreen} />
           <Stack.Screen name="Result" component={ResultScreen} />
           <Stack.Screen name="SharedDevice" component={SharedDeviceScreen} />
+          <Stack.Screen name="CustomQuizEditor" component={CustomQuizEditorScreen} />
+          <Stack.Screen name="Insights" component={InsightsScreen} />
+          <Stack.Screen name="Mismatches" component={MismatchesScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       )}

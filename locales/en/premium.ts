@@ -58,10 +58,6 @@ export default {
     excluded: "With Premium",
     seePlans: "See plans",
     manage: "Manage subscription",
-    manageIn: {
-      app_store: "Change or cancel your plan in the App Store.",
-      play_store: "Change or cancel your plan in Google Play.",
-    },
     status: {
       free: "Every quiz and result is free, with an ad before feedback.",
       active: "Renews on {{date}}.",

@@ -61,10 +61,6 @@ export default {
     excluded: "Premium ile gelenler",
     seePlans: "Planları gör",
     manage: "Aboneliği yönet",
-    manageIn: {
-      app_store: "Planını App Store’dan değiştirebilir ya da iptal edebilirsin.",
-      play_store: "Planını Google Play’den değiştirebilir ya da iptal edebilirsin.",
-    },
     status: {
       free: "Tüm testler ve sonuçlar ücretsiz; yorumdan önce bir reklam çıkar.",
       active: "{{date}} tarihinde yenilenir.",

@@ -1,0 +1,4 @@
+export default {
+  apple: "Continue with Apple",
+  google: "Continue with Google",
+};
