@@ -8,8 +8,8 @@ import { devicePhotoLibrary } from "@/services/photos/photoLibrary";
 import { createDevicePush } from "@/services/push/devicePush";
 import { deviceSharing } from "@/services/sharing/sharing";
 
-/** The real adapters of a phone. */
-export function createDeviceServices(apiUrl: string): AppServices {
+/** The real adapters of a phone. Only the production entry starts crash reporting. */
+export function createDeviceServices(apiUrl: string): Omit<AppServices, "monitoring"> {
   return {
     apiUrl,
     billing: unavailableBilling,

@@ -29,6 +29,7 @@ export async function initializeApp(services: AppServices): Promise<AppStore> {
   setAccessToken(credentials?.accessToken ?? null);
   configureApiClient({
     apiUrl: services.apiUrl,
+    onFailedRequest: services.monitoring.reportFailedRequest,
     // The user's stored data is kept, so that queued uploads resume at their next sign-in.
     onUnauthorized() {
       setAccessToken(null);

@@ -12,6 +12,7 @@ import { browserSharing } from "./browser/browserSharing";
 import { DevelopmentMenu } from "./DevelopmentMenu";
 import { getDevelopmentApiUrl } from "./developmentServer";
 import { fakeBilling } from "./fakeBilling";
+import { fakeMonitoring } from "./fakeMonitoring";
 import { fakePush } from "./fakePush";
 import { fakeRewardedAd } from "./fakeRewardedAd";
 
@@ -27,6 +28,7 @@ const browserServices: Partial<AppServices> = {
 const services: AppServices = {
   ...createDeviceServices(getDevelopmentApiUrl()),
   ...(Platform.OS === "web" ? browserServices : {}),
+  monitoring: fakeMonitoring,
   push: fakePush,
   billing: fakeBilling,
   rewardedAd: fakeRewardedAd,

@@ -3,6 +3,7 @@ import type { CredentialStorage } from "./auth/credentialStorage";
 import type { PlatformSignIn } from "./auth/PlatformSignIn";
 import type { Billing } from "./billing/Billing";
 import type { DatePicker } from "./datePicker/DatePicker";
+import type { Monitoring } from "./monitoring/Monitoring";
 import type { PhotoLibrary } from "./photos/photoLibrary";
 import type { Push } from "./push/Push";
 import type { Sharing } from "./sharing/sharing";
@@ -16,6 +17,7 @@ export interface AppServices {
   platformSignIns: PlatformSignIn[];
   DatePicker: DatePicker;
   photoLibrary: PhotoLibrary;
+  monitoring: Monitoring;
   push: Push;
   rewardedAd: RewardedAd;
   sharing: Sharing;

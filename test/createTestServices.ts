@@ -25,6 +25,7 @@ export function createTestServices(): AppServices {
       pickPhoto: jest.fn(async () => null),
     },
     platformSignIns: [],
+    monitoring: { reportError: jest.fn(), reportFailedRequest: jest.fn() },
     push: {
       getPermissionStatus: jest.fn(async () => "undetermined"),
       requestPermission: jest.fn(async () => {}),

@@ -8,7 +8,7 @@ export const mockApi = new MockAdapter(httpClient);
 
 beforeEach(() => {
   mockApi.reset();
-  configureApiClient({ apiUrl: "", onUnauthorized: jest.fn() });
+  configureApiClient({ apiUrl: "", onUnauthorized: jest.fn(), onFailedRequest: jest.fn() });
 });
 
 export function buildErrorBody(code: ErrorCode, details: Partial<ErrorDetails> = {}) {

@@ -1,5 +1,7 @@
 import { create as createAxios, isAxiosError, isCancel } from "axios";
 
+import type { FailedRequest } from "@/services/monitoring/Monitoring";
+
 import { convertAxiosError } from "./ApiError";
 import { client } from "./generated/client.gen";
 
@@ -21,10 +23,15 @@ interface ApiClientOptions {
   apiUrl: string;
   /** Called when the server refuses the current access token. */
   onUnauthorized: () => void;
+  onFailedRequest: (request: FailedRequest) => void;
 }
 
 /** Points the generated client at the server, and makes its requests reject with `ApiError`. */
-export function configureApiClient({ apiUrl, onUnauthorized }: ApiClientOptions): void {
+export function configureApiClient({
+  apiUrl,
+  onUnauthorized,
+  onFailedRequest,
+}: ApiClientOptions): void {
   client.setConfig({ axios: httpClient, baseURL: apiUrl, auth: () => accessToken ?? undefined });
 
   httpClient.interceptors.response.clear();
@@ -33,6 +40,10 @@ export function configureApiClient({ apiUrl, onUnauthorized }: ApiClientOptions)
     // A late 401 for a previous token must not end the current sign-in.
     const usedCurrentToken = error.config?.headers.get("Authorization") === `Bearer ${accessToken}`;
     if (error.response?.status === 401 && usedCurrentToken) onUnauthorized();
-    throw convertAxiosError(error);
+
+    const apiError = convertAxiosError(error);
+    const { method = "", url = "" } = error.config ?? {};
+    onFailedRequest({ method, url, status: error.response?.status, errorCode: apiError.code });
+    throw apiError;
   });
 }
