@@ -1,5 +1,5 @@
 import * as SplashScreen from "expo-splash-screen";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { Provider as StoreProvider } from "react-redux";
 
@@ -7,6 +7,7 @@ import { useAppSelector } from "@/hooks/useAppSelector";
 import { useLoadedValue } from "@/hooks/useLoadedValue";
 import { ServicesContext } from "@/hooks/useServices";
 import type { AppServices } from "@/services/AppServices";
+import { observeInvitationLinks } from "@/services/invitations/invitationLinks";
 
 import { initializeApp } from "./initializeApp";
 import { DeviceProviders } from "./providers/DeviceProviders";
@@ -41,9 +42,13 @@ function InitializedApp({ services, overlay }: AppProps): ReactNode {
 }
 
 export function App(props: AppProps): ReactNode {
+  useEffect(() => observeInvitationLinks(), []);
   return (
     <DeviceProviders>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={(error) => props.services.monitoring.reportError(error)}
+      >
         <InitializedApp {...props} />
       </ErrorBoundary>
     </DeviceProviders>

@@ -6,6 +6,8 @@ import { DisclaimerScreen } from "@/app/screens/DisclaimerScreen";
 import { DisplayNameScreen } from "@/app/screens/DisplayNameScreen";
 import { InsightsScreen } from "@/app/screens/InsightsScreen";
 import { MismatchesScreen } from "@/app/screens/MismatchesScreen";
+import { InvitationScreen } from "@/app/screens/InvitationScreen";
+import { JoinInvitationScreen } from "@/app/screens/JoinInvitationScreen";
 import { PaywallScreen } from "@/app/screens/PaywallScreen";
 import { QuizIntroScreen } from "@/app/screens/QuizIntroScreen";
 import { ResultScreen } from "@/app/screens/ResultScreen";

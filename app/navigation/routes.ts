@@ -26,7 +26,11 @@ export type StackParamList = {
   Result: { sessionId: string };
   SharedDevice: { quizId: string; questions: BankQuestion[] };
   Invitation: undefined;
+  /** `code` comes from an invitation link. */
+  JoinInvitation: { code: string } | undefined;
   CustomQuizEditor: undefined;
+  Insights: undefined;
+  Mismatches: undefined;
   Settings: undefined;
   EditDisplayName: undefined;
   CustomColor: undefined;

@@ -1,9 +1,11 @@
 import { Input, InputField } from "@gluestack-ui/themed";
-import { type ReactNode, useState } from "react";
+import { type ComponentProps, type ReactNode, type Ref, useState } from "react";
 import {
   type StyleProp,
   StyleSheet,
+  type TextInput,
   type TextInputProps,
+  type TextStyle,
   View,
   type ViewStyle,
 } from "react-native";
@@ -15,17 +17,21 @@ import { ErrorText } from "./ErrorText";
 import { MAX_FONT_SCALE, Text } from "./Text";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
+  ref?: Ref<TextInput>;
   label: string;
   error?: string;
   onBlur?: () => void;
   style?: StyleProp<ViewStyle>;
+  inputStyle?: StyleProp<TextStyle>;
 }
 
 export function TextField({
+  ref,
   label,
   error,
   onBlur,
   style,
+  inputStyle,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
@@ -39,6 +45,8 @@ export function TextField({
       </Text>
       <Input style={[styles.frame, { backgroundColor: palette.surface, borderColor }]}>
         <InputField
+          // gluestack forwards the ref to its TextInput, but types it as the props of one.
+          ref={ref as ComponentProps<typeof InputField>["ref"]}
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.textSecondary}
@@ -48,7 +56,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: palette.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: palette.text },
+            inputStyle,
+          ]}
           {...inputProps}
         />
       </Input>

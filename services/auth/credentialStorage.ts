@@ -6,6 +6,8 @@ export interface Credentials {
   accessToken: string;
   /** Names the user's cached data, so that it opens without a request. */
   userId: string;
+  /** The push token that the server has for `accessToken`. */
+  uploadedPushToken?: string | null;
 }
 
 export interface CredentialStorage {
