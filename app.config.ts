@@ -50,7 +50,10 @@ export function createExpoConfig(rootDirectory: string): ExpoConfig {
         },
       ],
       ["expo-localization", { supportedLocales: ["en", "tr"] }],
-      ["expo-notifications", { icon: `${iconDirectory}/notification.png`, color: "#BC2C5E" }],
+      [
+        "expo-notifications",
+        { icon: `${iconDirectory}/notification.png`, color: "#BC2C5E", defaultChannel: "partner" },
+      ],
       ["expo-secure-store", { faceIDPermission: false }],
       [
         "expo-splash-screen",

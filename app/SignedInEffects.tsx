@@ -2,9 +2,15 @@ import type { ReactNode } from "react";
 
 import { BadgeUnlockPresenter } from "@/components/badges/BadgeUnlockPresenter";
 import { useCoupleChangeReset } from "@/hooks/useCoupleChangeReset";
+import { useEventNotifications } from "@/hooks/useEventNotifications";
+import { useInvitationLinkRouting } from "@/hooks/useInvitationLinkRouting";
+import { useLinkedScreenRedirect } from "@/hooks/useLinkedScreenRedirect";
+import { useNotificationRouting } from "@/hooks/useNotificationRouting";
 import { usePreferenceUpload } from "@/hooks/usePreferenceUpload";
 import { usePurchaseRecovery } from "@/hooks/usePurchaseRecovery";
+import { usePushTokenUpload } from "@/hooks/usePushTokenUpload";
 import { useRealtimeUpdates } from "@/hooks/useRealtimeUpdates";
+import { useUnlinkNotice } from "@/hooks/useUnlinkNotice";
 import { useUploadWorker } from "@/hooks/useUploadWorker";
 
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
@@ -13,6 +19,12 @@ export function SignedInEffects(): ReactNode {
   useUploadWorker();
   usePreferenceUpload();
   usePurchaseRecovery();
+  useInvitationLinkRouting();
+  useLinkedScreenRedirect();
+  usePushTokenUpload();
+  useEventNotifications();
+  useNotificationRouting();
+  useUnlinkNotice();
   useCoupleChangeReset();
   return <BadgeUnlockPresenter />;
 }

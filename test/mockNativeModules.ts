@@ -10,6 +10,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+jest.mock("@shopify/react-native-skia", () => ({ Canvas: "Canvas", Group: "Group", Path: "Path" }));
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   randomUUID: require("node:crypto").randomUUID,

@@ -41,6 +41,8 @@ export function SignedInNavigator(): ReactNode {
           <Stack.Screen name="CustomQuizEditor" component={CustomQuizEditorScreen} />
           <Stack.Screen name="Insights" component={InsightsScreen} />
           <Stack.Screen name="Mismatches" component={MismatchesScreen} />
+          <Stack.Screen name="Invitation" component={InvitationScreen} />
+          <Stack.Screen name="JoinInvitation" component={JoinInvitationScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       )}

@@ -18,6 +18,7 @@ jest.mock("@sentry/react-native", () => {
     fetchNativeSdkInfo: async () => null,
     fetchModules: async () => null,
     addBreadcrumb: jest.fn(),
+    disableNativeFramesTracking: jest.fn(),
   };
   return jest.requireActual("@sentry/react-native");
 });

@@ -5,6 +5,7 @@ import { i18n } from "@/services/i18n";
 
 import type { NotificationPermissionStatus, Push, PushNotification } from "./Push";
 
+// app.config.ts names this channel as the default for remote notifications.
 const CHANNEL_ID = "partner";
 
 /** Creates the Android channel, or renames it in the current language. iOS has no channels. */
@@ -69,6 +70,8 @@ export function createDevicePush(): Push {
       if ((await getPermissionStatus()) !== "granted") return;
       await updateChannel();
       await Notifications.scheduleNotificationAsync({
+        // A newer notification about a session replaces the older one.
+        identifier: sessionId,
         content: { body, data: sessionId ? { sessionId } : {}, sound: true },
         trigger: { channelId: CHANNEL_ID },
       });
