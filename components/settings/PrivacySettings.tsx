@@ -55,7 +55,7 @@ export function PrivacySettings(): ReactNode {
           icon="image-outline"
           label={t("settings.photo.action")}
           isLoading={deletePhoto.isPending}
-          onPress={confirmPhotoDeletion}
+          onPress={() => void confirmPhotoDeletion()}
         />
       )}
     </SettingsGroup>

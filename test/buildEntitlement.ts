@@ -1,0 +1,14 @@
+import type { Entitlement } from "@/services/api/generated/types.gen";
+
+/** An active yearly App Store subscription by default. */
+export function buildEntitlement(overrides: Partial<Entitlement> = {}): Entitlement {
+  return {
+    isPremium: true,
+    isPaidByPartner: false,
+    store: "app_store",
+    plan: "yearly",
+    status: "active",
+    periodEnd: new Date(2027, 2, 14, 12).toISOString(),
+    ...overrides,
+  };
+}
