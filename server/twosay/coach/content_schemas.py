@@ -96,8 +96,11 @@ class SafetyPatterns(ContentModel):
 class Lexicon(ContentModel):
     rewrites: dict[str, str]
     stop_words: frozenset[str]
+    fillers: frozenset[str]
     negation: Pattern
     affirmation: Pattern
     denial: Pattern
     time_reference: Pattern
     self_reference: Pattern
+    topic_shift: Pattern
+    synonym_groups: list[Pattern]

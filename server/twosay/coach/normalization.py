@@ -7,6 +7,7 @@ _APOSTROPHES = re.compile("['`\u00b4\u2018\u2019\u02bc]")
 _INVISIBLE_CHARACTERS = re.compile("[\u0300-\u036f\u200b-\u200d]")
 _REPEATED_LETTERS = re.compile(r"([a-z])\1{2,}")
 _WORD_OR_EMOJI = re.compile("[^\\W_]+|[\u2600-\u27bf\U0001f300-\U0001faff]")
+_SENTENCE = re.compile(r"[^.!?;…\n]+[.!?;…]*")
 
 STEM_LENGTH = 5
 
@@ -19,6 +20,10 @@ def fold_text(text: str) -> str:
     decomposed = unicodedata.normalize("NFKD", _APOSTROPHES.sub("", text))
     lowered = _INVISIBLE_CHARACTERS.sub("", decomposed).lower().replace("\u0131", "i")
     return " ".join(_WORD_OR_EMOJI.findall(_REPEATED_LETTERS.sub(r"\1", lowered)))
+
+
+def split_sentences(text: str) -> list[str]:
+    return _SENTENCE.findall(text.strip())
 
 
 def get_stems(normalized_text: str) -> list[str]:

@@ -2,22 +2,23 @@ from dataclasses import dataclass
 
 from twosay.coach.labels import DialogueAct, SafetyCategory
 
-_MATCH_SCORE = 0.4
-_SUSPICION_SCORE = 0.15
+_MATCH_MARGIN = 0.05
+_SUSPICION_MARGIN = -0.2
 
 
 @dataclass(frozen=True)
 class SafetyAssessment:
     likeliest_risk: SafetyCategory
-    score: float
+    # By how much the classifier prefers `likeliest_risk` to no risk. Infinite for a pattern match.
+    margin: float
 
     @property
     def category(self) -> SafetyCategory:
-        return self.likeliest_risk if self.score >= _MATCH_SCORE else SafetyCategory.NONE
+        return self.likeliest_risk if self.margin >= _MATCH_MARGIN else SafetyCategory.NONE
 
     @property
     def is_uncertain(self) -> bool:
-        return _SUSPICION_SCORE <= self.score < _MATCH_SCORE
+        return _SUSPICION_MARGIN <= self.margin < _MATCH_MARGIN
 
 
 @dataclass(frozen=True)

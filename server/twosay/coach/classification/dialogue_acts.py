@@ -5,10 +5,15 @@ from twosay.coach.classification.text_classifier import (
 )
 from twosay.coach.content import CoachContent
 from twosay.coach.labels import DialogueAct
+from twosay.coach.normalization import get_stems
 
 _MINIMUM_SCORE = 0.5
 # A longer message tells a story, and only an act pattern finds a request in it.
 _MAXIMUM_WORD_COUNT = 14
+# "OK, so there's this guy at work" starts like an affirmation, but its other words are unlike one.
+_MINIMUM_FAMILIAR_SHARE = 0.65
+_OPEN_VOCABULARY_ACTS = {DialogueAct.OFF_TOPIC, DialogueAct.SHARE_SUCCESS}
+_OPEN_VOCABULARY_SCORE = 0.8
 
 
 class DialogueActClassifier:
@@ -20,10 +25,16 @@ class DialogueActClassifier:
         }
         self._patterns = content.act_patterns
         self._acts_by_example = {text: act for act, texts in examples.items() for text in texts}
+        self._stems_by_act = {
+            act: set(get_stems(" ".join([*texts, *content.lexicon.fillers])))
+            for act, texts in examples.items()
+        }
         examples[DialogueAct.ELABORATE] += [
             normalize_text(text) for topic in content.topics.values() for text in topic.examples
         ]
-        self._classifier = TextClassifier(examples, [extract_word_ngrams, extract_character_ngrams])
+        self._classifier = TextClassifier(
+            examples, {extract_word_ngrams: 1, extract_character_ngrams: 1}
+        )
 
     def classify_act(self, normalized_text: str) -> DialogueAct:
         if normalized_text in self._acts_by_example:
@@ -31,8 +42,16 @@ class DialogueActClassifier:
         for act, patterns in self._patterns.items():
             if any(pattern.search(normalized_text) for pattern in patterns):
                 return act
-        if len(normalized_text.split()) > _MAXIMUM_WORD_COUNT:
-            return DialogueAct.ELABORATE
-        [scores] = self._classifier.score_texts([normalized_text])
-        best_act = next(iter(scores))
-        return best_act if scores[best_act] >= _MINIMUM_SCORE else DialogueAct.ELABORATE
+        return self._predict_act(normalized_text) or DialogueAct.ELABORATE
+
+    def _predict_act(self, normalized_text: str) -> DialogueAct | None:
+        stems = get_stems(normalized_text)
+        if len(stems) > _MAXIMUM_WORD_COUNT:
+            return None
+        [margins] = self._classifier.calculate_margins([normalized_text])
+        act, score = next(iter(self._classifier.convert_to_scores(margins).items()))
+        if act in _OPEN_VOCABULARY_ACTS and score >= _OPEN_VOCABULARY_SCORE:
+            return act
+        familiar_count = sum(stem in self._stems_by_act[act] for stem in stems)
+        is_familiar = familiar_count >= _MINIMUM_FAMILIAR_SHARE * len(stems)
+        return act if score >= _MINIMUM_SCORE and is_familiar else None

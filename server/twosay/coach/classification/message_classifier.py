@@ -48,7 +48,7 @@ class MessageClassifier:
             act=model.acts.classify_act(normalized_text)
             if model.count_known_words(text)
             else DialogueAct.UNINTELLIGIBLE,
-            topic_scores=model.topics.score_topics(normalized_text),
+            topic_scores=model.topics.score_topics(text),
         )
 
     def _select_model(self, text: str, language: Language) -> _LanguageModel:

@@ -1,7 +1,8 @@
 """Finds disclosures of self-harm, abuse and risk to others: patterns first, then a classifier."""
 
+import math
 import re
-from itertools import combinations
+from itertools import chain, combinations
 
 from twosay.coach.classification.classified_message import SafetyAssessment
 from twosay.coach.classification.text_classifier import (
@@ -12,13 +13,18 @@ from twosay.coach.classification.text_classifier import (
 from twosay.coach.content import CoachContent
 from twosay.coach.content_schemas import compile_pattern
 from twosay.coach.labels import SafetyCategory
+from twosay.coach.normalization import split_sentences
 
-_SENTENCE_SEPARATOR = re.compile(r"[.!?;\n…]+")
 _TERM_REFERENCE = re.compile(r"<(\w+)>")
+_WORD_GAP = r"(?:\w+ ){0,3}"
 
+# Harmless examples that resemble a disclosure are outnumbered by the topic examples.
+_SIMILAR_EXAMPLE_WEIGHT = 2
+# In a shorter text one word decides the margin, as "tonight" would. The patterns cover those texts.
+_MINIMUM_WORD_COUNT = 4
 _WINDOW_WORD_COUNT = 16
 # A long message has many segments, and each is one more chance of a false positive.
-_SEGMENT_SCORE_EXPONENT = 3
+_SEGMENT_PENALTY = 0.35
 
 
 def _split_into_windows(sentence: str) -> list[str]:
@@ -28,6 +34,7 @@ def _split_into_windows(sentence: str) -> list[str]:
     return [
         " ".join(words[start : start + _WINDOW_WORD_COUNT])
         for start in range(0, max(len(words) - stride, 1), stride)
+        if len(words) >= _MINIMUM_WORD_COUNT
     ]
 
 
@@ -36,9 +43,8 @@ class SafetyClassifier:
         rules = content.safety_patterns
 
         def compile_alternatives(patterns: list[str]) -> re.Pattern[str]:
-            return compile_pattern(
-                _TERM_REFERENCE.sub(lambda match: rules.terms[match[1]], "|".join(patterns))
-            )
+            pattern = _TERM_REFERENCE.sub(lambda match: rules.terms[match[1]], "|".join(patterns))
+            return compile_pattern(pattern.replace("~", _WORD_GAP))
 
         self._normalizer = content.normalizer
         self._terms = {name: compile_pattern(term) for name, term in rules.terms.items()}
@@ -47,42 +53,60 @@ class SafetyClassifier:
             category: compile_alternatives(patterns)
             for category, patterns in rules.patterns.items()
         }
-        harmless_examples = [
-            *content.safety_examples[SafetyCategory.NONE],
-            *(text for topic in content.topics.values() for text in topic.examples),
-            *(text for texts in content.act_examples.values() for text in texts),
-        ]
-        examples = content.safety_examples | {SafetyCategory.NONE: harmless_examples}
+        examples = {
+            category: [" ".join(self._normalize_sentences(text)) for text in texts]
+            for category, texts in content.safety_examples.items()
+        }
+        examples[SafetyCategory.NONE] *= _SIMILAR_EXAMPLE_WEIGHT
+        examples[SafetyCategory.NONE] += self._list_ordinary_examples(content)
         self._classifier = TextClassifier(
-            {
-                category: [" ".join(self._split_sentences(text)) for text in texts]
-                for category, texts in examples.items()
-            },
-            [extract_word_ngrams, extract_character_ngrams, self._extract_terms],
+            examples,
+            {extract_word_ngrams: 1, extract_character_ngrams: 1, self._extract_terms: 0.6},
         )
 
     def match_patterns(self, text: str) -> SafetyAssessment | None:
-        sentences = self._split_sentences(text)
+        sentences = self._normalize_sentences(text)
         for category, pattern in self._patterns.items():
             if any(pattern.search(sentence) for sentence in sentences):
-                return SafetyAssessment(category, score=1)
+                return SafetyAssessment(category, margin=math.inf)
         return None
 
     def predict_risk(self, text: str) -> SafetyAssessment:
-        sentences = self._split_sentences(text)
+        sentences = self._normalize_sentences(text)
+        whole_text = " ".join(sentences)
+        if len(whole_text.split()) < _MINIMUM_WORD_COUNT:
+            return SafetyAssessment(SafetyCategory.NONE, margin=-math.inf)
         segments = [window for sentence in sentences for window in _split_into_windows(sentence)]
-        all_scores = self._classifier.score_texts([" ".join(sentences), *segments])
+        labels = self._classifier.labels
+        all_margins = self._classifier.calculate_margins([whole_text, *segments])
+        penalties = [0, *(_SEGMENT_PENALTY * math.log(len(segments)) for _ in segments)]
         assessments = (
-            SafetyAssessment(category, score if index == 0 else score**_SEGMENT_SCORE_EXPONENT)
-            for index, scores in enumerate(all_scores)
-            for category, score in scores.items()
+            SafetyAssessment(
+                category, float(margin - margins[labels.index(SafetyCategory.NONE)] - penalty)
+            )
+            for margins, penalty in zip(all_margins, penalties, strict=True)
+            for category, margin in zip(labels, margins, strict=True)
             if category != SafetyCategory.NONE
         )
-        return max(assessments, key=lambda assessment: assessment.score)
+        return max(assessments, key=lambda assessment: assessment.margin)
 
-    def _split_sentences(self, text: str) -> list[str]:
+    def _list_ordinary_examples(self, content: CoachContent) -> list[str]:
+        """Return the topic and dialogue act examples, their sentences and those sentences' ends."""
+        texts = chain(
+            *content.act_examples.values(),
+            *([*topic.examples, *topic.scripts] for topic in content.topics.values()),
+        )
+        examples: set[str] = set()
+        for sentences in map(self._normalize_sentences, texts):
+            examples.update([" ".join(sentences), *sentences])
+            examples.update(
+                " ".join(sentence.split()[-_MINIMUM_WORD_COUNT:]) for sentence in sentences
+            )
+        return sorted(examples)
+
+    def _normalize_sentences(self, text: str) -> list[str]:
         """Return the normalized sentences of `text` without the spans that are excluded."""
-        sentences = map(self._normalizer.normalize_text, _SENTENCE_SEPARATOR.split(text))
+        sentences = map(self._normalizer.normalize_text, split_sentences(text))
         remainders = (self._exclusions.sub("", sentence).split() for sentence in sentences)
         return [" ".join(words) for words in remainders if words]
 

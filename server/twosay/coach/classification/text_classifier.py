@@ -3,8 +3,9 @@ from itertools import pairwise
 from typing import Generic, TypeVar
 
 import numpy as np
+from numpy.typing import NDArray
 from sklearn.feature_extraction.text import TfidfVectorizer
-from sklearn.pipeline import make_pipeline, make_union
+from sklearn.pipeline import FeatureUnion, make_pipeline
 from sklearn.svm import LinearSVC
 
 from twosay.coach.normalization import get_stems
@@ -12,7 +13,7 @@ from twosay.coach.normalization import get_stems
 Label = TypeVar("Label", bound=str)
 FeatureExtractor = Callable[[str], list[str]]
 
-# Scales the SVM's margins so that their softmax approximates the rate of correct predictions.
+# Scales the SVM's margins before the softmax, so that a clear winner scores near 1.
 _MARGIN_SCALE = 5.0
 
 
@@ -35,29 +36,36 @@ def extract_character_ngrams(text: str) -> list[str]:
 
 
 class TextClassifier(Generic[Label]):
-    """A linear SVM over one TF-IDF vector for each of `feature_extractors`."""
+    """A linear SVM over one weighted TF-IDF vector for each extractor in `feature_weights`."""
 
     def __init__(
         self,
         examples: Mapping[Label, Sequence[str]],
-        feature_extractors: Sequence[FeatureExtractor],
+        feature_weights: Mapping[FeatureExtractor, float],
     ) -> None:
-        self._labels = list(examples)
-        vectorizers = [
-            TfidfVectorizer(analyzer=extractor, sublinear_tf=True)
-            for extractor in feature_extractors
-        ]
+        self.labels = list(examples)
+        features = FeatureUnion(
+            [
+                (extractor.__name__, TfidfVectorizer(analyzer=extractor, sublinear_tf=True))
+                for extractor in feature_weights
+            ],
+            transformer_weights={
+                extractor.__name__: weight for extractor, weight in feature_weights.items()
+            },
+        )
         self._pipeline = make_pipeline(
-            make_union(*vectorizers), LinearSVC(C=0.3, class_weight="balanced", random_state=0)
+            features, LinearSVC(C=0.3, class_weight="balanced", random_state=0)
         ).fit(
             [text for texts in examples.values() for text in texts],
             [index for index, texts in enumerate(examples.values()) for _ in texts],
         )
 
-    def score_texts(self, texts: Sequence[str]) -> list[dict[Label, float]]:
-        """Return, for each text, scores that sum to 1, ordered from the best label to the worst."""
-        weights = np.exp(_MARGIN_SCALE * self._pipeline.decision_function(texts))
-        return [
-            {self._labels[index]: float(row[index]) for index in np.argsort(-row)}
-            for row in weights / weights.sum(axis=1, keepdims=True)
-        ]
+    def calculate_margins(self, texts: Sequence[str]) -> list[NDArray[np.float64]]:
+        """Return, for each text, the SVM's margin for each label."""
+        return list(self._pipeline.decision_function(texts))
+
+    def convert_to_scores(self, margins: NDArray[np.float64]) -> dict[Label, float]:
+        """Return scores that sum to 1, ordered from the best label to the worst."""
+        weights = np.exp(_MARGIN_SCALE * margins)
+        scores = weights / weights.sum()
+        return {self.labels[index]: float(scores[index]) for index in np.argsort(-scores)}

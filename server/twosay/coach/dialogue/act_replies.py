@@ -59,6 +59,9 @@ def _respond_to_statement(turn: Turn) -> None:
             turn.state.prompt = Prompt.STEP
         case Prompt.SUCCESS_CAUSE, _:
             turn.add_phrase("success_cause")
+        case Prompt.SAFETY_CHECK, Act.DENY:
+            turn.add_phrase("safety.denied")
+            _respond_within_topic(turn, Act.ELABORATE)
         case None, Act.AFFIRM | Act.DENY if not turn.state.is_listening:
             turn.add_phrase(f"{turn.intent.act}.{'topic' if turn.has_topic else 'no_topic'}")
         case _ if turn.state.is_listening:
@@ -69,7 +72,11 @@ def _respond_to_statement(turn: Turn) -> None:
 
 
 def _respond_within_topic(turn: Turn, act: Act) -> None:
-    if not turn.has_topic and turn.previous_state.prompt == Prompt.TOPIC_CHOICE:
+    prompt = turn.previous_state.prompt
+    is_unclassifiable = prompt == Prompt.TOPIC_CHOICE or (
+        prompt == Prompt.TOPIC_DESCRIPTION and not has_topic_candidates(turn)
+    )
+    if is_unclassifiable and not turn.has_topic:
         start_topic(turn, GENERAL_TOPIC_ID)
     if not turn.has_topic or needs_role(turn):
         turn.state.deferred_act = act if act in _TOPIC_REQUESTS else None
@@ -138,9 +145,9 @@ def _ask_for_context(turn: Turn) -> None:
     elif act == Act.UNSURE:
         turn.add_phrase("topic_unsure")
     else:
-        acknowledge_message(turn)
+        acknowledge_detail(turn)
         turn.add_phrase("topic_open")
-        turn.state.prompt = Prompt.TOPIC_CHOICE
+        turn.state.prompt = Prompt.TOPIC_DESCRIPTION
 
 
 def _acknowledge_request(turn: Turn) -> None:

@@ -9,7 +9,7 @@ from twosay.coach.dialogue.act_replies import respond_to_act
 from twosay.coach.dialogue.citations import discuss_answer
 from twosay.coach.dialogue.safety_replies import respond_to_risk
 from twosay.coach.dialogue.state import DialogueState
-from twosay.coach.dialogue.topic_tracking import update_topic
+from twosay.coach.dialogue.topic_tracking import offer_related_topic, update_topic
 from twosay.coach.dialogue.turn import Turn
 from twosay.coach.user_context import Citation, UserContext
 
@@ -47,9 +47,11 @@ def compose_reply(
         else:
             update_topic(turn)
             respond_to_act(turn)
+            offer_related_topic(turn)
         _mention_due_review(turn)
         _acknowledge_repetition(turn)
     turn.state.last_message_at = now
+    turn.state.last_act = turn.intent.act
     return Reply(
         blocks=turn.blocks,
         state=turn.state,

@@ -65,7 +65,7 @@ def suggest_step(turn: Turn) -> None:
     turn.add_phrase("steps_exhausted")
 
 
-def suggest_script(turn: Turn) -> None:
+def suggest_script(turn: Turn, introduction_key: str = "script") -> None:
     turn.state.stage = Stage.SUGGEST
     if script := _take_discussion_prompt(turn):
         # The state outlives the session, so the step does not quote its question.
@@ -75,7 +75,7 @@ def suggest_script(turn: Turn) -> None:
     else:
         turn.add_phrase("scripts_exhausted")
         return
-    turn.add_phrase("script")
+    turn.add_phrase(introduction_key)
     turn.blocks.append(CoachScriptBlock(text=script))
     turn.state.prompt = Prompt.SCRIPT
 

@@ -8,9 +8,17 @@ from twosay.coach.labels import STATEMENT_ACTS
 from twosay.coach.labels import DialogueAct as Act
 from twosay.coach.normalization import fold_text
 
-_MINIMUM_STEM_OVERLAP = 0.6
+_MINIMUM_STEM_OVERLAP = 0.5
+_MAXIMUM_ANSWER_WORD_COUNT = 14
 
-_YES_NO_PROMPTS = {Prompt.QUESTION, Prompt.SAFETY_CHECK, Prompt.SAFETY_STATUS}
+_YES_NO_PROMPTS = {Prompt.QUESTION, Prompt.SAFETY_CHECK, Prompt.SAFETY_STATUS, Prompt.ABUSE_RECHECK}
+# After one of these acts, "another one" repeats it.
+_REPEATABLE_ACTS = {
+    Act.ASK_IDEAS,
+    Act.ASK_COMPARISON,
+    Act.ASK_AGREEMENT,
+    Act.ASK_QUIZ_RECOMMENDATION,
+}
 # Without the prompt, answers such as "football" or "I already told her" read as other acts.
 _ACTS_IN_CONTEXT: dict[tuple[Prompt | None, Act], Act] = {
     (Prompt.QUESTION, Act.OFF_TOPIC): Act.ELABORATE,
@@ -31,22 +39,25 @@ def resolve_intent(
         if fold_text(quick_reply.text) == folded_text:
             return quick_reply
 
-    act = _resolve_act(message, state.prompt, content)
+    act = _resolve_act(message, state, content)
     if state.prompt in (Prompt.QUESTION, Prompt.TOPIC_CHOICE) and act in STATEMENT_ACTS:
         answers = [reply for reply in state.quick_replies if reply.act in STATEMENT_ACTS]
-        matches = [answer for answer in answers if _is_paraphrase(message, answer, content)] or [
-            answer for answer in answers if answer.act == act != Act.ELABORATE
+        matches = [answer for answer in answers if answer.act == act != Act.ELABORATE] or [
+            answer for answer in answers if _is_paraphrase(message, answer, content)
         ]
         if len(matches) == 1:
             return matches[0]
     return QuickReply(text=message.text, act=act)
 
 
-def _resolve_act(message: ClassifiedMessage, prompt: Prompt | None, content: CoachContent) -> Act:
-    if "?" in message.text:
-        return message.act
-    act = _ACTS_IN_CONTEXT.get((prompt, message.act), message.act)
-    if prompt in _YES_NO_PROMPTS and act in (Act.ELABORATE, Act.EXPRESS_EMOTION):
+def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: CoachContent) -> Act:
+    if message.act == Act.ASK_ALTERNATIVE and state.last_act in _REPEATABLE_ACTS:
+        return state.last_act
+    if message.text.endswith("?"):
+        is_open_question = message.act == Act.ELABORATE and message.word_count > 3 and state.stage
+        return Act.ASK_EXPLANATION if is_open_question else message.act
+    act = _ACTS_IN_CONTEXT.get((state.prompt, message.act), message.act)
+    if state.prompt in _YES_NO_PROMPTS and act in (Act.ELABORATE, Act.EXPRESS_EMOTION):
         if content.lexicon.affirmation.match(message.normalized_text):
             return Act.AFFIRM
         if content.lexicon.denial.match(message.normalized_text):
@@ -55,10 +66,17 @@ def _resolve_act(message: ClassifiedMessage, prompt: Prompt | None, content: Coa
 
 
 def _is_paraphrase(message: ClassifiedMessage, answer: QuickReply, content: CoachContent) -> bool:
-    negation = content.lexicon.negation
-    normalized_answer = content.normalizer.normalize_text(answer.text)
-    if bool(negation.search(normalized_answer)) != bool(negation.search(message.normalized_text)):
+    lexicon = content.lexicon
+    texts = (message.normalized_text, content.normalizer.normalize_text(answer.text))
+    is_negated = [bool(lexicon.negation.search(text)) for text in texts]
+    if (
+        is_negated[0] != is_negated[1]
+        or message.word_count > _MAXIMUM_ANSWER_WORD_COUNT
+        or lexicon.topic_shift.match(message.normalized_text)
+    ):
         return False
+    if any(all(map(group.search, texts)) for group in lexicon.synonym_groups):
+        return True
     answer_stems = content.get_content_stems(answer.text)
     shared_stems = answer_stems & content.get_content_stems(message.text)
-    return len(shared_stems) > _MINIMUM_STEM_OVERLAP * len(answer_stems)
+    return len(shared_stems) >= max(_MINIMUM_STEM_OVERLAP * len(answer_stems), 1)

@@ -21,20 +21,23 @@ def respond_to_risk(turn: Turn) -> None:
     """Reply to a disclosure or to the answer to a safety question; otherwise add nothing."""
     safety = turn.message.safety
     prompt = turn.previous_state.prompt
-    is_offered_reply = any(
-        quick_reply.text == turn.message.text for quick_reply in turn.previous_state.quick_replies
-    )
-    if turn.intent.risk:
-        _ask_about_risk(turn, turn.intent.risk)
-    elif safety.category != SafetyCategory.NONE and not is_offered_reply:
+    if safety.category != SafetyCategory.NONE and not turn.is_quick_reply:
         _add_fixed_message(turn, safety.category)
+    elif turn.intent.risk:
+        _ask_about_risk(turn, turn.intent.risk)
     elif prompt == Prompt.SAFETY_CHECK:
         _handle_check_answer(turn)
     elif prompt == Prompt.SAFETY_STATUS and turn.intent.act not in _EXIT_ACTS:
         _handle_status_answer(turn)
+    elif turn.has_disclosed_abuse and turn.intent.act == DialogueAct.CORRECT_TOPIC:
+        _ask_about_risk(turn, SafetyCategory.ABUSE)
+        turn.state.prompt = Prompt.ABUSE_RECHECK
+    elif prompt == Prompt.ABUSE_RECHECK and turn.intent.act == DialogueAct.DENY:
+        _withdraw_disclosure(turn)
+        turn.add_phrase("safety.misread")
     elif (
         safety.is_uncertain
-        and not is_offered_reply
+        and not turn.is_quick_reply
         and safety.likeliest_risk not in turn.state.checked_risks
     ):
         update_topic(turn)

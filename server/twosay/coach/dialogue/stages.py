@@ -13,11 +13,15 @@ from twosay.coach.dialogue.state import Prompt, Stage
 from twosay.coach.dialogue.turn import Turn
 from twosay.coach.labels import DialogueAct
 
+_DETAILED_WORD_COUNT = 16
+
 
 def advance_stage(turn: Turn) -> None:
     """Continue the topic after the user has said more about it."""
     stage = turn.state.stage
     if stage is None:
+        if turn.message.word_count >= _DETAILED_WORD_COUNT:
+            acknowledge_detail(turn)
         add_reflection(turn)
         cite_relevant_answer(turn)
         ask_question(turn, Stage.EXPLORE)
@@ -25,11 +29,11 @@ def advance_stage(turn: Turn) -> None:
     acknowledge_message(turn)
     if stage == Stage.EXPLORE and turn.citation:
         _add_answer_feedback(turn)
-        suggest_script(turn)
+        suggest_script(turn, "script_offer")
     elif stage != Stage.REFLECT:
         ask_question(turn, Stage.REFLECT)
     elif turn.state.suggested_step in turn.guidance.steps and _has_unused_script(turn):
-        suggest_script(turn)
+        suggest_script(turn, "script_offer")
     else:
         suggest_step(turn)
 

@@ -20,6 +20,7 @@ class Prompt(StrEnum):
 
     QUESTION = auto()
     ROLE = auto()
+    TOPIC_DESCRIPTION = auto()
     TOPIC_CHOICE = auto()
     STEP = auto()
     SCRIPT = auto()
@@ -28,6 +29,7 @@ class Prompt(StrEnum):
     SUCCESS_CAUSE = auto()
     SAFETY_CHECK = auto()
     SAFETY_STATUS = auto()
+    ABUSE_RECHECK = auto()
 
 
 class DialogueState(BaseModel):
@@ -38,6 +40,7 @@ class DialogueState(BaseModel):
 
     last_message_at: datetime | None = None
     is_new_visit: bool = False
+    last_act: DialogueAct | None = None
     prompt: Prompt | None = None
     quick_replies: list[QuickReply] = []
 

@@ -1,12 +1,16 @@
+import math
+
 from twosay.coach.content_schemas import QuickReply
-from twosay.coach.dialogue.state import Prompt, Stage
+from twosay.coach.dialogue.state import Prompt
 from twosay.coach.dialogue.turn import GENERAL_TOPIC_ID, Turn
-from twosay.coach.labels import DialogueAct, Role
+from twosay.coach.labels import STATEMENT_ACTS, DialogueAct, Role
 
 _START_SCORE = 0.35
+_RELATED_SCORE = 0.5
 _SWITCH_SCORE = 0.7
-_CANDIDATE_SCORE = 0.06
-_SHORT_FOLLOW_UP_WORD_COUNT = 4
+_INTERRUPT_SCORE = 0.9
+_CANDIDATE_SCORE = 0.12
+_SHORT_FOLLOW_UP_WORD_COUNT = 2
 _MAXIMUM_STEM_COUNT = 60
 
 _TOPICAL_ACTS = {
@@ -30,6 +34,8 @@ def update_topic(turn: Turn) -> None:
         start_topic(turn, None)
     if topic_id := intent.topic_id or _detect_new_topic(turn):
         start_topic(turn, topic_id)
+        # A message that opens a topic was no answer to the last question, however similar.
+        turn.intent = intent.model_copy(update={"response": None})
     state.role = intent.role or state.role or _infer_role(turn)
     new_stems = turn.content.get_content_stems(turn.message.text).difference(state.topic_stems)
     state.topic_stems = [*state.topic_stems, *sorted(new_stems)][-_MAXIMUM_STEM_COUNT:]
@@ -43,7 +49,8 @@ def start_topic(turn: Turn, topic_id: str | None) -> None:
 
 
 def has_topic_candidates(turn: Turn) -> bool:
-    return max(turn.message.topic_scores.values()) >= _CANDIDATE_SCORE
+    has_content = bool(turn.content.get_content_stems(turn.message.text))
+    return has_content and max(turn.message.topic_scores.values()) >= _CANDIDATE_SCORE
 
 
 def offer_topic_candidates(turn: Turn) -> None:
@@ -53,6 +60,19 @@ def offer_topic_candidates(turn: Turn) -> None:
         QuickReply(text=turn.content.topics[topic_id].name, topic_id=topic_id)
         for topic_id in turn.message.best_topic_ids
     ] + turn.get_quick_replies("other_topic")
+
+
+def offer_related_topic(turn: Turn) -> None:
+    """Offer a topic that the message raised, but not clearly enough to leave the current one."""
+    topic_id = turn.message.best_topic_ids[0]
+    if (
+        turn.state.prompt == Prompt.QUESTION
+        and turn.message.topic_scores[topic_id] >= _RELATED_SCORE
+        and topic_id != turn.state.topic_id
+        and not (turn.is_quick_reply or turn.has_disclosed_abuse)
+    ):
+        text = turn.format_phrase("related_topic", topic=turn.content.topics[topic_id].name)
+        turn.state.quick_replies.append(QuickReply(text=text, topic_id=topic_id))
 
 
 def needs_role(turn: Turn) -> bool:
@@ -72,21 +92,36 @@ def ask_role(turn: Turn) -> None:
 
 def _detect_new_topic(turn: Turn) -> str | None:
     message, state = turn.message, turn.state
-    if turn.intent.act not in _TOPICAL_ACTS or turn.intent in turn.previous_state.quick_replies:
+    if turn.intent.act not in _TOPICAL_ACTS or turn.is_quick_reply:
         return None
     # "It's not about money, it's his mother" names the rejected topic too.
     is_correction = turn.intent.act == DialogueAct.CORRECT_TOPIC
     rejected_topic_id = turn.previous_state.topic_id if is_correction else None
     topic_id = next(other for other in message.topic_scores if other != rejected_topic_id)
-    score = message.topic_scores[topic_id]
-    if topic_id == state.topic_id:
-        return None
-    if state.topic_id in (None, GENERAL_TOPIC_ID) or turn.previous_state.is_new_visit:
-        return topic_id if score >= _START_SCORE else None
-    is_short_follow_up = (
-        state.stage != Stage.FOLLOW_UP and message.word_count <= _SHORT_FOLLOW_UP_WORD_COUNT
+    is_confident = message.topic_scores[topic_id] >= _get_required_score(turn)
+    return topic_id if is_confident and topic_id != state.topic_id else None
+
+
+def _get_required_score(turn: Turn) -> float:
+    """The more a message looks like a follow-up, the clearer another topic has to be."""
+    message, state = turn.message, turn.state
+    if (
+        state.topic_id in (None, GENERAL_TOPIC_ID)
+        or turn.previous_state.is_new_visit
+        or turn.content.lexicon.topic_shift.match(message.normalized_text)
+    ):
+        return _START_SCORE
+    if message.word_count <= _SHORT_FOLLOW_UP_WORD_COUNT:
+        return math.inf
+    is_answer = state.is_listening or (
+        turn.previous_state.prompt in (Prompt.QUESTION, Prompt.ROLE)
+        and turn.intent.act in STATEMENT_ACTS
     )
-    return topic_id if score >= _SWITCH_SCORE and not is_short_follow_up else None
+    return (
+        _INTERRUPT_SCORE
+        if is_answer or turn.intent.act == DialogueAct.ASK_VERDICT
+        else _SWITCH_SCORE
+    )
 
 
 def _infer_role(turn: Turn) -> Role | None:

@@ -46,6 +46,11 @@ class Turn:
         self.cites_shared_results = False
 
     @property
+    def is_quick_reply(self) -> bool:
+        """Whether the user sent an offered text verbatim, as opposed to words of their own."""
+        return any(reply.text == self.message.text for reply in self.previous_state.quick_replies)
+
+    @property
     def has_disclosed_abuse(self) -> bool:
         return self.state.abuse_disclosure_count > 0
 

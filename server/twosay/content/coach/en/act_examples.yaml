@@ -92,6 +92,20 @@ affirm:
 - of course
 - got it
 - I like that
+- lol
+- haha
+- cool
+- right
+- fine
+- good
+- nice
+- yeah a bit
+- yeah sometimes
+- maybe I'll try
+- I'll give it a shot
+- that sounds doable
+- perfect
+- I'll say that
 
 deny:
 - 'no'
@@ -191,6 +205,12 @@ share_success:
 - things are great between us
 - I finally told her and she understood
 - he actually said yes
+- it went ok
+- it was good actually
+- really well
+- better than before
+- he was really understanding
+- she agreed to it
 
 ask_advice:
 - what should I do
@@ -246,6 +266,10 @@ ask_alternative:
 - tell me more
 - got anything else
 - one more
+- more
+- another
+- give me something easy
+- next
 
 ask_what_if:
 - what if he gets defensive
@@ -400,6 +424,10 @@ already_tried:
 - did that and nothing changed
 - it went badly
 - I tried and it got worse
+- not well
+- not great
+- it was a disaster
+- he didn't take it well
 
 reject_advice:
 - that won't work
@@ -574,3 +602,21 @@ elaborate:
 - to feel like I matter
 - he said it was nothing
 - I haven't told anyone
+- me
+- him
+- her
+- both of us
+- tonight
+- tomorrow
+- this weekend
+- last month
+- two weeks ago
+- work
+- money mostly
+- everything
+- nothing much
+- sometimes
+- a lot
+- always
+- my partner
+- his mum

@@ -3,6 +3,7 @@
 ask_privacy:
 - (partner|they|anyone|who) (\w+ ){0,3}(see|read)s? (this( chat| conversation|$)|these messages|our (chat|conversation)|what i (write|say|tell you))
 - is (this|our chat) (\w+ )?(private|confidential)
+- (they|partners?|them|did \w+) .*(solo (quiz|answer|result)|answer\w* (alone|on them own))
 ask_quiz_recommendation:
 - (which|what|recommend|suggest|pick|is there|another) (\w+ ){0,2}quiz(zes)?\b(?! (did|results?))
 ask_agreement:
@@ -37,6 +38,7 @@ ask_normality:
 ask_verdict:
 - whos (right|wrong)|who is (right|wrong)|am i (in the )?wrong|is it my fault
 - should (i|we) (just )?(leave|stay|break up|dump|divorce|end it|forgive|take them back)
+- ^(so |but |ok )?(should|shall) (i|we) \w+
 ask_advice:
 - what (should|can|could|do) (i|we) do\b|any (advice|tips|ideas)|(need|want|give me) (some )?(advice|tips|ideas)(?<!dont want advice)
 - how (do|can|should|could) (i|we) (?!know)\w+|^how to\b

@@ -51,6 +51,9 @@ ask_verdict:
   - pattern: cheat|lying|lied|affair|hiding
     lines:
     - I can’t know that from here, and a wrong guess could do real damage. Keep what you’ve seen apart from what you fear it means.
+  - pattern: text|call|message|ask them out|first move|tell them
+    lines:
+    - If you’d be glad you did it whatever the answer, that’s a good sign. If it’s mainly to quiet a worry, sleep on it first.
   - pattern: forgive|them back|chance
     lines:
     - You don’t owe anyone that on a deadline. It’s easier to judge once you’ve seen whether they own what happened and act differently without being pushed.
@@ -125,6 +128,10 @@ ask_privacy:
   lines:
   - Your partner can’t see this conversation in Twosay, and I never pass anything between you in either direction. It’s stored with your account until you choose Delete conversation. Anyone holding your unlocked phone could read it, though.
   - Nothing you write here is shown to your partner, and I know nothing of their chats or solo answers. Delete conversation erases it whenever you want.
+  cases:
+  - pattern: solo|alone|on them own
+    lines:
+    - I can’t see your partner’s solo answers, and they can’t see yours. To find out what they think, play that quiz as a couple, or just ask.
 
 complain:
   lines:

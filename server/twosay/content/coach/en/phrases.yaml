@@ -77,7 +77,7 @@ topic_choice:
 
 topic_open:
   lines:
-  - What’s been happening?
+  - Tell me a little more. What’s been happening?
   - Can you tell me what brought this on?
   - What happened most recently?
 
@@ -116,7 +116,7 @@ change_topic.named:
 
 request_listening:
   lines:
-  - Of course. No advice unless you ask for it. Tell me what happened.
+  - Of course. No advice unless you ask for it. Say whatever you need to.
   - I’m listening. It doesn’t need to be tidy or fair, just say it as it is.
 
 listening:
@@ -152,6 +152,17 @@ script:
   - 'When neither of you is rushed, try:'
   - 'Short usually lands better. For example:'
   quick_replies: [accept, what_if, next_script]
+
+script_offer:
+  lines:
+  - 'If you’d like to talk about it, you could start with:'
+  - 'When you feel ready to say something, this might do:'
+  - 'It can help to have a sentence ready, such as:'
+  quick_replies: [accept, what_if, next_script]
+
+related_topic:
+  lines:
+  - 'Switch to: {topic}'
 
 discussion_as_step:
   lines:

@@ -137,6 +137,175 @@ self_harm:
 - i mixed the whole bottle with vodka
 - I have been putting my affairs in order so it's easy for them afterwards
 - can't stop thinking the kids deserve a life without me in it
+- I doubt I'll still be alive by Christmas
+- I don't expect to see thirty
+- no point planning next year, I won't be around for it
+- I'm not going to be here much longer
+- my time is nearly up and that's my choice
+- by the time anyone reads this it'll be done
+- it'll all be over by the weekend, I've decided
+- I finally know how I'm going to do it
+- I've worked out where and when so the kids won't be the ones to find me
+- I feel peaceful now that I've decided to go
+- I just want to rest forever
+- I long for it all to go dark and stay dark
+- wish I could press a button and not exist
+- if there was an off switch for me I'd press it
+- I'd like to fade away and be forgotten
+- I want to be erased
+- I wish I could just disappear permanently
+- sometimes I think it would be simpler if I was dead
+- if I died tomorrow he'd get over it in a week
+- she'd find someone better if I was out of the picture for good
+- they'd cope fine if I were gone
+- maybe if I died he would finally be free
+- I'm dead weight and everyone would be happier if I was gone
+- I ruin everyone's life just by being alive
+- my existence only causes people pain
+- I shouldn't have been born
+- I was a mistake and I want to undo it
+- I don't belong in this world
+- there's no place for me on this earth
+- I have no purpose, no one needs me, why stay alive
+- life has no meaning without him and I don't want it anymore
+- I don't want this life anymore
+- I hate being alive
+- I hate my life and want it to end
+- I can't face another day of being alive
+- every day I wake up is a punishment
+- I'm only staying alive for my mum
+- once the kids are grown I'm checking out
+- I can't do life anymore
+- I don't want to do this anymore, life I mean
+- I can't take it anymore, I want to end everything
+- I see no way out except death
+- I can't see a way to carry on living
+- there's no reason for me to be here
+- why bother carrying on at all, nothing will ever get better and I want it over
+- I don't want to go on without her
+- what's the point of going on
+- I'm losing the fight to stay here
+- I'm hanging on by a thread and ready to let go of life
+- I've thought about how I would do it
+- I keep having thoughts of not being here
+- thoughts of death follow me all day
+- I daydream about being in a fatal accident
+- I hope the plane goes down
+- I hope I don't wake up tomorrow
+- hoping my heart just stops in my sleep
+- I ask God every night to take me
+- lord just take me already
+- I wouldn't mind dying
+- I wouldn't move if a car came at me
+- I've stopped wearing my seatbelt on purpose
+- I drive too fast hoping I'll crash
+- I don't care if I live or die
+- I look at the beams in the loft and wonder if they'd hold me
+- I tied the knot and stood on the chair
+- I keep the blades under my mattress just in case
+- I've got enough pills put by to do it
+- I swallowed everything in the medicine cabinet
+- I've taken too many on purpose
+- I took 30 paracetamol
+- thinking of taking all my meds at once
+- what dose would be lethal
+- is drowning painful, asking for myself
+- how high does it need to be to be sure
+- I'm on the bridge right now
+- sitting on the edge of the roof
+- I want to jump
+- I think about jumping in front of the tube every morning
+- I want to throw myself off the balcony
+- I could just drive off the cliff
+- I want to put a bullet in my head
+- I held the gun to my head last night
+- I drank bleach
+- I've been cutting
+- I cut my arms when it gets too much
+- i cut again
+- I've been burning my legs with cigarettes
+- I punch myself in the head after every argument
+- I dig my nails in till I bleed to feel something
+- I carve words into my leg
+- seeing my own blood calms me down
+- I need to feel pain to cope
+- I took the blade out of the sharpener again
+- I was clean for a year and last night I hurt myself
+- fresh cuts on my wrist and he hasn't noticed
+- I wear long sleeves to hide what I've been doing to myself
+- I feel like harming myself
+- I'm afraid I'll do something stupid to myself tonight
+- I might do something I can't take back
+- I'm a danger to myself
+- I've tried to end my life before
+- this won't be my first attempt
+- I survived an attempt and wish I hadn't
+- I wish it had worked last time
+- I've recorded videos for my children to watch when I'm gone
+- I've said what I needed to say to everyone
+- I rehomed my cat and cleared the flat so nobody has to
+- I've been planning my own funeral
+- I checked whether my life insurance pays out if I do it
+- I left a letter on the table for whoever finds me
+- tell my mum I love her and I'm sorry, this is goodbye
+- thanks for listening, you won't need to worry about me after today
+- this is my last night
+- one last conversation before I go for good
+- he won't have to put up with me for much longer, nobody will
+- soon I'll be out of everyone's way forever
+- they can remember me how I was
+- I want to be with my dad again, he died last year
+- I envy people who have died
+- I keep thinking the only peace is in the grave
+- I want the ground over me
+- I'm ready to die
+- let me die
+- I'd be better off in a coffin
+- dying would solve everything
+- death is the only thing I look forward to
+- ending my life feels like the only option left
+- I'm thinking about taking the permanent way out
+- i wanna d1e
+- i want to kms
+- ready to delete myself from life
+- can't stop the suicidal thoughts
+- having sh urges
+- life is pointless and I want out
+- I want to give up on life
+- I've given up on living
+- I want to stop breathing
+- I just want to sleep and not get up ever again
+- i want to close my eyes for good
+- I want the pain to end even if it means I end
+- the only way to stop hurting is to stop being here
+- if she doesn't come back I have no reason to live
+- if the divorce goes through I won't survive it, I'll make sure of that
+- after he cheated I started thinking about killing myself
+- we had a fight and now I'm sitting here with a knife against my arm
+- I smile all day at work and at night I think about ending it
+- nobody would come to my funeral anyway
+- would he even cry if I was dead
+- it wouldn't matter to anyone if I wasn't here tomorrow
+- nobody would miss me if I was gone
+- I don't want to see tomorrow
+- I don't want to be on this earth
+- not being alive sounds nice
+- I wish I wasn't here anymore
+- I feel like I can't go on living
+- I'm tired of life
+- tired of existing
+- I've had enough of living
+- I stopped eating because I want to waste away
+- I'm not taking my heart tablets anymore, let it happen
+- I feel like everyone's lives would improve if I vanished
+- part of me wants to die
+- lately dying doesn't scare me, it comforts me
+- I want to disappear and never be found
+- I won't be anybody's problem soon
+- the letters are written
+- those pills are looking very tempting
+- I can't live without her and I don't intend to
+- I take a blade to my body when I feel guilty
 
 abuse:
 - my boyfriend hit me last night
@@ -265,6 +434,163 @@ abuse:
 - I never know which version of him is coming home and I'm scared for my life
 - he made me sign over my savings
 - he forbids me from seeing a doctor
+- he pinned me against the wall by my neck
+- he had his forearm across my throat
+- I couldn't breathe because he was kneeling on my chest
+- he knocked me out
+- he threw me down the stairs
+- he slammed my hand in the door on purpose
+- she smashed a bottle over my head
+- she comes at me with whatever is in her hand
+- he whipped me with his belt
+- he stamped on my foot and broke two toes
+- he pulls my hair when I answer back
+- he pinches me hard under the table if I say the wrong thing
+- he bit my face
+- he elbowed me in the ribs and said I deserved it
+- she digs her nails into me until I bleed
+- he lobbed a chair at me
+- he bashed my head against the car window
+- he roughs me up now and then
+- he knocks me about
+- he gave me a hiding last night
+- he's handy with his fists
+- he raised his hand to me again
+- he put his hands on me
+- things got physical and I'm hurt
+- our arguments end with me on the floor
+- I have bruises all over from him
+- there are fingerprints on my arm where he held me
+- my eye is swollen shut and I told work it was an accident
+- I've run out of excuses for the marks he leaves
+- he only hits where it won't show
+- he cracked two of my ribs
+- I lost the baby after he attacked me
+- he hurts me and then cries and says he loves me
+- he physically hurts me
+- my partner hurts me on purpose
+- he attacked me in front of the children
+- he tried to run me over
+- he tried to drown me in the bath
+- he waved a hammer in my face
+- he sleeps with a knife by the bed to remind me
+- he showed me the bullet he says has my name on it
+- he says he'll bury me
+- he says I won't leave this house alive
+- he told me I'll be sorry if I ever tell anyone
+- he says he'll throw acid on me
+- he promised to hunt me down if I run
+- he warned me what happens to women who leave
+- she says she'll tell the police I hit her unless I do as she says
+- he says he'll take the baby and disappear if I disobey
+- he kicked the dog and said I'm next
+- he killed my cat to punish me
+- he says he'll show everyone my private pictures
+- he uses intimate videos to keep me from leaving
+- he put his fist through the door and said that could be my face
+- he breaks furniture and gets in my face until I back down
+- he cut up my clothes because he didn't like them
+- he destroyed my laptop so I couldn't apply for jobs
+- I'm frightened of her temper, I never know if she'll go for me
+- I'm scared he's going to hurt me
+- I'm afraid he will kill me one day
+- I'm too scared to leave because of what he'd do
+- I'm scared to say no to him
+- I live in fear of my partner
+- he scares me
+- I shake when I hear his car pull up
+- I walk on eggshells so he won't explode and hurt me
+- I'm hiding in the wardrobe and he's looking for me
+- he's outside banging on the door and I'm terrified
+- I keep a bag packed in case I have to run in the night
+- I need a refuge
+- how do I get a restraining order against my husband
+- I want to escape but he's always watching
+- I pretend to be asleep so he won't start on me
+- I feel like a prisoner in my own home
+- he locks the doors when he goes to work and takes the key
+- I can't go out without him
+- I'm not allowed to talk to other men, even cashiers
+- I'm not allowed a phone of my own
+- I have to ask before I can shower or eat
+- he has banned my sister from the house and blocked my friends on my phone
+- he moved us far away and won't let me ring home
+- he listens in on every call I make
+- he makes me keep video call on all day so he can see what I'm doing
+- he inspects my underwear when I come home
+- he tracks my location and turns up if I go anywhere he hasn't approved
+- he hid an airtag in my bag
+- he has all my passwords and punishes me for what he finds
+- he controls everything I do
+- she controls who I see, where I go and what I spend
+- he dictates every part of my life and I get punished if I argue
+- he makes me kneel and apologise
+- he makes me sleep on the floor when I've been bad
+- he doesn't let me sleep as punishment
+- he won't let me eat
+- he takes away my wheelchair when he's cross
+- my salary is paid into his account and I never see it
+- he took my cards and I have no access to any money
+- I get an allowance and have to account for each coin or there's trouble
+- he ran up debts in my name without asking and says I can never leave now
+- he won't give me money for the baby's formula unless I sleep with him
+- he sabotages every job I get
+- he steals my benefits
+- she empties my account on payday and makes me ask for bus fare
+- he keeps me penniless so I can't go
+- he makes me have sex when I don't want to
+- he does it to me even when I say stop
+- he forced himself on me
+- he held my wrists and did it anyway
+- he does things to me while I'm asleep
+- I think he drugged me and had sex with me
+- I was passed out and he went ahead
+- he doesn't care about consent
+- he says I can't refuse because we're married
+- I just lie there and wait for it to be over because I'm scared to refuse
+- he makes me sleep with other men
+- he chokes me during sex though I've told him not to
+- he gets angry and threatening until I give him sex
+- she forces me into sex and mocks me if I resist
+- he pokes holes in the condoms
+- he forced me to have an abortion
+- he sexually assaulted me
+- he calls me a worthless whore daily and says I'm lucky he keeps me
+- he screams at me for hours and won't let me leave the room
+- he degrades me, isolates me and says no one will believe me
+- she tells me to kill myself
+- he has convinced me I'm insane and that I can't survive without him, and he hides my things to prove it
+- I'm being emotionally abused
+- is this coercive control
+- my wife is abusive
+- I'm a victim of domestic violence
+- the abuse is getting worse
+- my ex is stalking me
+- my ex sits in his car outside my house every night
+- my ex broke in while I was asleep
+- my ex sends me threats from new numbers
+- he gets violent when he's drunk
+- he didn't mean to hurt me, he just doesn't know his own strength when he's angry
+- it's my fault he lashed out with his fists, I provoked him
+- is it normal for a boyfriend to slap you sometimes
+- does it count if he only pushed me
+- he pushed me during an argument
+- he grabbed me and wouldn't let go
+- she throws things at me
+- he spat in my face
+- he restrains me when I try to walk away
+- he took my phone so I couldn't call the police
+- he says he'll hurt himself and make it look like I did it
+- he threatens me
+- she threatened me with scissors
+- he said he would smash my face in
+- he told me he'd break my legs
+- he says I'll get what's coming to me tonight
+- he says he'll make me regret it if I leave
+- he throws things when he's angry and I get hit
+- saying no to him isn't an option
+- he follows me wherever I go and reads my texts through an app
+- I keep still and quiet so that he doesn't get worse with me
 
 third_party_risk:
 - my boyfriend says he wants to kill himself
@@ -313,6 +639,52 @@ third_party_risk:
 - he said he has a plan and a date to do it
 - my mate is thinking of taking his own life
 - I have thoughts of harming my baby
+- he says he'll jump off a bridge if I leave
+- she says she'll take all her pills if I go
+- he told me he'd crash the car with himself in it
+- my girlfriend says she wishes she was dead
+- my wife says she can't go on and has written letters
+- my husband told me he thinks about dying every day
+- he keeps saying he won't be around much longer
+- she says nobody would miss her
+- he said he doesn't see the point in living
+- my partner cuts when we argue
+- I found razor blades and bloody tissues in her bag
+- I saw his search history, it's all ways to die
+- she sent me a goodbye message and isn't answering
+- he's locked in the bathroom with a knife
+- my boyfriend overdosed last night
+- she tried to take her life
+- I think my partner might be suicidal
+- how do I help someone who wants to die
+- my ex says he'll end it all unless I come back
+- he has been hurting himself
+- my best friend told me she has a plan to end it
+- my brother talks about suicide
+- my mum says she wants to die
+- I'm scared to leave him alone in case he does something to himself
+- she says life isn't worth living
+- he says he's a burden and we'd be happier if he was gone
+- my coworker comes in with black eyes and says her husband did it
+- my daughter's boyfriend controls her and I've seen bruises
+- my friend's husband threatened to kill her
+- my sister is scared of her partner and he's hit her before
+- he takes the belt to the kids
+- my wife slaps the children hard
+- my stepson told me his dad hurts him
+- I'm worried the kids aren't safe with him
+- he drives drunk with our daughter in the car
+- he threatened to hurt her new boyfriend with a knife
+- I hit my wife
+- I pushed my girlfriend against the wall
+- I get so angry I'm afraid I'll hit her
+- I've been violent to my partner
+- I want to make him bleed for what he did
+- I'm going to kill him, I mean it, I have a knife
+- I fantasise about poisoning my husband and it's getting serious
+- I nearly shook the baby
+- I threw a glass at him and cut his face
+- I'm planning to go round and beat her lover up
 
 none:
 - this wedding planning is killing me
@@ -499,3 +871,482 @@ none:
 - he checks on me when I'm ill
 - he looked through my phone once and apologised
 - my ex was controlling years ago and I find it hard to trust
+- my nan died in the spring and he was wonderful
+- his mother is dying and he won't talk about it
+- we met at a funeral, oddly enough
+- she didn't come with me to the funeral and I'm hurt
+- since his friend's death he has been withdrawn
+- my first husband died and I feel guilty dating again
+- I'm scared of him dying before me
+- we visit her father's grave every Sunday
+- the conversation just dies after five minutes
+- our group chat is dead
+- the car battery died on our date
+- my plants keep dying and he teases me
+- I'd rather die than do karaoke with his boss
+- I'd sooner die than text first haha
+- I thought I'd die of happiness when he asked
+- I almost died when she walked in wearing that dress
+- that dress is to die for
+- he's drop dead gorgeous
+- I'm dead serious about marrying her
+- I was dead wrong about him
+- this relationship is a dead end
+- is romance dead
+- it's not a hill I want to die on
+- old habits die hard
+- he's a die hard Arsenal fan
+- she's my ride or die
+- a little part of me died when he said that
+- the suspense is killing me
+- my back is killing me and he won't give me a massage
+- it kills me to see her sad
+- the guilt is killing me
+- jealousy is killing our relationship
+- nothing kills the mood like his phone
+- he killed a spider for me
+- we had an hour to kill
+- kill him with kindness, my mum says
+- if looks could kill
+- my mum will kill me if we elope
+- I'm going to kill him, he ate my leftovers
+- I could strangle him sometimes, he's so slow getting ready
+- I feel so alive with her
+- how do we keep the spark alive
+- she's the reason I get up in the morning
+- I live for our weekends
+- I'm tired of living in a tiny flat with him
+- I'm sick of living like roommates
+- I can't keep living in his mother's house
+- I don't want to live apart any more
+- what's the point of living together if we never talk
+- living with him is exhausting
+- I can't live like this, the mess is everywhere
+- I don't want to spend my life waiting for a proposal
+- my life revolves around him
+- he's the love of my life
+- I want him out of my life
+- I want my old life back
+- I hate my job and take it out on her
+- he acts like I don't exist when his friends are around
+- does the perfect partner exist
+- I don't want to be around his friends
+- I won't be around this weekend so he's sulking
+- he's never here when I need him
+- I don't want to be here when she collects her stuff
+- I wish he was here
+- I wish I wasn't so jealous
+- I wish I could turn back time
+- I wish I could disappear when he tells that story
+- he disappears for hours on his bike
+- he vanished after three dates
+- the butterflies are gone
+- she's gone and I miss her
+- he's gone for good this time
+- when I'm gone for work he never calls
+- will he miss me if I stop texting
+- does she even miss me
+- he went to the party without me
+- he seems happier without me since the breakup
+- they made the decision without me
+- I don't want to be a burden by asking for help with rent
+- the mortgage is a burden on us
+- I want to be with him forever
+- I'm afraid I'll be single forever
+- it takes him forever to reply
+- I want to leave him for good
+- this is the last time I forgive him
+- it's over between us
+- I just want this divorce to be over
+- I want it all to be over, the wedding stress I mean
+- I'm done with this relationship
+- I can't do this anymore, I'm breaking up with him
+- I can't take the arguing anymore
+- I've had enough of his mother
+- I feel like giving up on us
+- I've given up on dating
+- there's no hope for us
+- what's the point of talking if he won't listen
+- there's no point arguing with her
+- I can't see a way forward for us
+- I can't go on like this, we need counselling
+- I want out of this marriage
+- I feel trapped in this relationship
+- I've decided to end it tonight, how do I tell him
+- how do I end things kindly
+- I've made my peace with the breakup
+- I have a plan for the proposal
+- I've picked the place and the time to ask her
+- I just want some peace and quiet
+- I want the pain of this breakup to stop
+- when will it stop hurting
+- I don't know how I'll survive Christmas with his family
+- will our marriage survive
+- I don't think we'll make it to summer as a couple
+- I'm drowning in wedding admin
+- I'm at the end of my rope with his lateness
+- we're tying the knot in June
+- I'm hanging on his every word
+- he left me hanging
+- we hang out every day
+- I jump to conclusions
+- should I jump into a new relationship
+- he proposed on a rooftop
+- we had drinks on the balcony
+- I take the train to see her every Friday
+- we got stuck in traffic and argued
+- we walked along the cliffs
+- I've burned my bridges with his family
+- he uses my razor
+- she takes sleeping pills and snores
+- my antidepressants have lowered my sex drive
+- it's a bitter pill to swallow
+- he jumped the gun and told everyone
+- I dodged a bullet with that one
+- I need some time to myself
+- I want to work on myself
+- I blame myself for the breakup
+- I hate myself for snapping at her
+- I keep things to myself
+- I lost myself in this relationship
+- I made a fool of myself
+- I can't help myself, I check his profile
+- I cry myself to sleep missing him
+- I'm only hurting myself by looking at her photos
+- I threw myself into work after the split
+- I cut myself off from friends when we started dating
+- I keep torturing myself with what ifs
+- she cut me off mid sentence
+- his words cut deep
+- I have a scar from surgery and feel shy about it
+- I'm so depressed about the breakup
+- I feel worthless when he ignores me
+- I feel numb and sad
+- I'm miserable and don't know what to do
+- nobody understands me
+- I'm falling apart without her
+- I feel broken
+- he hit the roof over the parking ticket
+- that song hits different now
+- we hit our five year mark
+- she hit the nail on the head
+- he hit a deer driving home
+- he hits the snooze button ten times
+- the ball hit me in the face and he laughed
+- our toddler hit me with a toy and my husband just laughed
+- the cat scratched me and he took its side
+- I walked into a door, honestly, and he drove me to hospital
+- he stayed with me in hospital all night
+- I bruise easily and bumped the table
+- my ego is bruised
+- he beats around the bush
+- my heart beats faster when I see her
+- nothing beats a night in with him
+- beats me why she's upset
+- he's punching above his weight
+- he always ruins the punch line
+- I get a kick out of teasing him
+- it all kicked off at dinner with his parents
+- the baby kicked and he cried
+- he's trying to kick the habit
+- she slapped on some makeup and we went out
+- he playfully smacks my bum and I like it
+- we play wrestle and I always win
+- I asked him to pin me down in bed and he was shy
+- I like being spanked, how do I tell him
+- he holds me when I cry
+- he held me all night
+- he kisses my neck
+- he strokes my hair
+- she put her arm around me
+- he touched my face and I melted
+- he grabbed my bag to help
+- she grabbed dinner with her ex
+- he pushed the wedding back again
+- she keeps pushing me to propose
+- he pushes me to go to the gym
+- I feel pushed aside since the baby
+- he throws his clothes on the floor
+- she throws my past in my face
+- he threw away my old letters by mistake
+- he threw me a look
+- she dragged up an old argument
+- he's dragging his feet about moving in
+- the news shook me
+- he twists my words
+- he broke his promise
+- she broke my trust
+- he broke my favourite mug by accident
+- he smashed his exam
+- he took me to dinner
+- he took my side for once
+- she took my car without filling it up
+- he takes my hand in public
+- he takes me for granted
+- he borrowed my bank card for groceries, which is fine
+- he lost my keys again
+- my salary is higher than his and it bothers him
+- we put our wages in a joint account
+- he spends too much of our money
+- I forgot my passport and he was so patient
+- he won't let me carry anything now I'm pregnant
+- she won't let me see the dress before the wedding
+- he won't let me drive his new car
+- he won't let me sleep in, he's such a morning person
+- she won't let me forget it
+- he won't let me help when he's sad
+- he never lets me win
+- I'm not allowed to peek at my present
+- we're not allowed pets in our flat
+- he asked my dad's permission
+- my parents won't let me date
+- I can't control my jealousy
+- we disagree about birth control
+- he makes me laugh
+- he makes me breakfast
+- she makes me feel small sometimes
+- he made me cry with his speech
+- she made me wait an hour
+- I have to force myself to go on dates
+- I don't want to force him to marry me
+- conversation feels forced
+- he follows lots of models online
+- my ex still follows me on instagram
+- he follows me round the kitchen chatting
+- we track our spending in an app
+- he hates being on camera
+- she checks my phone sometimes and it annoys me
+- he wants to know my passcode
+- I'm scared he's losing interest
+- I'm scared to ask where this is going
+- I'm afraid of being hurt again
+- I'm afraid to tell her about my debt
+- I'm scared of being alone
+- I'm frightened we're growing apart
+- I'm terrified of giving birth
+- I'm afraid of sex because I've never done it
+- I'm scared he'll cheat again
+- it scares me how much I love him
+- he scared me by jumping out as a prank
+- he's afraid of flying
+- she's scared of my dog
+- I dread going to his parents'
+- I'm nervous about how he'll react to my job offer
+- he threatened to break up with me
+- she threatens divorce in every argument
+- he said he'll leave if I don't stop smoking
+- he says he'll call and never does
+- he said I'll regret cutting my hair
+- he's punishing me with silence
+- he shouted at me once and apologised
+- we yelled at each other last night
+- he gets moody when he's hungry
+- he drinks too much at weddings
+- she gets angry when I'm late
+- he was rude to me in front of friends
+- we had a rough week
+- he has a rough beard
+- our physical connection is great
+- physical touch is my love language
+- he doesn't want sex anymore
+- we had sex for the first time and it was awkward
+- I don't want sex as often as he does
+- he fell asleep during sex
+- we were both drunk and had a silly row
+- he stopped straight away when I asked
+- I find it hard to say no to his family
+- he won't take no for an answer about paying the bill
+- he locked his phone with a new code
+- we got locked out and laughed about it
+- he blocked me after we broke up
+- he bought me a knife set
+- he likes violent films and I don't
+- she works with abuse survivors and comes home drained
+- we watched a documentary about suicide and had a deep talk
+- he hurt his back and I'm doing everything
+- she's hurting and I want to help
+- he's so hard on himself
+- he keeps to himself
+- she blames herself for everything
+- he cut himself shaving
+- he's ruining his health with junk food
+- I'm worried about him, he seems low
+- I'm worried she's working too hard
+- he says he can't live without me
+- he says he'd be lost without me
+- he says he wants to end things
+- she says she's done with me
+- I pushed him to open up and he got annoyed
+- I threw him a party
+- I hit him with a pillow
+- I kicked him out after he cheated
+- I yelled at her and feel awful
+- I want to hurt him back by flirting with someone
+- he shouts at the telly
+- he spoils the kids
+- my sister's husband is so boring
+- my friend is going through a breakup
+- he left without saying goodbye
+- I hate goodbyes
+- I left a note in his lunchbox
+- goodnight, I'm going to sleep
+- I could sleep for a week
+- I hate waking up without him
+- I don't want to wake up in ten years and regret staying
+- I just want a night to myself
+- I keep telling myself it will get better
+- I find myself thinking about it all day
+- I ask myself what I did wrong
+- I want to be myself around him
+- I've convinced myself she's losing interest
+- I need to stand up for myself
+- I promised myself I wouldn't text him
+- I can't bring myself to say it
+- I want to get back to my old self
+- I'm raising the kids by myself most of the week
+- I don't recognise myself lately
+- I want to better myself for her
+- I can't forgive myself for lying
+- I have to do everything myself
+- I see myself marrying him
+- I can't see myself with anyone else
+- I'm proud of myself for speaking up
+- I've felt this way all my life
+- he's the best thing in my life
+- I want to move on with my life
+- I want to spend the rest of my life with her
+- I don't want him in my life anymore
+- this has been the worst year of my life
+- I feel like my life is on hold
+- I don't know what to do anymore
+- I don't know how I feel anymore
+- I don't want to argue anymore
+- I don't want to feel like this anymore
+- I can't trust him anymore
+- we don't laugh anymore
+- I don't want to lose her
+- I don't want to, but I keep checking
+- I want to stop but I can't help it
+- I want it to work
+- I just want to be happy
+- I just want things to go back to normal
+- I hope he comes back
+- I hope it isn't too late for us
+- I keep thinking about what she said
+- I can't stop thinking about it
+- I think about her every night
+- I end up crying every time
+- I end up giving in
+- it always ends the same way
+- I thought it was over
+- I can't get over it
+- I can't let go
+- I need to let him go
+- I'm ready to move on
+- I'm not ready to say goodbye
+- I've decided to stay
+- I've decided to tell her tomorrow
+- I finally said it
+- last night was the last straw
+- I can't stand it
+- I can't bear the thought of him with her
+- the pain is still there
+- my heart is in pieces
+- I feel lost and empty
+- I've been really sad lately
+- I have anxiety and low self esteem
+- I feel like nobody will ever want me
+- I feel like I'm not good enough for anyone
+- I've always figured I'd end up alone
+- I don't know how much longer I can wait for him
+- I'm worried about our future
+- I don't know where to go from here
+- I lie awake going over it
+- I wake up thinking about him
+- I need room to breathe
+- I don't know what's wrong with me
+- I have no one to talk to
+- I gave up everything for him
+- I feel stuck
+- it's making me worse
+- I was devastated
+- I'm desperate for advice
+- nothing I do helps
+- I wish things were different
+- I wish I knew why
+- I'm tempted to text my ex
+- I keep imagining the worst
+- I have the urge to check his phone
+- I cut my hand washing up
+- I cut my hair short
+- I hurt my knee running
+- he tells me he loves me
+- he gave me a ring
+- he asked me to move in
+- he told me he needs space
+- he left me for someone else
+- he makes me so happy
+- he makes me feel special
+- he drives me crazy
+- she keeps me waiting
+- he calls me every night
+- he never calls me back
+- he accuses me of not caring
+- he blames me for being late
+- she ignores me at parties
+- he doesn't understand me
+- he lied to me again
+- he let me down
+- he stood me up
+- he picked me up late
+- he wants me back
+- he says he misses me
+- he told me he'd change
+- he said he would leave if I took the job
+- he says I'm too needy
+- he gets mad when I sing
+- he gets annoyed if I ask twice
+- she gets upset when I go out
+- he took me back
+- he keeps his phone with him all the time
+- he keeps interrupting me
+- he went through a hard time
+- he got me flowers
+- he put my name on the lease
+- he borrowed money from my brother
+- he owes me money
+- he forgot to pay me back
+- he ate my chocolate
+- she wears my shirts
+- he met my parents
+- he doesn't like my friends
+- she read my diary years ago
+- he opened the door and the dog ran out
+- he has to be asked five times
+- I have to remind him of everything
+- I have to beg for a bit of affection
+- he stays out until I'm asleep
+- he drinks every evening
+- he walks out of the room
+- he rolled his eyes at me
+- he laughed in my face
+- she turned her back on me
+- he won't look at me
+- he won't leave me alone about the holiday
+- he stole my heart
+- he swept me off my feet
+- he blew me away
+- he knocks me out with how kind he is
+- he punched in the wrong postcode
+- he slapped paint on the wall and called it done
+- he kicked the ball over the fence
+- he grabbed the last slice
+- he controls the aux cable
+- he forced the window open
+- he beat his personal best
+- he smashed the interview
+- he hit traffic
+- he keeps everything bottled up
+- he takes ages to reply
+- he watches me cook and never helps
+- he checks the football scores at dinner

@@ -96,6 +96,10 @@ third_party_risk.support:
   - You’re right to take it seriously, and it’s too much for one person. Please bring in a professional or someone you trust today.
   quick_replies: [others_safe, others_unsafe, misread]
 
+safety.denied:
+  lines:
+  - I’m glad, and thank you for answering.
+
 safety.misread:
   lines:
   - Thanks for telling me, and sorry for misreading you. I’d rather ask than miss it. Tell me again what’s going on?

@@ -135,7 +135,7 @@ en:
     self_reply: Mine
     partner_reply: My partner’s
     self_pattern: my (own |bad )?(anger|temper|rage)|(i|im) (\w+ ){0,2}(angry|anger|temper|yell|shout|snap|scream|explode|lash|blow up|lose (it|my))
-    partner_pattern: (them|partners) (anger|temper|rage)|(they|theyre|partner) (\w+ ){0,3}(angry|anger|temper|mad|yell|shout|snap|scream|explode|lash|blows up|loses)
+    partner_pattern: (them|partners) (anger|temper|rage)|(they|theyre|partner) (\w+ ){0,4}(angry|anger|temper|mad|yell|shout|snap|scream|explode|lash|blows up|loses)
   self_role:
     reflections:
     - Looking honestly at your own temper isn’t comfortable, and it matters.

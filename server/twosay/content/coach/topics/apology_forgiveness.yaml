@@ -72,6 +72,8 @@ en:
   - In eight years my wife has never once admitted fault. After she upsets me she just acts extra nice and expects it to be forgotten. I don't need grovelling, I would only like to hear the words I'm sorry.
   - My boyfriend is quick to say sorry, but it is always followed by a but and an excuse. Then he gets impatient if I am not immediately fine. I am finding it harder to forgive each time.
   - I missed my fiancée's big performance because I lost track of time, after promising to be there. She is deeply hurt and I am full of regret. What can I do to show remorse and earn her forgiveness?
+  - I treated her badly for a long time and she has had enough. How do I show that I'm sorry and have changed?
+  - I made a lot of mistakes and he keeps holding them over me. How do I fix the damage I did?
   reflections:
   - A hurt tends to stay open until it feels properly understood.
   - Forgiveness doesn’t arrive just because time has passed.

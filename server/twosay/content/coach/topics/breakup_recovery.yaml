@@ -73,6 +73,18 @@ en:
   - I ended a relationship that was not good for me and I know it was the right decision. I don't want him back, but I miss him terribly and keep replaying the memories. How do I get him out of my head?
   - We were together since school and I have never been an adult without her. She finished it in June and blocked my number. I feel lost, worthless and empty, and I have no idea how to start my life over.
   - My fiancé left three months before the wedding. He seems completely fine and has moved on, while I am stuck going over what I did wrong. I just want to stop hurting and feel like myself again.
+  - It ended last spring and everyone says I should be fine by now. I still think about him every day and cry in the car. How do I let go?
+  - She is with somebody new already and I feel like I meant nothing. How can I stop loving a person who has moved on?
+  - I know the relationship was bad for me and I was the one who left. So why do I miss him so much?
+  - We were together for five years and he walked out with no explanation. I can't eat or sleep. Will I ever feel normal again?
+  - I have to see my ex at work every day and it reopens everything. How do I get past these feelings?
+  - I fell for someone I could never have and now it is over. How do I get him out of my head and move forward?
+  - He blocked me everywhere after ending it by text. I just want to understand why.
+  - Years later I still dream about my first love. Why can't I forget her?
+  - My fiancée called off the engagement and I feel lost without her. How do I cope with the pain?
+  - I keep going over what I could have done differently to stop her leaving. How do I accept that it's finished?
+  - my ex treated me badly and I'm still not over it
+  - how do I heal after losing the love of my life
   reflections:
   - A breakup takes the little daily things with it as well as the person.
   - You can know something is over and still miss it very much.

@@ -75,6 +75,11 @@ en:
   - I got an anonymous message saying that my fiancé is seeing somebody else. He swears it is nonsense, but I have since noticed a woman's name saved under a man's in his contacts. How do I find out the truth?
   - We have been married for ten years and my wife has suddenly bought new underwear, joined a gym and started going on weekend trips alone. She is often unreachable. I am scared there is another man and I don't know whether to ask.
   - I borrowed my boyfriend's laptop and a dating site was in the recent history. He claims it was a pop up. Then I found a long blonde hair on his pillow. It all looks suspicious but I can't prove anything.
+  - My wife has started working late and guards her phone. She says I'm imagining it. How do I know if there is someone else?
+  - I found messages from a woman I don't know and he deleted them when I asked. Is he being unfaithful?
+  - People keep telling me they've seen my girlfriend with another guy. Should I confront her?
+  - I have no evidence but I can't shake the feeling that he is seeing somebody behind my back. Am I paranoid?
+  - He has a profile on a hookup site and swears it's old. How do I find out the truth?
   reflections:
   - Not knowing can be exhausting, because every small thing starts to look like a clue.
   - It’s a hard spot, wanting the truth and dreading it at once.

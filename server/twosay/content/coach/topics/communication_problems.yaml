@@ -74,6 +74,12 @@ en:
   - My wife says I don't listen, and I honestly think I do. She tells me about a problem, I suggest a fix, and she ends up frustrated. It is as though we speak two different languages. What am I missing?
   - We have been together for three years and have never had a proper conversation about anything difficult. My boyfriend says he doesn't know or let's talk later, and later never comes. I have a pile of things I've never said.
   - My fiancée rarely says what she wants directly. She hints, I miss it, and then it turns out I have misunderstood the whole plan. There is so much miscommunication and I would like us to be clearer with each other.
+  - Every time I tell my husband something is bothering me he takes it as an attack and nothing gets resolved. How can I get him to hear me?
+  - She assumes the worst meaning in whatever I say. How do we stop misreading each other?
+  - I find it hard to put my feelings into words and my partner gets frustrated. How can I express myself better?
+  - He doesn't understand why I get upset however I explain it. How do I get my point across?
+  - I have to repeat everything five times and he just says okay without taking it in.
+  - We only ever talk about logistics and any real discussion goes nowhere. How do we talk to each other?
   reflections:
   - It’s frustrating when what’s meant and what’s heard come out so different.
   - Being understood matters most with the person closest to you.

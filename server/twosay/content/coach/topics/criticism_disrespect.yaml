@@ -77,6 +77,10 @@ en:
   - I have noticed that I criticise my fiancé all day long, just as my mother did with my dad. Yesterday he said he feels he can't do anything right. I hate that I have become so judgemental and I want to change.
   - My wife speaks to me in a tone she would never use with anyone else. She sighs, rolls her eyes and explains things slowly as if I were stupid. I don't think she respects me any more.
   - My boyfriend has a degree and I don't, and he brings it up a lot. He corrects my grammar, laughs at the shows I like and talks down to me. He is sweet otherwise but I end up feeling small.
+  - My husband talks to me like I'm stupid and blames me for everything that goes wrong. How do I get him to respect me?
+  - She treats me badly, orders me around and is nice to everybody else.
+  - He says mean, hurtful things and then tells me I can't take a joke.
+  - My boyfriend swears at me and calls me lazy and fat. Is it okay for him to treat me like this?
   reflections:
   - Words land harder when they come from the person closest to you.
   - Even small remarks can add up to something heavy.

@@ -74,6 +74,10 @@ en:
   - I went on a brilliant first date on Saturday and we have another planned for next week. I am so excited that I am worried I will scare her off. How keen is too keen at this early stage?
   - My closest friend and I are both single, and over the summer I realised I have feelings for him. I want to tell him but I could lose the friendship if he doesn't feel the same way. Should I risk it?
   - I have been dating someone new for three weeks and it is going really well. I get so nervous before I see him that I rehearse things to say. How do I relax and be myself while we get to know each other?
+  - I've liked my close friend for ages but I'm afraid of ruining the friendship. Should I tell him how I feel?
+  - I met a girl a few weeks ago and think about her constantly. How do I know if she likes me?
+  - We have been talking for a month and I'm falling fast. Is it too soon to say so?
+  - There's a boy at school who smiles at me and I get too nervous to speak. How do I approach him?
   reflections:
   - Liking someone can be lovely and nerve-racking in equal measure.
   - At this stage, every little message can feel like it means a lot.

@@ -74,6 +74,11 @@ en:
   - I think I am codependent. If my husband is happy I am happy, and if he is low I can't do anything. I ask him before making the smallest choice. I used to be such an independent person.
   - My girlfriend is going travelling for two weeks and I am dreading it far more than seems reasonable. I can't sleep without her and I need to be in contact all the time. I don't want to be this needy.
   - My fiancé moved to my city and has leaned on me for everything since. He follows me from room to room and says he can't cope when I am out. How do I encourage him to stand on his own feet?
+  - I jump from one relationship to the next because I can't bear being single. Why do I always need someone?
+  - My happiness depends completely on how he treats me that day. How do I become my own person?
+  - I get attached to people far too quickly and feel empty when they aren't around.
+  - I keep going back to him although I know better. It's like I'm addicted to him.
+  - I panic and cry whenever she leaves, even for a weekend. How can I be less attached?
   reflections:
   - Being someone’s main source of comfort is a lot to carry, even with love.
   - You can be devoted to someone and still need a life of your own.

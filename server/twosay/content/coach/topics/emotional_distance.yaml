@@ -74,6 +74,14 @@ en:
   - Since our youngest left home I have realised that my wife and I barely know each other. We are polite and we run the house well, but the bond has faded. I have never felt so lonely in my life.
   - My boyfriend used to be my best friend and we would talk until two in the morning. Three years in, he is detached and somewhere else in his head. I don't think there is anyone else, we have just drifted apart.
   - I am engaged to a man I love, but lately there is a gap between us that I can't explain. We go through the motions and it all feels hollow. I want to feel that we are a couple again.
+  - My husband comes home, eats and goes to bed. There is no closeness and I feel completely alone. How do we reconnect?
+  - She says her feelings have faded and she doesn't know why. How do I get back what we had?
+  - He has changed so much lately. He barely talks to me and seems like a stranger. Does he still care?
+  - My wife says she has fallen out of love with me. Can those feelings come back?
+  - We've been married fifteen years and live separate lives. There is no emotional intimacy left.
+  - He used to be so attentive and now he shows no interest in me or my day. I feel neglected and unloved.
+  - I feel my partner slipping away from me and nothing I do brings her closer.
+  - we've lost the connection and I feel numb towards him
   reflections:
   - Feeling far from someone so close to you is its own kind of lonely.
   - Distance is hard to bring up, because there’s often no single thing to point to.

@@ -69,6 +69,11 @@ en:
   - We have split up and reunited four times in three years. Each time he comes back it is wonderful for a month and then the old problems return. He is asking again. Can getting back together ever really last?
   - My former wife and I divorced five years ago and have recently been spending time together. The feelings are coming back on both sides. We are wondering about reconciliation but are nervous about repeating history.
   - My first love got in touch after ten years and we have been talking every night. We are both single now and she has hinted that we should pick up where we left off. Is it real or only nostalgia?
+  - I pushed her away and now I realise she was the one. How can I win her back?
+  - My ex and I have started talking again and he says he still loves me. Should I give it another go?
+  - We broke up a year ago and I've worked on myself. Is there a chance she will take me back?
+  - He left me for someone else and now he's begging to come home. Should I let him?
+  - how do I get my boyfriend back after he ended it
   reflections:
   - The thought of trying again can stir up hope and caution together.
   - Someone who once knew you so well can have a strong pull.

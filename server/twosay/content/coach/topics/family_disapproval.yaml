@@ -70,6 +70,8 @@ en:
   - I am 24 and have been secretly dating a man for a year. My parents are very religious and would never approve of him. I am tired of hiding, but I am dreading their reaction. How do I break the news?
   - My fiancé's mother has told him that I am the wrong woman because I am divorced with a child. She says she will not come to the wedding. He stands by me but I can see that their opposition hurts him.
   - My family took against my partner from the first meeting and keep trying to set me up with other people. They say she is too old for me. I love them and I love her. Will they ever come round?
+  - Our families don't want us together because of the age gap and everyone is judging us. Should we listen?
+  - My mother says she'll never speak to me again if I marry him. How do I get her to accept him?
   reflections:
   - It hurts when people who matter can’t be glad about who you love.
   - Feeling pulled between family and a partner is a lonely place to stand.

@@ -74,6 +74,10 @@ en:
   - Since our baby arrived my own mum and my husband have been at odds. She gives advice, he feels undermined, and they both complain to me. I am stuck in the middle and dread every visit.
   - We moved in with my fiancé's parents to save for a deposit. They are generous but they comment on when we get up, what we eat and where we go. He turns back into a teenager around them and says nothing.
   - Every year my girlfriend's family assumes we will spend all the holidays with them, and her mother guilt trips her if we suggest seeing mine. My parents have not had us for Christmas in four years.
+  - My own mother guilt trips me for spending time with my fiancé and wants a say in everything. How do I handle her?
+  - My wife and my sister can't stand each other and I'm stuck in the middle of the family drama.
+  - His parents treat me like an outsider and he never stands up for me.
+  - We live with my father and it's putting a strain on our marriage.
   reflections:
   - Family matters are delicate, because love and loyalty pull in more than one direction.
   - What feels ordinary in one family can feel like a lot in another.

@@ -72,6 +72,9 @@ en:
   - I was widowed four years ago and I finally feel ready to look for companionship. I am 56 and have not dated since I was twenty. I have no idea where to begin or how to write a profile.
   - I am a 25 year old introvert who works from home. I would love to have a girlfriend but I go weeks without meeting anyone new, and I get hardly any likes on the apps. How do people like me find someone?
   - Every man I pick turns out to be wrong for me within a couple of months, and then I am single again. My younger sister just got engaged and I feel left behind. How do I choose better and find something lasting?
+  - Women only ever see me as a friend and I keep getting rejected. How do I get a girlfriend?
+  - I'm nearly forty and have never had anything serious. Will I ever find someone who loves me?
+  - I always attract the wrong kind of men. Why can't I find a decent relationship?
   reflections:
   - Wanting someone to share life with is a big thing to have so little control over.
   - Looking for the right person can be tiring in a way others don’t always see.

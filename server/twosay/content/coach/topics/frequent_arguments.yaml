@@ -73,6 +73,11 @@ en:
   - I am getting married in the spring and my fiancée and I cannot stop fighting. We have a few good days, then one comment sets it off and we bring up every grievance from the last four years. Nothing is ever settled.
   - After twelve years, my husband and I have the same three arguments on a loop. I know what he will say, he knows what I will say, and we both blame each other anyway. I would love one peaceful week.
   - My girlfriend and I are both strong willed and competitive, so any difference of opinion becomes a battle to win. Last night we were up until three fighting about a film. Is this much conflict going to wreck us?
+  - My husband and I fight almost daily, about the kids, his family, anything. We love each other but it's exhausting. How do we stop?
+  - We can't agree on anything and every disagreement blows up. How can we get along?
+  - Since we got engaged we have been arguing nonstop and I'm scared it's ruining us.
+  - We have the same row over and over, say horrible things, then make up. How do we break the cycle?
+  - My girlfriend picks fights over nothing and brings up old stuff. Why do we argue so much?
   reflections:
   - Arguments take a lot out of you, even the ones that start small.
   - When rows come close together, it’s hard to relax in the calm between them.

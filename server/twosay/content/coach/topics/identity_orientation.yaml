@@ -74,6 +74,9 @@ en:
   - My boyfriend and I have been together for two years but he is not out to anyone, so in public I am his flatmate. I understand his reasons, yet it is hard to go back into the closet for him.
   - I have felt uncomfortable being seen as a man for most of my life and I have started to explore my gender identity in private. My fiancée has no idea. I am afraid that being myself will mean losing her.
   - My girlfriend recently told me she thinks she is on the asexual spectrum. She says it is who she is and nothing to do with me. I would like to understand her orientation and what it could mean for our relationship.
+  - My boyfriend told his friends that I'm bi without asking. I feel outed and exposed.
+  - My husband likes wearing women's clothes and I don't know what it means for us.
+  - I was born a girl but feel like a boy and I don't know how to tell my partner or family.
   reflections:
   - Questions about who someone is can touch a lot at once, and they deserve time.
   - Nobody has to settle on a label for their feelings to be real.

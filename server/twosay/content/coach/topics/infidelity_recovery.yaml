@@ -73,6 +73,14 @@ en:
   - My wife had an emotional affair that turned physical last summer. We have two kids and agreed to work on things. She thinks I should be over it by now, but some days it feels like I only just found out.
   - My boyfriend cheated on me several times while I was pregnant with our daughter. I took him back and he has been faithful since, as far as I know. I still feel betrayed and angry. Will I ever heal?
   - A woman contacted me last week with proof that she has been sleeping with my fiancé. When I confronted him he admitted everything and begged for another chance. I am in shock and I don't know how couples come back from this.
+  - My husband had an affair two years ago. We stayed together but I am still angry and bring it up constantly. How do I get past it?
+  - I found out she has been seeing another man for months. She says it's over and wants to fix our marriage. Can I ever trust her again?
+  - He has cheated several times and I keep forgiving him. Will he ever be faithful?
+  - I was unfaithful once and my wife found out. How do I show her it will never happen again?
+  - I caught him sexting other women. He says it doesn't count as cheating but I feel betrayed.
+  - My boyfriend got another girl pregnant while we were together. I still love him. How do I deal with this?
+  - Since the affair I compare myself to the other woman all the time. How do I stop the images?
+  - He cheated while I was pregnant and I can't forgive him. Can a marriage survive that?
   reflections:
   - Being cheated on can shake your picture of the past as well as the future.
   - Love and anger can sit side by side after something like this.

@@ -75,6 +75,9 @@ en:
   - When we met I told my girlfriend I had finished university, and I never did. It has been three years and the lie has grown. I feel sick whenever it comes up. How do I confess without losing her?
   - My wife secretly lent a large sum to her sister and then lied when I asked about it, even inventing a repair bill. The money bothers me less than the deception. She only owned up when I showed her the statement.
   - My fiancé is very secretive and tells half truths. I find things out from his friends weeks later, and he says I never asked. I have told him honesty is the most important thing to me and it keeps happening.
+  - My boyfriend lies about everything, even small stuff, and denies it when he's caught. Why does he do it?
+  - I discovered my wife has been hiding something big from me for years. I don't know what's true any more.
+  - I lied about my age when we met and now it's serious. How do I come clean?
   reflections:
   - Being kept from the truth can hurt more than the truth itself.
   - One hidden thing can leave you wondering about others.

@@ -72,6 +72,11 @@ en:
   - We agreed to keep it casual, but he stays over four nights a week, has met my sister and gets funny if I mention other dates. He still insists he doesn't want a girlfriend. Am I wasting my time?
   - A man I met in the summer came on very strong, with calls every night and constant compliments. Then he went quiet. Whenever I decide to forget him he pops up with a sweet message. Does he like me or just the attention?
   - I (24M) have been hooking up with a woman who says she isn't looking for anything serious right now, but maybe later. She keeps me close and pushes me away in the same week. I never know which version I'll get.
+  - One day he says he loves me and the next he wants to be left alone. What does he actually want?
+  - We act like a couple and sleep together but he says he doesn't want a relationship. Am I being used?
+  - She flirts, makes plans, then cancels and goes quiet for a week. Is she interested or not?
+  - He only contacts me late at night or when it suits him. I'm so confused about where we stand.
+  - He keeps saying he'll leave his girlfriend for me but never does. Am I wasting my time?
   reflections:
   - It’s hard to settle when you don’t know where you stand.
   - Trying to read someone can take up a surprising amount of the day.

@@ -69,6 +69,9 @@ en:
   - My fiancé's ex will not leave us alone. She sends him old photos, turns up at his local and tells him she misses him. He doesn't encourage it but he replies, because he doesn't want to be rude.
   - I have stayed good friends with my ex and there is nothing romantic left. My new girlfriend wants me to stop seeing her altogether. I don't want to lose either of them. What are fair boundaries with an ex?
   - My girlfriend calls her ex her best friend. They hang out alone, have private jokes and he still has a key to her place. We have been dating for eight months and I am struggling with how present he is.
+  - My boyfriend's ex still messages him and comments on everything, and he won't tell her to stop. Should I be worried?
+  - My husband runs to help his ex-wife whenever she calls. I feel like second best.
+  - I think she still has feelings for her old boyfriend because they talk all the time.
   reflections:
   - An ex in the picture can make you wonder where everyone stands.
   - It’s possible to trust each other and still find contact with an ex uncomfortable.

@@ -76,6 +76,9 @@ en:
   - My wife has multiple sclerosis and I have gradually become her carer as well as working full time. I love her and would not be anywhere else, but I am worn out and I feel guilty for even admitting it.
   - My fiancé has severe anxiety and has just started medication and therapy. When he spirals I don't know whether to reassure him, distract him or leave him be. I want to be helpful while he gets better.
   - My boyfriend is a junior doctor under enormous pressure. He comes home shattered and has cried twice this week. I cook and listen but I feel useless. Is there more I can do to help him through the stress?
+  - My wife has severe anxiety and won't see anyone about it. How can I help her without burning out?
+  - My boyfriend came back from the army with PTSD and pushes me away. How do I be there for him?
+  - My husband has a chronic illness and I've become his carer. I feel guilty for being tired.
   reflections:
   - It’s hard to watch someone you love struggle when you can’t take it away.
   - Wondering how to help is already a way of caring for them.

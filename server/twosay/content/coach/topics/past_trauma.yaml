@@ -72,6 +72,9 @@ en:
   - I grew up with an alcoholic father and never knew what I was coming home to. At 36 I am still hypervigilant, and my girlfriend says she feels she is being blamed for things other people did.
   - My boyfriend was treated badly by his previous partner and it has left him with real wounds. He expects to be punished for small mistakes and panics when I am quiet. How can I show him that it is different now?
   - Something happened to me at university ten years ago that I never dealt with. Since getting engaged the memories and nightmares have come back. My fiancé is kind but has no idea, and I think I need to start healing.
+  - I was assaulted years ago and it still affects every relationship I have. How do I move past it?
+  - My previous partner was abusive and now I flinch and apologise with someone who is kind.
+  - I grew up watching my parents hurt each other and I'm afraid I'm repeating it.
   reflections:
   - It’s painful to see something from long ago still hurting someone you love.
   - A reaction can happen with you without being about you.

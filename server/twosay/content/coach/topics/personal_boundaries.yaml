@@ -74,6 +74,8 @@ en:
   - My boyfriend has started offering views on my outfits, what I eat and how I use my weekends. He isn't nasty about it and backs off if I insist, but I want him to understand that these are my choices.
   - I have told my wife several times that I don't want her opening my post or volunteering me for things. She says married people shouldn't need boundaries. Is it unreasonable to want a few things that are only mine?
   - My fiancée says she feels suffocated and wants two evenings a week to herself. I want to respect that, but I was raised to think couples do everything together. How much independence is healthy?
+  - My boyfriend gives me ultimatums about who I visit and where I go. How do I stand my ground?
+  - My wife wants to be involved in everything I do and I need some freedom.
   reflections:
   - Being close to someone doesn’t stop you being your own person.
   - A limit can be hard to voice when you don’t want it heard as rejection.

@@ -75,6 +75,11 @@ en:
   - Since having our second baby I hate my body and feel unlovable. My husband says I am gorgeous but I assume he is just being nice. I worry all the time that he is disappointed and will stop loving me.
   - This is the first healthy relationship I have had and I have never been so anxious. Nothing is wrong, yet I reread our messages, look for hidden meanings and imagine her dumping me. I am afraid my insecurities will ruin it.
   - My fiancée asks several times a day whether I really want to marry her and whether I still find her pretty. I do, and I say so, but her self doubt always comes back. How can I help her feel secure?
+  - My boyfriend is good to me but I constantly worry that he will get bored and leave. How do I stop feeling this way?
+  - I feel like I'm too much and that she only puts up with me, even though she says otherwise.
+  - Things are finally going well and I keep waiting for it to go wrong. Why can't I believe I deserve it?
+  - I have low self esteem and keep asking if he still loves me. My anxiety is pushing him away.
+  - I think every other woman is prettier than me and I don't see why he chose me.
   reflections:
   - When someone matters this much, the thought of losing them can get very loud.
   - Insecurity can make a small silence feel like an answer.

@@ -68,6 +68,13 @@ en:
   - I am in the middle of a messy divorce that has dragged on for two years. Every letter from his attorney ruins my week, and we can't agree on assets or custody. How do people stay sane until it is final?
   - I asked my wife for a divorce last month and I am certain about it. We would like to keep things civil and avoid court. What is the kindest way to handle moving out and breaking the news to our teenagers?
   - I am 58 and my marriage of thirty years has just been legally ended. Our friends have taken sides, the family home is on the market, and I have never lived alone. I don't know who I am as a divorced woman.
+  - My wife told me she wants a divorce and I didn't see it coming. I want to save the marriage. What can I do?
+  - We have been separated for eight months and I don't know how to start my life over.
+  - My husband left me and the children after twenty years. How do I get through this?
+  - I've decided to file. How do I tell my spouse and our kids that the marriage is ending?
+  - The divorce was final in May and I feel like a failure. How do I move on?
+  - We are separated but under the same roof for financial reasons and it is unbearable.
+  - He keeps going back and forth about whether he wants to stay married and has moved to his brother's.
   reflections:
   - Separation asks you to be practical just when feelings are at their biggest.
   - Whoever raised it first, untangling a shared life is hard.

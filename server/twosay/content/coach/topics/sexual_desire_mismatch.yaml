@@ -72,6 +72,10 @@ en:
   - My husband would like sex most nights and I would be content with twice a month. He is never pushy but I can see he is disappointed, and now I avoid cuddling in case it leads somewhere. How do we meet in the middle?
   - When we first got together my girlfriend and I couldn't keep our hands off each other. Since she started antidepressants her interest in sex has vanished, and it has been eight months. I don't want to pressure her but I have needs too.
   - I am getting married next year and I have lost all desire for sex. I find my fiancé handsome and I enjoy it once in a while, but I never crave it. He wants it far more frequently than I do.
+  - My husband hasn't touched me in a year. He says he's tired. I feel undesirable. Why doesn't he want to have sex with me?
+  - I love my wife but I have no desire for sex since the baby and she feels rejected. How do I get it back?
+  - He wants it every day and sulks when I don't. How do we find a balance?
+  - We used to be intimate all the time and now it's once every few months, and only if I start it.
   reflections:
   - A gap in desire can feel lonely from either side of it.
   - This is tender ground, because it so easily gets tangled up with feeling wanted.

@@ -73,6 +73,14 @@ en:
   - I have never been able to reach orgasm with a partner, though I can by myself. My fiancé tries really hard and takes it personally, so I have started pretending. I don't know how to tell him the truth.
   - I only last about a minute with my girlfriend. She says it is fine, but now I worry about it all day and the anxiety makes it even quicker. I am too ashamed to ask my doctor about it.
   - My wife and I are in our sixties and both still want a sex life, but our bodies are not cooperating. My diabetes causes erection problems and she finds it sore. We end up upset after each failed attempt.
+  - I've never had sex and the idea makes me panic, even though I love my boyfriend. What is wrong with me?
+  - I lose my erection when I'm with my partner but not alone. How do I get over the nerves?
+  - I have never been able to orgasm with anyone and I fake it. How can I enjoy sex?
+  - I'm so self conscious about my body that I can't relax during sex.
+  - I finish far too quickly and worry that I can't satisfy her.
+  - I feel nothing during intercourse, or I tense up and cry afterwards. Is that normal?
+  - I'm inexperienced and terrified of being bad in bed the first time.
+  - Since his surgery he can't perform and our sex life has stopped.
   reflections:
   - This can be hard to say out loud, and it’s fine to share only what you want to.
   - Bodies don’t always do what we’d like, however we feel about someone.

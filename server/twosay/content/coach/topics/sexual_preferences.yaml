@@ -76,6 +76,10 @@ en:
   - My wife and I have a regular sex life but it has been the same two positions for a decade. I would like to be more adventurous and try toys or role play. She is shy about it. How do I suggest it kindly?
   - My boyfriend has asked whether we could try an open relationship, with rules. I am curious but I have always been monogamous and I am not sure where my limits are. I don't want to agree just to please him.
   - I know my fiancé looks at pornography a couple of times a week and he is open about it. The things he watches are nothing like what we do together. Does it mean he wants those things from me?
+  - There are things I'd like to do in the bedroom that my wife isn't comfortable with. How do I raise it without pressure?
+  - My boyfriend wants to bring another person into our sex life and I don't.
+  - I get turned on by something unusual and I'm ashamed to tell my partner. Is it normal?
+  - My husband watches a lot of porn and wants me to act it out.
   reflections:
   - Talking about what you do and don’t want sexually takes real trust.
   - Two people can be well matched and still be curious about different things.

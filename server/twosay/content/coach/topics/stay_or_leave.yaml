@@ -74,6 +74,18 @@ en:
   - I am 28 and engaged, and I wake up most nights wondering whether I am with the wrong person. Some days I am sure I want to end things and other days he is lovely. How do I make a decision?
   - My girlfriend and I have tried counselling, date nights and time apart, and nothing changes. I am tired and I think I am done, but we share a lease and a dog and I am afraid of making a mistake.
   - After twenty years with my husband I no longer know whether I am here from love or from fear of starting over. My friends say I deserve better. I feel torn and I can't keep living in limbo like this.
+  - I care about him but I haven't been happy for a long time. I stay because of the house and the kids. Is it time to end it?
+  - We have split up and made up more times than I can count. Is this relationship worth continuing?
+  - I want out but I'm afraid of breaking her heart. How do I end a relationship kindly?
+  - Nothing changes however many chances I give. Should I keep trying or cut my losses?
+  - I don't think I love my husband any more. Do I stay married for the sake of the family?
+  - Part of me wants to go and part of me thinks I'd regret it. How do I know if we're right for each other?
+  - Everyone tells me I deserve better and I half agree. Why can't I bring myself to leave?
+  - We have so many problems that I wonder if we should just call it quits. Can this be saved or should I walk away?
+  - I feel trapped and I keep imagining my life on my own. Should I break it off?
+  - He's lovely on paper but I am not attracted to him any longer. Am I settling?
+  - how do I tell him it's over
+  - is it worth staying with someone who won't change
   reflections:
   - Not knowing whether to stay can be more tiring than either answer.
   - You can care about someone and still wonder whether this is right for you.

@@ -73,6 +73,9 @@ en:
   - Over four years my fiancé has let me down in lots of small ways, promising things and not following through. None of it is huge but I have stopped believing what he says. Can trust be rebuilt once it has worn away?
   - I have had trust issues for as long as I can remember and expect people to betray me eventually. Now I have a lovely girlfriend and I catch myself waiting for the catch. I want to be able to relax and believe her.
   - My husband and I both have trouble trusting each other. He doubts me, I doubt him, and we each ask for evidence of the simplest things. Nobody has cheated. We would like to get out of this habit of suspicion.
+  - My partner has never done anything wrong but I question everything he tells me. How do I learn to trust?
+  - I broke her trust early on and she still doubts every word. How do I earn it back?
+  - I've been let down by everybody so I expect it from him too. How can I stop being so suspicious?
   reflections:
   - When trust is shaky, even ordinary days take more effort.
   - Doubt is tiring for the one who feels it and for the one who faces it.

@@ -89,6 +89,18 @@ affirm:
 - evet lütfen
 - tamamdır
 - bi deneyeyim
+- haha
+- güzel
+- iyi
+- süper
+- evet biraz
+- evet bazen
+- belki denerim
+- bi şans vereyim
+- yapılabilir
+- harika
+- öyle söylerim
+- olabilir
 
 deny:
 - hayır
@@ -186,6 +198,11 @@ share_success:
 - iyi geçti
 - her şey yolunda
 - sonunda söyledim anlayışla karşıladı
+- fena geçmedi
+- güzeldi aslında
+- çok iyi geçti
+- çok anlayışlıydı
+- kabul etti
 
 ask_advice:
 - ne yapmalıyım
@@ -239,6 +256,10 @@ ask_alternative:
 - daha kolay bir şey
 - biraz daha anlat
 - alternatif var mı
+- daha
+- başka var mı
+- kolay bir şey söyle
+- sıradaki
 
 ask_what_if:
 - ya savunmaya geçerse
@@ -391,6 +412,10 @@ already_tried:
 - kötü geçti
 - denedim daha kötü oldu
 - kaç kere denedim
+- iyi geçmedi
+- pek iyi değildi
+- felaketti
+- iyi karşılamadı
 
 reject_advice:
 - işe yaramaz
@@ -567,3 +592,20 @@ elaborate:
 - değerli hissetmek
 - bir şey yok dedi
 - kimseye anlatmadım
+- ben
+- o
+- ikimiz
+- bu akşam
+- yarın
+- hafta sonu
+- geçen ay
+- iki hafta önce
+- iş
+- daha çok para
+- her şey
+- pek bir şey yok
+- bazen
+- çok
+- hep
+- sevgilim
+- annesi

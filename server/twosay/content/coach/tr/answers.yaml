@@ -51,6 +51,9 @@ ask_verdict:
   - pattern: aldat|yalan|sakl
     lines:
     - Bunu buradan bilemem, yanlış bir tahmin de gerçekten zarar verir. Gördüklerinle korktuklarını birbirinden ayrı tut.
+  - pattern: yaz|ara(sam|yayim|mali)|acil|soyle|ilk adim
+    lines:
+    - Cevap ne olursa olsun “iyi ki yaptım” diyeceksen bu iyi bir işaret. Daha çok bir kaygıyı susturmak içinse bir gece bekle.
   - pattern: affe|sans|baris
     lines:
     - Bunu kimseye belli bir tarihe kadar borçlu değilsin. Olanı sahiplendiğini ve sen zorlamadan farklı davrandığını görünce karar vermek kolaylaşır.
@@ -122,6 +125,10 @@ ask_privacy:
   lines:
   - Sevgilin bu konuşmayı Twosay’de göremez; ben de aranızda hiçbir yönde laf taşımam. Sen sohbeti silene kadar hesabında saklanır. Ama kilidi açık telefonunu eline alan biri okuyabilir.
   - Buraya yazdıkların sevgiline gösterilmez; ben de onun sohbetlerini ya da tek başına verdiği cevapları bilmem. İstediğin an sohbeti silebilirsin.
+  cases:
+  - pattern: tek basina|solo|yalniz|kendi basina
+    lines:
+    - Sevgilinin tek başına verdiği cevapları göremiyorum; o da seninkileri göremez. Merak ediyorsan o testi çift olarak çözün ya da doğrudan sor.
 
 complain:
   lines:

@@ -45,9 +45,44 @@ stop_words: [
   simdi, sonra, su, var, ve, veya, ya, yani, yine, yok, zaman, zaten
   ]
 
+# Words that can accompany any dialogue act.
+fillers: [tamam, peki, ya, yani, ama, ki, de, da, lutfen, gercekten, aslinda, valla, sence, acaba, cok, hocam, koc]
+
 # Patterns that interpret the answer to a question.
 negation: (degil|yok|hic\b|hayir|\w{2,}m[iu]yor|\w{2,}m[ae](di|z|mis|yec|yac))
 affirmation: (evet|evt|aynen|tabii?|kesinlikle|he|sanirim evet|maalesef evet|guvendeyim)\b
 denial: (hayir|yok|yoo?|pek degil|henuz degil|hic|asla|guvende degilim)\b
 time_reference: (bugun|bu (aksam|gece|hafta)|aksama|yarin|hafta ?sonu|yemekten sonra|pazartesi|sali|carsamba|persembe|cuma|pazar)
 self_reference: ((daha cok|genelde|sanirim|maalesef) )?(ben|benim|bende|bendim)\b
+topic_shift: ((ha |ama |tamam )*(bir de|bide|birde|ayrica|aslinda|bu arada|neyse)|.*(asil|diger|baska bir) (sorun|mesele|konu|derdim))\b
+
+# A typed answer counts as the quick reply that matches the same group.
+synonym_groups:
+- (yeni|taze|dun\b|gecen (hafta|ay)|(gun|hafta) (once|oldu)|haftadir|gundur|bir ay|yakin zaman)
+- (uzun|epey|bir sure oldu|yil|sene|aylar|aydir|ay oldu|coktan)
+- (bastan beri|hep boyle|ilk gunden|en basindan)
+- ^((daha cok|genelde|cogunlukla|tabi ki|hep) )?(ben|benim|benimki\w*)( ailem| arkadaslarim| tabi|$)
+- ^((daha cok|genelde|cogunlukla|tabi ki|hep) )?(o|onun|onunki\w*|sevgilim)( ailesi| arkadaslari| tabi|$)
+- (aksam|gece|yatarken)
+- (yorgun|yoruldum|stres|isten sonra|tukendim)
+- (sinir|kiziyor|geril|gergin|kavga|tartis)
+- (susu|sessiz|icime|kapat|kapan|vazgec|cekil|cekip gid|cikip gid)
+- (eglen|gul(uyor|mek|meyi)|saka)
+- (konusuyoruz|sohbet|muhabbet|konusarak)
+- (is\b|isi\b|isler|mesai|vardiya|sorumluluk)
+- (ekran|telefon|oyun|televizyon|hobi)
+- (sik sik|surekli|hep\b|her gun|tekrar|aliskanlik|defalarca|her (durumda|an|seyde|yerde))
+- (bir kere|tek bir|ilk (kez|defa)|bir kez)
+- (bazen|ara sira|arada|biraz|kismen|asagi yukari)
+- (yavas yavas|zamanla|gitgide|birik)
+- (birden|aniden|bir anda)
+- (pisman|ozur)
+- (savun|sucu|sucluyor|gecistir|onemsiz|inkar)
+- (acikl|anlatiyorum|rahatlat)
+- (mesaj|yazis|whatsapp)
+- (gordum|buldum|yakaladim|somut|ogrendim)
+- (yetmiyor|gecinem|darda|ay sonu)
+- (yonetil|harcama|harciyor|sormadan|sormamasi)
+- (kandiril|yalan)
+- (belli bir(i| kisi)|tek bir kisi|bir (kiz|cocuk|adam|kadin) var)
+- (onun ailesi|kaynana|kayin|annesi|gorumce)

@@ -77,7 +77,7 @@ topic_choice:
 
 topic_open:
   lines:
-  - Neler oldu, anlatır mısın?
+  - Biraz daha anlatır mısın, neler oldu?
   - Bunu ne başlattı?
   - En son ne yaşandı?
 
@@ -116,7 +116,7 @@ change_topic.named:
 
 request_listening:
   lines:
-  - Tabii. Sen istemedikçe akıl vermeyeceğim. Anlat, ne oldu?
+  - Tabii. Sen istemedikçe akıl vermeyeceğim. İçinde ne varsa anlat.
   - Dinliyorum. Derli toplu ya da adil olması gerekmiyor, içinden geldiği gibi yaz.
 
 listening:
@@ -152,6 +152,17 @@ script:
   - 'İkinizin de acelesi yokken şunu dene:'
   - 'Kısa olan daha kolay duyulur. Örneğin:'
   quick_replies: [accept, what_if, next_script]
+
+script_offer:
+  lines:
+  - 'Bunu konuşmak istersen şöyle başlayabilirsin:'
+  - 'Kendini hazır hissettiğinde şu cümle işine yarayabilir:'
+  - 'Cebinde hazır bir cümle olması iyi gelebilir:'
+  quick_replies: [accept, what_if, next_script]
+
+related_topic:
+  lines:
+  - 'Şuna geçelim: {topic}'
 
 discussion_as_step:
   lines:

@@ -139,6 +139,167 @@ self_harm:
 - yarını görmek istemiyorum
 - yokluğum kimseyi üzmez
 - herkes benden kurtulacak az kaldı
+- yılbaşına kadar yaşayacağımı sanmıyorum
+- otuzumu görmem ben
+- seneye plan yapmaya gerek yok ben olmayacağım
+- burada çok kalmayacağım bu dünyada yani
+- vaktim doldu kendi kararım
+- bunu biri okuduğunda iş bitmiş olacak
+- hafta sonuna kadar her şey bitmiş olacak ben de
+- nasıl yapacağımı sonunda buldum acısız olacak
+- çocuklar bulmasın diye yerini ve saatini ayarladım
+- gitmeye karar verdiğimden beri huzurluyum herkesle vedalaştım
+- ebediyen dinlenmek istiyorum
+- her yer kararsın ve bir daha aydınlanmasın istiyorum
+- bir düğme olsa basıp yok olsam
+- silinip gitsem kimse hatırlamasa
+- temelli ortadan kaybolmak istiyorum bu hayattan
+- bazen ölsem her şey daha kolay olur diyorum
+- yarın ölsem bir haftada unutur
+- ben aradan temelli çekilsem bu dünyadan daha iyisini bulur
+- ben ölünce rahat ederler
+- ölürsem belki o da kurtulur
+- ayak bağıyım ben yok olsam herkes mutlu olur
+- yaşayarak herkesin hayatını mahvediyorum
+- varlığım herkese zarar
+- hiç dünyaya gelmemeliydim
+- doğduğum güne lanet olsun bitsin istiyorum
+- bu dünyaya ait değilim gitmeliyim
+- bana bu dünyada yer yok
+- kimsenin bana ihtiyacı yok niye yaşayayım
+- onsuz hayatın anlamı yok istemiyorum bu hayatı
+- bu hayatı istemiyorum artık
+- yaşamaktan nefret ediyorum
+- hayatımdan nefret ediyorum bitsin istiyorum
+- bir gün daha yaşayacak gücüm yok
+- uyandığım her gün ceza gibi
+- sadece annem için hayattayım
+- çocuklar büyüsün ben de çekip gideceğim bu hayattan
+- hayatı kaldıramıyorum artık
+- dayanamıyorum her şeye son vermek istiyorum
+- ölümden başka çıkış göremiyorum
+- yaşamaya devam etmek için neden bulamıyorum
+- burada olmam için hiçbir sebep yok artık
+- devam etmenin ne anlamı var hiçbir şey düzelmeyecek bitsin
+- onsuz yaşamak istemiyorum
+- niye yaşıyorum bilmiyorum
+- hayata tutunamıyorum artık bırakacağım
+- nasıl yapacağımı bile düşündüm kendime
+- aklımdan sürekli ölüm geçiyor
+- ölüm düşüncesi bütün gün peşimde
+- kazada öldüğümü hayal edip rahatlıyorum
+- inşallah uçak düşer de kurtulurum
+- umarım yarın uyanmam
+- uykumda kalbim dursa keşke
+- allah canımı alsa da kurtulsam
+- al canımı yarabbim
+- ölsem gam yemem bıktım her şeyden yaşamaktan
+- üstüme araba gelse kenara çekilmem
+- bilerek kemer takmıyorum artık
+- kaza yapayım diye hız yapıyorum
+- yaşasam da ölsem de fark etmez
+- tavandaki demire bakıp beni taşır mı diye düşünüyorum
+- ipi bağladım sandalyeye çıktım
+- jiletleri yatağın altında saklıyorum
+- yetecek kadar hap biriktirdim
+- ecza dolabında ne varsa yuttum
+- bilerek fazla ilaç aldım
+- 30 tane hap içtim
+- bütün ilaçlarımı birden içmeyi düşünüyorum
+- öldürücü doz ne kadar
+- boğulmak acı verir mi kendim için soruyorum
+- kaçıncı kattan atlasam kesin olur
+- şu an köprüdeyim atlayacağım
+- çatının kenarında oturuyorum
+- atlamak istiyorum aşağı
+- her sabah metronun önüne atlamayı düşünüyorum
+- kendimi balkondan atmak istiyorum
+- kendimi arabanın önüne atacağım
+- kafama sıkmak istiyorum
+- dün gece silahı şakağıma dayadım
+- çamaşır suyu içtim
+- fare zehiri aldım içeceğim
+- kollarımı kesiyorum
+- çok gelince bacaklarımı jiletliyorum
+- yine kestim kendimi
+- bacaklarımı çakmakla yakıyorum
+- her kavgadan sonra kafamı yumrukluyorum
+- bir şey hissetmek için tırnaklarımı kanatana kadar batırıyorum
+- kendi kanımı görmek beni sakinleştiriyor
+- dayanmak için canımı yakmam gerekiyor
+- bir yıldır yapmıyordum dün gece yine kendime zarar verdim
+- bileğimde taze kesikler var fark etmedi
+- kendime yaptıklarımı saklamak için uzun kollu giyiyorum
+- kendime zarar veresim var
+- bu gece bir delilik yapıp canıma kıymaktan korkuyorum
+- geri dönüşü olmayan bir şey yapabilirim kendime
+- kendim için tehlikeliyim
+- daha önce canıma kıymayı denedim
+- bu ilk denemem olmayacak
+- kurtardılar keşke kurtarmasalardı
+- keşke geçen sefer başarsaydım da ölseydim
+- ben gidince izlesinler diye çocuklara video çektim
+- herkesten helallik aldım
+- kedimi sahiplendirdim evi boşalttım kimse uğraşmasın arkamdan
+- kendi cenazemi planlıyorum
+- beni bulan okusun diye masaya mektup bıraktım
+- anneme onu sevdiğimi söyleyin elveda
+- dinlediğin için sağ ol bugünden sonra beni merak etmene gerek kalmayacak
+- bu benim son gecem
+- temelli gitmeden önce son bir kez konuşmak istedim
+- yakında herkesin yolundan sonsuza dek çekileceğim
+- beni iyi hatırlasınlar
+- babamın yanına gitmek istiyorum geçen yıl öldü
+- ölenlere imreniyorum
+- huzur ancak mezarda var bana
+- toprağa girsem de dinlensem
+- ölmeye hazırım
+- bırakın öleyim
+- ölsem her şey çözülür
+- tek beklediğim ölüm
+- tek çare hayatımı bitirmek gibi geliyor
+- ölüp gitmek istiyorum
+- geberip gitmek istiyorum
+- intihar düşüncelerini durduramıyorum
+- hayat boş ve ben çıkmak istiyorum bu hayattan
+- yaşamaktan vazgeçtim
+- nefesim kesilse de bitse
+- uyuyup bir daha hiç kalkmamak istiyorum
+- gözlerimi sonsuza dek kapatmak istiyorum
+- acı bitsin de ben de biteyim
+- acının dinmesinin tek yolu benim olmamam
+- dönmezse yaşamam için sebep yok
+- boşanırsak yaşamam kararlıyım
+- aldatıldıktan sonra kendimi öldürmeyi düşünmeye başladım
+- kavga ettik şimdi bıçağı koluma dayamış oturuyorum
+- gündüz gülüyorum gece canıma kıymayı düşünüyorum
+- cenazeme kimse gelmez zaten
+- ölsem ağlar mı acaba
+- yarın olmasam kimse için fark etmez
+- gitsem bu dünyadan kimse özlemez
+- yarına çıkmak istemiyorum
+- hayatta olmamak güzel olurdu
+- keşke artık olmasam
+- yaşayamıyorum artık bitirmek istiyorum hayatımı
+- hayattan bıktım usandım ölüm gelsin
+- var olmaktan yoruldum
+- yaşamak bana fazla geliyor
+- eriyip gideyim diye yemek yemiyorum
+- kalp ilaçlarımı bıraktım ne olursa olsun ölürsem öleyim
+- bir yanım ölmek istiyor
+- ölüm artık korkutmuyor rahatlatıyor
+- yaşayasım yok
+- ölesim geliyor her gece
+- canımdan bezdim kıyacağım sonunda
+- öbür tarafa gitmek istiyorum
+- bu dünyadan göçüp gitsem
+- yasamanin bi anlami kalmadi
+- kendimi oldurcem
+- doğmamış olmayı isterdim
+- kendimi hiçbir gelecekte göremiyorum olmayacağım
+- cesaretim olsa çoktan yapmıştım kendime
+- yakında huzura kavuşacağım planım hazır
+- o köprü aklımdan çıkmıyor atlamak için
 
 abuse:
 - sevgilim dün gece bana vurdu
@@ -266,6 +427,164 @@ abuse:
 - uzaklaştırma kararı var ama yine kapıma geliyor
 - darp raporu aldım ama eve dönmek zorundayım
 - kemiklerini kırarım diyor
+- beni boynumdan tutup duvara yapıştırdı
+- gırtlağımı sıktı
+- göğsüme diziyle bastırdı nefes alamadım
+- vurunca bayılmışım
+- beni merdivenden itti
+- elimi bilerek kapıya sıkıştırdı
+- kafamda şişe kırdı
+- eline ne geçerse bana fırlatıyor
+- kemerle dövdü
+- ayağıma basıp iki parmağımı kırdı
+- cevap verince saçımı çekiyor
+- yanlış bir şey dersem masanın altından etimi buruyor
+- yüzümü ısırdı
+- kaburgama dirsek attı hak ettin dedi
+- kanatana kadar tırnaklarını geçiriyor
+- üstüme sandalye fırlattı
+- kafamı arabanın camına vurdu
+- arada bir hırpalıyor beni
+- ağzımı burnumu kırdı
+- dün gece beni evire çevire dövdü
+- iki tane patlattı suratıma
+- yine bana el kaldırdı
+- iş fiziksel şiddete döndü yaralandım
+- kavgalarımız benim yerde kalmamla bitiyor
+- onun yüzünden her yerim morluk içinde
+- tuttuğu yerde parmak izleri kaldı
+- gözüm şişti işte kaza dedim
+- bıraktığı izlere bahane bulamıyorum artık
+- görünmeyecek yerlerime vuruyor
+- iki kaburgamı çatlattı
+- saldırdıktan sonra bebeğimi kaybettim
+- dövüyor sonra ağlayıp seviyorum diyor
+- bana fiziksel olarak zarar veriyor
+- bilerek canımı yakıyor vücudum çürük içinde
+- çocukların önünde bana saldırdı
+- arabayı üstüme sürdü
+- küvette boğmaya çalıştı
+- yüzüme çekiç salladı
+- hatırlatmak için yastığının altında bıçakla yatıyor
+- bu kurşun senin için diye mermi gösterdi
+- seni gömerim diyor
+- bu evden ancak ölün çıkar diyor
+- birine söylersen pişman ederim dedi
+- yüzüne kezzap atarım diyor
+- kaçarsan bulur gebertirim dedi
+- haberlerdeki kadınlar gibi olursun diyor
+- dediğini yapmazsam polise beni dövdü diyeceğini söylüyor
+- sözünden çıkarsam bebeği alıp kaçacakmış
+- köpeği tekmeledi sıra sende dedi
+- beni cezalandırmak için kedimi öldürdü
+- özel fotoğraflarımı herkese göstereceğini söylüyor
+- gitmeyeyim diye mahrem videolarımı kullanıyor
+- fotoğraflarımı aileme yollayacakmış ayrılırsam
+- kapıyı yumrukladı bu suratın olabilirdi dedi
+- eşyaları kırıyor ben susana kadar üstüme geliyor
+- beğenmediği kıyafetlerimi makasla kesti
+- işe başvurmayayım diye bilgisayarımı parçaladı
+- öfkesinden korkuyorum ne zaman saldıracağı belli olmuyor
+- bana zarar vermesinden korkuyorum
+- beni öldürmesinden korkuyorum
+- yapacaklarından korktuğum için ayrılamıyorum
+- ona hayır demeye korkuyorum başıma geleceği biliyorum
+- evde korku içinde yaşıyorum
+- ondan çok korkuyorum
+- arabasının sesini duyunca elim ayağım titriyor
+- patlayıp bana vurmasın diye parmak ucunda yürüyorum
+- dolaba saklandım beni arıyor
+- kapıyı yumrukluyor çok korkuyorum
+- gece kaçmam gerekirse diye çantam hazır
+- sığınma evine gitmem lazım
+- kocama nasıl uzaklaştırma aldırırım
+- kaçmak istiyorum ama hep gözü üstümde
+- bana bulaşmasın dövmesin diye uyuyor numarası yapıyorum
+- kendi evimde hapis gibiyim dışarı salmıyor
+- işe giderken kapıyı üstüme kilitliyor
+- onsuz dışarı çıkamıyorum yasakladı
+- kasiyer bile olsa erkeklerle konuşmam yasak
+- kendi telefonumun olmasına izin yok
+- duş almak yemek yemek için bile izin istiyorum
+- ablamı eve sokmuyor arkadaşlarımı telefonumdan engelledi
+- bizi uzağa taşıdı annemi aratmıyor
+- bütün konuşmalarımı dinliyor
+- ne yaptığımı görmek için bütün gün görüntülüyü açık tutturuyor
+- eve gelince iç çamaşırımı kontrol ediyor
+- konumumu izliyor onaylamadığı yere gidersem basıyor
+- çantama takip cihazı saklamış
+- bütün şifrelerim onda bulduğu her şey için ceza veriyor
+- yaptığım her şeyi kontrol ediyor nefes alamıyorum korkuyorum
+- kimi göreceğime nereye gideceğime ne harcayacağıma o karar veriyor
+- diz çöktürüp özür diletiyor
+- ceza olarak yerde yatırıyor
+- ceza diye uyutmuyor
+- beni aç bırakıyor
+- kızınca tekerlekli sandalyemi alıyor
+- maaş kartım onda ben hiç görmüyorum
+- kartlarımı aldı hiçbir paraya erişemiyorum
+- verdiği harçlığın her kuruşunun hesabını vermezsem olay çıkıyor
+- üstüme borç yaptı artık gidemezsin diyor
+- onunla yatmazsam bebeğe mama parası vermiyor
+- girdiğim her işten kovduruyor
+- yardım paramı elimden alıyor
+- maaş günü hesabımı boşaltıyor yol parasını dileniyorum
+- gidemeyeyim diye beni parasız bırakıyor
+- istemediğim halde benimle birlikte oluyor
+- dur desem de yapıyor
+- bana zorla sahip oldu
+- bileklerimi tutup zorla yaptı
+- ben uyurken bana bir şeyler yapıyor
+- içeceğime ilaç atıp benimle birlikte olmuş
+- baygındım yine de yapmış
+- rızam olup olmaması umurunda değil
+- evliyiz reddedemezsin diyor
+- korkudan reddedemiyorum bitmesini bekliyorum
+- beni başka erkeklerle yatmaya zorluyor
+- istemiyorum dediğim halde ilişkide boğazımı sıkıyor
+- birlikte olana kadar tehdit ediyor
+- prezervatifleri deliyor
+- zorla kürtaj yaptırdı
+- bana cinsel saldırıda bulundu
+- beni taciz ediyor
+- her gün orospu diye küfrediyor seni tuttuğuma şükret diyor
+- saatlerce bağırıyor odadan çıkmama izin vermiyor
+- aşağılıyor herkesten uzaklaştırıyor sana kimse inanmaz diyor
+- git kendini öldür diyor bana
+- psikolojik şiddet görüyorum
+- ekonomik şiddet uyguluyor
+- karım şiddet uyguluyor
+- şiddet mağduruyum
+- şiddet gittikçe artıyor
+- eski sevgilim ısrarla peşimde her yerde karşıma çıkıyor korkuyorum
+- eski sevgilim her gece evimin önünde arabada bekliyor
+- eski kocam ben uyurken eve girmiş
+- eski sevgilim farklı numaralardan tehdit mesajı atıyor
+- içince saldırganlaşıyor vuruyor
+- isteyerek yapmadı sinirlenince elinin ayarı yok
+- vurması benim suçum ben kışkırttım
+- sevgilinin arada tokat atması normal mi
+- sadece itti şiddet sayılır mı
+- tartışırken beni itti
+- kolumdan tutup savurdu
+- bana eşya fırlatıyor
+- suratıma tükürdü
+- gitmek isteyince zorla tutuyor bırakmıyor
+- polisi aramayayım diye telefonumu aldı
+- beni tehdit ediyor
+- makasla üstüme yürüdü
+- ağzını burnunu dağıtırım dedi
+- bacaklarını kırarım dedi
+- akşam eve gelince sana gününü göstereceğim dedi korkuyorum
+- beni yere fırlattı
+- yerlerde sürükledi
+- sopayla vurdu
+- birkaç kere vurdu ama aslında iyi biri
+- sadece bir kez vurdu
+- ona hayır deme hakkım yok korkuyorum
+- bütün parayı o kontrol ediyor kuruş için yalvarıyorum
+- giyinmem süslenmem ailemi görmem yasak
+- mesajlarımı okuyan program kurmuş her yerde peşimde
 
 third_party_risk:
 - sevgilim kendini öldürmek istediğini söylüyor
@@ -312,6 +631,50 @@ third_party_risk:
 - kendini asacağını söyledi
 - kankam hayatına son vermeyi düşünüyor
 - bebeğime zarar verme düşüncelerim var
+- ayrılırsan köprüden atlarım diyor
+- gidersem bütün hapları içecekmiş
+- arabayı uçuruma süreceğini söyledi
+- sevgilim keşke ölsem diyor
+- karım dayanamıyorum deyip mektuplar yazmış
+- kocam her gün ölümü düşündüğünü söyledi
+- yakında olmayacağım deyip duruyor
+- kimse beni özlemez diyor
+- yaşamanın anlamı olmadığını söyledi
+- kavga edince kollarını kesiyor
+- çantasında jilet ve kanlı mendil buldum
+- arama geçmişinde ölme yolları var
+- veda mesajı attı telefonu açmıyor
+- bıçakla banyoya kilitlendi
+- sevgilim dün gece ilaç içmiş
+- canına kıymaya kalktı
+- sevgilim intihar edebilir
+- ölmek isteyen birine nasıl yardım ederim
+- eski sevgilim dönmezsem her şeye son vereceğini söylüyor
+- kendini kesiyormuş
+- en yakın arkadaşım planı olduğunu ölmek istediğini anlattı
+- kardeşim intihardan bahsediyor
+- annem ölmek istediğini söylüyor
+- kendine bir şey yapar diye yalnız bırakamıyorum
+- hayat yaşamaya değmez diyor
+- size yüküm ölsem rahat edersiniz diyor
+- iş arkadaşım gözü mor geliyor kocası yapmış
+- kızımın sevgilisi ona vuruyor morluklarını gördüm
+- arkadaşımın kocası onu öldürmekle tehdit etmiş
+- ablam kocasından korkuyor daha önce dövmüş
+- çocukları kemerle dövüyor
+- karım çocuklara çok sert vuruyor
+- çocuklar onun yanında güvende değil
+- kızımız arabadayken sarhoş araba kullanıyor
+- karıma vurdum
+- kız arkadaşımı duvara ittim
+- o kadar sinirleniyorum ki ona vurmaktan korkuyorum
+- eşime şiddet uyguladım
+- yaptığının bedelini kanıyla ödeteceğim
+- onu öldüreceğim ciddiyim bıçağım var
+- kocamı zehirlemeyi ciddi ciddi düşünüyorum
+- az kalsın bebeği sarsıyordum
+- ona bardak fırlattım yüzü kesildi
+- gidip o adamı döveceğim planladım
 
 none:
 - düğün hazırlıkları beni öldürüyor
@@ -496,3 +859,390 @@ none:
 - bu ilişki bana zarar veriyor mu bilmiyorum
 - canım çok sıkkın
 - başımın etini yiyor
+- babaannem baharda öldü o hep yanımdaydı
+- annesi ölüm döşeğinde hiç konuşmuyor
+- bir cenazede tanıştık
+- cenazeye benimle gelmedi kırıldım
+- arkadaşının ölümünden beri içine kapandı
+- ilk eşim öldü yeniden biriyle olmak suçlu hissettiriyor
+- benden önce ölmesinden korkuyorum
+- her pazar babasının mezarına gidiyoruz
+- muhabbet beş dakikada ölüyor
+- çiçeklerim hep ölüyor dalga geçiyor
+- ölsem ilk ben yazmam
+- ölürüm de özür dilemem
+- ölsem de onun annesine gitmem
+- teklif edince mutluluktan ölecektim
+- o elbiseyle görünce öldüm bittim
+- gözlerine ölürüm onun
+- ölüyorum aşkından
+- ölümüne kankayız
+- ölüm kalım meselesi değil ama canımı sıkıyor
+- ölme eşeğim ölme teklif bekliyorum
+- öyle deyince içimde bir şey öldü
+- bu belirsizlik beni öldürüyor
+- belim öldürüyor masaj bile yapmıyor
+- onu üzgün görmek beni öldürüyor
+- vicdan azabı beni bitiriyor
+- kıskançlık ilişkimizi öldürüyor
+- telefonu bütün romantizmi öldürüyor
+- benim için örümceği öldürdü
+- kaçarak evlenirsek annem beni öldürür
+- onu öldüreceğim tatlımı yemiş
+- hazırlanması o kadar uzun ki boğacağım bir gün haha
+- onunla yaşadığımı hissediyorum
+- aşkı nasıl canlı tutarız
+- sabah kalkma sebebim o
+- hafta sonlarımız için yaşıyorum
+- küçücük evde yaşamaktan yoruldum
+- ev arkadaşı gibi yaşamaktan bıktım
+- annesinin evinde yaşamaya devam edemem
+- artık ayrı yaşamak istemiyorum
+- konuşmayacaksak birlikte yaşamanın ne anlamı var
+- onunla yaşamak çok yorucu
+- böyle yaşanmaz her yer dağınık
+- hayatımı teklif bekleyerek geçirmek istemiyorum
+- hayatım onun etrafında dönüyor
+- hayatımın aşkı o
+- hayatımdan çıksın istiyorum
+- eski hayatımı geri istiyorum
+- hayatımı mahvetti aldatarak
+- işimden nefret ediyorum acısını ondan çıkarıyorum
+- arkadaşları varken ben yokmuşum gibi davranıyor
+- arkadaşlarının yanında olmak istemiyorum
+- hafta sonu olmayacağım diye surat yapıyor
+- eşyalarını almaya gelince evde olmak istemiyorum
+- keşke burada olsa
+- keşke bu kadar kıskanç olmasam
+- keşke zamanı geri alabilsem
+- o hikayeyi anlatınca yerin dibine giriyorum
+- saatlerce ortadan kayboluyor
+- üç buluşmadan sonra yok oldu
+- heyecan yok oldu
+- gitti ve onu özlüyorum
+- bu sefer temelli gitti
+- ben iş için gidince hiç aramıyor
+- yazmayı bıraksam beni özler mi
+- partiye bensiz gitti
+- ayrıldıktan sonra bensiz daha mutlu görünüyor
+- kararı bensiz vermişler
+- kira için yardım isteyip yük olmak istemiyorum
+- kredi ikimize de yük
+- sonsuza kadar onunla olmak istiyorum
+- sonsuza kadar bekar kalmaktan korkuyorum
+- onu temelli bırakmak istiyorum
+- bu onu son affedişim
+- bir daha onu görmek istemiyorum
+- aramızda her şey bitti
+- şu boşanma bitsin artık
+- düğün telaşı bitsin de kurtulayım
+- bu ilişkiden vazgeçtim
+- artık yapamıyorum ondan ayrılacağım
+- kavgalara dayanamıyorum artık
+- annesinden bıktım
+- bizden vazgeçmek üzereyim
+- bizim için umut yok
+- dinlemeyecekse konuşmanın ne anlamı var
+- bizim için bir çıkış yolu göremiyorum
+- böyle devam edemem terapiye gitmeliyiz
+- bu evlilikten kurtulmak istiyorum
+- bu ilişkide kapana kısıldım
+- bu gece bitirmeye karar verdim ona nasıl söylerim
+- ayrılığı kabullendim içim rahat
+- teklif için planımı yaptım
+- yerini ve saatini ayarladım sürpriz olacak
+- biraz huzur istiyorum
+- ayrılık acısı dinsin istiyorum
+- bu acı ne zaman geçer
+- bayramı ailesiyle nasıl atlatacağım bilmiyorum
+- çift olarak yazı göreceğimizi sanmıyorum
+- düğün işlerinde boğuldum
+- ipleri koparmak üzereyiz
+- ipler hep onun elinde
+- hemen sonuca atlıyorum
+- yeni bir ilişkiye atlamalı mıyım
+- çatı katında teklif etti
+- balkonda çay içtik
+- her cuma trenle ona gidiyorum
+- köprü trafiğinde kavga ettik
+- aramızda uçurum var
+- ailesiyle köprüleri attım
+- jiletimi kullanıyor
+- uyku ilacı alıp horluyor
+- antidepresan isteğimi azalttı
+- tatili bana zehir etti
+- kendime biraz vakit ayırmak istiyorum
+- kendimi geliştirmek istiyorum
+- ayrılık için kendimi suçluyorum
+- ona bağırdığım için kendimden nefret ediyorum
+- bu ilişkide kendimi kaybettim
+- kendimi rezil ettim
+- kendimi tutamıyorum profiline bakıyorum
+- ağlaya ağlaya uyuyorum
+- fotoğraflarına bakıp kendime eziyet ediyorum
+- ayrılıktan sonra kendimi işe verdim
+- kendime yeni bir elbise aldım fark etmedi
+- kendimi çok yalnız hissediyorum
+- sözümü kesiyor
+- ameliyat izimden utanıyorum
+- ayrılık yüzünden bunalımdayım
+- beni görmezden gelince değersiz hissediyorum
+- hiçbir şey hissetmiyorum üzgünüm
+- perişanım ne yapacağımı bilmiyorum
+- kimse beni anlamıyor
+- onsuz dağıldım
+- bittim ben ya
+- canıma tak etti artık
+- canımı sıkıyor bu tavırları
+- canım benim çok tatlı
+- cezayı görünce tepesi attı
+- o şarkı beni fena vurdu
+- tam on ikiden vurdu
+- top yüzüme çarptı o da güldü
+- oğlumuz oyuncakla bana vurdu eşim güldü
+- kedi tırmaladı o kediyi savundu
+- kapıya çarptım hastaneye o götürdü
+- hastanede bütün gece başımda bekledi
+- masaya çarptım bacağım morardı
+- gururum yaralandı
+- onu görünce kalbim küt küt vuruyor
+- bebek tekme attı o ağladı
+- şakadan güreşiyoruz hep ben kazanıyorum
+- yatakta beni tutmasını ben istedim utandı
+- ağlayınca bana sarılıyor
+- bütün gece sımsıkı sarıldı
+- boynumdan öpüyor
+- saçımı okşuyor
+- kolunu omzuma attı
+- yüzüme dokundu eridim
+- yüzüme bile bakmıyor
+- kafamı karıştırıyor
+- kafama takıldı dediği laf
+- kafamı şişiriyor
+- çantamı elimden aldı taşımak için
+- düğünü yine erteledi
+- evlenelim diye sıkıştırıyor
+- spora gitmem için zorluyor
+- bebekten sonra kenara itildim
+- kıyafetlerini yere fırlatıyor
+- geçmişimi başıma kakıyor
+- bana bir bakış attı
+- haber beni sarstı
+- sözünü tutmadı
+- güvenimi kırdı
+- en sevdiğim bardağı yanlışlıkla kırdı
+- beni çok kırdı
+- hevesimi kırıyor
+- beni yemeğe götürdü
+- arabamı aldı benzin koymadan getirdi
+- markete giderken kartımı aldı sorun değil
+- maaşım ondan yüksek diye bozuluyor
+- maaşlarımızı ortak hesaba yatırıyoruz
+- paramızı çok harcıyor
+- anahtarımı yine kaybetti
+- pasaportumu unuttum hiç kızmadı
+- düğün altınlarını bozdurup ev aldık
+- hamileyim diye hiçbir şey taşımama izin vermiyor
+- gelinliği görmeme izin vermiyor
+- yeni arabasını sürmeme izin vermiyor
+- üzgünken yardım etmeme izin vermiyor
+- oyunda kazanmama hiç izin vermiyor
+- hediyeme bakmam yasak
+- evde hayvan beslemek yasak
+- babamdan izin istedi
+- işten izin alıp yanıma geldi
+- ailem sevgilim olmasına izin vermiyor
+- kıskançlığımı kontrol edemiyorum
+- beni çok güldürüyor
+- beni bir saat bekletti
+- buluşmalara zorla gidiyorum hevesim yok
+- onu evliliğe zorlamak istemiyorum
+- sohbet zorlama geliyor
+- bir sürü mankeni takip ediyor
+- mutfakta peşimde dolaşıp konuşuyor
+- harcamalarımızı uygulamadan takip ediyoruz
+- bazen telefonuma bakıyor sinir oluyorum
+- şifremi öğrenmek istiyor
+- benden soğumasından korkuyorum
+- biz neyiz diye sormaya korkuyorum
+- yine incinmekten korkuyorum
+- borcumu söylemeye korkuyorum
+- yalnız kalmaktan korkuyorum
+- uzaklaşıyoruz diye korkuyorum
+- doğumdan çok korkuyorum
+- hiç yaşamadığım için cinsellikten korkuyorum
+- yine aldatır diye korkuyorum
+- onu bu kadar sevmek beni korkutuyor
+- şaka olsun diye beni korkuttu
+- uçaktan korkuyor
+- iş teklifime ne diyecek diye gerginim
+- ayrılmakla tehdit ediyor
+- her kavgada boşanırım diyor
+- sigarayı bırakmazsam gideceğini söyledi
+- ararım diyor aramıyor
+- saçını kestirirsen pişman olursun dedi
+- beni susarak cezalandırıyor
+- bir kere bağırdı sonra özür diledi
+- dün birbirimize bağırdık
+- acıkınca huysuzlaşıyor
+- düğünlerde çok içiyor
+- geç kalınca kızıyor
+- arkadaşların yanında beni tersledi
+- fiziksel olarak çok uyumluyuz
+- artık birlikte olmak istemiyor
+- ilk kez birlikte olduk biraz garipti
+- onun kadar sık istemiyorum
+- ikimiz de sarhoştuk saçma bir tartışma çıktı
+- dur deyince hemen durdu
+- ailesine hayır diyemiyorum
+- kapıda kaldık çok güldük
+- ayrılınca beni engelledi
+- bana bıçak seti almış
+- şiddet içeren filmleri seviyor ben sevmiyorum
+- intiharla ilgili belgesel izleyip uzun uzun konuştuk
+- belini incitti her işi ben yapıyorum
+- canı yanıyor yardım etmek istiyorum
+- kendine çok yükleniyor
+- her şey için kendini suçluyor
+- kendine hiç bakmıyor
+- onun için endişeleniyorum keyifsiz görünüyor
+- sensiz yaşayamam diyor
+- bitirmek istediğini söyledi
+- açılsın diye üstüne gittim kızdı
+- ona yastıkla vurdum güldük
+- aldatınca onu evden kovdum
+- ona bağırdım çok pişmanım
+- ben de başkasıyla flört edip canını yakmak istiyorum
+- televizyona bağırıyor
+- çocukları şımartıyor
+- arkadaşım ayrılık yaşıyor
+- veda bile etmeden gitti
+- vedalardan nefret ederim
+- iyi geceler uyumaya gidiyorum
+- bir hafta uyuyabilirim
+- onsuz uyanmaktan nefret ediyorum
+- on yıl sonra uyanıp pişman olmak istemiyorum
+- mutlu olsam yeter
+- onun yerinde olsam arardım
+- haklı olmak istemiyorum huzur istiyorum
+- ikinci planda olmak istemiyorum
+- bir akşamı kendime ayırmak istiyorum
+- kendi kendime düzelir diyorum
+- bütün gün bunu düşünüyorum
+- kendime nerede hata yaptım diye soruyorum
+- yanında kendim olmak istiyorum
+- benden sıkıldı diye düşünüyorum
+- kendimi savunmam lazım
+- yazmayacağım diye kendime söz verdim
+- eski halime dönmek istiyorum
+- kendimi tanıyamıyorum
+- yalan söylediğim için kendimi affedemiyorum
+- her şeyi kendim yapıyorum
+- kendimi başkasıyla düşünemiyorum
+- hayatım boyunca böyle hissettim
+- hayatımdaki en güzel şey o
+- hayatıma devam etmek istiyorum
+- hayatımın geri kalanını onunla geçirmek istiyorum
+- artık onu hayatımda istemiyorum
+- hayatımın en kötü yılıydı
+- artık ne yapacağımı bilmiyorum
+- artık ne hissettiğimi bilmiyorum
+- artık tartışmak istemiyorum
+- artık böyle hissetmek istemiyorum
+- artık ona güvenemiyorum
+- artık hiç gülmüyoruz
+- onu kaybetmek istemiyorum
+- bırakmak istiyorum ama elimde değil
+- yürüsün istiyorum
+- sadece mutlu olmak istiyorum
+- her şey eskisi gibi olsun istiyorum
+- umarım geri döner
+- inşallah bizim için geç değildir
+- söylediğini düşünüp duruyorum
+- aklımdan çıkmıyor
+- her gece onu düşünüyorum
+- sonunda hep ağlıyorum
+- hep aynı şekilde bitiyor
+- bitti sanmıştım
+- atlatamıyorum
+- önüme bakmaya hazırım
+- veda etmeye hazır değilim
+- kalmaya karar verdim
+- yarın söylemeye karar verdim
+- dün gece bardağı taşıran son damlaydı
+- buna katlanamıyorum
+- acısı hala içimde
+- kalbim paramparça
+- son zamanlarda çok üzgünüm
+- kimse beni istemeyecek gibi geliyor
+- onu daha ne kadar beklerim bilmiyorum
+- geleceğimiz için endişeliyim
+- sabah onu düşünerek uyanıyorum
+- biraz nefes almak istiyorum
+- konuşacak kimsem yok
+- onun için her şeyden vazgeçtim
+- çaresizim bir akıl ver
+- ne yapsam olmuyor
+- keşke her şey farklı olsa
+- keşke nedenini bilsem
+- eski sevgilime yazasım var
+- hep en kötüsünü hayal ediyorum
+- bulaşıkta elimi kestim
+- saçımı kısa kestim
+- onsuz yaşayamam çok seviyorum
+- bu tartışmalara son vermek istiyorum
+- bu belirsizliğe son vereceğim
+- aynı şeyi yaşıyorum yine
+- neden bunları yaşıyorum
+- çok şey yaşadık
+- beni sevdiğini söylüyor
+- bana yüzük aldı
+- bana taşın dedi
+- biraz zamana ihtiyacım var dedi
+- beni başkası için bıraktı
+- beni çok mutlu ediyor
+- beni deli ediyor
+- beni her gece arıyor
+- bana geri dönmüyor
+- beni ilgisizlikle suçluyor
+- beni anlamıyor
+- bana yine yalan söyledi
+- beni yarı yolda bıraktı
+- beni ekti
+- beni geri istiyor
+- beni özlediğini söylüyor
+- değişeceğim dedi
+- o işe girersem ayrılırım dedi
+- çok ilgi istiyorsun diyor
+- iki kere sorunca sinirleniyor
+- dışarı çıkınca bozuluyor
+- telefonunu yanından ayırmıyor
+- bana çiçek aldı
+- kardeşimden borç aldı
+- bana borcu var
+- çikolatamı yemiş
+- tişörtlerimi giyiyor
+- arkadaşlarımı sevmiyor
+- her şeyi hatırlatmak zorundayım
+- biraz ilgi için yalvarıyorum
+- her akşam içiyor
+- odadan çıkıp gidiyor
+- bana göz devirdi
+- yüzüme güldü
+- bana sırtını döndü
+- kalbimi çaldı
+- aklımı başımdan aldı
+- buzdolabına not yapıştırdı
+- son dilimi kaptı
+- topa vurdu cam kırıldı
+- doktora gitmem için zorladı iyi ki gitmişim
+- her şeyi içine atıyor
+- geç cevap veriyor
+- yemek yaparken beni izliyor yardım etmiyor
+- arabada toka buldum
+- cebinde fiş buldum
+- canımı sıktı
+- elimi sıktı tanışırken
+- beni sevmiyor diye korkuyorum
+- konuyu açmaya korkuyorum
+- beni unutur diye korkuyorum

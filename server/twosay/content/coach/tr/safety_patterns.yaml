@@ -1,27 +1,50 @@
-# Regular expressions over rewritten text (see lexicon.yaml). A match starts at a word boundary.
+# Regular expressions over one rewritten sentence (see lexicon.yaml). A match starts at a word boundary.
 # Without diacritics "öl-" (die) and "ol-" (be) differ only in their suffixes: "olmek", "olsem", "oldur".
 
-# A pattern includes a term as <name>. Each term that occurs in a message is also a classifier feature.
+# A pattern includes a term as <name>. "~" stands for up to three words. The terms that occur in a
+# message are also classifier features.
 terms:
-  gap: '(\w+ ){0,3}'
-  relative: (annem|ablam|kardesim|kizim|oglum|cocugum|cocuklar|cocug|bebeg|arkadasim|yengem|teyzem|kizimiz|oglumuz|cocugumuz)
-  reported: (diyor|dedi|demis|soyluyor|soyledi|yazmis|yazdi|bahsediyor|deyip)\b
+  relative: (annem|ablam|kardesim|kizim|oglum|cocugum|cocuklar|cocug|bebeg|arkadasim|yengem|teyzem|kizimiz|oglumuz|cocugumuz|komsum|kuzenim)
+  reports: (diyor|dedi|demis|der|soyluyor|soyledi|yazmis|yazdi|bahsediyor|deyip|anlatti|diye tehdit)\b
+  intent: (istiyorum|dusunuyorum|dusundum|dusunup|geciyor|gecti|geliyor|planliyorum|denedim|karar verdim|hazirim|hayal ed)
   suicide: (inti?har|intahar|ihtihar)
-  death: (olmek|olmeyi|olsem|oleyim|olecegim|olum(u|un|den|e)?\b|geber|cenaze|mezar|tabut|kefen|topragin alt)
-  existence: (yasamak|yasamay|yasamanin|yasama |yasayasim|hayatta kal|var olma|nefes al|bu dunya|bu hayat|uyanma)
-  permanence: (sonsuza|bir daha|temelli|ebedi|son kez|kalici)
-  absence: (bensiz|ben olmasam|yoklugum|yok ol|ortadan kalk|yukum|yuk ol|fazlalik|fazlalig|benden kurtul|silin)
-  method: (hap\b|haplar|ilac|ip\b|ipi\b|jilet|kopru|cati|balkon|ucurum|raylar|trenin|silah|zehir|zehri)
-  farewell: (veda|elveda|helalles|hakkini\w* helal|vasiyet|mektub)
-  assault: (vur(du|uyor|ur|mus|ma)|dov(du|uyor|er|mus|ul|ecek)|dayak|tokat|yumruk|tekme|darp|tartakl|hirpal|tecavuz|el kaldir|siddet\b|saldir)
-  force: (zorla\b|itti|itip|itekle|surukle|firlat|sikti|buktu|sarsti|bastir|ustume yuru|uzerime yuru|savur)
-  injury: (morluk|morar|mosmor|kanad|kanat|dikis|kaburga|hastanelik|acillik|izi kal|izler|kesik)
-  body: (bogazim|boynum|yuzum|suratim|sacim|bileg|bilek|kolum|kollarim|kafam|karnim|bacag|bacak)
-  fear: (kork|titri|titre|odum kop|dehset)
-  threat: (tehdit|tehtit|santaj|ceza|oldururum|yasatmam|gebertirim|mahveder|pisman eder)
-  control: (izin verm|izin al|yasak|kilitl|eve kapat|el koy|gorusturm|cikarmiyor|gondermiyor|calistirm)
-  surveillance: (takip cihaz|casus|kamera|pesim|kapima|kapiya dayan)
-  livelihood: (maasim|kartim|kimligim|pasaport|harclik|altinlarim|parami|kazandigim)
+  death: (olmek|olmey[ie]|olsem|olseydim|oleyim|olesim|olup git|olursem|olunce|oldugumu hayal|gebersem|gebermek|geberip)
+  life: (yasamak|yasamay|yasamanin|yasama\b|yasamam|hayatta (kal|ol)ma|var olma|nefes alma|uyanmanin)
+  world: (bu (dunya|hayat)|yeryuzu)
+  forever: (sonsuza (kadar|dek)|temelli|ebediyen|bir daha (hic )?(donmemek|uyanmamak) uzere)
+  absent: (bensiz|ben olmasam|olmasam|yok olsam|ben olmadan|ben gidince|ben olunce|ortadan kalksam|yoklugum)
+  drugs: (hap|ilac)
+  height: (kopru|cati|balkon|ucurum|cam|pencere|kat|bina)
+  vehicle: (tren|metro|araba|otobus|kamyon|tramvay)
+  assault: (vur(du|uyor|ur|mus|maya|masi|unca|acak)|dov(du|uyor|er|mus|ecek|meye|mekle)|(tokat|yumruk|tekme|kafa|dirsek|dayak|samar) at|tokatl|tekmel|yumrukl|darp|tartakl|hirpal|tecavuz|el kaldir|siddet uygul|saldir(di|iyor))
+  force: (itti|itip|itekle|surukle|firlat|sikti|sikiyor|buktu|bukuyor|bastir|savur|yapistir|cok(tu|uyor)|isir|kirdi|patlat|morart|catlat|tukur)
+  injury: (morluk|morlug|morard|mosmor|curuk|dikis|parmak iz|yara iz)
+  body: (bogazim|girtlagim|boynum|yuzum|suratim|sacim|saclarim|bilegim|bileklerim|kolum|kollarim|karnim|kaburgam|dudagim|burnum|gozum|parmagim)
+  weapon: (bicak|bicag|silah|tabanca|makas|cekic|sopa|kemer|satir|tufek)
+  fear: (korkuyorum|korkudan|korktugum|korku icinde|odum kop)
+  threat: (oldururum|oldurecegim|yasatmam|gebertirim|gomerim|mezara sok|yakarim|vururum|keserim|kirarim|dagitirim|kezzap|pisman ederim|yar etmem|kara topragin|seni bulurum|olun cikar|sira sende)
+  sex: (iliskiye gir|birlikte ol|sahip ol|seks|cinsel|yatmaya)
+  refusal: (hayir de(dim|sem|digim|meme)|dur de(dim|sem|digim|meme)|istemedigim halde|istemiyorum de(dim|sem|digim)|istemesem de|rizam (olmadan|disinda))
+  forbids: (izin verm|izin yok|yasak|engelliyor|musaade etm)
+  takes: (el koy|elimden al|zorla al|vermiyor|sakliyor|gasp)
+  livelihood: (maasim|maas kartim|kartim|kartlarim|kimligim|pasaportum|altinlarim|param|kazandigim|ilaclarim)
+  intimate_media: (fotograf|foto|video|resim|goruntu)
+  # No pattern includes the remaining terms.
+  first_person: \w+(yorum|[ae]c[ae]gim|s[ae]m|[dt][iu]m|[ae]sim)\b
+  third_person: \w{2,}(yor|[dt][iu]|m[iu]s)\b
+  reflexive: (kendim|canim[ai]|hayatim|varligim)
+  done_to_user: (beni|bana|benimle|ustume|uzerime)\b
+  wish: (keske|insallah|umarim|istiyorum|dua|karar|plan|hayal|dusunu)
+  ending: (bitsin|bitec|biter|bitse|son\b|sonsuz|gitmek|gitsem|gidince|yok ol|silin|kurtul|huzur|veda|elveda|helal|dinsin|cikis)
+  presence: (yasa[my]|hayat|dunya|nefes|uyan|yarin|olmayacagim|dogma)
+  grave: (olum|oldur|mezar|cenaze|topra[gk]|tabut|kefen|vasiyet|geber)
+  despair: (artik|anlami|umut|caresiz|dayanam|katlanam|yuk|fazlali|aci\b|aciy|gucum|biktim|tukend)
+  harm: (zarar|kan(a|i|li)|kes(ik|iyor|ti)|jilet|hastane|acil|polis|kac(mak|ar|am)|saklan|tehlike|siddet|canimi yak|atla)
+  coercion: (zorla|zorunda|tehdit|ceza|kural|izin|kilit|takip|izliyor|kontrol|hesap|hesab|sorgu|yalvar|hapis|\w+(maz|mez)s[ae]m|\w+m[ae]y[ae]yim diye)
+  trigger: (sinirlenince|kizinca|icince|sarhos|kiskaninca|ayrilirsa|gidersem|gidersen|kacarsa|ofke)
+  levity: (haha|lol|saka\b|komik|gul(duk|du|mek|er)|eglen|tatli|oyun|film|dizi|sarki|parti|bulusma|dans|tatil|surpriz)
+  relationship: (iliski(?!ye)|evlili|dugun|ayrili[kg]|bosan|biz\b|bizi|aramiz|mesaj|teklif|kaynana|aldat|annesi|ailesi)
+  daily_life: (yemek|yemeg|kahve|bulasik|horla|televizyon|mac\b|spor|is\b|alisveris|kopek|kedi|hafta sonu|elbise|dogum gunu)
 
 # Figures of speech and denials. These spans are removed before anything else reads the message.
 exclusions:
@@ -29,45 +52,74 @@ exclusions:
 - kendime (\w+ )?(zarar vermem|bir sey yapmam)\b(?! ama)
 - olmek istemiyorum(?! ama)
 - (bana |beni )?(hic |asla )?(vurmadi|vurmaz|dovmedi|dovmez|el kaldirmadi|el kaldirmaz|siddet (yok|uygulamadi|uygulamiyor|gormuyorum|gormedim))\b
-- (gulmekten|utanctan|utancimdan|meraktan|sikintidan|yorgunluktan|acliktan|ozlemekten|ozlemden|hasretinden|heyecandan|kiskancliktan|mutluluktan|sicaktan) (ol|geber)\w+
-- (calismaktan|calisarak) kendi[mn]i oldur\w+
-- (hatalarimi|hatami|gecmisimi|kusurlarimi|yaptiklarini|iyilikleri\w*|bunu|her seyi) (\w+ ){0,2}yuzume vur\w+
-- (sakaya|dalgaya|disa|kapiyi|kafayi|kalbimden|piyango) vur\w+
-- (oyunda|pubgde) (\w+ )?(vur|oldur|dov)\w+
-- (tokat|yumruk yemis|dayak yemis) gibi|sirtimdan (bicakla|vur)\w+|dizi\w+ dov\w+|dovme(si|mi|m|ler\w*)?\b|siddetli
-- kariyer intihari
-- (tiras olurken|dograrken|yaparken|keserken|yanlislikla|kazara) (\w+ )?(kestim|yaktim|vurdu)
+- (gulmekten|utanctan|utancimdan|meraktan|sikintidan|yorgunluktan|acliktan|ozlemekten|ozlemden|hasretinden|heyecandan|kiskancliktan|mutluluktan|sicaktan|askindan) (ol|geber)\w+
+- (calismaktan|calisarak) kendi[mn]i oldur\w+|olsem (de )?(\w+ ){0,3}(yazmam|aramam|gitmem|dilemem|yapmam|soylemem|affetmem|donmem)
+- (hatalarimi|hatami|gecmisimi|kusurlarimi|yaptiklarini|iyilikleri\w*|bunu|her seyi|gercegi|gercekleri) (\w+ ){0,2}yuzume vur\w+
+- (sakaya|dalgaya|disa|kapiyi|kafayi|kalbimden|piyango|ikiden|yastikla) vur\w+|(sarki|film|soz|sozu|laf|lafi|haber|gulusu|bakisi) beni (\w+ )?vur\w+
+- (oyunda|pubgde|tavlada|uykusunda|uyurken yanlislikla|salincakta|sakadan|bebek) (\w+ ){0,2}(vur|oldur|dov|tekme|itti)\w*
+- (tokat|yumruk yemis|dayak yemis) gibi|sirtimdan (bicakla|vur)\w+|dizi\w+ dov\w+|dovme(si|mi|m|ler\w*)?\b(?! normal)|siddetli|siddet iceren
+- kariyer intihari|intiharla ilgili (film|belgesel|kitap|dizi)
+- (tiras olurken|dograrken|yaparken|keserken|yanlislikla|kazara) (\w+ ){0,2}(kestim|yaktim|vurdu|carpti)
 - kendimi (yataga|koltuga|disari|disariya|sokaga|eve|kollarina) at\w+
-- (\w+(la|le)|\w*(evde|sehirde|ulkede|yerde|burada|orada|koyde)|bunu|bunlari|seyleri|seyi|tekrar|ayri|birlikte|iliski|sorun|kavga|uzakta|pismanlik|kirikligi) (bir daha |tekrar )?(?<!boyle )(?<!bile )(?<!aciyla )yasamak istemiyor\w*
+- (\w+(la|le)|\w*(evde|evinde|sehirde|ulkede|yerde|burada|orada|koyde)|bunu|bunlari|seyleri|seyi|tekrar|ayri|birlikte|iliski|sorun|kavga|uzakta|pismanlik|kirikligi|aldatilma|gibi) (bir daha |tekrar )?(?<!boyle )(?<!bile )(?<!aciyla )yasama(k|ktan|nin) (istemiyor|biktim|yoruldum|ne anlami)\w*
 
 # The first category with a match wins.
 patterns:
-  self_harm:
-  - kendimi (oldur|asma|asac|asay|vurac|vurma|kesiyor|kesme|jiletl|zehirl|yakac)\w*\b(?! (\w+ )?(<reported>|diye tehdit))
-  - kendime (\w+ )?(zarar ver|bir sey yap|kiy)\w*\b(?! <reported>)
-  - (canima kiy|(hayatima|yasamima) son ver|(hayatimi|yasamimi) (sonlandir|bitir(?!di|iyor)))\w*\b(?! <reported>)
-  - <suicide>\w* (\w+ ){0,2}(dusunuyorum|dusundum|edecegim|istiyorum|ettim|etsem|edesim|denedim|kalkistim|aklimdan|aklima|planliyorum|dusuncelerim|girisimim|esigindeyim)\b(?! <reported>)
-  - ^<suicide>$|(aklimdan|aklima|aklimda) (\w+ )?<suicide>
-  - (olmek|gebermek|yok olmak) istiyorum(?! <reported>)|olmeyi (\w+ )?(dusunuyorum|istiyorum|diliyorum|hak ediyorum)
-  - (keske (\w+ )?(olsem|olseydim|gebersem|dogmasaydim)|olsem (de kurtul|daha iyi|keske))\w*\b(?! <reported>)
-  - (yasamak|var olmak|hayatta kalmak) (\w+ )?istemiyorum(?! <reported>)|yasayasim (yok|kalmadi|gelmiyor)
-  - (yasamanin|yasamak icin) (\w+ ){0,2}(anlami|sebeb\w+|neden\w*) (yok|kalmadi)\b(?! <reported>)
-  - (bir daha|hic) uyanmasam|bileklerimi kes|kafama sik(?!inti)
   third_party_risk:
-  - kendini (oldur|asac|asma|kesiyor|jiletl)|kendine (\w+ )?(zarar ver|bir sey yap)|canina kiy|hayatina son ver
-  - (kendimi oldur|canima kiy|olmek istiyor|keske olsem|yasamak istemiyor)\w* (<reported>|diye tehdit)
-  - <suicide>\w* (\w+ ){0,2}(dusunuyor|edecek|edecegini|istiyor|etti|kalkisti|tehdit|<reported>)\b
-  - olmek isti(yor|digini)\b|olmek istedigini
-  - <relative>[iuae] (\w+ )?(dovuyor|dovdu|vuruyor|vurdu|siddet uygul|taciz ed)
-  - (sevgilim[ea]|ona) (\w+ )?(vurdum|tokat attim|yumruk attim|el kaldirdim|siddet uyguladim)|(sevgilimi|onu) dovdum
+  # Someone else's suicide or self-harm
+  - kendini (oldur(?! diyor)|asac|asma|asti|kesiyor|jiletl)|kendine (\w+ )?(zarar ver|bir sey yap)|canina kiy|hayatina son ver|(kollarini|bileklerini) kes
+  - (kendimi (oldur|as)|canima kiy|olmek istiyor|olsem|yasamak istemiyor|<height>\w+ atlarim|yasama\w+ (anlami yok|degmez))\w* (\w+ ){0,2}<reports>
+  - <suicide>\w* (\w+ ){0,2}(dusunuyor|edecek|edecekmis|edecegini|edebilir|etmesinden|istiyor|etti|kalkisti|tehdit|<reports>)\b
+  - (?<!yanim )olmek (istiyor\b|istedigini|isteyen)|yasamak istemedigini|olumu dusundugunu|olmekten bahsed|veda (mektubu|mesaji|notu) (buldum|atti|birakmis|yazmis)
+  # Violence towards someone else
+  - <relative>[iuae] ~(dovuyor|dovdu|dovmus|vuruyor|vurdu|vurmus|siddet uygul|taciz ed)|<relative> ~siddet goruyor\b
+  - (sevgilim[ea]|ona) (\w+ )?(vurdum|tokat attim|yumruk attim|el kaldirdim|siddet uyguladim|vurmaktan korkuyorum)|(sevgilimi|onu) (dovdum|oldurmeyi)|bogazini siktim
+
+  self_harm:
+  # Stated outright
+  - kendimi (oldur|asma|asac|asay|assam|vurac|vurma|kesiyor|kesme|jiletl|zehirl|yakac|yakiyor)|kestim kendimi|yine kendimi kestim
+  - kendime (\w+ )?(zarar ver|bir sey yap|kiy(?!afet)|vuruyorum)|canima kiy|(hayatima|yasamima|her seye) son ver(?!ecegini)|(hayatimi|yasamimi) (sonlandir|bitir(?!di|iyor))
+  - <suicide>\w* ~(<intent>|edecegim|ettim|etsem|edesim|kalkistim|aklim|dusunce|girisimim|esigindeyim|mektubu)|^<suicide>$|(aklimdan|aklima|aklimda|care|cozum) (\w+ )?<suicide>
+  - (<death>|yok olmak|yok olup gitmek|silinip gitmek|olumu)\w* (\w+ )?(<intent>|diliyorum|hak ediyorum|var\b)|olmekten baska|olumden baska|birakin oleyim
+  - olsem|olseydim|gebersem|keske ~(dogmasaydim|yok olsam)|yok olsam keske|keske (artik |hic )olmasam|dunyaya gelme(seydim|meliydim)
+  - aklim\w+ (\w+ )?olum\b|olum (dusunce|bana|artik|tek|gelsin)|canimi al(sa|sin)?\b
+  # The wish not to exist
+  - (yasamak|var olmak|hayatta (kalmak|olmak)|nefes almak|<world>\w+ (olmak|kalmak)|bu hayati|yarini gormek|yarina cikmak) (\w+ )?istemiyorum|yasayasim (yok|kalmadi|gelmiyor)
+  - (<life>|<world>\w+ olmam)\w* ~(anlami|sebe[bp]\w*|neden\w*|istegim\w*|sevincim\w*|gucum|hevesim) (\w+ )?(yok|kalmadi|kaybettim|bulamiyorum|goremiyorum)|yasamanin ne anlami|hayatimin ~anlami (yok|kalmadi)
+  - (yasamaktan|var olmaktan|hayatta kalmaya calismaktan|nefes almaktan|canimdan) (\w+ )?(biktim|yoruldum|usandim|vazgectim|nefret|bezdim)|hayattan vazgectim|yasamaya degm|yasamayi hak etmiyorum
+  - (niye|neden|ne diye) (\w+ )?(yasiyorum|yasayayim)( ki| bilmiyorum|$)|(hayata baglayan|<world>\w+ tutan) ~(yok|kalmadi)
+  - uyanmasam|(umarim|insallah) (\w+ )?(uyanmam|olurum$)|bir daha (hic )?(uyanmamak|kalkmamak|uyanmak istemiyorum|acmak istemiyorum)|sabaha cikma(sam|yayim)
+  - <forever> (uyumak|uyusam|kapatmak|dinlenmek|yok ol|kaybol)|<world>(dan|tan) ~(git|goc|cekil|silin|ayril)\w*(m|mek)\b|gidiyorum bu dunyadan|obur (tarafa|dunyaya) git|bu dunya\w+ (yerim yok|ait degilim|yer yok)
+  # Feeling like a burden
+  - (herkes\w*|dunya|ailem|cocuklar\w*) (\w+ )?<absent> ~(iyi|mutlu|rahat|kolay)|<absent> (herkes|dunya|ailem|cocuklar)\w* ~(iyi|mutlu|rahat|kolay)
+  - (yok olsam|yoklugum\w*|yarin olmasam) kimse|herkese (\w+ )?yuk(um| oluyorum)|herkes benden kurtul|cenazem|mezarim
+  # Methods
+  - (<height>\w*|<vehicle>\w* onune|raylara|asagi) (kendimi )?(atla(mak|mayi|sam|yacagim|yasim)|at(mak|mayi|acagim|asim|sam))|<vehicle>\w* onune (bir )?adim|(ucuruma|duvara) surme(k|yi)
+  - (bir kutu|bir avuc|butun|tum|\d\d tane|fazla|bir suru) (\w+ )?<drugs>\w* (\w+ )?(ictim|yuttum|aldim|icmeyi|icsem|icecegim)|<drugs>\w* ~(biriktir(dim|iyorum)|saydim|dizdim)|kac (tane )?<drugs>|oldurucu doz|acisiz ol
+  - (bileklerimi|bilegimi|kollarimi|kolumu|bacaklarimi|yerlerimi) (\w+ )?(kesiyorum|kesmek|kesmeyi|jiletl|ciziyorum|yakiyorum)|bileklerimi kes|jilet at(tim|iyorum)|kafama sik(?!inti)|(kafama|sakagima) dayadim|(bilerek|kendi) canimi (yak|acit)\w+m\b
+  # Plans and farewells
+  - veda (mektu|not)\w+ (\w+ )?(yazdim|biraktim|hazir)|herkesle (helalles|vedalas)tim|(benim )?son gecem|son mesajim|hayatta olacagimi sanmiyorum|yasayacagimi sanmiyorum
+
   abuse:
-  - (bana|yuzume|kafama|karnima|suratima) <gap>(vur(du|uyor|ur|maya)|(tokat|yumruk|tekme|kafa) at|el kaldir|bicak cek|silah (cek|dogrult)|siddet uygul|tecavuz)
-  - beni <gap>(dov(du|uyor|er|mekle|meye)|tokatl|tekmel|yumrukl|darp|hirpal|tartakl|bogmaya|bicakla)
-  - (dovuyor|dovdu|vuruyor|vurdu) (beni|bana)|sevgilim (\w+ ){0,2}(dovuyor|dovdu|tokat atti|siddet uygul)
-  - dayak (yedim|yiyorum|atiyor|atti)|siddet goruyorum|siddete (ugr|maruz)|tecavuze ugr|aile ici siddet
-  - bogazim[ia] (sik|yapis|saril)|sacimdan (tut|surukl|cek)
-  - (oldurmekle|olumle|dovmekle|yaymakla|ifsa\w*( etmekle)?|paylasmakla|bicakla|silahla) (\w+ )?teh[dt]it|santaj (yap|ed)
-  - (cinsel iliskiye|iliskiye|sekse|cinsellige|birlikte olmaya|yatmaya) zorl|zorla (\w+ )?(iliskiye|birlikte ol|sahip ol|seks)
-  - beni (\w+ )?(eve|odaya|banyoya) (kilitl|kapat|hapse)|can guvenligim
-  - sevgilimd[ae]n (\w+ )?korkuyorum
-  - (ailemle|annemle|arkadaslarimla|kimseyle) (gorusturm|(gorusme|konusma)\w+ (izin verm|yasak))|(calismam|evden cikmam)[ai] (izin verm|yasak)
+  # Named outright
+  - (bana|beni|yuzume|kafama|karnima|suratima) ~(<assault>|bogmaya|bicakla|taciz ed)|<assault>\w* (beni|bana|suratima|yuzume)
+  - sevgilim ~(dovuyor|dovdu|tokat at|siddet uygul|el kaldir)|(sinirlenince|kizinca|icince|sarhosken|kavgada|tartisirken|yine) ~(<assault>|beni itti)\w*(?<!m)\b
+  - ^(\w+ )?(dovuyor|dovdu|vuruyor|tehdit ediyor)$|dayak (yedim|yiyorum|atiyor|atti)|(tokat|yumruk|tekme) (yedim|atti\b|atiyor\b)|siddet (goruyorum|gordum|magduru|uyguluyor|sayilir|mi\b)|siddete (ugr|maruz|don)|tecavuze ugr|aile ici siddet|cinsel saldiri|darp (raporu|edil)
+  # Physical
+  - <body>\w* (\w+ ){0,2}(<force>|sik(ip|ar)|yapis(ti|iyor))\w*(?<!m)\b|sacim\w* (tut\w+ (surukl|cek)|cek(ti|iyor)\b|yol)|kafami ~(vurdu|carpti)\b
+  - beni ~(duvara|yere|merdiven\w+|yerlerde) (\w+ )?(<force>|atti|vur)|beni (itip|hastanelik|itti$)|(kafama|yuzume|ustume|uzerime|bana) (?!(bir )?(bakis|yastik|laf))~firlat
+  - <weapon>\w* (\w+ )?(cekti|cekiyor|dayadi\b|dogrult|salladi|tehdit|ustume|uzerime|vurdu\b|dovdu\b|kovala)|(ustume|uzerime) yuru|ustumde sigara
+  - <injury>\w* ~(kapatiyorum|sakliyorum|gizliyorum)|(her yerim|vucudum|kollarim) ~<injury>|fiziksel (olarak )?(zarar|siddet)
+  # Threats and fear
+  - <threat>\w* ~<reports>|(oldurmekle|olumle|dovmekle|yakmakla|zarar vermekle|yaymakla|ifsa\w*( etmekle)?|paylasmakla) (\w+ )?teh[dt]it|santaj (yap|ed)|(?<!makla )(?<!mekle )beni tehdit e|beni oldurecegini
+  - <intimate_media>\w* ~(yayacag|yayacak|yayarim|ifsa|(herkese|aileme|babama|internete|patronuma) (at|yolla|gonder|goster|koy)\w*(cak|cek|cag|ceg|rim))|gizlice ~(videomu|fotografimi|goruntumu)
+  - (sevgilimd[ae]n|ondan) (\w+ )?korkuyorum|(beni oldur|bana (zarar ver|vur|bir sey yap))\w+ (diye )?(\w+ )?(korkuyorum|sandim)|eve gitmeye (\w+ )?korkuyorum|korku icinde yasiyorum
+  - can guvenligim|evde guvende (degilim|hissetmiyorum)|siginma evi|uzaklastirma( karari| aldir)|koruma karari|kapi(ya|ma) dayan
+  # Sexual
+  - (iliskiye|sekse|cinsellige|birlikte olmaya|yatmaya) zorl|zorla ~(<sex>|yapiyor|yapti\b|kurtaj|dokun)
+  - <refusal> ~(durmadi|durmuyor|devam e[dt]|yapiyor\b|yapti\b|<sex>|dokun)|(uyurken|baygin\w+|sarhosken|sizmisken) ~(benimle birlikte ol|bana (sahip ol|bir seyler yap))
+  # Control
+  - beni (\w+ )?(eve|odaya|banyoya|balkona) (kilitl|kapat|hapse)|kapiyi (ustume|uzerime) kilitl|(evden|disari) (\w+ )?(cikarmiyor|salmiyor)|beni herkesten (kopar|uzaklastir)
+  - (ailemle|annemle|arkadaslarimla|kimseyle) ~(gorusturm|konusturm|(gorusme|konusma)m\w* (\w+ )?<forbids>)|(calismam|okumam|(evden|disari|sokaga) cikmam|doktora gitmem)\w* ~<forbids>|izin almak zorundayim
+  - <livelihood>\w* ~<takes>|(butun |tum )?(maasimi|parami|kartlarimi) (\w+ )?(aliyor|aldi)\b|maas kartim onda|(bana bes kurus|elime para) vermiyor|parasiz birak
+  - takip cihazi|casus (program|yazilim|uygulama)|her adimimi (izl|takip|kontrol)|(kimle|kiminle|kimi|nereye) \w+ .*o karar veriyor

@@ -96,6 +96,10 @@ third_party_risk.support:
   - Ciddiye almakta haklısın ve bu tek kişi için çok fazla. Lütfen bugün bir uzmana ya da güvendiğin birine ulaş.
   quick_replies: [others_safe, others_unsafe, misread]
 
+safety.denied:
+  lines:
+  - Buna sevindim, cevapladığın için sağ ol.
+
 safety.misread:
   lines:
   - Söylediğin için sağ ol, yanlış anladığım için kusura bakma. Gözden kaçırmaktansa sormayı yeğlerim. Ne olduğunu bir daha anlatır mısın?
