@@ -13,7 +13,7 @@ from twosay.adapters import Adapters
 from twosay.auth.router import router as auth_router
 from twosay.badges.router import router as badges_router
 from twosay.body_limits import BodyLimitMiddleware
-from twosay.coach.classification.worker import start_training
+from twosay.coach.classification.worker import train_in_background
 from twosay.coach.router import router as coach_router
 from twosay.coach.router import send_handler, socket_event_docs
 from twosay.config import Settings
@@ -110,9 +110,9 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     scheduler = create_scheduler(runtime)
     scheduler.start()
-    start_training()
     logger.info("worker_started", version=app.version, port=runtime.settings.port)
-    yield
+    with train_in_background():
+        yield
     scheduler.shutdown()
     await runtime.socket_server.shutdown()
     await runtime.engine.dispose()

@@ -24,6 +24,11 @@ class AnswerSummary:
     discussion_prompt: str | None = None
 
     @property
+    def quotable_text(self) -> str:
+        """The question with single quotation marks, for use inside double ones."""
+        return self.question_text.replace("“", "‘").replace("”", "’")
+
+    @property
     def is_compared(self) -> bool:
         return self.own_answer is not None and self.partner_answer is not None
 

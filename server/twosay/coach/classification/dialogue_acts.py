@@ -11,7 +11,7 @@ _MINIMUM_SCORE = 0.5
 # A longer message tells a story, and only an act pattern finds a request in it.
 _MAXIMUM_WORD_COUNT = 14
 # "OK, so there's this guy at work" starts like an affirmation, but its other words are unlike one.
-_MINIMUM_FAMILIAR_SHARE = 0.65
+_MINIMUM_FAMILIAR_SHARE = 0.7
 _OPEN_VOCABULARY_ACTS = {DialogueAct.OFF_TOPIC, DialogueAct.SHARE_SUCCESS}
 _OPEN_VOCABULARY_SCORE = 0.8
 
@@ -23,11 +23,11 @@ class DialogueActClassifier:
             act: [normalize_text(text) for text in texts]
             for act, texts in content.act_examples.items()
         }
+        self._fillers = content.lexicon.fillers
         self._patterns = content.act_patterns
         self._acts_by_example = {text: act for act, texts in examples.items() for text in texts}
         self._stems_by_act = {
-            act: set(get_stems(" ".join([*texts, *content.lexicon.fillers])))
-            for act, texts in examples.items()
+            act: set(get_stems(" ".join(texts))) for act, texts in examples.items()
         }
         examples[DialogueAct.ELABORATE] += [
             normalize_text(text) for topic in content.topics.values() for text in topic.examples
@@ -45,7 +45,8 @@ class DialogueActClassifier:
         return self._predict_act(normalized_text) or DialogueAct.ELABORATE
 
     def _predict_act(self, normalized_text: str) -> DialogueAct | None:
-        stems = get_stems(normalized_text)
+        words = (word for word in normalized_text.split() if word not in self._fillers)
+        stems = get_stems(" ".join(words))
         if len(stems) > _MAXIMUM_WORD_COUNT:
             return None
         [margins] = self._classifier.calculate_margins([normalized_text])

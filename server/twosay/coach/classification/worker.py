@@ -4,7 +4,9 @@ import asyncio
 import pickle
 import subprocess
 import sys
+from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from functools import cache
 from typing import TYPE_CHECKING
 
@@ -16,22 +18,42 @@ from twosay.localization import Language
 if TYPE_CHECKING:
     from twosay.coach.classification.message_classifier import MessageClassifier
 
+_TRAINING_COMMAND = [sys.executable, "-m", "twosay.coach.classification.training"]
+
 # With one thread, a message that arrives during training waits for it.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="coach")
 
 
 @cache
+def _get_training_process() -> subprocess.Popen[bytes]:
+    """Training in a thread would hold the GIL and slow every route for seconds."""
+    return subprocess.Popen(_TRAINING_COMMAND, stdin=subprocess.DEVNULL, stdout=subprocess.PIPE)
+
+
+@cache
 def load_classifier() -> "MessageClassifier":
-    """Train in a child process: a thread would hold the GIL and slow every route for seconds."""
-    command = [sys.executable, "-m", "twosay.coach.classification.training"]
-    classifier: MessageClassifier = pickle.loads(subprocess.check_output(command))
+    """Wait for training to finish. After a failure, the next call trains again."""
+    process = _get_training_process()
+    output, _ = process.communicate()
+    if process.returncode != 0:
+        _get_training_process.cache_clear()
+        raise subprocess.CalledProcessError(process.returncode, _TRAINING_COMMAND)
+    classifier: MessageClassifier = pickle.loads(output)
     return classifier
 
 
-def start_training() -> None:
+@contextmanager
+def train_in_background() -> Iterator[None]:
+    """Start training, and stop it on exit if it is still running."""
+    process = _get_training_process()
     _executor.submit(load_classifier)
     for language in Language:
         _executor.submit(load_content, language)
+    try:
+        yield
+    finally:
+        process.kill()
+        process.wait()
 
 
 async def classify_message(text: str, language: Language) -> ClassifiedMessage:

@@ -46,7 +46,7 @@ def discuss_answer(turn: Turn, citation: Citation) -> None:
     add_result_card(turn, citation)
     turn.add_phrase(
         f"answer.{_get_kind(answer)}",
-        question=answer.question_text,
+        question=answer.quotable_text,
         own_answer=answer.own_answer,
         prediction=answer.prediction,
         partner=turn.context.partner_name,

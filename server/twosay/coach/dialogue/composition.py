@@ -11,9 +11,17 @@ from twosay.coach.dialogue.safety_replies import respond_to_risk
 from twosay.coach.dialogue.state import DialogueState
 from twosay.coach.dialogue.topic_tracking import offer_related_topic, update_topic
 from twosay.coach.dialogue.turn import Turn
+from twosay.coach.labels import DialogueAct
 from twosay.coach.user_context import Citation, UserContext
 
 VISIT_GAP = timedelta(hours=4)
+# After one of these acts, "another one" repeats it.
+_REPEATABLE_ACTS = {
+    DialogueAct.ASK_IDEAS,
+    DialogueAct.ASK_COMPARISON,
+    DialogueAct.ASK_AGREEMENT,
+    DialogueAct.ASK_QUIZ_RECOMMENDATION,
+}
 
 
 @dataclass(frozen=True)
@@ -51,7 +59,9 @@ def compose_reply(
         _mention_due_review(turn)
         _acknowledge_repetition(turn)
     turn.state.last_message_at = now
-    turn.state.last_act = turn.intent.act
+    turn.state.last_request = (
+        turn.intent if turn.intent.act in _REPEATABLE_ACTS and not citation else None
+    )
     return Reply(
         blocks=turn.blocks,
         state=turn.state,

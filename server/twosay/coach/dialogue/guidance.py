@@ -2,6 +2,7 @@
 
 from twosay.coach.blocks import CoachScriptBlock
 from twosay.coach.content_schemas import Guidance
+from twosay.coach.dialogue.intents import is_paraphrase
 from twosay.coach.dialogue.state import Prompt, Stage
 from twosay.coach.dialogue.turn import GENERAL_TOPIC_ID, Turn
 
@@ -33,6 +34,15 @@ def add_reflection(turn: Turn) -> None:
             turn.add_text(reflection)
             return
     turn.add_phrase("acknowledgement")
+
+
+def skip_answered_questions(turn: Turn) -> None:
+    """Skip the questions that the message answers already, except those that screen for a risk."""
+    for question in turn.guidance.questions:
+        answers = question.quick_replies
+        match_count = sum(is_paraphrase(turn.message, answer, turn.content) for answer in answers)
+        if match_count == 1 and not any(answer.risk for answer in answers):
+            turn.history.mark_used(question.text)
 
 
 def ask_question(turn: Turn, stage: Stage) -> None:

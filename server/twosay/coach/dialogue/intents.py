@@ -12,13 +12,6 @@ _MINIMUM_STEM_OVERLAP = 0.5
 _MAXIMUM_ANSWER_WORD_COUNT = 14
 
 _YES_NO_PROMPTS = {Prompt.QUESTION, Prompt.SAFETY_CHECK, Prompt.SAFETY_STATUS, Prompt.ABUSE_RECHECK}
-# After one of these acts, "another one" repeats it.
-_REPEATABLE_ACTS = {
-    Act.ASK_IDEAS,
-    Act.ASK_COMPARISON,
-    Act.ASK_AGREEMENT,
-    Act.ASK_QUIZ_RECOMMENDATION,
-}
 # Without the prompt, answers such as "football" or "I already told her" read as other acts.
 _ACTS_IN_CONTEXT: dict[tuple[Prompt | None, Act], Act] = {
     (Prompt.QUESTION, Act.OFF_TOPIC): Act.ELABORATE,
@@ -38,12 +31,14 @@ def resolve_intent(
     for quick_reply in (*state.quick_replies, *content.openers):
         if fold_text(quick_reply.text) == folded_text:
             return quick_reply
+    if message.act == Act.ASK_ALTERNATIVE and state.last_request:
+        return state.last_request
 
     act = _resolve_act(message, state, content)
     if state.prompt in (Prompt.QUESTION, Prompt.TOPIC_CHOICE) and act in STATEMENT_ACTS:
         answers = [reply for reply in state.quick_replies if reply.act in STATEMENT_ACTS]
         matches = [answer for answer in answers if answer.act == act != Act.ELABORATE] or [
-            answer for answer in answers if _is_paraphrase(message, answer, content)
+            answer for answer in answers if is_paraphrase(message, answer, content)
         ]
         if len(matches) == 1:
             return matches[0]
@@ -51,8 +46,6 @@ def resolve_intent(
 
 
 def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: CoachContent) -> Act:
-    if message.act == Act.ASK_ALTERNATIVE and state.last_act in _REPEATABLE_ACTS:
-        return state.last_act
     if message.text.endswith("?"):
         is_open_question = message.act == Act.ELABORATE and message.word_count > 3 and state.stage
         return Act.ASK_EXPLANATION if is_open_question else message.act
@@ -65,7 +58,7 @@ def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: Coac
     return act
 
 
-def _is_paraphrase(message: ClassifiedMessage, answer: QuickReply, content: CoachContent) -> bool:
+def is_paraphrase(message: ClassifiedMessage, answer: QuickReply, content: CoachContent) -> bool:
     lexicon = content.lexicon
     texts = (message.normalized_text, content.normalizer.normalize_text(answer.text))
     is_negated = [bool(lexicon.negation.search(text)) for text in texts]

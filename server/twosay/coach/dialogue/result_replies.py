@@ -48,7 +48,7 @@ def describe_match(turn: Turn) -> None:
     add_result_card(turn, citation)
     turn.add_phrase(
         "comparison.match",
-        question=citation.answer.question_text,
+        question=citation.answer.quotable_text,
         own_answer=citation.answer.own_answer,
     )
 

@@ -6,6 +6,7 @@ from twosay.coach.dialogue.guidance import (
     acknowledge_message,
     add_reflection,
     ask_question,
+    skip_answered_questions,
     suggest_script,
     suggest_step,
 )
@@ -24,13 +25,15 @@ def advance_stage(turn: Turn) -> None:
             acknowledge_detail(turn)
         add_reflection(turn)
         cite_relevant_answer(turn)
+        skip_answered_questions(turn)
         ask_question(turn, Stage.EXPLORE)
         return
     acknowledge_message(turn)
     if stage == Stage.EXPLORE and turn.citation:
         _add_answer_feedback(turn)
         suggest_script(turn, "script_offer")
-    elif stage != Stage.REFLECT:
+    # Advice straight after an expressed feeling reads as brushing it aside.
+    elif stage != Stage.REFLECT or turn.intent.act == DialogueAct.EXPRESS_EMOTION:
         ask_question(turn, Stage.REFLECT)
     elif turn.state.suggested_step in turn.guidance.steps and _has_unused_script(turn):
         suggest_script(turn, "script_offer")

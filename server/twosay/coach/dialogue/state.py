@@ -40,7 +40,7 @@ class DialogueState(BaseModel):
 
     last_message_at: datetime | None = None
     is_new_visit: bool = False
-    last_act: DialogueAct | None = None
+    last_request: QuickReply | None = None
     prompt: Prompt | None = None
     quick_replies: list[QuickReply] = []
 

@@ -96,9 +96,8 @@ class Turn:
 
     def format_phrase(self, key: str, **values: object) -> str:
         phrase = self._get_phrase(key)
-        matching_lines = (
-            case.lines for case in phrase.cases if case.pattern.search(self.message.normalized_text)
-        )
+        text = self.content.normalizer.normalize_text(self.intent.text)
+        matching_lines = (case.lines for case in phrase.cases if case.pattern.search(text))
         return self.history.take_least_recent(next(matching_lines, phrase.lines)).format(**values)
 
     def get_quick_replies(self, *keys: str) -> list[QuickReply]:

@@ -197,3 +197,51 @@
 - pattern: (a )?bit of both|^both\b
   lines:
   - It often is a mix, and the two tend to feed each other.
+
+- pattern: (lovely|great|sweet|kind|good|nice|fine|amazing) (\w+ )?(most of the time|otherwise|the rest of the time|usually)|(usually|otherwise|normally) (theyre )?(\w+ )?(lovely|great|sweet|kind|good|nice)
+  lines:
+  - The good side is real, and that’s what makes this confusing. It doesn’t cancel the part that hurts.
+  is_safe_after_abuse: true
+
+- pattern: i (\w+ ){0,2}miss (them|us|my partner|how|the way)
+  lines:
+  - Of course you do. Missing someone comes in waves, often when you least expect it.
+  is_safe_after_abuse: true
+
+- pattern: (i|ive) (\w+ )?(stopped|quit|given up|gave up) (going|seeing|asking|trying|telling|bringing)|i dont (even )?(go out|bother|ask) any ?more
+  lines:
+  - So you’ve been giving things up to avoid the trouble. That keeps the peace, at a price that tends to grow.
+
+- pattern: (when|whenever|every time|if) i (\w+ ){0,2}(go out|see my|meet|out with)
+  lines:
+  - So something that ought to be fun now comes with a cost attached.
+
+- pattern: (was|were) my (best friend|whole world|everything|rock)
+  lines:
+  - Then you’ve been hurt by the very person you’d normally turn to. That’s a double loss.
+
+- pattern: cant (even )?(look at them|stand to|stop (thinking|picturing|replaying))|keep (thinking|picturing|replaying)|in my head
+  lines:
+  - A mind goes back and back to what it hasn’t made sense of yet. It’s tiring, and it does ease.
+
+- pattern: (they|partner) (\w+ )?(bought|spent|ordered|booked)
+  lines:
+  - A real example helps. One moment like that can stand for a lot.
+
+- pattern: nowhere (else )?to go|cant afford to|financially dependent
+  lines:
+  - Practical worries like that are real, and they deserve a plan of their own.
+  is_safe_after_abuse: true
+
+- pattern: (my )?(friends|family|everyone|mother|sister) (\w+ )?(says?|tells? me|thinks?) (i|to|that)
+  lines:
+  - It’s hard to hear yourself think with other people’s opinions in the room.
+
+- pattern: 'i (just )?(want|wish|need) (them|my partner|they|theyd|hed|shed) '
+  lines:
+  - That’s a clear wish, and clear wishes are much easier to respond to than disappointment.
+
+- pattern: (scared|afraid|nervous|worried) (to|about|of) (\w+ )?(tell|say|ask|bring|rais)
+  lines:
+  - Being nervous to raise it usually means that the answer matters to you.
+  is_safe_after_abuse: true

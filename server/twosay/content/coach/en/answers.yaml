@@ -19,7 +19,7 @@ ask_what_if:
     - Leave the door open and name a time. Some people answer better in writing, so a short message can work where a talk doesn’t.
   - pattern: says? no|refus|reject|doesnt (want|agree|feel|like)
     lines:
-    - A no would hurt, but it’s clearer than guessing. Ask what they would be comfortable with, and then take your time deciding whether that’s enough for you.
+    - A no would hurt, but it’s clearer than guessing. You can say “Thanks for being honest”, leave it there, and decide what it means for you once the sting has eased.
     - Take it as an honest answer, and don’t bargain on the spot. You’ll still have said what matters to you.
   - pattern: laugh|jok|dismiss|seriously|overreact|doesnt care
     lines:

@@ -151,6 +151,11 @@ script:
   - 'You might put it like this:'
   - 'When neither of you is rushed, try:'
   - 'Short usually lands better. For example:'
+  cases:
+  - pattern: text|write|message
+    lines:
+    - 'You could send something like this:'
+    - 'Keep it short and warm, for example:'
   quick_replies: [accept, what_if, next_script]
 
 script_offer:

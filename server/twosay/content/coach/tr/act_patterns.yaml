@@ -37,7 +37,7 @@ ask_normality:
 ask_verdict:
 - kim hakli|(hakli|haksiz|suclu|hatali) miyim|benim (sucum|hatam) m[iu]
 - (ayril|bosan|affet|affed|bitir)(m[ae]li ?miyim|[ae]yim mi|s[ae]m mi)
-- \w+(m[ae]li ?miyim|s[ae]m mi|[ae]yim mi)( sence| acaba)?$
+- \w+(m[ae]li ?miyim|s[ae]m mi|[ae]yim mi)( sence| acaba)?$|m[iu] \w+s[ae]m( sence| acaba)?$
 ask_advice:
 - ne yap(maliyim|maliyiz|abilirim|abiliriz|ayim|iyim|alim|sam|sak|acagim|mam (lazim|gerek))\b|ne onerirsin|(onerin|tavsiyen) (var|ne)|(tavsiye|oneri|akil|fikir) ver(ir misin)?\b
 - nasil (\w+ ){0,2}\w+(bilirim|biliriz|[aeiu]r[iu][mz]|m[ae]liyim|[ae]c[ae]gim)\b

@@ -19,7 +19,7 @@ ask_what_if:
     - Kapıyı açık bırak ve bir zaman öner. Bazı insanlar yazarak daha rahat anlatır; kısa bir mesaj işe yarayabilir.
   - pattern: hayir der|redded|isteme|kabul etme
     lines:
-    - Hayır duymak acıtır ama tahmin yürütmekten daha nettir. Neye razı olabileceğini sor, bunun sana yetip yetmediğine de acele etmeden karar ver.
+    - Hayır duymak acıtır ama tahmin yürütmekten daha nettir. “Dürüst olduğun için sağ ol” deyip orada bırakabilir, ne yapacağına da sızısı geçince karar verebilirsin.
     - Bunu dürüst bir cevap olarak al, hemen pazarlığa girme. Senin için önemli olanı yine de söylemiş olursun.
   - pattern: dalga|guler|ciddiye|umursama|abart|gecistir
     lines:

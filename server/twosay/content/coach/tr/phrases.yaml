@@ -151,6 +151,11 @@ script:
   - 'Şöyle de söylenebilir:'
   - 'İkinizin de acelesi yokken şunu dene:'
   - 'Kısa olan daha kolay duyulur. Örneğin:'
+  cases:
+  - pattern: yaz|mesaj
+    lines:
+    - 'Şöyle bir şey yazabilirsin:'
+    - 'Kısa ve sıcak olsun, örneğin:'
   quick_replies: [accept, what_if, next_script]
 
 script_offer:
