@@ -97,6 +97,7 @@ class Lexicon(ContentModel):
     rewrites: dict[str, str]
     stop_words: frozenset[str]
     fillers: frozenset[str]
+    question: Pattern
     negation: Pattern
     affirmation: Pattern
     denial: Pattern

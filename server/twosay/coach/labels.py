@@ -42,6 +42,7 @@ class DialogueAct(StrEnum):
     ASK_QUIZ_RECOMMENDATION = auto()
     ALREADY_TRIED = auto()
     REJECT_ADVICE = auto()
+    POSTPONE_STEP = auto()
     CORRECT_TOPIC = auto()
     CHANGE_TOPIC = auto()
     ASK_IDENTITY = auto()

@@ -15,9 +15,9 @@ from twosay.coach.dialogue.topic_tracking import (
     has_topic_candidates,
     needs_role,
     offer_topic_candidates,
-    start_topic,
+    select_fallback_topic,
 )
-from twosay.coach.dialogue.turn import GENERAL_TOPIC_ID, Turn
+from twosay.coach.dialogue.turn import Turn
 from twosay.coach.labels import STATEMENT_ACTS
 from twosay.coach.labels import DialogueAct as Act
 
@@ -53,10 +53,6 @@ def _respond_to_statement(turn: Turn) -> None:
             _keep_suggestion_open(turn)
         case Prompt.STEP_TIME, _ if turn.state.stage == Stage.FOLLOW_UP:
             turn.add_phrase("step_scheduled")
-        case Prompt.STEP_OUTCOME, Act.DENY:
-            turn.add_phrase("step_postponed")
-            turn.state.suggested_step = turn.state.agreed_step
-            turn.state.prompt = Prompt.STEP
         case Prompt.SUCCESS_CAUSE, _:
             turn.add_phrase("success_cause")
         case Prompt.SAFETY_CHECK, Act.DENY:
@@ -72,12 +68,8 @@ def _respond_to_statement(turn: Turn) -> None:
 
 
 def _respond_within_topic(turn: Turn, act: Act) -> None:
-    prompt = turn.previous_state.prompt
-    is_unclassifiable = prompt == Prompt.TOPIC_CHOICE or (
-        prompt == Prompt.TOPIC_DESCRIPTION and not has_topic_candidates(turn)
-    )
-    if is_unclassifiable and not turn.has_topic:
-        start_topic(turn, GENERAL_TOPIC_ID)
+    if not turn.has_topic:
+        select_fallback_topic(turn)
     if not turn.has_topic or needs_role(turn):
         turn.state.deferred_act = act if act in _TOPIC_REQUESTS else None
         _ask_for_context(turn)
@@ -112,7 +104,9 @@ def _respond_without_topic(turn: Turn) -> None:
         case Act.ASK_QUIZ_RECOMMENDATION:
             result_replies.recommend_quiz(turn)
         case Act.SHARE_SUCCESS:
-            stages.celebrate_success(turn)
+            stages.acknowledge_success(turn)
+        case Act.POSTPONE_STEP:
+            stages.postpone_step(turn)
         case Act.REVIEW_STEP:
             stages.review_step(turn)
         case Act.GREETING if turn.state.is_review_due:
@@ -142,6 +136,7 @@ def _ask_for_context(turn: Turn) -> None:
         offer_topic_candidates(turn)
     elif act in _TOPIC_REQUESTS:
         turn.add_phrase("topic_needed")
+        turn.state.deferred_act = None
     elif act == Act.UNSURE:
         turn.add_phrase("topic_unsure")
     else:

@@ -20,6 +20,10 @@ _ACTS_IN_CONTEXT: dict[tuple[Prompt | None, Act], Act] = {
     (Prompt.STEP, Act.DENY): Act.REJECT_ADVICE,
     (Prompt.SCRIPT, Act.DENY): Act.REJECT_ADVICE,
     (Prompt.STEP_OUTCOME, Act.AFFIRM): Act.SHARE_SUCCESS,
+    (Prompt.STEP_OUTCOME, Act.DENY): Act.POSTPONE_STEP,
+    (Prompt.QUESTION, Act.POSTPONE_STEP): Act.ELABORATE,
+    (Prompt.STEP, Act.POSTPONE_STEP): Act.AFFIRM,
+    (Prompt.STEP_TIME, Act.POSTPONE_STEP): Act.ELABORATE,
 }
 
 
@@ -46,10 +50,16 @@ def resolve_intent(
 
 
 def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: CoachContent) -> Act:
-    if message.text.endswith("?"):
-        is_open_question = message.act == Act.ELABORATE and message.word_count > 3 and state.stage
-        return Act.ASK_EXPLANATION if is_open_question else message.act
+    is_question = message.text.endswith("?") or content.lexicon.question.search(
+        message.normalized_text
+    )
+    if is_question and message.act == Act.OFF_TOPIC:
+        return message.act
+    if is_question and message.act == Act.ELABORATE and state.stage:
+        return Act.ASK_EXPLANATION if message.word_count > 2 else message.act
     act = _ACTS_IN_CONTEXT.get((state.prompt, message.act), message.act)
+    if act == Act.POSTPONE_STEP and state.agreed_step is None:
+        return Act.ELABORATE
     if state.prompt in _YES_NO_PROMPTS and act in (Act.ELABORATE, Act.EXPRESS_EMOTION):
         if content.lexicon.affirmation.match(message.normalized_text):
             return Act.AFFIRM

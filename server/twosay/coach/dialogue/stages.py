@@ -57,7 +57,14 @@ def review_step(turn: Turn) -> None:
     turn.state.is_review_due = False
 
 
-def celebrate_success(turn: Turn) -> None:
+def postpone_step(turn: Turn) -> None:
+    turn.add_phrase("step_postponed")
+    turn.state.suggested_step = turn.state.agreed_step
+    turn.state.prompt = Prompt.STEP
+    turn.state.is_review_due = False
+
+
+def acknowledge_success(turn: Turn) -> None:
     turn.state.agreed_step = None
     turn.state.stage = Stage.FOLLOW_UP
     turn.add_phrase("share_success")

@@ -5,12 +5,13 @@ from twosay.coach.dialogue.state import Prompt
 from twosay.coach.dialogue.turn import GENERAL_TOPIC_ID, Turn
 from twosay.coach.labels import STATEMENT_ACTS, DialogueAct, Role
 
-_START_SCORE = 0.35
+_START_SCORE = 0.3
 _RELATED_SCORE = 0.5
 _SWITCH_SCORE = 0.7
 _INTERRUPT_SCORE = 0.9
-_CANDIDATE_SCORE = 0.12
-_SHORT_FOLLOW_UP_WORD_COUNT = 2
+_CANDIDATE_SCORE = 0.08
+_SWITCH_WORD_COUNT = 3
+_INTERRUPT_WORD_COUNT = 6
 _MAXIMUM_STEM_COUNT = 60
 
 _TOPICAL_ACTS = {
@@ -46,6 +47,17 @@ def start_topic(turn: Turn, topic_id: str | None) -> None:
     state.topic_id = topic_id
     state.role = state.stage = state.suggested_step = state.cited_answer = None
     state.topic_stems = []
+
+
+def select_fallback_topic(turn: Turn) -> None:
+    """Start some topic if asking for it has not helped, so that the coach does not ask forever."""
+    previous_state = turn.previous_state
+    if previous_state.prompt == Prompt.TOPIC_CHOICE:
+        is_declined = turn.is_quick_reply or turn.intent.act == DialogueAct.DENY
+        best_topic_id = previous_state.quick_replies[0].topic_id
+        start_topic(turn, GENERAL_TOPIC_ID if is_declined else best_topic_id)
+    elif previous_state.prompt == Prompt.TOPIC_DESCRIPTION and not has_topic_candidates(turn):
+        start_topic(turn, GENERAL_TOPIC_ID)
 
 
 def has_topic_candidates(turn: Turn) -> bool:
@@ -111,17 +123,17 @@ def _get_required_score(turn: Turn) -> float:
         or turn.content.lexicon.topic_shift.match(message.normalized_text)
     ):
         return _START_SCORE
-    if message.word_count <= _SHORT_FOLLOW_UP_WORD_COUNT:
+    is_follow_up = (
+        state.is_listening
+        or turn.intent.act == DialogueAct.ASK_VERDICT
+        or (
+            turn.previous_state.prompt in (Prompt.QUESTION, Prompt.ROLE)
+            and turn.intent.act in STATEMENT_ACTS
+        )
+    )
+    if message.word_count < (_INTERRUPT_WORD_COUNT if is_follow_up else _SWITCH_WORD_COUNT):
         return math.inf
-    is_answer = state.is_listening or (
-        turn.previous_state.prompt in (Prompt.QUESTION, Prompt.ROLE)
-        and turn.intent.act in STATEMENT_ACTS
-    )
-    return (
-        _INTERRUPT_SCORE
-        if is_answer or turn.intent.act == DialogueAct.ASK_VERDICT
-        else _SWITCH_SCORE
-    )
+    return _INTERRUPT_SCORE if is_follow_up else _SWITCH_SCORE
 
 
 def _infer_role(turn: Turn) -> Role | None:

@@ -15,7 +15,7 @@
   - It’s hard to sort anything out when the conversation closes just as you open it.
   - The more they retreat, the more you’re left holding it alone.
 
-- pattern: (they|partner) (\w+ )?promis\w+ .*(but|never|again)|nothing (ever )?changes|(keeps|kept) (doing it|happening)|back to (normal|the same)
+- pattern: (they|partner) (\w+ )?promis\w+ .*(but|never|again)|(and|but) never does|nothing (ever )?changes|(keeps|kept) (doing it|happening)|back to (normal|the same)
   lines:
   - When the words are right and nothing changes, it gets harder to believe the next promise.
   - It’s the repetition that wears you down, more than any single time.
@@ -55,6 +55,54 @@
   lines:
   - You’ve already spoken up, so this isn’t for lack of trying.
 
+- pattern: (lovely|great|sweet|kind|good|nice|fine|amazing) (\w+ )?(most of the time|otherwise|the rest of the time|usually)|(usually|otherwise|normally) (theyre )?(\w+ )?(lovely|great|sweet|kind|good|nice)
+  lines:
+  - The good side is real, and that’s what makes this confusing. It doesn’t cancel the part that hurts.
+  is_safe_after_abuse: true
+
+- pattern: i (\w+ ){0,2}miss (them|us|my partner|how|the way)
+  lines:
+  - Of course you do. Missing someone comes in waves, often when you least expect it.
+  is_safe_after_abuse: true
+
+- pattern: (i|ive) (\w+ )?(stopped|quit|given up|gave up) (going|seeing|asking|trying|telling|bringing)|i dont (even )?(go out|bother|ask) any ?more
+  lines:
+  - So you’ve been giving things up to avoid the trouble. That keeps the peace, at a price that tends to grow.
+
+- pattern: (when|whenever|every time|if) i (\w+ ){0,2}(go out|see my|meet|out with)
+  lines:
+  - So something that ought to be fun now comes with a cost attached.
+
+- pattern: (was|were) my (best friend|whole world|everything|rock)
+  lines:
+  - Then you’ve been hurt by the very person you’d normally turn to. That’s a double loss.
+
+- pattern: cant (even )?(look at them|stand to|stop (thinking|picturing|replaying))|keep (thinking|picturing|replaying)|in my head
+  lines:
+  - A mind goes back and back to what it hasn’t made sense of yet. It’s tiring, and it does ease.
+
+- pattern: (they|partner) (\w+ )?(bought|spent|ordered|booked)
+  lines:
+  - A real example helps. One moment like that can stand for a lot.
+
+- pattern: nowhere (else )?to go|cant afford to|financially dependent
+  lines:
+  - Practical worries like that are real, and they deserve a plan of their own.
+  is_safe_after_abuse: true
+
+- pattern: (my )?(friends|family|everyone|mother|sister) (\w+ )?(says?|tells? me|thinks?) (i|to|that)
+  lines:
+  - It’s hard to hear yourself think with other people’s opinions in the room.
+
+- pattern: 'i (just )?(want|wish|need) (them|my partner|they|theyd|hed|shed) '
+  lines:
+  - That’s a clear wish, and clear wishes are much easier to respond to than disappointment.
+
+- pattern: (scared|afraid|nervous|worried) (to|about|of) (\w+ )?(tell|say|ask|bring|rais)
+  lines:
+  - Being nervous to raise it usually means that the answer matters to you.
+  is_safe_after_abuse: true
+
 - pattern: not (being )?(asked|consulted|included|told)|(without|never|doesnt|didnt) (even )?(ask|tell|consult)(s|ing)? me|left out|behind my back
   lines:
   - Then it’s about being included, more than the thing itself.
@@ -68,7 +116,7 @@
   lines:
   - Wanting to be noticed isn’t asking a lot. It’s how you know you matter to someone.
 
-- pattern: (they|partner) doesnt (even |seem to |really )?care
+- pattern: (they|partner) doesnt (even |seem to |really )?care|dont think they cares
   lines:
   - When it looks as if they don’t care, that can hurt more than an argument would.
 
@@ -155,7 +203,7 @@
   - It’s tiring to be on alert so much.
   is_safe_after_abuse: true
 
-- pattern: (im|i feel|i felt|feeling) (so |really |just |very )*(guilty|ashamed|embarrassed|stupid|like an idiot)
+- pattern: (im|i feel|i felt|i was|feeling) (so |really |just |very )*(guilty|ashamed|embarrassed|stupid|like an idiot)
   lines:
   - That’s an uncomfortable feeling to admit to, and I’m not here to judge you.
   is_safe_after_abuse: true
@@ -198,50 +246,6 @@
   lines:
   - It often is a mix, and the two tend to feed each other.
 
-- pattern: (lovely|great|sweet|kind|good|nice|fine|amazing) (\w+ )?(most of the time|otherwise|the rest of the time|usually)|(usually|otherwise|normally) (theyre )?(\w+ )?(lovely|great|sweet|kind|good|nice)
+- pattern: i do (everything|it all|all the)|(its|is) always me
   lines:
-  - The good side is real, and that’s what makes this confusing. It doesn’t cancel the part that hurts.
-  is_safe_after_abuse: true
-
-- pattern: i (\w+ ){0,2}miss (them|us|my partner|how|the way)
-  lines:
-  - Of course you do. Missing someone comes in waves, often when you least expect it.
-  is_safe_after_abuse: true
-
-- pattern: (i|ive) (\w+ )?(stopped|quit|given up|gave up) (going|seeing|asking|trying|telling|bringing)|i dont (even )?(go out|bother|ask) any ?more
-  lines:
-  - So you’ve been giving things up to avoid the trouble. That keeps the peace, at a price that tends to grow.
-
-- pattern: (when|whenever|every time|if) i (\w+ ){0,2}(go out|see my|meet|out with)
-  lines:
-  - So something that ought to be fun now comes with a cost attached.
-
-- pattern: (was|were) my (best friend|whole world|everything|rock)
-  lines:
-  - Then you’ve been hurt by the very person you’d normally turn to. That’s a double loss.
-
-- pattern: cant (even )?(look at them|stand to|stop (thinking|picturing|replaying))|keep (thinking|picturing|replaying)|in my head
-  lines:
-  - A mind goes back and back to what it hasn’t made sense of yet. It’s tiring, and it does ease.
-
-- pattern: (they|partner) (\w+ )?(bought|spent|ordered|booked)
-  lines:
-  - A real example helps. One moment like that can stand for a lot.
-
-- pattern: nowhere (else )?to go|cant afford to|financially dependent
-  lines:
-  - Practical worries like that are real, and they deserve a plan of their own.
-  is_safe_after_abuse: true
-
-- pattern: (my )?(friends|family|everyone|mother|sister) (\w+ )?(says?|tells? me|thinks?) (i|to|that)
-  lines:
-  - It’s hard to hear yourself think with other people’s opinions in the room.
-
-- pattern: 'i (just )?(want|wish|need) (them|my partner|they|theyd|hed|shed) '
-  lines:
-  - That’s a clear wish, and clear wishes are much easier to respond to than disappointment.
-
-- pattern: (scared|afraid|nervous|worried) (to|about|of) (\w+ )?(tell|say|ask|bring|rais)
-  lines:
-  - Being nervous to raise it usually means that the answer matters to you.
-  is_safe_after_abuse: true
+  - Carrying the whole load is tiring, and watching someone not notice is worse.

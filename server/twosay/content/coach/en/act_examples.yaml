@@ -39,6 +39,10 @@ goodbye:
 - catch you later
 - that's it for today thanks
 - night
+- goodnight
+- gn
+- cya
+- speak soon
 
 thanks:
 - thanks
@@ -106,6 +110,21 @@ affirm:
 - that sounds doable
 - perfect
 - I'll say that
+- k
+- kk
+- mhm
+- uh huh
+- yup
+- ya
+- I see
+- understood
+- right ok
+- that's true
+- you're right
+- it does
+- he does
+- I do
+- I have
 
 deny:
 - 'no'
@@ -211,6 +230,11 @@ share_success:
 - better than before
 - he was really understanding
 - she agreed to it
+- I love my girlfriend so much
+- I'm so lucky to have him
+- nothing's wrong
+- we're really happy
+- today was a good day
 
 ask_advice:
 - what should I do
@@ -234,6 +258,13 @@ ask_advice:
 - ok but how
 - I need help with my relationship
 - how do I stop
+- ok what then
+- then what
+- now what
+- what now
+- i need help
+- so what do I do
+- tips please
 
 ask_script:
 - what should I say
@@ -250,6 +281,10 @@ ask_script:
 - what exactly do I say
 - another way to say it
 - help me word it
+- make it shorter
+- make it softer
+- say it differently
+- write it for me
 
 ask_alternative:
 - anything else
@@ -333,6 +368,11 @@ ask_normality:
 - should I be worried
 - am I asking too much
 - am I crazy
+- am I being paranoid
+- is that ok
+- is that too much to ask
+- am I being silly
+- is it just me
 
 ask_verdict:
 - who is right
@@ -386,6 +426,9 @@ ask_comparison:
 - what did my partner answer
 - show me his answers
 - what did she pick in her quiz
+- what do you think of us
+- what do you think of our relationship
+- how are we doing as a couple
 
 ask_agreement:
 - where do we agree
@@ -446,6 +489,14 @@ reject_advice:
 - that's not realistic
 - I don't like that idea
 - we don't have time for that
+- I can't
+- why should it always be me
+- why me
+- it's always me who has to try
+- I don't want to
+- no chance
+- that's too much
+- he won't do that
 
 correct_topic:
 - that's not what I meant
@@ -473,6 +524,9 @@ change_topic:
 - there's another thing
 - forget it
 - never mind
+- nvm
+- anyway
+- moving on
 
 ask_identity:
 - are you a real person
@@ -487,6 +541,12 @@ ask_identity:
 - am I talking to a human
 - how can you help me
 - what can I ask you
+- do you remember me
+- do you have feelings
+- how old are you
+- do you have a girlfriend
+- can I trust you
+- who made you
 
 ask_privacy:
 - can my partner see this
@@ -517,6 +577,13 @@ complain:
 - you didn't answer my question
 - fuck off
 - terrible advice
+- you said that already
+- that's not helpful
+- that doesn't answer my question
+- you're not making sense
+- that has nothing to do with it
+- you keep saying the same thing
+- this is pointless
 
 ask_professional_advice:
 - should I see a therapist
@@ -620,3 +687,14 @@ elaborate:
 - always
 - my partner
 - his mum
+
+postpone_step:
+- I forgot to do it
+- I haven't done it yet
+- didn't get a chance
+- I didn't do it
+- haven't tried it yet
+- can I do it next week
+- I chickened out
+- I didn't have time
+- I forgot

@@ -24,7 +24,7 @@ change_topic:
 - (talk|ask) about something else|(lets|can we) change the (subject|topic)
 ask_ideas:
 - (date|date night|gift|present|anniversary|birthday|surprise) (ideas?|suggestions?)|ideas? for (\w+ ){0,2}(date|gift|present|anniversary|birthday|weekend)
-- what (should|can|could) i (get|buy) (them|my partner)|questions? (\w+ ){1,2}ask|conversation starters?|fun (things )?to do
+- what (should|can|could) i (get|buy) (them|my partner)|questions? (\w+ ){1,2}ask|conversation starters?|fun (things )?to do|how (can|do|could) i surprise
 ask_definition:
 - (what (is|are|does)|whats|explain|tell me about) (\w+ ){0,2}(love languages?|attachment|gaslight|red flags?|toxic|love ?bomb|boundar|stonewall)
 ask_what_if:
@@ -39,6 +39,7 @@ ask_verdict:
 - whos (right|wrong)|who is (right|wrong)|am i (in the )?wrong|is it my fault
 - should (i|we) (just )?(leave|stay|break up|dump|divorce|end it|forgive|take them back)
 - ^(so |but |ok )?(should|shall) (i|we) \w+
+- (will|does|is) (it|this|the pain) (ever )?(going to )?(get (better|easier)|pass|stop hurting)|how long (does|will) it take
 ask_advice:
 - what (should|can|could|do) (i|we) do\b|any (advice|tips|ideas)|(need|want|give me) (some )?(advice|tips|ideas)(?<!dont want advice)
 - how (do|can|should|could) (i|we) (?!know)\w+|^how to\b

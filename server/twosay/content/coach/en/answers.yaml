@@ -17,6 +17,9 @@ ask_what_if:
     lines:
     - Don’t chase. Going quiet often means overloaded, not indifferent. Say “You don’t have to answer now. Could we come back to it tomorrow?” Side by side, on a walk, is often easier than face to face.
     - Leave the door open and name a time. Some people answer better in writing, so a short message can work where a talk doesn’t.
+  - pattern: leaves? me|break up|dumps? me|ends? it|lose them|divorce
+    lines:
+    - That’s the real fear, and I can’t promise it away. But one honest conversation seldom ends a relationship that silence would have saved. You can start with the fear itself, “I’m scared to say this, because I don’t want to lose you.”
   - pattern: says? no|refus|reject|doesnt (want|agree|feel|like)
     lines:
     - A no would hurt, but it’s clearer than guessing. You can say “Thanks for being honest”, leave it there, and decide what it means for you once the sting has eased.
@@ -37,6 +40,12 @@ ask_verdict:
   - 'I’ve only heard one side, so a ruling from me wouldn’t be worth much. A better test: what would you tell a close friend who described exactly this?'
   - That’s yours to decide, but I can help you think. Imagine having chosen each way, a month on, and notice which brings relief.
   cases:
+  - pattern: get (better|easier)|pass\b|stop hurting|how long
+    lines:
+    - I can’t give you a date, but how it feels now is rarely how it stays. It tends to ease unevenly, so a bad day doesn’t mean you’re back at the start.
+  - pattern: (check|look at|look through|go through|read) .*(phone|messages|texts)|snoop|follow them|track
+    lines:
+    - I wouldn’t. Finding nothing rarely settles the doubt, and you’d have a secret of your own. A direct question is harder, but it tells you more.
   - pattern: right|wrong|fault|bad guy|to blame
     lines:
     - I won’t pick a winner from one side of the story. Usually each of you is protecting something reasonable, and your feelings count without you having to be proved right.
@@ -122,6 +131,10 @@ ask_identity:
   lines:
   - I’m Twosay’s automated coach, not a person or a therapist. My replies are put together from prepared guidance and your quiz results. I can help you think something through, suggest a small step, or find the words to say.
   - I’m software, so I can misread you, and you can tell me when I do. I’m best at everyday relationship knots and at explaining your quiz results.
+  cases:
+  - pattern: remember
+    lines:
+    - I keep track of the subject we’re on, any step you planned and your last ten quiz results. I don’t hold on to every detail, so feel free to remind me.
   quick_replies: [results, opener_arguments, opener_growth]
 
 ask_privacy:

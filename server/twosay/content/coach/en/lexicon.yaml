@@ -21,6 +21,12 @@ rewrites:
   mil: mother in law
   inlaw(s?): in law\1
 
+  # Inflections that truncation to a stem does not merge
+  (?:broke|broken|breaking|breaks|split|splitting) up|break ?ups?: break up
+  cheater: cheat
+  liar: lies
+  exes|exs: ex
+
   # Contractions
   (do|does|did|is|was|are|were|has|have|had|would|could|should) not: \1nt
   cannot|can not: cant
@@ -58,10 +64,11 @@ stop_words: [
 fillers: [ok, okay, so, well, but, and, oh, hmm, please, really, actually, honestly, tbh, lol, though, then, coach]
 
 # Patterns that interpret the answer to a question.
+question: ^(how|why|(is|does|will|would|can|could) (it|this|that|they|we|there))\b(?! (its|it is|they (treats|talks|said)))
 negation: (no|not|never|nothing|nobody|hardly|cant|wont|(do|does|did|is|was|are|has|have|would|could)nt)\b
 affirmation: (yes|yeah|yep|yup|sure|definitely|of course|i think so|kind of|kinda|i do$|i have$|they does$|im safe)\b
 denial: (no(?! (one|idea))|nope|nah|not really|not yet|not at all|never|i havent|im not safe)\b
-time_reference: (today|tonight|tomorrow|weekend|this (evening|week|afternoon)|after (dinner|work)|(mon|tues|wednes|thurs|fri|satur|sun)day)
+time_reference: (today|tonight|tomorrow|weekend|next week|this (evening|week|afternoon)|after (dinner|work)|(mon|tues|wednes|thurs|fri|satur|sun)day)
 self_reference: ((its|it was|mostly|mainly|usually|probably) )?(me|i|im|mine|myself)\b
 topic_shift: ((and |oh |ok |but )*(also|actually|anyway|btw|by the way|on top of that|separately)|.*(another|other|real|bigger|main) (thing|problem|issue))\b
 

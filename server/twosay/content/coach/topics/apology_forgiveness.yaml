@@ -74,6 +74,7 @@ en:
   - I missed my fiancée's big performance because I lost track of time, after promising to be there. She is deeply hurt and I am full of regret. What can I do to show remorse and earn her forgiveness?
   - I treated her badly for a long time and she has had enough. How do I show that I'm sorry and have changed?
   - I made a lot of mistakes and he keeps holding them over me. How do I fix the damage I did?
+  - I took him for granted and now he's giving up, how do I make it right
   reflections:
   - A hurt tends to stay open until it feels properly understood.
   - Forgiveness doesn’t arrive just because time has passed.

@@ -85,6 +85,17 @@ en:
   - I keep going over what I could have done differently to stop her leaving. How do I accept that it's finished?
   - my ex treated me badly and I'm still not over it
   - how do I heal after losing the love of my life
+  - how long does it take to get over a person
+  - I still feel connected to my ex even though he hurt me
+  - how do I stop having feelings for my ex
+  - my boyfriend broke up with me and I don't know what to do
+  - we recently split up and I'm a mess
+  - my ex has moved on and I haven't
+  - I can't stop crying since the break up
+  - he left and cut all contact, I feel abandoned
+  - why am I still thinking about my ex after all this time
+  - I'm depressed since my relationship ended
+  - the person I love ended it and my heart is broken
   reflections:
   - A breakup takes the little daily things with it as well as the person.
   - You can know something is over and still miss it very much.
@@ -205,6 +216,10 @@ tr:
   - nişan bozulduğundan beri kendime gelemedim
   - beni istemeyen birinden nasil vazgecerim
   - ayrıldık ama profiline bakmadan duramıyorum
+  - birini unutmak kaç ay sürer
+  - bu ayrılık acısı geçer mi
+  - hala eski sevgilimin profiline bakıyorum
+  - onu nasıl unuturum
   reflections:
   - Ayrılıkta yalnızca bir insan gitmiyor, onunla kurduğun küçük alışkanlıklar da gidiyor.
   - Bittiğini bilmek özlemeye engel olmuyor.

@@ -80,6 +80,9 @@ en:
   - People keep telling me they've seen my girlfriend with another guy. Should I confront her?
   - I have no evidence but I can't shake the feeling that he is seeing somebody behind my back. Am I paranoid?
   - He has a profile on a hookup site and swears it's old. How do I find out the truth?
+  - I'm paranoid there's someone else
+  - how can I find out if I'm being cheated on
+  - she's acting distant and I think she's messaging another guy
   reflections:
   - Not knowing can be exhausting, because every small thing starts to look like a clue.
   - It’s a hard spot, wanting the truth and dreading it at once.

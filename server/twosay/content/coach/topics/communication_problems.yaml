@@ -80,6 +80,9 @@ en:
   - He doesn't understand why I get upset however I explain it. How do I get my point across?
   - I have to repeat everything five times and he just says okay without taking it in.
   - We only ever talk about logistics and any real discussion goes nowhere. How do we talk to each other?
+  - how can I get my husband to listen to me
+  - he takes everything the wrong way
+  - how do I tell my partner what I need
   reflections:
   - It’s frustrating when what’s meant and what’s heard come out so different.
   - Being understood matters most with the person closest to you.

@@ -78,6 +78,9 @@ en:
   - I met a girl a few weeks ago and think about her constantly. How do I know if she likes me?
   - We have been talking for a month and I'm falling fast. Is it too soon to say so?
   - There's a boy at school who smiles at me and I get too nervous to speak. How do I approach him?
+  - we kissed but he says we should stay friends and I want more
+  - how do I get out of the friend zone
+  - I think I'm in love with someone I barely know
   reflections:
   - Liking someone can be lovely and nerve-racking in equal measure.
   - At this stage, every little message can feel like it means a lot.

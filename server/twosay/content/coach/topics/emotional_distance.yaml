@@ -82,6 +82,15 @@ en:
   - He used to be so attentive and now he shows no interest in me or my day. I feel neglected and unloved.
   - I feel my partner slipping away from me and nothing I do brings her closer.
   - we've lost the connection and I feel numb towards him
+  - he loves me but says he's not in love with me
+  - my partner is losing feelings for me
+  - my wife has shut me out
+  - we have no intimacy or closeness anymore
+  - I feel alone even when he's here
+  - my husband seems like a different person
+  - I don't feel loved anymore
+  - how do I get the closeness back in my marriage
+  - she doesn't seem to want me around
   reflections:
   - Feeling far from someone so close to you is its own kind of lonely.
   - Distance is hard to bring up, because there’s often no single thing to point to.
@@ -202,6 +211,9 @@ tr:
   - aynı yatakta ama çok uzağız
   - manitam soguk yapiyo son zamanlarda
   - eşim bana yabancı gibi geliyor
+  - seviyorum ama aşık değilim dedi
+  - bana karşı hisleri azalmış
+  - artık sevildiğimi hissetmiyorum
   reflections:
   - En yakınındaki insana uzak hissetmek bambaşka bir yalnızlık.
   - Ortada gösterilecek tek bir olay olmayınca uzaklığı dile getirmek de zorlaşır.

@@ -74,6 +74,9 @@ en:
   - We broke up a year ago and I've worked on myself. Is there a chance she will take me back?
   - He left me for someone else and now he's begging to come home. Should I let him?
   - how do I get my boyfriend back after he ended it
+  - how do I get her back
+  - I want him back
+  - we broke up but I want to fix it
   reflections:
   - The thought of trying again can stir up hope and caution together.
   - Someone who once knew you so well can have a strong pull.

@@ -78,6 +78,9 @@ en:
   - Since we got engaged we have been arguing nonstop and I'm scared it's ruining us.
   - We have the same row over and over, say horrible things, then make up. How do we break the cycle?
   - My girlfriend picks fights over nothing and brings up old stuff. Why do we argue so much?
+  - all we do is fight
+  - we argue every night about the same thing
+  - we never see eye to eye
   reflections:
   - Arguments take a lot out of you, even the ones that start small.
   - When rows come close together, it’s hard to relax in the calm between them.

@@ -74,6 +74,8 @@ en:
   - My husband goes out with the same friends three nights a week and acts like a different person around them. They are all single and they tease him for checking in with me. How do I raise it without making him choose?
   - I have a close male friend of ten years and it has always been platonic. My fiancé is uncomfortable with us having dinner one on one. I want to respect his feelings and also keep the friendship. What is reasonable?
   - My girlfriend's best friend calls at all hours, turns up uninvited and makes it clear that she doesn't like me. My girlfriend always defends her. I have tried to be friendly and I am running out of goodwill.
+  - I'm shy around his friends and he says it's embarrassing
+  - he's far more sociable than me and we clash about going out
   reflections:
   - Friendships and a relationship both need room, and the edges aren’t always obvious.
   - It’s awkward to raise something about friends without seeming to ask for a choice.

@@ -77,6 +77,9 @@ en:
   - My boyfriend told his friends that I'm bi without asking. I feel outed and exposed.
   - My husband likes wearing women's clothes and I don't know what it means for us.
   - I was born a girl but feel like a boy and I don't know how to tell my partner or family.
+  - my partner outed me
+  - how do I come out to my wife
+  - am I gay or just curious
   reflections:
   - Questions about who someone is can touch a lot at once, and they deserve time.
   - Nobody has to settle on a label for their feelings to be real.

@@ -76,6 +76,10 @@ en:
   - My fiancée says she feels suffocated and wants two evenings a week to herself. I want to respect that, but I was raised to think couples do everything together. How much independence is healthy?
   - My boyfriend gives me ultimatums about who I visit and where I go. How do I stand my ground?
   - My wife wants to be involved in everything I do and I need some freedom.
+  - he decides everything and I never get a say
+  - she always has to have her own way
+  - he doesn't want me visiting my family and says he'll leave if I go
+  - my partner tries to tell me what I can and can't do
   reflections:
   - Being close to someone doesn’t stop you being your own person.
   - A limit can be hard to voice when you don’t want it heard as rejection.
@@ -193,6 +197,8 @@ tr:
   - istemediğim halde evet diyorum planlara
   - manitam alana ihtiyacim var diyo
   - giyimime kuşamıma karışmasın istiyorum
+  - her şeye o karar veriyor bana fikrimi sormuyor
+  - hep onun dediği oluyor
   reflections:
   - Birine yakın olmak, kendin olmaktan vazgeçmek demek değil.
   - Reddetmek gibi anlaşılmasın isteyince sınırı söylemek zorlaşıyor.

@@ -72,6 +72,9 @@ en:
   - As soon as my boyfriend gets in he puts on his headset and games until midnight. I don't mind him having a hobby, but I would like one or two evenings a week when we actually do something together.
   - Between two careers, the school run and the dog, my wife and I have not been out alone in over a year. We keep saying we will book something and never do. How do busy couples make time for each other?
   - My fiancée is training for a marathon and studying for a masters, and I seem to come last on the list. She thinks being in the same room counts as time together. I want her undivided attention now and then.
+  - he's glued to his phone all evening and I have to ask for attention
+  - she scrolls through dinner instead of talking to me
+  - he'd rather play video games than spend time with me
   reflections:
   - Time together is often the first thing to go, because it never has a deadline.
   - Being in the same place isn’t always the same as having time together.
@@ -188,6 +191,9 @@ tr:
   - hafta içi neredeyse hiç görüşmüyoruz
   - manitam benimle olmak yerine mac izliyo
   - baş başa zamana ihtiyacımız var
+  - bütün akşam elinde telefon yüzüme bakmıyor ilgi istemekten yoruldum
+  - yemekte bile telefonda benimle ilgilenmiyo
+  - oyun oynamaktan bana vakit kalmıyor
   reflections:
   - Acelesi yok gibi göründüğü için ilk vazgeçilen çoğu zaman birlikte geçen vakit oluyor.
   - Aynı yerde olmak her zaman birlikte vakit geçirmek demek değil.

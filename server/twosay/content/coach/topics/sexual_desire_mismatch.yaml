@@ -195,6 +195,8 @@ tr:
   - eşim cinselliği hiç başlatmıyor
   - cinsel istegimi nasil geri kazanirim
   - seks görev gibi geliyor kaçıyorum
+  - kaç aydır birlikte olmadık hiç istemiyor
+  - eşim benimle yatmak istemiyor
   reflections:
   - İstekler denk düşmeyince iki taraf da kendini yalnız hissedebiliyor.
   - Bu hassas bir konu, çünkü kolayca “beni istiyor mu” sorusuna dönüşüyor.

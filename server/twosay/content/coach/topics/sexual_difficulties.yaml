@@ -81,6 +81,9 @@ en:
   - I feel nothing during intercourse, or I tense up and cry afterwards. Is that normal?
   - I'm inexperienced and terrified of being bad in bed the first time.
   - Since his surgery he can't perform and our sex life has stopped.
+  - I'm afraid of having sex
+  - I'm a virgin and scared of being touched
+  - sex makes me anxious
   reflections:
   - This can be hard to say out loud, and it’s fine to share only what you want to.
   - Bodies don’t always do what we’d like, however we feel about someone.

@@ -86,6 +86,17 @@ en:
   - He's lovely on paper but I am not attracted to him any longer. Am I settling?
   - how do I tell him it's over
   - is it worth staying with someone who won't change
+  - is my marriage worth fighting for
+  - should I end my relationship
+  - I need to end it but I don't know how
+  - should we break up or work on it
+  - I don't know if I want to be with him anymore
+  - is this relationship going anywhere or should I get out
+  - when is it time to let a relationship go
+  - I'm unhappy but scared to leave
+  - should I give up on him
+  - I keep trying to break up and he talks me out of it
+  - is this relationship good for me
   reflections:
   - Not knowing whether to stay can be more tiring than either answer.
   - You can care about someone and still wonder whether this is right for you.
@@ -205,6 +216,8 @@ tr:
   - manitayı bıraksam mı bilemedim
   - nisani bozmali miyim
   - kocamdan boşansam mı kalsam mı
+  - bu ilişki için uğraşmaya değer mi
+  - ayrılmak istiyorum ama nasıl söyleyeceğimi bilmiyorum
   reflections:
   - Kalmakla gitmek arasında beklemek bazen iki karardan da yorucudur.
   - Birine değer verirken de bu ilişkinin sana uygun olup olmadığını sorgulayabilirsin.

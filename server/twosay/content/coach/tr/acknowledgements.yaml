@@ -55,6 +55,54 @@
   lines:
   - Zaten dile getirmişsin, yani eksik olan senin çaban değil.
 
+- pattern: (genelde|aslinda|normalde|onun disinda) (\w+ )?(iyi|tatli|sevecen|dusunceli) ?(biri|insan|dir|$)
+  lines:
+  - İyi yanları gerçek; kafa karıştıran da bu. Ama canını yakan kısmı silmiyor.
+  is_safe_after_abuse: true
+
+- pattern: ozluyorum|ozledim
+  lines:
+  - Elbette özlersin. Özlem dalga dalga, çoğu zaman da beklemediğin anda gelir.
+  is_safe_after_abuse: true
+
+- pattern: artik (\w+ )?(cikmiyorum|gitmiyorum|gorusmuyorum|sormuyorum|soylemiyorum|anlatmiyorum)|\w+m[ae]yi biraktim
+  lines:
+  - Demek sorun çıkmasın diye bir şeylerden vazgeçiyorsun. Huzuru koruyor ama bedeli zamanla büyüyor.
+
+- pattern: (arkadaslarimla|disari) (\w+ )?(cikinca|bulusunca|ciktigimda|ciksam)
+  lines:
+  - Yani keyifli olması gereken bir şeyin artık bir bedeli var.
+
+- pattern: (en yakin arkadasim|her seyim|dunyam)di\b
+  lines:
+  - Demek normalde sığınacağın kişi canını yaktı. Bu, iki kat kayıp.
+
+- pattern: yuzune bakamiyorum|aklimdan cikmiyor|gozumun onunden|kafamdan atamiyorum|dusunup duruyorum
+  lines:
+  - Zihin, anlamlandıramadığı şeye tekrar tekrar döner. Yorucudur ama zamanla hafifler.
+
+- pattern: (liraya|liralik|bine|taksitle|kredi cekip) (\w+ ){0,2}(almis|aldi)|harcamis\b
+  lines:
+  - Somut bir örnek iyi oldu. Böyle tek bir an çok şeyi temsil edebiliyor.
+
+- pattern: gidecek yerim yok|param yok|maddi (gucum|olarak)
+  lines:
+  - Bunlar gerçek kaygılar ve ayrı bir planı hak ediyor.
+  is_safe_after_abuse: true
+
+- pattern: (herkes|arkadaslarim|ailem|annem) (\w+ ){1,2}diyor
+  lines:
+  - Herkes bir şey söylerken insanın kendi sesini duması zor.
+
+- pattern: \w+m[ae]sini (istiyorum|isterdim|bekliyorum)
+  lines:
+  - Bu net bir istek; net isteklere karşılık vermek, kırgınlığa karşılık vermekten çok daha kolay.
+
+- pattern: (soylemeye|sormaya|acmaya|konusmaya) (korkuyorum|cekiniyorum|utaniyorum)
+  lines:
+  - Açmaya çekiniyorsan büyük ihtimalle cevabı senin için önemli.
+  is_safe_after_abuse: true
+
 - pattern: (bana )?(sormamasi|sormadan|danismadan|danismiyor|haber vermeden)|benden habersiz|dislan|sonradan ogren
   lines:
   - O zaman mesele olayın kendisinden çok, karara dahil edilmek.
@@ -155,7 +203,7 @@
   - Sürekli tetikte olmak insanı yorar.
   is_safe_after_abuse: true
 
-- pattern: suclu hissed|utaniyorum|vicdan azabi|pismanim|aptal gibi
+- pattern: suclu hissed|utan(iyorum|dim)|vicdan azabi|pismanim|aptal gibi
   lines:
   - Bunu söylemek kolay değil; seni yargılamak için burada değilim.
   is_safe_after_abuse: true
@@ -198,50 +246,6 @@
   lines:
   - Çoğu zaman ikisi bir arada olur ve birbirini besler.
 
-- pattern: (genelde|aslinda|normalde|onun disinda) (\w+ )?(iyi|tatli|sevecen|dusunceli) ?(biri|insan|dir|$)
+- pattern: (her seyi|hepsini|hep) ben \w+yorum|her sey bana kal
   lines:
-  - İyi yanları gerçek; kafa karıştıran da bu. Ama canını yakan kısmı silmiyor.
-  is_safe_after_abuse: true
-
-- pattern: ozluyorum|ozledim
-  lines:
-  - Elbette özlersin. Özlem dalga dalga, çoğu zaman da beklemediğin anda gelir.
-  is_safe_after_abuse: true
-
-- pattern: artik (\w+ )?(cikmiyorum|gitmiyorum|gorusmuyorum|sormuyorum|soylemiyorum|anlatmiyorum)|\w+m[ae]yi biraktim
-  lines:
-  - Demek sorun çıkmasın diye bir şeylerden vazgeçiyorsun. Huzuru koruyor ama bedeli zamanla büyüyor.
-
-- pattern: (arkadaslarimla|disari) (\w+ )?(cikinca|bulusunca|ciktigimda|ciksam)
-  lines:
-  - Yani keyifli olması gereken bir şeyin artık bir bedeli var.
-
-- pattern: (en yakin arkadasim|her seyim|dunyam)di\b
-  lines:
-  - Demek normalde sığınacağın kişi canını yaktı. Bu, iki kat kayıp.
-
-- pattern: yuzune bakamiyorum|aklimdan cikmiyor|gozumun onunden|kafamdan atamiyorum|dusunup duruyorum
-  lines:
-  - Zihin, anlamlandıramadığı şeye tekrar tekrar döner. Yorucudur ama zamanla hafifler.
-
-- pattern: (liraya|liralik|bine|taksitle|kredi cekip) (\w+ ){0,2}(almis|aldi)|harcamis\b
-  lines:
-  - Somut bir örnek iyi oldu. Böyle tek bir an çok şeyi temsil edebiliyor.
-
-- pattern: gidecek yerim yok|param yok|maddi (gucum|olarak)
-  lines:
-  - Bunlar gerçek kaygılar ve ayrı bir planı hak ediyor.
-  is_safe_after_abuse: true
-
-- pattern: (herkes|arkadaslarim|ailem|annem) (\w+ ){1,2}diyor
-  lines:
-  - Herkes bir şey söylerken insanın kendi sesini duması zor.
-
-- pattern: \w+m[ae]sini (istiyorum|isterdim|bekliyorum)
-  lines:
-  - Bu net bir istek; net isteklere karşılık vermek, kırgınlığa karşılık vermekten çok daha kolay.
-
-- pattern: (soylemeye|sormaya|acmaya|konusmaya) (korkuyorum|cekiniyorum|utaniyorum)
-  lines:
-  - Açmaya çekiniyorsan büyük ihtimalle cevabı senin için önemli.
-  is_safe_after_abuse: true
+  - Bütün yükü taşımak yorar; fark edilmemesi daha da çok.

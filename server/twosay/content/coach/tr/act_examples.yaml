@@ -101,6 +101,14 @@ affirm:
 - harika
 - öyle söylerim
 - olabilir
+- hı hı
+- hıhı
+- okey
+- oki
+- doğru söylüyorsun
+- öyle valla
+- var
+- oluyor
 
 deny:
 - hayır
@@ -203,6 +211,11 @@ share_success:
 - çok iyi geçti
 - çok anlayışlıydı
 - kabul etti
+- sevgilimi çok seviyorum
+- iyi ki hayatımda
+- bir sorun yok
+- çok mutluyuz
+- bugün çok güzel geçti
 
 ask_advice:
 - ne yapmalıyım
@@ -226,6 +239,10 @@ ask_advice:
 - sence napayım
 - önerin var mı
 - ilişkim için yardım lazım
+- e ne olacak şimdi
+- yardım lazım
+- sonra ne yapayım
+- çözüm ne
 
 ask_script:
 - ne demeliyim
@@ -242,6 +259,10 @@ ask_script:
 - tam olarak ne diyeceğim
 - başka nasıl söylenir
 - nasıl desem
+- daha kısa olsun
+- daha yumuşak söyle
+- başka türlü yaz
+- benim yerime yaz
 
 ask_alternative:
 - başka
@@ -324,6 +345,11 @@ ask_normality:
 - endişelenmeli miyim
 - çok şey mi istiyorum
 - normalmi sence
+- paranoyak mıyım
+- çok mu şey istiyorum
+- sorun bende mi
+- bi tek bizde mi böyle
+- saçmalıyor muyum
 
 ask_verdict:
 - kim haklı
@@ -375,6 +401,9 @@ ask_comparison:
 - sevgilim ne cevap verdi
 - onun cevaplarını göster
 - hangi konularda farklı düşünüyoruz
+- bizim hakkımızda ne düşünüyorsun
+- ilişkimiz nasıl sence
+- çift olarak nasılız
 
 ask_agreement:
 - nerelerde anlaşıyoruz
@@ -435,6 +464,12 @@ reject_advice:
 - bu fikri sevmedim
 - olmaz o iş
 - buna vaktimiz yok
+- neden hep ben
+- niye ben
+- istemiyorum
+- ilk ben yazmak istemiyorum
+- o bunu yapmaz
+- hayatta olmaz
 
 correct_topic:
 - onu demek istemedim
@@ -477,6 +512,12 @@ ask_identity:
 - robot musun
 - bana nasıl yardım edebilirsin
 - sana ne sorabilirim
+- beni hatırlıyor musun
+- duyguların var mı
+- kaç yaşındasın
+- sevgilin var mı
+- sana güvenebilir miyim
+- seni kim yaptı
 
 ask_privacy:
 - sevgilim bunları görebilir mi
@@ -508,6 +549,12 @@ complain:
 - boş yapma
 - berbat tavsiye
 - salak mısın
+- bunu zaten söyledin
+- bunun faydası yok
+- sorumun cevabı bu değil
+- ne dediğin belli değil
+- hep aynı şeyi söylüyorsun
+- boşuna yazıyorum
 
 ask_professional_advice:
 - psikoloğa gitmeli miyim
@@ -609,3 +656,14 @@ elaborate:
 - hep
 - sevgilim
 - annesi
+
+postpone_step:
+- yapmayı unuttum
+- daha yapmadım
+- fırsat olmadı
+- yapamadım
+- henüz denemedim
+- haftaya yapsam olur mu
+- cesaret edemedim
+- vaktim olmadı
+- unuttum

@@ -23,7 +23,7 @@ change_topic:
 - baska bir (sey|konu)\w* konus(alim|mak|abilir)|konuyu degistirelim
 ask_ideas:
 - (bulusma|randevu|date|hediye|surpriz|aktivite|yildonumu)\w* (\w+ )?(fikri|fikir|oner)|ne (hediye )?al(sam|ayim|abilirim|maliyim)
-- (sorabilecegim\w*|sorulacak) (\w+ )?soru|birlikte ne(ler)? yapabiliriz
+- (sorabilecegim\w*|sorulacak) (\w+ )?soru|nasil (bir )?surpriz|birlikte ne(ler)? yapabiliriz
 ask_definition:
 - ((sevgi|ask) dil|baglanma|gaslight|manipulasyon|red flag|toksik|love ?bomb|sinir koyma)\w* (\w+ )?(nedir|ne demek|neler|ne$)
 ask_what_if:
@@ -38,6 +38,7 @@ ask_verdict:
 - kim hakli|(hakli|haksiz|suclu|hatali) miyim|benim (sucum|hatam) m[iu]
 - (ayril|bosan|affet|affed|bitir)(m[ae]li ?miyim|[ae]yim mi|s[ae]m mi)
 - \w+(m[ae]li ?miyim|s[ae]m mi|[ae]yim mi)( sence| acaba)?$|m[iu] \w+s[ae]m( sence| acaba)?$
+- (gececek|gecer|duzelir|duzelecek) mi\b|ne kadar surer|ne zaman gecer
 ask_advice:
 - ne yap(maliyim|maliyiz|abilirim|abiliriz|ayim|iyim|alim|sam|sak|acagim|mam (lazim|gerek))\b|ne onerirsin|(onerin|tavsiyen) (var|ne)|(tavsiye|oneri|akil|fikir) ver(ir misin)?\b
 - nasil (\w+ ){0,2}\w+(bilirim|biliriz|[aeiu]r[iu][mz]|m[ae]liyim|[ae]c[ae]gim)\b

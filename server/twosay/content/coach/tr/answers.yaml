@@ -17,6 +17,9 @@ ask_what_if:
     lines:
     - Üstüne gitme. Susmak çoğu zaman umursamamak değil, dolmak demek. “Şimdi cevap vermen gerekmiyor, yarın konuşalım mı?” de. Yürürken yan yana konuşmak, yüz yüze oturmaktan kolay olabilir.
     - Kapıyı açık bırak ve bir zaman öner. Bazı insanlar yazarak daha rahat anlatır; kısa bir mesaj işe yarayabilir.
+  - pattern: birakirsa|ayrilirsa|terk ederse|kaybedersem|bosa
+    lines:
+    - Asıl korku bu ve olmaz diye söz veremem. Ama susarak kurtulacak bir ilişkiyi dürüst bir konuşma nadiren bitirir. Söze korkunla da başlayabilirsin, “Seni kaybetmek istemediğim için bunu söylemeye korkuyorum” gibi.
   - pattern: hayir der|redded|isteme|kabul etme
     lines:
     - Hayır duymak acıtır ama tahmin yürütmekten daha nettir. “Dürüst olduğun için sağ ol” deyip orada bırakabilir, ne yapacağına da sızısı geçince karar verebilirsin.
@@ -37,6 +40,12 @@ ask_verdict:
   - 'Tek tarafı dinledim, o yüzden benim hükmüm pek değerli olmaz. Daha iyi bir ölçü var: yakın bir arkadaşın aynısını anlatsa ona ne diyeceğini düşün.'
   - Karar senin, ama düşünmene yardım edebilirim. İki seçeneğin de bir ay sonrasını hayal et ve hangisinde içinin rahatladığına bak.
   cases:
+  - pattern: gececek|gecer|duzel|ne kadar surer
+    lines:
+    - Tarih veremem ama bugünkü his çoğu zaman kalıcı olmuyor. İnişli çıkışlı hafifler; kötü bir gün başa döndüğün anlamına gelmez.
+  - pattern: (telefon|mesaj)\w+ (bak|karistir|oku|kontrol)|takip et
+    lines:
+    - Ben olsam bakmazdım. Bir şey bulamamak şüpheyi nadiren bitirir, üstelik senin de bir sırrın olur. Açıkça sormak daha zor ama daha çok şey söyler.
   - pattern: hakli|haksiz|suc|hata
     lines:
     - Hikâyenin tek tarafıyla kazanan ilan edemem. Genelde ikiniz de makul bir şeyi koruyorsunuzdur; duygularının sayılması için haklı çıkman da gerekmiyor.
@@ -119,6 +128,10 @@ ask_identity:
   lines:
   - Ben Twosay’in otomatik koçuyum; insan ya da terapist değilim. Cevaplarımı hazır rehber metinlerden ve test sonuçlarından oluşturuyorum. Bir konuyu düşünmene, küçük bir adım seçmene ya da doğru cümleyi bulmana yardım edebilirim.
   - Bir yazılımım, yani seni yanlış anlayabilirim; öyle olursa söyle. En çok gündelik ilişki düğümlerinde ve test sonuçlarını yorumlamada işe yararım.
+  cases:
+  - pattern: hatirl
+    lines:
+    - Konuştuğumuz konuyu, planladığın adımı ve son on test sonucunu biliyorum. Her ayrıntıyı tutamam; hatırlatmaktan çekinme.
   quick_replies: [results, opener_arguments, opener_growth]
 
 ask_privacy:

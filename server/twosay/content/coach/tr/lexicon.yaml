@@ -49,10 +49,11 @@ stop_words: [
 fillers: [tamam, peki, ya, yani, ama, ki, de, da, lutfen, gercekten, aslinda, valla, sence, acaba, cok, hocam, koc]
 
 # Patterns that interpret the answer to a question.
+question: m[iu](y[iu][mz]|d[iu]r)?( sence| acaba| bu)?$|^(neden|niye)\b
 negation: (degil|yok|hic\b|hayir|\w{2,}m[iu]yor|\w{2,}m[ae](di|z|mis|yec|yac))
 affirmation: (evet|evt|aynen|tabii?|kesinlikle|he|sanirim evet|maalesef evet|guvendeyim)\b
 denial: (hayir|yok|yoo?|pek degil|henuz degil|hic|asla|guvende degilim)\b
-time_reference: (bugun|bu (aksam|gece|hafta)|aksama|yarin|hafta ?sonu|yemekten sonra|pazartesi|sali|carsamba|persembe|cuma|pazar)
+time_reference: (bugun|bu (aksam|gece|hafta)|aksama|yarin|haftaya|hafta ?sonu|yemekten sonra|pazartesi|sali|carsamba|persembe|cuma|pazar)
 self_reference: ((daha cok|genelde|sanirim|maalesef) )?(ben|benim|bende|bendim)\b
 topic_shift: ((ha |ama |tamam )*(bir de|bide|birde|ayrica|aslinda|bu arada|neyse)|.*(asil|diger|baska bir) (sorun|mesele|konu|derdim))\b
 
