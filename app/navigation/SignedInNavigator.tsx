@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
+import { CustomColorScreen } from "@/app/screens/CustomColorScreen";
 import { CustomQuizEditorScreen } from "@/app/screens/CustomQuizEditorScreen";
 import { DisclaimerScreen } from "@/app/screens/DisclaimerScreen";
 import { DisplayNameScreen } from "@/app/screens/DisplayNameScreen";
+import { EditDisplayNameScreen } from "@/app/screens/EditDisplayNameScreen";
 import { InsightsScreen } from "@/app/screens/InsightsScreen";
 import { MismatchesScreen } from "@/app/screens/MismatchesScreen";
 import { InvitationScreen } from "@/app/screens/InvitationScreen";
@@ -11,7 +13,9 @@ import { JoinInvitationScreen } from "@/app/screens/JoinInvitationScreen";
 import { PaywallScreen } from "@/app/screens/PaywallScreen";
 import { QuizIntroScreen } from "@/app/screens/QuizIntroScreen";
 import { ResultScreen } from "@/app/screens/ResultScreen";
+import { SettingsScreen } from "@/app/screens/SettingsScreen";
 import { SharedDeviceScreen } from "@/app/screens/SharedDeviceScreen";
+import { SubscriptionScreen } from "@/app/screens/SubscriptionScreen";
 import { SupportResourcesScreen } from "@/app/screens/SupportResourcesScreen";
 import { SwipeScreen } from "@/app/screens/SwipeScreen";
 import { useFirstRunStep } from "@/hooks/useHome";
@@ -43,6 +47,15 @@ export function SignedInNavigator(): ReactNode {
           <Stack.Screen name="Mismatches" component={MismatchesScreen} />
           <Stack.Screen name="Invitation" component={InvitationScreen} />
           <Stack.Screen name="JoinInvitation" component={JoinInvitationScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="EditDisplayName" component={EditDisplayNameScreen} />
+          <Stack.Screen
+            name="CustomColor"
+            component={CustomColorScreen}
+            // A full-screen back swipe would take the sliders' drags.
+            options={{ fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen name="Subscription" component={SubscriptionScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       )}
