@@ -26,7 +26,7 @@ export function calculateScore(
   return {
     matchCount,
     questionCount,
-    matchPercent: Math.round((matchCount * 100) / questionCount),
+    matchPercent: questionCount === 0 ? 0 : Math.round((matchCount * 100) / questionCount),
   };
 }
 

@@ -6,6 +6,7 @@ import type { NoteCreate, RecentSession } from "./api/generated/types.gen";
 import { createQueryClient } from "./api/queryClient";
 import { QUERY_KEYS } from "./api/queryKeys";
 import type { StorePurchase } from "./billing/Billing";
+import type { CustomQuizDraft, CustomQuizDrafts } from "./customQuizzes/customQuizDrafts";
 import type { QuizSession } from "./quizSessions/quizSession";
 import { createSocket } from "./realtime/socket";
 import { listKeys } from "./storage/jsonStorage";
@@ -23,6 +24,7 @@ export interface UserData {
   queryClient: QueryClient;
   socket: Socket;
   uploadQueue: UploadQueue;
+  customQuizDrafts: CustomQuizDrafts;
   /** Started sessions with unanswered cards, by session id. */
   unfinishedSessions: PersistentMap<QuizSession>;
   /** The latest draws made on this device, newest first, by quiz id. */
@@ -40,6 +42,7 @@ export async function loadUserData(userId: string, apiUrl: string): Promise<User
   const queryClient = createQueryClient();
   const [
     uploadQueue,
+    customQuizDrafts,
     unfinishedSessions,
     recentDraws,
     noteDrafts,
@@ -47,6 +50,7 @@ export async function loadUserData(userId: string, apiUrl: string): Promise<User
     questionBank,
   ] = await Promise.all([
     PersistentMap.load<Upload>(`${keyPrefix}uploads.`),
+    PersistentMap.load<CustomQuizDraft>(`${keyPrefix}customQuizDrafts.`),
     PersistentMap.load<QuizSession>(`${keyPrefix}unfinishedSessions.`),
     PersistentMap.load<QuestionDraw[]>(`${keyPrefix}recentDraws.`),
     PersistentMap.load<NoteCreate>(`${keyPrefix}noteDrafts.`),
@@ -62,6 +66,7 @@ export async function loadUserData(userId: string, apiUrl: string): Promise<User
     queryClient,
     socket: createSocket(apiUrl),
     uploadQueue,
+    customQuizDrafts,
     unfinishedSessions,
     recentDraws,
     noteDrafts,

@@ -62,7 +62,7 @@ export function ResultScreen({ navigation, route }: StackScreenProps<"Result">):
           loadedSession.hasFinished ? (
             <SessionResultView key={sessionId} session={loadedSession} />
           ) : (
-            <YourTurnState sessionId={sessionId} />
+            <YourTurnState session={loadedSession} />
           )
         }
       </SessionContent>

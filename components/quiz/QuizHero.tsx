@@ -16,7 +16,11 @@ export function QuizHero({ quiz }: { quiz: BankQuiz }): ReactNode {
   const language = useLanguage();
   return (
     <View style={styles.hero}>
-      <Poster quiz={quiz} style={StyleSheet.absoluteFill} />
+      <Poster
+        quiz={quiz}
+        contentPosition={{ top: "65%", left: "50%" }}
+        style={StyleSheet.absoluteFill}
+      />
       <PosterScrim />
       <View style={styles.caption}>
         <Text role="heading" variant="title" style={styles.text}>

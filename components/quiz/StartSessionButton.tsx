@@ -8,7 +8,6 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useOpenSession } from "@/hooks/useOpenSession";
 import { useStartSoloSession, useUnfinishedSoloSessions } from "@/hooks/useSoloSession";
 import { useStartSharedSession } from "@/hooks/useStartSharedSession";
-import { useToast } from "@/hooks/useToast";
 import type { BankQuiz, SessionDetails } from "@/services/api/generated/types.gen";
 
 import type { PlayMode } from "./PlayModePicker";
@@ -42,18 +41,14 @@ function StartSharedButton({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
   const name = usePartnerName();
   const isOnline = useIsOnline();
   const openSession = useOpenSession();
   const startSession = useStartSharedSession();
 
   function handleStarted(session: SessionDetails): void {
-    // The server may return an open session in which one side has already answered.
-    if (mode !== "send" || session.hasFinished || session.partnerHasFinished)
-      return openSession(session);
-    showToast(t("play.intro.sent", { name }));
-    navigation.navigate("Tabs", { screen: "Inbox" }, { pop: true });
+    if (mode === "send") navigation.navigate("Result", { sessionId: session.id });
+    else openSession(session);
   }
 
   return (

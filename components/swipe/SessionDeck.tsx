@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { IconButton } from "@/components/ui/IconButton";
 import { usePartnerName } from "@/hooks/useHome";
 import { useLanguage } from "@/hooks/useLanguage";
+import { useReportContent } from "@/hooks/useReportContent";
 import { useSessionAnswers } from "@/hooks/useSessionAnswers";
 import { useSystemBackHandler } from "@/hooks/useSystemBackHandler";
 import type { QuizSession } from "@/services/quizSessions/quizSession";
@@ -19,6 +21,7 @@ export function SessionDeck({
   const { t } = useTranslation();
   const language = useLanguage();
   const name = usePartnerName();
+  const reportContent = useReportContent();
   const { choices, addAnswer, undoAnswer } = useSessionAnswers(session);
   useSystemBackHandler(choices.length > 0 && !session.hasFinished, undoAnswer);
 
@@ -40,6 +43,14 @@ export function SessionDeck({
       onAnswer={addAnswer}
       onUndo={undoAnswer}
       onClose={onClose}
-    />
+    >
+      {session.mode === "custom" && (
+        <IconButton
+          icon="flag-outline"
+          label={t("result.report.customQuiz.action")}
+          onPress={() => reportContent({ kind: "customQuiz", subjectId: session.quiz.id })}
+        />
+      )}
+    </SwipeDeck>
   );
 }

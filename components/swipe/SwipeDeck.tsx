@@ -28,6 +28,8 @@ interface SwipeDeckProps {
   onAnswer: (questionId: string, choice: Choice) => void;
   onUndo: () => void;
   onClose: () => void;
+  /** An extra header button. */
+  children?: ReactNode;
 }
 
 export function SwipeDeck({
@@ -39,6 +41,7 @@ export function SwipeDeck({
   onAnswer,
   onUndo,
   onClose,
+  children,
 }: SwipeDeckProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -76,6 +79,7 @@ export function SwipeDeck({
         title={t("play.swipe.header", { title, ...position })}
         onLeave={onClose}
       >
+        {children}
         <IconButton
           icon="arrow-undo"
           label={t("play.swipe.undo")}

@@ -29,6 +29,13 @@
         field-sizing: content;
       }
     </style>
+    <script>
+      // Modal focuses a sheet that is still sliding in, and the browser would scroll it out of position.
+      const focusElement = HTMLElement.prototype.focus;
+      HTMLElement.prototype.focus = function () {
+        focusElement.call(this, { preventScroll: true });
+      };
+    </script>
     <script src="/canvaskit/canvaskit.js"></script>
   </head>
   <body>

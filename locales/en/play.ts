@@ -26,7 +26,6 @@ export default {
     },
     unlinkedPartnerName: "your partner",
     resume: "Continue from card {{number}}",
-    sent: "Sent to {{name}}. Your part waits in your Inbox.",
     link: "Link to play together",
     sharedDevice: "Play on one phone",
     unavailableTitle: "This quiz has retired",

@@ -5,7 +5,16 @@ export default {
   sharePrivacy: "The image shows no questions or answers.",
   customQuizTitle: "Our own quiz",
   writeQuiz: "Write one",
-  yourTurn: { title: "It’s your turn", action: "Answer the cards" },
+  sent: {
+    title: "{{name}} goes first",
+    message: "It’s on its way. Your own cards wait in your Inbox until you’re ready.",
+    action: "Answer mine now",
+  },
+  yourTurn: {
+    title: "It’s your turn",
+    message: "Answer your cards to open the result.",
+    action: "Answer the cards",
+  },
   playAgain: "Play again",
   tally: "{{count}} {{label}}",
   choiceByName: "{{name}}: {{label}}",

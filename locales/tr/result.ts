@@ -7,7 +7,16 @@ export default {
   sharePrivacy: "Görselde soru ya da yanıt yer almaz.",
   customQuizTitle: "Kendi testimiz",
   writeQuiz: "Test yaz",
-  yourTurn: { title: "Sıra sende", action: "Kartları yanıtla" },
+  sent: {
+    title: "Önce {{name}} yanıtlayacak",
+    message: "Test yola çıktı. Senin kartların, hazır olana kadar Gelenler’de bekleyecek.",
+    action: "Şimdi yanıtla",
+  },
+  yourTurn: {
+    title: "Sıra sende",
+    message: "Sonucu açmak için kartlarını yanıtla.",
+    action: "Kartları yanıtla",
+  },
   playAgain: "Yine oyna",
   tally: "{{count}} {{label}}",
   choiceByName: "{{name}}: {{label}}",

@@ -29,7 +29,7 @@ async function sendAnswers(
   );
   if (!data.hasFinished) return;
   await unfinishedSessions.delete(id);
-  await invalidateResources(queryClient, SESSION_LIST_RESOURCES);
+  await invalidateResources(queryClient, [...SESSION_LIST_RESOURCES, "quizSession"]);
 }
 
 /**

@@ -1,0 +1,52 @@
+import { createQueryClient } from "@/services/api/queryClient";
+import { QUERY_KEYS } from "@/services/api/queryKeys";
+
+import { persistQueryCache, restoreQueryCache } from "./queryCacheStorage";
+
+jest.useFakeTimers();
+
+/** Runs `changeCache` as Maya, and returns the cache that `nextUserId` gets after a restart. */
+async function restartAfter(changeCache, nextUserId = "maya") {
+  const queryClient = createQueryClient();
+  persistQueryCache(queryClient, "maya");
+  await changeCache(queryClient);
+  await jest.runAllTimersAsync();
+
+  const restoredClient = createQueryClient();
+  await restoreQueryCache(restoredClient, nextUserId);
+  return restoredClient;
+}
+
+it("restores data whose last refetch failed", async () => {
+  const client = await restartAfter(async (queryClient) => {
+    queryClient.setQueryData(QUERY_KEYS.home, "cached");
+    await queryClient.prefetchQuery({
+      queryKey: QUERY_KEYS.home,
+      queryFn: () => Promise.reject(new Error("failed")),
+    });
+  });
+  expect(client.getQueryData(QUERY_KEYS.home)).toBe("cached");
+});
+
+it("restores nothing for another user", async () => {
+  const client = await restartAfter(
+    (queryClient) => queryClient.setQueryData(QUERY_KEYS.home, "cached"),
+    "deniz",
+  );
+  expect(client.getQueryData(QUERY_KEYS.home)).toBeUndefined();
+});
+
+it("restores only the first page of a list", async () => {
+  const client = await restartAfter((queryClient) =>
+    queryClient.setQueryData(QUERY_KEYS.history, { pages: [1, 2], pageParams: [null, "cursor"] }),
+  );
+  expect(client.getQueryData(QUERY_KEYS.history)).toEqual({ pages: [1], pageParams: [null] });
+});
+
+it("drops the oldest queries above the limit", async () => {
+  const client = await restartAfter((queryClient) => {
+    for (let updatedAt = 1; updatedAt <= 81; updatedAt++)
+      queryClient.setQueryData([updatedAt], "cached", { updatedAt });
+  });
+  expect([client.getQueryData([1]), client.getQueryData([2])]).toEqual([undefined, "cached"]);
+});
