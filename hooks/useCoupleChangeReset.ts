@@ -16,6 +16,7 @@ export function useCoupleChangeReset(): void {
 
   useEffect(() => {
     if (previousCoupleId.current === coupleId) return;
+    if (previousCoupleId.current) void userData.customQuizDrafts.delete(previousCoupleId.current);
     previousCoupleId.current = coupleId;
     void userData.queryClient.resetQueries({
       predicate: (query) => !RETAINED_ROOT_KEYS.includes(query.queryKey[0]),

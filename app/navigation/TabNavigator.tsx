@@ -3,7 +3,10 @@ import type { ReactNode } from "react";
 
 import { CoachScreen } from "@/app/screens/CoachScreen";
 import { CoupleProfileScreen } from "@/app/screens/CoupleProfileScreen";
+import { HistoryScreen } from "@/app/screens/HistoryScreen";
 import { HomeScreen } from "@/app/screens/HomeScreen";
+import { InboxScreen } from "@/app/screens/InboxScreen";
+import { useHome } from "@/hooks/useHome";
 
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
@@ -11,6 +14,7 @@ import { TabBar } from "./TabBar";
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  const { yourTurnCount } = useHome();
   return (
     <Tab.Navigator
       initialRouteName="Home"
@@ -18,6 +22,8 @@ export function TabNavigator(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
+      <Tab.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: yourTurnCount }} />
+      <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Coach" component={CoachScreen} />
       <Tab.Screen name="CoupleProfile" component={CoupleProfileScreen} />

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
+import { useHome } from "@/hooks/useHome";
+
+export function UnlinkedState(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const linkStatus = useHome().linkStatus === "waiting" ? "waiting" : "notLinked";
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        illustration="linkPartner"
+        title={t("inbox.unlinked.title")}
+        message={t("inbox.unlinked.message")}
+      >
+        <Button
+          label={t(`home.invitation.${linkStatus}.action`)}
+          onPress={() => navigation.navigate("Invitation")}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}

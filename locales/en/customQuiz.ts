@@ -1,0 +1,55 @@
+export default {
+  title: "Write a quiz",
+  fields: {
+    title: {
+      label: "Title",
+      placeholder: "Give your quiz a name",
+    },
+    labelA: {
+      label: "Left answer",
+      placeholder: "e.g. No way",
+    },
+    labelB: {
+      label: "Right answer",
+      placeholder: "e.g. Let’s go",
+    },
+  },
+  questions: "Questions",
+  questionCount: "{{count}} of {{limit}}",
+  draftSaved: "Draft saved",
+  draftNotSaved: "Your phone couldn’t store this draft. Free up some space.",
+  question: {
+    label: "Question {{number}}",
+    placeholder: "Write a question or a little scene",
+    myAnswer: "My answer",
+    answerGroup: "My answer to question {{number}}",
+    answerRequired: "Pick your own answer.",
+    add: "Add a question",
+    limitReached: "That’s the most a quiz can hold: {{limit}} questions.",
+    reorder: "Reorder question {{number}}",
+    moveUp: "Move up",
+    moveDown: "Move down",
+    moved: "Now question {{number}} of {{total}}",
+    delete: "Delete question {{number}}",
+    deleteTitle: "Delete this question?",
+  },
+  discard: {
+    action: "Discard draft",
+    title: "Start again?",
+    message: "The title, the answers and every question in this draft will be deleted.",
+    confirm: "Discard",
+  },
+  tooFewQuestions: "Add at least {{limit}} questions to send.",
+  invalid: "Check the marked fields, then send.",
+  offline: "You’re offline. Keep writing, and send it later.",
+  send: "Send to {{name}}",
+  sent: "Sent to {{name}}.",
+  sendFailed: "{{cause}} Your draft is safe.",
+  outdated: {
+    title: "An earlier version was sent",
+    message:
+      "This quiz reached {{name}} without your latest changes, and a sent quiz can’t be edited. You can send this version too, and cancel the first in your Inbox.",
+    send: "Send this version too",
+    keep: "Keep as a draft",
+  },
+};

@@ -1,0 +1,30 @@
+export default {
+  groups: {
+    yourTurn: "Your turn",
+    waiting: "Waiting for {{name}}",
+    results: "Results",
+  },
+  play: "Play",
+  reveal: "Reveal",
+  expired: "Expired",
+  remind: "Remind",
+  remindLabel: "Remind {{name}} about {{title}}",
+  reminded: "Reminded",
+  queued: "Not sent yet",
+  writtenBy: "Written by {{name}} · {{count}} cards",
+  sentOn: "sent {{day}}",
+  daysLeft_one: "{{count}} day left",
+  daysLeft_other: "{{count}} days left",
+  timeLeft: "{{duration}} left",
+  notFinished: "not finished in time",
+  empty: {
+    title: "Nothing here yet",
+    message: "Quizzes that you and {{name}} send each other will land here.",
+    action: "Pick a quiz",
+    offlineAction: "Play a solo quiz",
+  },
+  unlinked: {
+    title: "It takes two",
+    message: "Link with your partner to send each other quizzes, or write your own.",
+  },
+};

@@ -1,0 +1,57 @@
+import type en from "../en/customQuiz";
+
+export default {
+  title: "Test yaz",
+  fields: {
+    title: {
+      label: "Başlık",
+      placeholder: "Testine bir ad ver",
+    },
+    labelA: {
+      label: "Sol yanıt",
+      placeholder: "örn. Asla",
+    },
+    labelB: {
+      label: "Sağ yanıt",
+      placeholder: "örn. Varım",
+    },
+  },
+  questions: "Sorular",
+  questionCount: "{{count}}/{{limit}}",
+  draftSaved: "Taslak kaydedildi",
+  draftNotSaved: "Telefonun bu taslağı kaydedemedi. Biraz yer aç.",
+  question: {
+    label: "{{number}}. soru",
+    placeholder: "Bir soru ya da kısa bir durum yaz",
+    myAnswer: "Yanıtım",
+    answerGroup: "{{number}}. soruya yanıtım",
+    answerRequired: "Kendi yanıtını seç.",
+    add: "Soru ekle",
+    limitReached: "Bir testte en fazla {{limit}} soru olabilir.",
+    reorder: "{{number}}. soruyu taşı",
+    moveUp: "Yukarı taşı",
+    moveDown: "Aşağı taşı",
+    moved: "Yeni sırası: {{number}}/{{total}}",
+    delete: "{{number}}. soruyu sil",
+    deleteTitle: "Bu soru silinsin mi?",
+  },
+  discard: {
+    action: "Taslağı sil",
+    title: "Baştan başlansın mı?",
+    message: "Bu taslaktaki başlık, yanıtlar ve bütün sorular silinir.",
+    confirm: "Sil",
+  },
+  tooFewQuestions: "Göndermek için en az {{limit}} soru ekle.",
+  invalid: "İşaretli alanları düzeltip gönder.",
+  offline: "Çevrimdışısın. Yazmaya devam et, sonra gönderirsin.",
+  send: "Sevgiline gönder",
+  sent: "Testin gönderildi.",
+  sendFailed: "{{cause}} Taslağın duruyor.",
+  outdated: {
+    title: "Önceki hâli gönderilmiş",
+    message:
+      "{{name}} bu testi son değişikliklerin olmadan almış; gönderilen test değiştirilemez. Bu hâlini de gönderebilir, ilkini Gelenler’den iptal edebilirsin.",
+    send: "Bu hâlini de gönder",
+    keep: "Taslak olarak kalsın",
+  },
+} satisfies typeof en;

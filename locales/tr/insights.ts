@@ -1,0 +1,49 @@
+import type en from "../en/insights";
+
+export default {
+  title: "İçgörüler",
+  unavailable: "İçgörülerin yüklenemedi.",
+  quizCount_one: "{{count}} test",
+  quizCount_other: "{{count}} test",
+  matchRate: {
+    title: "Aynı yanıtlar, son 30 gün",
+    chartLabel:
+      "Aynı yanıt grafiği. {{firstDay}}: %{{firstPercent}}. {{lastDay}}: %{{lastPercent}}.",
+    singleDay: "Başka bir gün daha birlikte oynayın, grafiğiniz başlasın.",
+    explanation:
+      "Bu bir karne değil. Mutlu çiftler de sık sık farklı düşünür; her fark, birbirinizi tanımak için bir fırsattır.",
+  },
+  categories: "Konu konu",
+  guesses: {
+    title: "Tahminleriniz",
+    own: "Senin tahminlerin",
+    partner: "Tahmin eden: {{name}}",
+    detail_one: "isabet, {{count}} testte",
+    detail_other: "isabet, {{count}} testte",
+    none: "Henüz tahmin yok",
+  },
+  traits: {
+    title: "Senin hakkında",
+    private: "Yalnızca sen görürsün",
+    explanation:
+      "Tahminlerinden değil, kendi yanıtlarından çıkarılır. Hiçbir uç diğerinden iyi değildir.",
+    empty: "Bir iki test bitir, neleri önemsediğin burada şekillensin.",
+  },
+  suggestion: {
+    title: "Sıradaki: {{title}}",
+    unlinked: "Her test seni biraz daha iyi anlatır.",
+    noMatchRate: "Birlikte oynayın, aynı yanıt grafiğiniz başlasın.",
+    default: "Birlikte daha çok keşfedebileceğiniz bir konu.",
+  },
+  mismatches: {
+    link_one: "Konuşulacak {{count}} fark",
+    link_other: "Konuşulacak {{count}} fark",
+    title: "Konuşulacaklar",
+    introduction:
+      "Yanlış yanıt yok. Birini seçin, birbirinizi dinleyin, sonra konuşuldu diye işaretleyin.",
+    older_one: "Bunları konuştukça daha eski {{count}} fark da görünecek.",
+    older_other: "Bunları konuştukça daha eski {{count}} fark da görünecek.",
+    emptyTitle: "Hepsi konuşuldu",
+    emptyMessage: "Farklı yanıt verdiğiniz bir sonraki soru sizi burada bekleyecek.",
+  },
+} satisfies typeof en;
