@@ -37,6 +37,7 @@ from twosay.realtime import SocketHandler, register_socket_handlers
 from twosay.reports.router import router as reports_router
 from twosay.request_logging import RequestLogMiddleware
 from twosay.runtime import Runtime
+from twosay.serving import configure_garbage_collector
 from twosay.subscriptions.router import router as subscriptions_router
 from twosay.users.router import router as users_router
 
@@ -80,7 +81,9 @@ def create_production_app() -> ASGIApp:
     """The factory that each worker of `twosay serve` calls."""
     settings = Settings()
     configure_logging(settings.log_level)
-    return RequestLogMiddleware(create_app(settings, Adapters()))
+    app = create_app(settings, Adapters())
+    configure_garbage_collector()
+    return RequestLogMiddleware(app)
 
 
 def create_http_api() -> FastAPI:

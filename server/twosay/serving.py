@@ -1,3 +1,4 @@
+import gc
 import signal
 import sys
 
@@ -12,6 +13,8 @@ SHUTDOWN_TIMEOUT_SECONDS = 20
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 # A worker answers no health check while it imports, which is slow on a busy host.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 30
+# Net allocations between collections. The default of 700 is less than concurrent requests hold.
+GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 
 def run_server(factory_path: str, settings: Settings, workers: int = 1) -> None:
@@ -35,6 +38,12 @@ def run_server(factory_path: str, settings: Settings, workers: int = 1) -> None:
         # Events are too small to gain from compression, whose buffers cost memory per socket.
         ws_per_message_deflate=False,
     )
+
+
+def configure_garbage_collector() -> None:
+    """Call once the app is built. By default, full collections pause the worker under load."""
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
 
 
 def install_sigterm_handler() -> None:
