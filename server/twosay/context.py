@@ -3,9 +3,12 @@
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterable, Mapping
 from contextlib import asynccontextmanager
 from functools import partial
+from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
+from sqlalchemy import Executable, Result
+from sqlalchemy.orm import Session
 
 from twosay.errors import FailedAttemptError
 from twosay.events import Event, get_user_room
@@ -17,14 +20,26 @@ from twosay.schemas import Schema
 class Context:
     """The first parameter of every service function. Services flush and never commit."""
 
-    def __init__(self, runtime: Runtime) -> None:
+    def __init__(self, runtime: Runtime, *, is_autocommit: bool = False) -> None:
         self.runtime = runtime
         self.settings = runtime.settings
         self.adapters = runtime.adapters
         self.now = runtime.adapters.clock()
         self.random = runtime.adapters.random
-        self.db_session = runtime.create_db_session()
+        engine = runtime.autocommit_engine if is_autocommit else runtime.engine
+        self.db_session = runtime.create_db_session(bind=engine)
         self._commit_callbacks: list[Callable[[], Awaitable[object]]] = []
+
+    async def execute_statement(
+        self, statement: Executable, **parameters: object
+    ) -> Result[*tuple[Any, ...]]:
+        """Like `db_session.execute` without the ORM's overhead, so rows hold no entities."""
+
+        def flush_and_execute(db_session: Session) -> Result[*tuple[Any, ...]]:
+            db_session.flush()
+            return db_session.connection().execute(statement, parameters)
+
+        return await self.db_session.run_sync(flush_and_execute)
 
     def call_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
         self._commit_callbacks.append(callback)

@@ -1,19 +1,23 @@
 """FastAPI dependencies. All are async, because FastAPI runs a sync one in a worker thread."""
 
 from collections.abc import AsyncIterator
+from dataclasses import dataclass
 from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import BackgroundTasks, Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from twosay.auth.caller import Caller, authenticate_token
+from twosay.auth.caller import Caller, authenticate_token, load_caller_ids
+from twosay.auth.tokens import decode_token
 from twosay.context import Context
 from twosay.errors import ApiError, ErrorCode
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 bearer_scheme = HTTPBearer(auto_error=False)
+CredentialsDep = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def get_context(
@@ -29,16 +33,39 @@ async def get_context(
 ContextDep = Annotated[Context, Depends(get_context, scope="function")]
 
 
-async def get_caller(
-    context: ContextDep,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> Caller:
+def _require_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The Authorization header has no bearer token")
-    return await authenticate_token(context, credentials.credentials)
+    return credentials.credentials
+
+
+async def get_caller(context: ContextDep, credentials: CredentialsDep) -> Caller:
+    return await authenticate_token(context, _require_token(credentials))
 
 
 CallerDep = Annotated[Caller, Depends(get_caller)]
+
+
+@dataclass(frozen=True)
+class Reader:
+    context: Context
+    user_id: UUID
+    couple_id: UUID | None
+
+
+async def get_reader(request: Request, credentials: CredentialsDep) -> AsyncIterator[Reader]:
+    """Replaces both `ContextDep` and `CallerDep` in a route that neither writes nor locks.
+
+    Under READ COMMITTED each statement has its own snapshot, so BEGIN and COMMIT would only add
+    two round trips.
+    """
+    context = Context(request.app.state.runtime, is_autocommit=True)
+    auth_session_id = decode_token(_require_token(credentials), context.settings.token_secret)
+    async with context.db_session:
+        yield Reader(context, *await load_caller_ids(context, auth_session_id))
+
+
+ReaderDep = Annotated[Reader, Depends(get_reader, scope="function")]
 
 
 async def get_client_address(request: Request) -> str:

@@ -49,7 +49,6 @@ _INCREMENT_COUNTER = (
         },
     )
     .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
-    .execution_options(dml_strategy="raw")
 )
 
 
@@ -100,14 +99,12 @@ async def delete_expired_counters(context: Context) -> None:
 async def _increment_counter(
     context: Context, limit: RateLimit, subject: str | UUID, increment: int
 ) -> tuple[int, datetime]:
-    result = await context.db_session.execute(
+    result = await context.execute_statement(
         _INCREMENT_COUNTER,
-        {
-            "counter_key": _get_counter_key(context, limit, subject),
-            "increment": increment,
-            "now": context.now,
-            "window_end": context.now + limit.window,
-        },
+        counter_key=_get_counter_key(context, limit, subject),
+        increment=increment,
+        now=context.now,
+        window_end=context.now + limit.window,
     )
     hit_count, expires_at = result.one()
     return hit_count, expires_at

@@ -14,6 +14,7 @@ from twosay.subscriptions.stores import create_purchase_verifiers
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
 MAX_CONCURRENT_EMAILS = 8
 MAX_CONCURRENT_PHOTO_ENCODINGS = 2
+REDIS_CHANNEL = "twosay"
 REDIS_CONNECT_TIMEOUT_SECONDS = 2
 
 
@@ -24,6 +25,7 @@ class Runtime:
         self.settings = settings
         self.adapters = adapters
         self.engine = create_engine(settings)
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.create_db_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.socket_server = _create_socket_server(settings)
         # A send holds a database connection, so a stalled SMTP server could exhaust the pool.
@@ -40,7 +42,7 @@ def _create_socket_server(settings: Settings) -> socketio.AsyncServer:
     if settings.redis_url:
         client_manager = socketio.AsyncRedisManager(
             settings.redis_url,
-            channel="twosay",
+            channel=REDIS_CHANNEL,
             redis_options={"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
         )
     return socketio.AsyncServer(

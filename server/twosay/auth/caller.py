@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, func, select
+from sqlalchemy import and_, bindparam, case, func, select
 from sqlalchemy.orm import aliased
 
 from twosay.auth.auth_sessions import IDLE_TIMEOUT, AuthSessionEndedError, extend_auth_session
@@ -60,6 +60,7 @@ class Caller:
         return self.partner
 
 
+_IS_SIGNED_IN = and_(AuthSession.id == bindparam("id"), AuthSession.expires_at > bindparam("now"))
 _partner = aliased(User)
 _partner_id = case((Couple.user_a_id == User.id, Couple.user_b_id), else_=Couple.user_a_id)
 # Statements on hot paths are built once: building one costs more than executing it.
@@ -77,7 +78,12 @@ _SELECT_CALLER = (
     .outerjoin(CoupleMember, CoupleMember.user_id == User.id)
     .outerjoin(Couple, Couple.id == CoupleMember.couple_id)
     .outerjoin(_partner, _partner.id == _partner_id)
-    .where(AuthSession.id == bindparam("id"), AuthSession.expires_at > bindparam("now"))
+    .where(_IS_SIGNED_IN)
+)
+_SELECT_CALLER_IDS = (
+    select(AuthSession.user_id, CoupleMember.couple_id, AuthSession.expires_at)
+    .outerjoin(CoupleMember, CoupleMember.user_id == AuthSession.user_id)
+    .where(_IS_SIGNED_IN)
 )
 
 
@@ -93,8 +99,7 @@ async def load_caller(context: Context, auth_session_id: UUID) -> Caller:
     if row is None:
         raise AuthSessionEndedError
     user, couple, partner_id, partner_name, premium_until, expires_at = row
-    if expires_at < context.now + IDLE_TIMEOUT - EXTENSION_INTERVAL:
-        await extend_auth_session(context, auth_session_id)
+    await _extend_if_due(context, auth_session_id, expires_at)
     return Caller(
         auth_session_id=auth_session_id,
         user=user,
@@ -102,3 +107,20 @@ async def load_caller(context: Context, auth_session_id: UUID) -> Caller:
         partner=Partner(partner_id, partner_name or "") if couple else None,
         premium_until=premium_until if premium_until and premium_until > context.now else None,
     )
+
+
+async def load_caller_ids(context: Context, auth_session_id: UUID) -> tuple[UUID, UUID | None]:
+    """Authenticates like `load_caller`, but returns only the ids of the user and the couple."""
+    result = await context.execute_statement(
+        _SELECT_CALLER_IDS, id=auth_session_id, now=context.now
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise AuthSessionEndedError
+    await _extend_if_due(context, auth_session_id, row.expires_at)
+    return row.user_id, row.couple_id
+
+
+async def _extend_if_due(context: Context, auth_session_id: UUID, expires_at: datetime) -> None:
+    if expires_at < context.now + IDLE_TIMEOUT - EXTENSION_INTERVAL:
+        await extend_auth_session(context, auth_session_id)

@@ -13,6 +13,7 @@ from twosay.models.badge import Badge, CoupleBadge
 from twosay.models.couple import Couple
 from twosay.runtime import Runtime
 
+_LOCK_COUPLE = select(Couple).where(Couple.id == bindparam("id")).with_for_update(key_share=True)
 _SELECT_LOCKED_BADGES = select(Badge.id, Badge.rule_key).where(
     ~Badge.is_retired,
     ~exists().where(
@@ -34,9 +35,7 @@ def schedule_daily_badge_evaluation(context: Context, couple: Couple) -> None:
 async def evaluate_badges(context: Context, couple: Couple) -> Metrics:
     """The caller holds the lock on the row of `couple`, so that each badge unlocks once."""
     metrics = await calculate_metrics(context, couple)
-    locked_badges = await context.db_session.execute(
-        _SELECT_LOCKED_BADGES, {"couple_id": couple.id}
-    )
+    locked_badges = await context.execute_statement(_SELECT_LOCKED_BADGES, couple_id=couple.id)
     unlocks = [
         CoupleBadge(
             couple_id=couple.id,
@@ -56,8 +55,6 @@ async def evaluate_badges(context: Context, couple: Couple) -> Metrics:
 
 async def _evaluate_in_transaction(runtime: Runtime, couple_id: UUID) -> None:
     async with open_context(runtime) as context:
-        couple = await context.db_session.get(
-            Couple, couple_id, with_for_update={"key_share": True}
-        )
+        couple = await context.db_session.scalar(_LOCK_COUPLE, {"id": couple_id})
         if couple:
             await evaluate_badges(context, couple)

@@ -58,7 +58,7 @@ _SELECT_AGGREGATES = (
 
 
 async def calculate_metrics(context: Context, couple: Couple) -> Metrics:
-    result = await context.db_session.execute(_SELECT_AGGREGATES, {"couple_id": couple.id})
+    result = await context.execute_statement(_SELECT_AGGREGATES, couple_id=couple.id)
     start_date, today = couple.start_date, couple.get_local_date(context.now)
     return {
         **dict(zip(_AGGREGATES, result.one(), strict=True)),

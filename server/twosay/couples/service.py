@@ -46,7 +46,8 @@ async def lock_couple(context: Context, caller: Caller) -> Couple:
 
 
 async def lock_couple_if_exists(context: Context, couple: Couple) -> bool:
-    return await context.db_session.scalar(_LOCK_COUPLE, {"id": couple.id}) is not None
+    result = await context.execute_statement(_LOCK_COUPLE, id=couple.id)
+    return result.first() is not None
 
 
 async def unlink_couple(context: Context, couple: Couple) -> None:

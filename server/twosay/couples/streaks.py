@@ -26,6 +26,9 @@ _SELECT_STREAK_LENGTH = (
     .order_by(StreakDay.day.desc())
     .limit(1)
 )
+_SELECT_STREAK_DAYS = select(StreakDay).where(
+    StreakDay.couple_id == bindparam("couple_id"), StreakDay.day >= bindparam("first_day")
+)
 
 
 async def get_streak_days(context: Context, couple: Couple) -> int:
@@ -44,7 +47,7 @@ async def get_streak_days(context: Context, couple: Couple) -> int:
 async def record_streak_day(context: Context, couple: Couple, day: date) -> None:
     """Requires the couple's lock. `day` is today, or yesterday for a late daily session."""
     rows = await context.db_session.scalars(
-        select(StreakDay).where(StreakDay.couple_id == couple.id, StreakDay.day >= day - ONE_DAY)
+        _SELECT_STREAK_DAYS, {"couple_id": couple.id, "first_day": day - ONE_DAY}
     )
     rows_by_day = {row.day: row for row in rows}
     if day in rows_by_day:

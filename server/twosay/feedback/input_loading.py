@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 
 from twosay.context import Context
 from twosay.feedback.answers import AnsweredQuestion, BankAnswer
@@ -7,6 +7,9 @@ from twosay.models.quiz import Question, Trait
 from twosay.models.quiz_session import SessionState
 from twosay.quiz_sessions.access import Participation
 from twosay.quiz_sessions.details import load_choices, load_questions
+from twosay.quiz_sessions.session_state import is_guesser
+
+_SELECT_TRAITS = select(Trait).where(Trait.tag == any_(bindparam("tags")))
 
 
 async def load_feedback_input(context: Context, participation: Participation) -> FeedbackInput:
@@ -19,7 +22,7 @@ async def load_feedback_input(context: Context, participation: Participation) ->
     if partner and quiz_session.state is SessionState.COMPLETE:
         partner_choices = await load_choices(context, quiz_session, partner.user_id)
     traits = await context.db_session.scalars(
-        select(Trait).where(Trait.tag.in_({question.trait_tag for question in questions}))
+        _SELECT_TRAITS, {"tags": [question.trait_tag for question in questions]}
     )
     traits_by_tag = {trait.tag: trait for trait in traits}
 
@@ -32,7 +35,7 @@ async def load_feedback_input(context: Context, participation: Participation) ->
     return FeedbackInput(
         quiz=participation.quiz,
         mode=quiz_session.mode,
-        is_guesser=quiz_session.is_guesser(user_id),
+        is_guesser=is_guesser(quiz_session, user_id),
         answers=[build_answer(question) for question in questions],
         seed=f"{quiz_session.id}:{user_id}",
     )

@@ -1,7 +1,7 @@
 from collections.abc import Iterable, Mapping
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import insert
 
 from twosay.context import Context
 from twosay.errors import ApiError, ErrorCode
@@ -18,6 +18,22 @@ from twosay.localization import Language
 from twosay.models.feedback import Feedback, FeedbackSource
 from twosay.models.quiz_session import SessionState
 from twosay.quiz_sessions.access import Participation
+from twosay.quiz_sessions.session_state import get_state
+
+_SELECT_FEEDBACK = select(Feedback).where(
+    Feedback.quiz_session_id == bindparam("quiz_session_id"),
+    Feedback.user_id == bindparam("user_id"),
+)
+_insert = insert(Feedback)
+_INSERT_MISSING_FEEDBACK = _insert.on_conflict_do_nothing()
+_UPSERT_FEEDBACK = (
+    _insert.on_conflict_do_update(
+        index_elements=[Feedback.quiz_session_id, Feedback.user_id, Feedback.language],
+        set_={name: _insert.excluded[name] for name in ("body", "source", "is_provisional")},
+    )
+    .returning(Feedback)
+    .execution_options(populate_existing=True)
+)
 
 
 async def unlock_feedback(
@@ -46,8 +62,8 @@ async def store_fallback(
 ) -> None:
     _require_finished(participation)
     bodies = {Language.EN: upload.en, Language.TR: upload.tr}
-    statement = _build_insert(context, participation, bodies, FeedbackSource.FALLBACK)
-    await context.db_session.execute(statement.on_conflict_do_nothing())
+    values = _build_row_values(context, participation, bodies, FeedbackSource.FALLBACK)
+    await context.db_session.execute(_INSERT_MISSING_FEEDBACK, values)
 
 
 def _require_finished(participation: Participation) -> None:
@@ -65,11 +81,8 @@ async def _load_current_rows(
 ) -> dict[Language, Feedback]:
     """Returns the stored rows, composed again if the session has completed since."""
     participant = participation.participant
-    statement = select(Feedback).where(
-        Feedback.quiz_session_id == participant.quiz_session_id,
-        Feedback.user_id == participant.user_id,
-    )
-    rows = _index_by_language(await context.db_session.scalars(statement))
+    key = {"quiz_session_id": participant.quiz_session_id, "user_id": participant.user_id}
+    rows = _index_by_language(await context.db_session.scalars(_SELECT_FEEDBACK, key))
     if participation.quiz_session.completed_at and any(row.is_provisional for row in rows.values()):
         return await _compose_rows(context, participation)
     return rows
@@ -78,23 +91,16 @@ async def _load_current_rows(
 async def _compose_rows(context: Context, participation: Participation) -> dict[Language, Feedback]:
     feedback_input = await load_feedback_input(context, participation)
     bodies = {language: compose_feedback(feedback_input, language) for language in Language}
-    statement = _build_insert(context, participation, bodies, FeedbackSource.MODEL)
-    upsert = statement.on_conflict_do_update(
-        index_elements=[Feedback.quiz_session_id, Feedback.user_id, Feedback.language],
-        set_={name: statement.excluded[name] for name in ("body", "source", "is_provisional")},
-    )
-    rows = await context.db_session.scalars(
-        upsert.returning(Feedback), execution_options={"populate_existing": True}
-    )
-    return _index_by_language(rows)
+    values = _build_row_values(context, participation, bodies, FeedbackSource.MODEL)
+    return _index_by_language(await context.db_session.scalars(_UPSERT_FEEDBACK, values))
 
 
-def _build_insert(
+def _build_row_values(
     context: Context,
     participation: Participation,
     bodies: Mapping[Language, FeedbackBody],
     source: FeedbackSource,
-) -> Insert:
+) -> list[dict[str, object]]:
     shared_values = {
         "quiz_session_id": participation.quiz_session.id,
         "user_id": participation.participant.user_id,
@@ -102,12 +108,10 @@ def _build_insert(
         "is_provisional": participation.quiz_session.completed_at is None,
         "created_at": context.now,
     }
-    return insert(Feedback).values(
-        [
-            shared_values | {"language": language, "body": body.model_dump(mode="json")}
-            for language, body in bodies.items()
-        ]
-    )
+    return [
+        shared_values | {"language": language, "body": body.model_dump(mode="json")}
+        for language, body in bodies.items()
+    ]
 
 
 def _index_by_language(rows: Iterable[Feedback]) -> dict[Language, Feedback]:
@@ -120,7 +124,7 @@ def _build_session_feedback(
     feedback = SessionFeedback(
         **row.body, language=row.language, source=row.source, created_at=row.created_at
     )
-    if participation.quiz_session.get_state(context.now) is SessionState.EXPIRED:
+    if get_state(participation.quiz_session, context.now) is SessionState.EXPIRED:
         feedback.sections = [
             section for section in feedback.sections if section.kind != FeedbackSectionKind.PENDING
         ]

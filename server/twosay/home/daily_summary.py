@@ -29,9 +29,11 @@ _SELECT_DAILY_SESSION = (
 
 async def load_daily_summary(context: Context, couple: Couple, user_id: UUID) -> DailySummary:
     streak_days = await get_streak_days(context, couple)
-    result = await context.db_session.execute(
+    result = await context.execute_statement(
         _SELECT_DAILY_SESSION,
-        {"couple_id": couple.id, "today": couple.get_local_date(context.now), "user_id": user_id},
+        couple_id=couple.id,
+        today=couple.get_local_date(context.now),
+        user_id=user_id,
     )
     row = result.one_or_none()
     if row is None:

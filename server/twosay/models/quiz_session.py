@@ -27,8 +27,8 @@ class SessionState(StrEnum):
 
 
 OPEN_STATES = (SessionState.PENDING, SessionState.IN_PROGRESS, SessionState.WAITING_PARTNER)
-_IS_OPEN = "state IN ('pending', 'inProgress', 'waitingPartner')"
-_IS_IN_HISTORY = "completed_at IS NOT NULL AND hidden_at IS NULL"
+IS_OPEN_SQL = "state IN ('pending', 'inProgress', 'waitingPartner')"
+_IS_IN_HISTORY_SQL = "completed_at IS NOT NULL AND hidden_at IS NULL"
 
 
 class QuizSession(Base):
@@ -40,13 +40,13 @@ class QuizSession(Base):
             "(state = 'complete') = (completed_at IS NOT NULL)", name="complete_has_time"
         ),
         Index("ix_quiz_sessions_inbox", "couple_id", "closes_at", "id"),
-        Index("ix_quiz_sessions_expiry", "closes_at", postgresql_where=text(_IS_OPEN)),
+        Index("ix_quiz_sessions_expiry", "closes_at", postgresql_where=text(IS_OPEN_SQL)),
         Index(
             "uq_quiz_sessions_open_couple",
             "couple_id",
             "quiz_id",
             unique=True,
-            postgresql_where=text(f"mode = 'couple' AND {_IS_OPEN}"),
+            postgresql_where=text(f"mode = 'couple' AND {IS_OPEN_SQL}"),
         ),
         Index(
             "uq_quiz_sessions_open_guess",
@@ -54,7 +54,7 @@ class QuizSession(Base):
             "quiz_id",
             "initiator_id",
             unique=True,
-            postgresql_where=text(f"mode = 'guess' AND {_IS_OPEN}"),
+            postgresql_where=text(f"mode = 'guess' AND {IS_OPEN_SQL}"),
         ),
         Index(
             "uq_quiz_sessions_daily",
@@ -86,14 +86,6 @@ class QuizSession(Base):
     closes_at: Mapped[datetime]
     completed_at: Mapped[datetime | None]
 
-    def get_state(self, now: datetime) -> SessionState:
-        if self.state in OPEN_STATES and self.closes_at <= now:
-            return SessionState.EXPIRED
-        return self.state
-
-    def is_guesser(self, user_id: UUID) -> bool:
-        return self.mode is SessionMode.GUESS and self.initiator_id == user_id
-
 
 class Participant(Base):
     """One user's side of a session."""
@@ -106,7 +98,7 @@ class Participant(Base):
             "user_id",
             "completed_at",
             "quiz_session_id",
-            postgresql_where=text(_IS_IN_HISTORY),
+            postgresql_where=text(_IS_IN_HISTORY_SQL),
         ),
         Index(
             "ix_participants_history_by_mode",
@@ -114,7 +106,7 @@ class Participant(Base):
             "mode",
             "completed_at",
             "quiz_session_id",
-            postgresql_where=text(_IS_IN_HISTORY),
+            postgresql_where=text(_IS_IN_HISTORY_SQL),
         ),
     )
 

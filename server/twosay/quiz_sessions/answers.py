@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import delete, text
 
@@ -14,6 +15,8 @@ from twosay.quiz_sessions.client_time import sanitize_client_time
 from twosay.quiz_sessions.completion import complete_shared_session, complete_solo_session
 from twosay.quiz_sessions.details import load_choices
 from twosay.quiz_sessions.schemas import AnswerSubmission
+from twosay.quiz_sessions.scoring import find_matches
+from twosay.quiz_sessions.session_state import get_state, is_guesser
 
 # One statement text serves any number of answers, so PostgreSQL prepares it once.
 _INSERT_ANSWERS = text("""
@@ -42,16 +45,23 @@ async def submit_answers(
         await _require_unchanged_answers(context, participation, answers)
         return
     # A solo session is exempt: it may have been finished offline before it expired.
-    if partner and quiz_session.get_state(context.now) is SessionState.EXPIRED:
+    if partner and get_state(quiz_session, context.now) is SessionState.EXPIRED:
         raise ApiError(ErrorCode.SESSION_EXPIRED, f"quiz_session_id={quiz_session.id} has expired")
 
+    # Loaded before the session changes: a later read would flush it, and it would be updated twice.
+    partner_choices = {}
+    if partner and partner.finished_at:
+        partner_choices = await load_choices(context, quiz_session, partner.user_id)
     await store_answers(context, participation, answers)
     if participant.finished_at is None:
         return
     if partner is None:
         complete_solo_session(participation, participant.finished_at)
     elif partner.finished_at:
-        await complete_shared_session(context, caller, quiz_session, (participant, partner))
+        matches = find_matches(_index_choices(answers), partner_choices)
+        await complete_shared_session(
+            context, caller, quiz_session, (participant, partner), matches
+        )
     else:
         payload = {"sessionId": quiz_session.id}
         context.emit_event(Event.SESSION_PARTNER_FINISHED, [partner.user_id], payload)
@@ -70,15 +80,13 @@ async def store_answers(
 
     if participant.choice_a_count or participant.choice_b_count:
         await context.db_session.execute(delete(Answer).filter_by(**participant_key))
-    await context.db_session.execute(
+    await context.execute_statement(
         _INSERT_ANSWERS,
-        {
-            **participant_key,
-            "is_guess": quiz_session.is_guesser(participant.user_id),
-            "question_ids": [answer.question_id for answer in answers],
-            "choices": [choice.value for choice in choices],
-            "times": times,
-        },
+        **participant_key,
+        is_guess=is_guesser(quiz_session, participant.user_id),
+        question_ids=[answer.question_id for answer in answers],
+        choices=[choice.value for choice in choices],
+        times=times,
     )
 
     participant.choice_a_count = choices.count(Choice.A)
@@ -90,12 +98,16 @@ async def store_answers(
         quiz_session.state = SessionState.IN_PROGRESS
 
 
+def _index_choices(answers: Sequence[AnswerSubmission]) -> dict[UUID, Choice]:
+    return {answer.question_id: answer.choice for answer in answers}
+
+
 async def _require_unchanged_answers(
     context: Context, participation: Participation, answers: Sequence[AnswerSubmission]
 ) -> None:
     quiz_session = participation.quiz_session
     stored_choices = await load_choices(context, quiz_session, participation.participant.user_id)
-    if {answer.question_id: answer.choice for answer in answers} != stored_choices:
+    if _index_choices(answers) != stored_choices:
         raise ApiError(
             ErrorCode.ANSWERS_LOCKED,
             f"answers differ from the finished set of quiz_session_id={quiz_session.id}",

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import any_, bindparam, update
 
 from twosay.auth.caller import Caller
 from twosay.badges.evaluation import schedule_badge_evaluation
@@ -13,8 +13,17 @@ from twosay.models.discussion import Mismatch
 from twosay.models.quiz_session import Participant, QuizSession, SessionMode, SessionState
 from twosay.notifications import Notification, send_notification
 from twosay.quiz_sessions.access import Participation
-from twosay.quiz_sessions.details import load_choices
-from twosay.quiz_sessions.scoring import find_matches
+
+_RESOLVE_EARLIER_MISMATCHES = (
+    update(Mismatch)
+    .where(
+        Mismatch.couple_id == bindparam("resolving_couple_id"),
+        Mismatch.question_id == any_(bindparam("question_ids")),
+        Mismatch.resolving_session_id.is_(None),
+        ~Mismatch.is_guess,
+    )
+    .values(resolving_session_id=bindparam("resolving_session_id"))
+)
 
 
 def complete_solo_session(participation: Participation, finished_at: datetime) -> None:
@@ -28,13 +37,10 @@ async def complete_shared_session(
     caller: Caller,
     quiz_session: QuizSession,
     participants: tuple[Participant, Participant],
+    matches: set[UUID],
 ) -> None:
     """Runs once per session, under the couple's lock, when `caller` is the second to finish."""
     couple, partner = caller.require_couple(), caller.require_partner()
-    matches = find_matches(
-        await load_choices(context, quiz_session, caller.user.id),
-        await load_choices(context, quiz_session, partner.id),
-    )
     quiz_session.match_count = len(matches)
     _mark_complete(quiz_session, participants, context.now)
     context.db_session.add_all(
@@ -49,7 +55,12 @@ async def complete_shared_session(
         if question_id not in matches
     )
     if quiz_session.mode in (SessionMode.COUPLE, SessionMode.DAILY):
-        await _resolve_earlier_mismatches(context, quiz_session, matches)
+        await context.execute_statement(
+            _RESOLVE_EARLIER_MISMATCHES,
+            resolving_session_id=quiz_session.id,
+            resolving_couple_id=couple.id,
+            question_ids=list(matches),
+        )
         day = quiz_session.daily_date or couple.get_local_date(context.now)
         await record_streak_day(context, couple, day)
 
@@ -68,19 +79,3 @@ def _mark_complete(
     quiz_session.completed_at = quiz_session.closes_at = completed_at
     for participant in participants:
         participant.completed_at = completed_at
-
-
-async def _resolve_earlier_mismatches(
-    context: Context, quiz_session: QuizSession, matching_question_ids: set[UUID]
-) -> None:
-    await context.db_session.execute(
-        update(Mismatch)
-        .where(
-            Mismatch.couple_id == quiz_session.couple_id,
-            Mismatch.question_id.in_(matching_question_ids),
-            Mismatch.resolving_session_id.is_(None),
-            ~Mismatch.is_guess,
-        )
-        .values(resolving_session_id=quiz_session.id)
-        .execution_options(synchronize_session=False)
-    )

@@ -1,7 +1,7 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, text
 from sqlalchemy.dialects.postgresql import insert
 
 from twosay.auth.caller import Caller
@@ -10,15 +10,43 @@ from twosay.couples.service import lock_couple
 from twosay.errors import ApiError, ErrorCode, FieldErrorCause, InvalidFieldError
 from twosay.events import Event
 from twosay.models.quiz import Question
-from twosay.models.quiz_session import OPEN_STATES, Participant, QuizSession, SessionMode
+from twosay.models.quiz_session import (
+    IS_OPEN_SQL,
+    OPEN_STATES,
+    Participant,
+    QuizSession,
+    SessionMode,
+)
 from twosay.notifications import Notification, send_notification
 from twosay.quiz_sessions.client_time import sanitize_client_time
 from twosay.quiz_sessions.listing import list_recent_sessions
 from twosay.quiz_sessions.question_selection import QUESTIONS_PER_SESSION, select_questions
 from twosay.quiz_sessions.schemas import SessionCreate
+from twosay.quiz_sessions.session_state import get_state
 from twosay.quizzes.service import load_question_pools
 
 SESSION_LIFETIME = timedelta(days=7)
+
+_INSERT_SESSION = (
+    insert(QuizSession)
+    .on_conflict_do_nothing(index_elements=[QuizSession.id])
+    .returning(QuizSession.id)
+)
+_SELECT_BANK_QUESTION_IDS = select(Question.id).where(
+    Question.quiz_id == bindparam("quiz_id"), ~Question.is_custom
+)
+_SELECT_OPEN_SESSION = select(QuizSession).where(
+    QuizSession.couple_id == bindparam("couple_id"),
+    QuizSession.quiz_id == bindparam("quiz_id"),
+    text(IS_OPEN_SQL),
+)
+# With literal conditions, a prepared statement's cached plan can use the partial unique indexes.
+_SELECT_OPEN_SESSION_BY_MODE = {
+    SessionMode.COUPLE: _SELECT_OPEN_SESSION.where(text("mode = 'couple'")),
+    SessionMode.GUESS: _SELECT_OPEN_SESSION.where(
+        text("mode = 'guess'"), QuizSession.initiator_id == bindparam("user_id")
+    ),
+}
 
 
 class QuizNotFoundError(ApiError):
@@ -55,22 +83,18 @@ async def insert_session(
     """Adds the session and its participants, unless a repeated request finds its id taken."""
     couple = None if mode is SessionMode.SOLO else caller.require_couple()
     shared_values = {"quiz_id": quiz_id, "mode": mode, "created_at": created_at or context.now}
-    inserted_id = await context.db_session.scalar(
-        insert(QuizSession)
-        .on_conflict_do_nothing(index_elements=[QuizSession.id])
-        .returning(QuizSession.id),
-        {
-            **shared_values,
-            "id": quiz_session_id,
-            "couple_id": couple.id if couple else None,
-            "initiator_id": caller.user.id,
-            "question_ids": question_ids,
-            "question_count": len(question_ids),
-            "daily_date": daily_date,
-            "closes_at": expires_at or context.now + SESSION_LIFETIME,
-        },
+    result = await context.execute_statement(
+        _INSERT_SESSION,
+        **shared_values,
+        id=quiz_session_id,
+        couple_id=couple.id if couple else None,
+        initiator_id=caller.user.id,
+        question_ids=question_ids,
+        question_count=len(question_ids),
+        daily_date=daily_date,
+        closes_at=expires_at or context.now + SESSION_LIFETIME,
     )
-    if inserted_id is None:
+    if result.first() is None:
         return
     context.db_session.add_all(
         Participant(quiz_session_id=quiz_session_id, user_id=user_id, **shared_values)
@@ -90,11 +114,8 @@ async def _start_solo_session(context: Context, caller: Caller, request: Session
         raise InvalidFieldError(
             "questionIds", FieldErrorCause.REQUIRED, "mode=solo requires questionIds"
         )
-    known_ids = set(
-        await context.db_session.scalars(
-            select(Question.id).where(Question.quiz_id == request.quiz_id, ~Question.is_custom)
-        )
-    )
+    result = await context.execute_statement(_SELECT_BANK_QUESTION_IDS, quiz_id=request.quiz_id)
+    known_ids = set(result.scalars().all())
     if not known_ids:
         raise QuizNotFoundError(request.quiz_id)
     if unknown_ids := set(request.question_ids) - known_ids:
@@ -116,19 +137,18 @@ async def _start_solo_session(context: Context, caller: Caller, request: Session
 async def _find_open_session(
     context: Context, caller: Caller, request: SessionCreate
 ) -> QuizSession | None:
-    statement = select(QuizSession).where(
-        QuizSession.couple_id == caller.require_couple().id,
-        QuizSession.quiz_id == request.quiz_id,
-        QuizSession.mode == request.mode,
-        QuizSession.state.in_(OPEN_STATES),
+    quiz_session = await context.db_session.scalar(
+        _SELECT_OPEN_SESSION_BY_MODE[request.mode],
+        {
+            "couple_id": caller.require_couple().id,
+            "quiz_id": request.quiz_id,
+            "user_id": caller.user.id,
+        },
     )
-    if request.mode is SessionMode.GUESS:
-        statement = statement.where(QuizSession.initiator_id == caller.user.id)
-    quiz_session = await context.db_session.scalar(statement)
     if quiz_session is None:
         return None
     # Storing an expiry that the job has not reached frees the unique index for a new session.
-    quiz_session.state = quiz_session.get_state(context.now)
+    quiz_session.state = get_state(quiz_session, context.now)
     return quiz_session if quiz_session.state in OPEN_STATES else None
 
 

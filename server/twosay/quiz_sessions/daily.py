@@ -1,8 +1,9 @@
+import math
 from datetime import datetime, time, timedelta
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from twosay.auth.caller import Caller
 from twosay.context import Context
@@ -10,18 +11,30 @@ from twosay.couples.service import lock_couple
 from twosay.errors import ApiError, ErrorCode
 from twosay.models.quiz_session import QuizSession, SessionMode
 from twosay.quiz_sessions.creation import insert_session
-from twosay.quiz_sessions.question_selection import select_daily_questions
+from twosay.quiz_sessions.question_selection import (
+    QUESTIONS_PER_DAILY_SESSION,
+    select_daily_questions,
+)
 from twosay.quizzes.service import load_question_pools
+
+_SELECT_DAILY_SESSION_ID = select(QuizSession.id).where(
+    QuizSession.couple_id == bindparam("couple_id"), QuizSession.daily_date == bindparam("today")
+)
+_SELECT_PREVIOUS_DRAWS = (
+    select(QuizSession.quiz_id, QuizSession.question_ids)
+    .where(QuizSession.couple_id == bindparam("couple_id"), QuizSession.daily_date.is_not(None))
+    .order_by(QuizSession.daily_date.desc())
+    .limit(bindparam("limit"))
+)
 
 
 async def get_or_create_daily_session(context: Context, caller: Caller) -> UUID:
     couple = await lock_couple(context, caller)
     today = couple.get_local_date(context.now)
-    existing_id = await context.db_session.scalar(
-        select(QuizSession.id).where(
-            QuizSession.couple_id == couple.id, QuizSession.daily_date == today
-        )
+    result = await context.execute_statement(
+        _SELECT_DAILY_SESSION_ID, couple_id=couple.id, today=today
     )
+    existing_id: UUID | None = result.scalar()
     if existing_id:
         return existing_id
 
@@ -47,10 +60,12 @@ async def _draw_daily_questions(context: Context, couple_id: UUID) -> tuple[UUID
     pools = await load_question_pools(context)
     if not pools:
         raise ApiError(ErrorCode.QUIZ_NOT_FOUND, "The bank has no active question")
-    rows = await context.db_session.execute(
-        select(QuizSession.quiz_id, QuizSession.question_ids)
-        .where(QuizSession.couple_id == couple_id, QuizSession.daily_date.is_not(None))
-        .order_by(QuizSession.daily_date.desc())
+    # One pass through the bank shows which questions are due, however long the history is.
+    days_per_pass = sum(
+        math.ceil(len(pool) / QUESTIONS_PER_DAILY_SESSION) for pool in pools.values()
+    )
+    rows = await context.execute_statement(
+        _SELECT_PREVIOUS_DRAWS, couple_id=couple_id, limit=days_per_pass
     )
     previous_draws = [(row.quiz_id, row.question_ids) for row in rows]
     return select_daily_questions(pools, previous_draws, context.random)

@@ -1,56 +1,51 @@
-from collections import defaultdict
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, or_, select
+from sqlalchemy import any_, bindparam, select
 
 from twosay.context import Context
-from twosay.models.discussion import Mismatch, Note
 from twosay.models.quiz import Choice, Question
 from twosay.models.quiz_session import Answer, QuizSession, SessionState
 from twosay.quiz_sessions.access import Participation, SessionNotFoundError
-from twosay.quiz_sessions.schemas import (
-    Comparison,
-    SessionAnswer,
-    SessionDetails,
-    SessionNote,
-    SessionResult,
-)
-from twosay.quiz_sessions.scoring import calculate_match_percent, find_matches
+from twosay.quiz_sessions.results import load_result
+from twosay.quiz_sessions.schemas import SessionAnswer, SessionDetails
 from twosay.quiz_sessions.summaries import build_summary_fields
 from twosay.quizzes.schemas import QuizSummary, SessionQuestion
+from twosay.quizzes.summaries import SESSION_QUESTION_COLUMNS, build_session_question
 
-_SELECT_QUESTIONS = select(Question).where(Question.id == any_(bindparam("question_ids")))
+QuestionT = TypeVar("QuestionT", Question, SessionQuestion)
+
+_IS_IN_SESSION = Question.id == any_(bindparam("question_ids"))
+_SELECT_QUESTIONS = select(Question).where(_IS_IN_SESSION)
 _SELECT_CHOICES = select(Answer.question_id, Answer.choice).where(
-    Answer.quiz_session_id == bindparam("id"), Answer.user_id == bindparam("user_id")
+    Answer.quiz_session_id == bindparam("id")
 )
-_SELECT_MISMATCHES = select(Mismatch.question_id, Mismatch.discussed_at).where(
-    or_(
-        Mismatch.quiz_session_id == bindparam("id"),
-        Mismatch.resolving_session_id == bindparam("id"),
-    )
-)
-_SELECT_NOTES = (
-    select(Note).where(Note.quiz_session_id == bindparam("id")).order_by(Note.created_at, Note.id)
+_SELECT_USER_CHOICES = _SELECT_CHOICES.where(Answer.user_id == bindparam("user_id"))
+_my_answers = _SELECT_USER_CHOICES.subquery()
+_partner_answers = _SELECT_CHOICES.where(Answer.user_id == bindparam("partner_id")).subquery()
+_SELECT_ANSWERED_QUESTIONS = (
+    select(_my_answers.c.choice, _partner_answers.c.choice, *SESSION_QUESTION_COLUMNS)
+    .select_from(Question)
+    .outerjoin(_my_answers, _my_answers.c.question_id == Question.id)
+    .outerjoin(_partner_answers, _partner_answers.c.question_id == Question.id)
+    .where(_IS_IN_SESSION)
 )
 
 
 async def load_questions(context: Context, quiz_session: QuizSession) -> list[Question]:
     """Returns the session's questions in play order, retired ones included."""
-    question_ids = quiz_session.question_ids
-    questions = await context.db_session.scalars(_SELECT_QUESTIONS, {"question_ids": question_ids})
-    questions_by_id = {question.id: question for question in questions}
-    # An unlink can delete a custom quiz's questions between the statements of a read.
-    if len(questions_by_id) < len(question_ids):
-        raise SessionNotFoundError(quiz_session.id)
-    return [questions_by_id[question_id] for question_id in question_ids]
+    questions = await context.db_session.scalars(
+        _SELECT_QUESTIONS, {"question_ids": quiz_session.question_ids}
+    )
+    return _sort_in_play_order({question.id: question for question in questions}, quiz_session)
 
 
 async def load_choices(
     context: Context, quiz_session: QuizSession, user_id: UUID
 ) -> dict[UUID, Choice]:
     """Returns choices by question id. Reveal the partner's only if the session is complete."""
-    rows = await context.db_session.execute(
-        _SELECT_CHOICES, {"id": quiz_session.id, "user_id": user_id}
+    rows = await context.execute_statement(
+        _SELECT_USER_CHOICES, id=quiz_session.id, user_id=user_id
     )
     return {row.question_id: row.choice for row in rows}
 
@@ -58,17 +53,31 @@ async def load_choices(
 async def load_session_details(context: Context, participation: Participation) -> SessionDetails:
     quiz_session, participant = participation.quiz_session, participation.participant
     partner = participation.partner_participant
-    questions = await load_questions(context, quiz_session)
-    my_choices = await load_choices(context, quiz_session, participant.user_id)
+    revealed_partner = partner if quiz_session.state is SessionState.COMPLETE else None
+    rows = await context.execute_statement(
+        _SELECT_ANSWERED_QUESTIONS,
+        id=quiz_session.id,
+        question_ids=quiz_session.question_ids,
+        user_id=participant.user_id,
+        partner_id=revealed_partner.user_id if revealed_partner else None,
+    )
+    questions_by_id, my_choices, partner_choices = {}, {}, {}
+    for my_choice, partner_choice, *question_values in rows.all():
+        question = build_session_question(tuple(question_values))
+        questions_by_id[question.id] = question
+        if my_choice:
+            my_choices[question.id] = my_choice
+        if partner_choice:
+            partner_choices[question.id] = partner_choice
+
     result = None
-    if partner and quiz_session.state is SessionState.COMPLETE:
-        partner_choices = await load_choices(context, quiz_session, partner.user_id)
-        result = await _load_result(context, participation, my_choices, partner_choices)
+    if revealed_partner:
+        result = await load_result(context, participation, my_choices, partner_choices)
     quiz = QuizSummary.model_validate(participation.quiz)
     return SessionDetails(
         **build_summary_fields(quiz_session, participant, quiz, context.now),
         question_ids=quiz_session.question_ids,
-        questions=[SessionQuestion.model_validate(question) for question in questions],
+        questions=_sort_in_play_order(questions_by_id, quiz_session),
         my_answers=[
             SessionAnswer(question_id=question_id, choice=my_choices[question_id])
             for question_id in quiz_session.question_ids
@@ -79,49 +88,10 @@ async def load_session_details(context: Context, participation: Participation) -
     )
 
 
-async def _load_result(
-    context: Context,
-    participation: Participation,
-    my_choices: dict[UUID, Choice],
-    partner_choices: dict[UUID, Choice],
-) -> SessionResult:
-    quiz_session = participation.quiz_session
-    if not partner_choices:
+def _sort_in_play_order(
+    questions_by_id: dict[UUID, QuestionT], quiz_session: QuizSession
+) -> list[QuestionT]:
+    # An unlink can delete a custom quiz's questions between the statements of a read.
+    if len(questions_by_id) < len(quiz_session.question_ids):
         raise SessionNotFoundError(quiz_session.id)
-    matches = find_matches(my_choices, partner_choices)
-    rows = await context.db_session.execute(_SELECT_MISMATCHES, {"id": quiz_session.id})
-    # A row for a matching question is an earlier mismatch that this session resolved.
-    discussed_times = {row.question_id: row.discussed_at for row in rows}
-    notes = await _load_notes(context, quiz_session.id, participation.participant.user_id)
-    return SessionResult(
-        match_count=len(matches),
-        question_count=quiz_session.question_count,
-        match_percent=calculate_match_percent(len(matches), quiz_session.question_count),
-        comparisons=[
-            Comparison(
-                question_id=question_id,
-                my_choice=my_choices[question_id],
-                partner_choice=partner_choices[question_id],
-                is_match=question_id in matches,
-                is_new_match=question_id in matches and question_id in discussed_times,
-                discussed_at=None if question_id in matches else discussed_times.get(question_id),
-                notes=notes[question_id],
-            )
-            for question_id in quiz_session.question_ids
-        ],
-    )
-
-
-async def _load_notes(
-    context: Context, quiz_session_id: UUID, user_id: UUID
-) -> defaultdict[UUID, list[SessionNote]]:
-    notes_by_question_id = defaultdict(list)
-    for note in await context.db_session.scalars(_SELECT_NOTES, {"id": quiz_session_id}):
-        notes_by_question_id[note.question_id].append(build_session_note(note, user_id))
-    return notes_by_question_id
-
-
-def build_session_note(note: Note, user_id: UUID) -> SessionNote:
-    return SessionNote(
-        id=note.id, is_mine=note.author_id == user_id, body=note.body, created_at=note.created_at
-    )
+    return [questions_by_id[question_id] for question_id in quiz_session.question_ids]

@@ -13,7 +13,7 @@ from twosay.models.discussion import Mismatch, Note
 from twosay.models.quiz_session import QuizSession
 from twosay.notifications import Notification, send_notification
 from twosay.quiz_sessions.access import get_participation, lock_participation, require_complete
-from twosay.quiz_sessions.details import build_session_note
+from twosay.quiz_sessions.results import build_session_note
 from twosay.quiz_sessions.schemas import NoteCreate, SessionNote
 from twosay.rate_limits import consume_partner_text_limit
 
@@ -35,14 +35,12 @@ _INSERT_NOTE = text("""
 async def create_note(
     context: Context, caller: Caller, quiz_session_id: UUID, request: NoteCreate
 ) -> SessionNote:
-    result = await context.db_session.execute(
+    result = await context.execute_statement(
         _INSERT_NOTE,
-        {
-            **dict(request),
-            "quiz_session_id": quiz_session_id,
-            "author_id": caller.user.id,
-            "now": context.now,
-        },
+        **dict(request),
+        quiz_session_id=quiz_session_id,
+        author_id=caller.user.id,
+        now=context.now,
     )
     row = result.one_or_none()
     if row is None:

@@ -5,7 +5,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Executable, bindparam, select, tuple_
-from sqlalchemy.orm import defer
 
 from twosay.auth.caller import Caller
 from twosay.context import Context
@@ -14,23 +13,28 @@ from twosay.models.quiz_session import Participant, QuizSession, SessionMode
 from twosay.pagination import Cursor, split_page
 from twosay.quiz_sessions.schemas import (
     HistoryPage,
-    InboxItem,
     InboxPage,
     RecentSession,
     SessionSummary,
 )
 from twosay.quiz_sessions.summaries import build_summary_fields
-from twosay.quizzes.schemas import QuizSummary
+from twosay.quiz_sessions.summary_rows import (
+    PARTICIPANT_COLUMNS,
+    SESSION_COLUMNS,
+    ParticipantRow,
+    SessionRow,
+)
+from twosay.quizzes.summaries import QUIZ_SUMMARY_COLUMNS, build_quiz_summary
 
 RECENT_SESSION_COUNT = 3
 INBOX_RETENTION = timedelta(days=14)
 
 _SELECT_SUMMARIES = (
-    select(QuizSession, Participant, Quiz)
+    select(*SESSION_COLUMNS, *PARTICIPANT_COLUMNS, *QUIZ_SUMMARY_COLUMNS)
+    .select_from(QuizSession)
     .join(Participant, Participant.quiz_session_id == QuizSession.id)
     .join(Quiz, Quiz.id == QuizSession.quiz_id)
     .where(Participant.user_id == bindparam("user_id"), Participant.hidden_at.is_(None))
-    .options(defer(QuizSession.question_ids, raiseload=True))
 )
 _CURSOR = tuple_(bindparam("timestamp"), bindparam("id"))
 
@@ -69,29 +73,31 @@ _SELECT_RECENT_SESSIONS = (
 
 
 async def list_history(
-    context: Context, caller: Caller, mode: SessionMode | None, cursor: Cursor, limit: int
+    context: Context, user_id: UUID, mode: SessionMode | None, cursor: Cursor, limit: int
 ) -> HistoryPage:
     statement = _SELECT_HISTORY_BY_MODE if mode else _SELECT_HISTORY
     rows = await _load_summary_fields(
-        context, statement, user_id=caller.user.id, mode=mode, limit=limit + 1, **cursor._asdict()
+        context, statement, user_id=user_id, mode=mode, limit=limit + 1, **cursor._asdict()
     )
-    items, next_cursor = split_page([SessionSummary(**row) for row in rows], limit, _get_cursor)
+    items, next_cursor = split_page(rows, limit, _get_cursor)
     return HistoryPage(items=items, next_cursor=next_cursor)
 
 
-async def list_inbox(context: Context, caller: Caller, cursor: Cursor, limit: int) -> InboxPage:
-    if caller.couple is None:
+async def list_inbox(
+    context: Context, user_id: UUID, couple_id: UUID | None, cursor: Cursor, limit: int
+) -> InboxPage:
+    if couple_id is None:
         return InboxPage(items=[], next_cursor=None)
     rows = await _load_summary_fields(
         context,
         _SELECT_INBOX,
-        user_id=caller.user.id,
-        couple_id=caller.couple.id,
+        user_id=user_id,
+        couple_id=couple_id,
         cutoff_time=context.now - INBOX_RETENTION,
         limit=limit + 1,
         **cursor._asdict(),
     )
-    items, next_cursor = split_page([InboxItem(**row) for row in rows], limit, _get_cursor)
+    items, next_cursor = split_page(rows, limit, _get_cursor)
     return InboxPage(items=items, next_cursor=next_cursor)
 
 
@@ -111,8 +117,8 @@ async def list_your_turn_sessions(context: Context, caller: Caller) -> list[Sess
 async def list_recent_sessions(
     context: Context, user_id: UUID, quiz_id: UUID
 ) -> list[RecentSession]:
-    rows = await context.db_session.execute(
-        _SELECT_RECENT_SESSIONS, {"user_id": user_id, "quiz_id": quiz_id}
+    rows = await context.execute_statement(
+        _SELECT_RECENT_SESSIONS, user_id=user_id, quiz_id=quiz_id
     )
     return [RecentSession.model_validate(row) for row in rows]
 
@@ -120,13 +126,19 @@ async def list_recent_sessions(
 async def _load_summary_fields(
     context: Context, statement: Executable, **parameters: object
 ) -> list[dict[str, Any]]:
-    rows = (await context.db_session.execute(statement, parameters)).all()
-    quizzes = {quiz: QuizSummary.model_validate(quiz) for quiz in {row.Quiz for row in rows}}
+    result = await context.execute_statement(statement, **parameters)
+    participant_index = len(SESSION_COLUMNS)
+    quiz_index = participant_index + len(PARTICIPANT_COLUMNS)
     return [
-        build_summary_fields(quiz_session, participant, quizzes[quiz], context.now)
-        for quiz_session, participant, quiz in rows
+        build_summary_fields(
+            SessionRow._make(row[:participant_index]),
+            ParticipantRow._make(row[participant_index:quiz_index]),
+            build_quiz_summary(row[quiz_index:]),
+            context.now,
+        )
+        for row in result.all()
     ]
 
 
-def _get_cursor(summary: SessionSummary) -> Cursor:
-    return Cursor(summary.expires_at, summary.id)
+def _get_cursor(summary_fields: dict[str, Any]) -> Cursor:
+    return Cursor(summary_fields["expires_at"], summary_fields["id"])

@@ -15,15 +15,17 @@ from twosay.models.quiz_session import (
 )
 from twosay.notifications import Notification, send_notification
 from twosay.quiz_sessions.access import lock_participation
+from twosay.quiz_sessions.session_state import get_state
+from twosay.quiz_sessions.summary_rows import ParticipantRow, SessionRow
 
 REMINDER_INTERVAL = timedelta(days=1)
 
 
 def calculate_reminder_delay(
-    quiz_session: QuizSession, participant: Participant, now: datetime
+    quiz_session: QuizSession | SessionRow, participant: Participant | ParticipantRow, now: datetime
 ) -> int | None:
     """Returns the seconds until `participant` may remind, or None if nothing awaits the partner."""
-    state = quiz_session.get_state(now)
+    state = get_state(quiz_session, now)
     if quiz_session.mode is SessionMode.SOLO or state not in OPEN_STATES:
         return None
     if state is SessionState.WAITING_PARTNER:

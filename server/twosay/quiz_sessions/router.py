@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from twosay.dependencies import CallerDep, ContextDep
+from twosay.dependencies import CallerDep, ContextDep, ReaderDep
 from twosay.models.quiz_session import SessionMode
 from twosay.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from twosay.quiz_sessions import answers, creation, daily, discussion, lifecycle, listing, reminders
@@ -25,33 +25,31 @@ router = APIRouter(tags=["sessions"])
 
 @router.get("/inbox")
 async def list_inbox(
-    context: ContextDep,
-    caller: CallerDep,
-    cursor: str | None = None,
-    limit: PageSize = DEFAULT_PAGE_SIZE,
+    reader: ReaderDep, cursor: str | None = None, limit: PageSize = DEFAULT_PAGE_SIZE
 ) -> InboxPage:
     """The couple's open sessions, then those that completed or expired in the last 14 days."""
-    return await listing.list_inbox(context, caller, Cursor.decode(cursor), limit)
+    return await listing.list_inbox(
+        reader.context, reader.user_id, reader.couple_id, Cursor.decode(cursor), limit
+    )
 
 
 @router.get("/history")
 async def list_history(
-    context: ContextDep,
-    caller: CallerDep,
+    reader: ReaderDep,
     mode: SessionMode | None = None,
     cursor: str | None = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> HistoryPage:
     """The caller's complete sessions, most recently completed first."""
-    return await listing.list_history(context, caller, mode, Cursor.decode(cursor), limit)
+    return await listing.list_history(
+        reader.context, reader.user_id, mode, Cursor.decode(cursor), limit
+    )
 
 
 @router.get("/quizzes/{quiz_id}/recent-sessions")
-async def list_recent_sessions(
-    context: ContextDep, caller: CallerDep, quiz_id: UUID
-) -> RecentSessionList:
+async def list_recent_sessions(reader: ReaderDep, quiz_id: UUID) -> RecentSessionList:
     """The caller's last three sessions of a quiz, newest first, for the app's solo draw."""
-    items = await listing.list_recent_sessions(context, caller.user.id, quiz_id)
+    items = await listing.list_recent_sessions(reader.context, reader.user_id, quiz_id)
     return RecentSessionList(items=items)
 
 

@@ -4,11 +4,16 @@ from typing import Any
 from twosay.models.quiz_session import Participant, QuizSession
 from twosay.quiz_sessions.reminders import calculate_reminder_delay
 from twosay.quiz_sessions.scoring import calculate_match_percent
+from twosay.quiz_sessions.session_state import get_state, is_guesser
+from twosay.quiz_sessions.summary_rows import ParticipantRow, SessionRow
 from twosay.quizzes.schemas import QuizSummary
 
 
 def build_summary_fields(
-    quiz_session: QuizSession, participant: Participant, quiz: QuizSummary, now: datetime
+    quiz_session: QuizSession | SessionRow,
+    participant: Participant | ParticipantRow,
+    quiz: QuizSummary,
+    now: datetime,
 ) -> dict[str, Any]:
     """Returns the keyword arguments that `SessionSummary` and its subclasses share."""
     match_percent = None
@@ -19,10 +24,10 @@ def build_summary_fields(
     return {
         "id": quiz_session.id,
         "mode": quiz_session.mode,
-        "state": quiz_session.get_state(now),
+        "state": get_state(quiz_session, now),
         "quiz": quiz,
         "is_initiator": quiz_session.initiator_id == participant.user_id,
-        "is_guesser": quiz_session.is_guesser(participant.user_id),
+        "is_guesser": is_guesser(quiz_session, participant.user_id),
         "has_finished": participant.finished_at is not None,
         "has_seen_result": participant.result_seen_at is not None,
         "can_remind": calculate_reminder_delay(quiz_session, participant, now) == 0,

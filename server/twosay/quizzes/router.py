@@ -1,21 +1,21 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Header, Response
+from fastapi import APIRouter, Header, Response
 
-from twosay.dependencies import ContextDep, get_caller
+from twosay.dependencies import ReaderDep
 from twosay.quizzes.bank_cache import get_encoded_bank
 from twosay.quizzes.schemas import Bank
 
-router = APIRouter(tags=["quizzes"], dependencies=[Depends(get_caller)])
+router = APIRouter(tags=["quizzes"])
 
 
 @router.get("/quizzes", response_model=Bank, responses={304: {"description": "Unchanged bank"}})
 async def get_bank(
-    context: ContextDep,
+    reader: ReaderDep,
     if_none_match: Annotated[str, Header()] = "",
     accept_encoding: Annotated[str, Header(include_in_schema=False)] = "",
 ) -> Response:
-    bank = await get_encoded_bank(context)
+    bank = await get_encoded_bank(reader.context)
     headers = {
         "ETag": f"W/{bank.entity_tag}",
         "Cache-Control": "private, no-cache",
