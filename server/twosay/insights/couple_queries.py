@@ -1,136 +1,77 @@
-"""Statistics of shared sessions. A session that the user deleted from History is left out."""
+"""Scores of shared sessions. SQL sums them, so the rows returned do not grow with the history."""
 
-from collections.abc import Collection
-from datetime import timedelta
+from datetime import date, datetime, time, timedelta
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, all_, func, literal, select
+from sqlalchemy import ARRAY, DateTime, bindparam, func, select
 
 from twosay.context import Context
-from twosay.insights.match_rates import SessionScore
-from twosay.insights.schemas import InsightQuiz, MatchRate, UndiscussedMismatch
-from twosay.localization import LocalizedText
+from twosay.insights.match_rates import Score, build_match_rate
+from twosay.insights.schemas import InsightQuiz, MatchRate
+from twosay.insights.visibility import is_visible
 from twosay.models.couple import Couple
-from twosay.models.discussion import Mismatch
-from twosay.models.quiz import Question, Quiz
-from twosay.models.quiz_session import Participant, QuizSession, SessionMode
-from twosay.quiz_sessions.scoring import calculate_match_percent
+from twosay.models.quiz import Quiz
+from twosay.models.quiz_session import QuizSession, SessionMode
 
 MATCH_RATE_PERIOD = timedelta(days=30)
-MAX_LISTED_MISMATCH_COUNT = 20
+
+_SELECT_SCORE = select(
+    func.count(), func.sum(QuizSession.match_count), func.sum(QuizSession.question_count)
+).where(
+    QuizSession.couple_id == bindparam("couple_id"),
+    QuizSession.completed_at.is_not(None),
+    is_visible(QuizSession.id),
+)
+_SELECT_RECENT_SCORE = _SELECT_SCORE.where(
+    (QuizSession.mode == SessionMode.COUPLE) | (QuizSession.mode == SessionMode.DAILY),
+    # Equal to `completed_at` in a complete session, and indexed.
+    QuizSession.closes_at > bindparam("start_time"),
+)
+# Days are passed as boundaries, because PostgreSQL may not know a time zone that Python accepted.
+_day_number = func.width_bucket(
+    QuizSession.closes_at, bindparam("midnights", type_=ARRAY(DateTime(timezone=True)))
+).label("day_number")
+_SELECT_DAY_SCORES = _SELECT_RECENT_SCORE.add_columns(_day_number).group_by("day_number")
+_SELECT_QUIZ_SCORES = (
+    _SELECT_RECENT_SCORE.add_columns(Quiz).join_from(QuizSession, Quiz).group_by(Quiz.id)
+)
+_SELECT_GUESS_SCORES = (
+    _SELECT_SCORE.add_columns(QuizSession.initiator_id)
+    .where(QuizSession.mode == SessionMode.GUESS)
+    .group_by(QuizSession.initiator_id)
+)
 
 
-async def load_hidden_session_ids(context: Context, user_id: UUID) -> list[UUID]:
-    statement = select(Participant.quiz_session_id).where(
-        Participant.user_id == user_id, Participant.hidden_at.is_not(None)
+async def load_day_scores(context: Context, couple: Couple, user_id: UUID) -> dict[date, Score]:
+    start_time = context.now - MATCH_RATE_PERIOD
+    first_day, today = couple.get_local_date(start_time), couple.get_local_date(context.now)
+    days = [first_day + timedelta(days=offset) for offset in range((today - first_day).days + 1)]
+    rows = await context.execute_statement(
+        _SELECT_DAY_SCORES,
+        couple_id=couple.id,
+        user_id=user_id,
+        start_time=start_time,
+        midnights=[datetime.combine(day, time.min, ZoneInfo(couple.time_zone)) for day in days],
     )
-    return list(await context.db_session.scalars(statement))
+    return {days[day_number - 1]: Score(*totals) for *totals, day_number in rows}
 
 
-async def load_session_scores(
-    context: Context, couple: Couple, hidden_session_ids: list[UUID]
-) -> list[SessionScore]:
+async def load_quiz_scores(
+    context: Context, couple: Couple, user_id: UUID
+) -> list[tuple[InsightQuiz, Score]]:
     rows = await context.db_session.execute(
-        select(
-            QuizSession.closes_at,
-            QuizSession.quiz_id,
-            QuizSession.match_count,
-            QuizSession.question_count,
-        ).where(
-            QuizSession.couple_id == couple.id,
-            QuizSession.mode.in_([SessionMode.COUPLE, SessionMode.DAILY]),
-            QuizSession.completed_at.is_not(None),
-            # Equal to `completed_at` in a complete session, and indexed.
-            QuizSession.closes_at > context.now - MATCH_RATE_PERIOD,
-            _is_visible(QuizSession.id, hidden_session_ids),
-        )
+        _SELECT_QUIZ_SCORES,
+        {"couple_id": couple.id, "user_id": user_id, "start_time": context.now - MATCH_RATE_PERIOD},
     )
-    return [
-        SessionScore(
-            couple.get_local_date(row.closes_at), row.quiz_id, row.match_count, row.question_count
-        )
-        for row in rows
-    ]
-
-
-async def load_quizzes(context: Context, quiz_ids: Collection[UUID]) -> dict[UUID, InsightQuiz]:
-    quizzes = await context.db_session.scalars(select(Quiz).where(Quiz.id.in_(quiz_ids)))
-    return {quiz.id: InsightQuiz.model_validate(quiz) for quiz in quizzes}
+    return [(InsightQuiz.model_validate(quiz), Score(*totals)) for *totals, quiz in rows]
 
 
 async def load_guess_rates(
-    context: Context, couple: Couple, hidden_session_ids: list[UUID]
+    context: Context, couple: Couple, user_id: UUID
 ) -> dict[UUID, MatchRate]:
     """Returns the all-time rates by guesser id."""
-    rows = await context.db_session.execute(
-        select(
-            QuizSession.initiator_id,
-            func.count(),
-            func.sum(QuizSession.match_count),
-            func.sum(QuizSession.question_count),
-        )
-        .where(
-            QuizSession.couple_id == couple.id,
-            QuizSession.mode == SessionMode.GUESS,
-            QuizSession.completed_at.is_not(None),
-            _is_visible(QuizSession.id, hidden_session_ids),
-        )
-        .group_by(QuizSession.initiator_id)
+    rows = await context.execute_statement(
+        _SELECT_GUESS_SCORES, couple_id=couple.id, user_id=user_id
     )
-    return {
-        guesser_id: MatchRate(
-            match_percent=calculate_match_percent(match_count or 0, question_count),
-            quiz_count=session_count,
-        )
-        for guesser_id, session_count, match_count, question_count in rows
-    }
-
-
-async def load_undiscussed_mismatches(
-    context: Context, couple: Couple, hidden_session_ids: list[UUID]
-) -> tuple[int, tuple[UndiscussedMismatch, ...]]:
-    """Returns the total count and the newest mismatches.
-
-    Excludes wrong guesses, and differences on which the partners have since agreed.
-    """
-    is_undiscussed = (
-        (Mismatch.couple_id == couple.id)
-        & ~Mismatch.is_guess
-        & Mismatch.discussed_at.is_(None)
-        & Mismatch.resolving_session_id.is_(None)
-        & _is_visible(Mismatch.quiz_session_id, hidden_session_ids)
-    )
-    newest = (
-        select(Mismatch.quiz_session_id, Mismatch.question_id, Mismatch.created_at)
-        .where(is_undiscussed)
-        .order_by(Mismatch.created_at.desc(), Mismatch.question_id)
-        .limit(MAX_LISTED_MISMATCH_COUNT)
-        .subquery()
-    )
-    total_count = select(func.count()).where(is_undiscussed).label("total_count")
-    result = await context.db_session.execute(
-        select(
-            newest, total_count, Question.text_en, Question.text_tr, Quiz.title_en, Quiz.title_tr
-        )
-        .join_from(newest, Question, Question.id == newest.c.question_id)
-        .join(Quiz, Quiz.id == Question.quiz_id)
-        .order_by(newest.c.created_at.desc(), Question.id)
-    )
-    rows = result.all()
-    mismatches = tuple(
-        UndiscussedMismatch(
-            session_id=row.quiz_session_id,
-            question_id=row.question_id,
-            question_text=LocalizedText(en=row.text_en, tr=row.text_tr),
-            quiz_title=LocalizedText(en=row.title_en, tr=row.title_tr),
-            completed_at=row.created_at,
-        )
-        for row in rows
-    )
-    return (rows[0].total_count if rows else 0), mismatches
-
-
-def _is_visible(
-    session_id: SQLColumnExpression[UUID], hidden_session_ids: list[UUID]
-) -> ColumnElement[bool]:
-    return session_id != all_(literal(hidden_session_ids, ARRAY(Uuid)))
+    return {guesser_id: build_match_rate([Score(*totals)]) for *totals, guesser_id in rows}

@@ -1,17 +1,8 @@
 from twosay.auth.caller import Caller
 from twosay.context import Context
-from twosay.insights.couple_queries import (
-    load_guess_rates,
-    load_hidden_session_ids,
-    load_quizzes,
-    load_session_scores,
-    load_undiscussed_mismatches,
-)
-from twosay.insights.match_rates import (
-    build_category_rates,
-    build_series,
-    calculate_overall_percent,
-)
+from twosay.insights.couple_queries import load_day_scores, load_guess_rates, load_quiz_scores
+from twosay.insights.match_rates import build_category_rates, build_match_rate, build_series
+from twosay.insights.mismatch_queries import load_undiscussed_mismatches
 from twosay.insights.personal_queries import load_suggested_quiz, load_trait_axes
 from twosay.insights.schemas import Insights
 
@@ -23,20 +14,20 @@ async def load_insights(context: Context, caller: Caller) -> Insights:
     if couple is None:
         return Insights(trait_axes=trait_axes, suggested_quiz=suggested_quiz)
 
-    hidden_session_ids = await load_hidden_session_ids(context, user_id)
-    scores = await load_session_scores(context, couple, hidden_session_ids)
-    quizzes_by_id = await load_quizzes(context, {score.quiz_id for score in scores})
-    guess_rates = await load_guess_rates(context, couple, hidden_session_ids)
+    scores_by_day = await load_day_scores(context, couple, user_id)
+    quiz_scores = await load_quiz_scores(context, couple, user_id)
+    guess_rates = await load_guess_rates(context, couple, user_id)
     undiscussed_count, undiscussed_mismatches = await load_undiscussed_mismatches(
-        context, couple, hidden_session_ids
+        context, couple, user_id
     )
+    overall_rate = build_match_rate(scores_by_day.values())
     return Insights(
         trait_axes=trait_axes,
         suggested_quiz=suggested_quiz,
-        match_percent=calculate_overall_percent(scores) if scores else None,
-        quiz_count=len(scores),
-        series=build_series(scores),
-        categories=build_category_rates(scores, quizzes_by_id),
+        match_percent=overall_rate.match_percent if scores_by_day else None,
+        quiz_count=overall_rate.quiz_count,
+        series=build_series(scores_by_day),
+        categories=build_category_rates(quiz_scores),
         own_guesses=guess_rates.get(user_id),
         partner_guesses=guess_rates.get(caller.require_partner().id),
         undiscussed_count=undiscussed_count,
