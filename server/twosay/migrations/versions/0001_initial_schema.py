@@ -686,6 +686,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("quiz_session_id", "user_id", name=op.f("pk_participants")),
     )
     op.create_index(
+        "ix_participants_hidden",
+        "participants",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("hidden_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_participants_history",
         "participants",
         ["user_id", "completed_at", "quiz_session_id"],
@@ -803,6 +810,11 @@ def downgrade() -> None:
         "ix_participants_history",
         table_name="participants",
         postgresql_where=sa.text("completed_at IS NOT NULL AND hidden_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_participants_hidden",
+        table_name="participants",
+        postgresql_where=sa.text("hidden_at IS NOT NULL"),
     )
     op.drop_table("participants")
     op.drop_index(op.f("ix_mismatches_resolving_session_id"), table_name="mismatches")
