@@ -93,6 +93,7 @@ class Participant(Base):
     __tablename__ = "participants"
     __table_args__ = (
         Index("ix_participants_recent", "user_id", "quiz_id", "created_at"),
+        Index("ix_participants_hidden", "user_id", postgresql_where=text("hidden_at IS NOT NULL")),
         Index(
             "ix_participants_history",
             "user_id",
