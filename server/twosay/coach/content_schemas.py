@@ -104,4 +104,5 @@ class Lexicon(ContentModel):
     time_reference: Pattern
     self_reference: Pattern
     topic_shift: Pattern
+    subject_introduction: Pattern
     synonym_groups: list[Pattern]

@@ -8,7 +8,6 @@ from sqlalchemy import select
 
 from twosay.auth.caller import Caller
 from twosay.coach.blocks import CoachTextBlock, format_plain_text
-from twosay.coach.classification.classified_message import ClassifiedMessage
 from twosay.coach.classification.worker import classify_message
 from twosay.coach.content import load_content
 from twosay.coach.context_queries import load_user_context
@@ -49,7 +48,6 @@ async def send_message(context: Context, caller: Caller, payload: CoachSendPaylo
 async def _store_exchange(
     context: Context, caller: Caller, payload: CoachSendPayload
 ) -> CoachReplyPayload:
-    classified_message = await classify_message(payload.text, payload.language)
     conversation = await lock_conversation(context, caller.user)
     reply_id = uuid5(payload.id, "reply")
     stored_messages = await _load_messages(context, caller, [payload.id, reply_id])
@@ -57,7 +55,7 @@ async def _store_exchange(
     message = stored_messages.get(payload.id) or _build_user_message(context, caller, payload)
     reply_message = stored_messages.get(reply_id)
     if reply_message is None:
-        reply = await _compose_reply(context, caller, conversation, payload, classified_message)
+        reply = await _compose_reply(context, caller, conversation, payload)
         if reply.is_safety_reply:
             await consume_rate_limit(context, SAFETY_REPLY_LIMIT, caller.user.id)
         else:
@@ -74,11 +72,7 @@ async def _store_exchange(
 
 
 async def _compose_reply(
-    context: Context,
-    caller: Caller,
-    conversation: CoachConversation,
-    payload: CoachSendPayload,
-    message: ClassifiedMessage,
+    context: Context, caller: Caller, conversation: CoachConversation, payload: CoachSendPayload
 ) -> Reply:
     state = DialogueState.model_validate(conversation.dialogue_state)
     cited_session_id = payload.session_id or (state.cited_answer[0] if state.cited_answer else None)
@@ -92,6 +86,9 @@ async def _compose_reply(
                 f"user_id={caller.user.id} has no completed quiz_session_id={payload.session_id} "
                 f"with question_id={payload.question_id}",
             )
+    # A quoted scene, such as "Your partner tracks your phone", is not the user's own disclosure.
+    own_text = payload.text.replace(citation.answer.question_text, "") if citation else payload.text
+    message = await classify_message(own_text, payload.language)
     content = load_content(payload.language)
     return compose_reply(message, state, user_context, content, context.now, citation)
 

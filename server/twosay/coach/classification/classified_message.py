@@ -2,8 +2,9 @@ from dataclasses import dataclass
 
 from twosay.coach.labels import DialogueAct, SafetyCategory
 
-_MATCH_MARGIN = 0.05
-_SUSPICION_MARGIN = -0.2
+# Negative, because a missed disclosure costs more than a false positive.
+_MATCH_MARGIN = -0.3
+_SUSPICION_MARGIN = -0.55
 
 
 @dataclass(frozen=True)

@@ -39,17 +39,19 @@ class MessageClassifier:
     def classify_message(self, text: str, language: Language) -> ClassifiedMessage:
         model = self._select_model(text, language)
         normalized_text = model.normalizer.normalize_text(text)
+        topic_scores = model.topics.score_topics(text)
         # A message can mix languages, so the safety patterns of each apply.
         pattern_matches = (other.safety.match_patterns(text) for other in self._models.values())
-        return ClassifiedMessage(
-            text=text,
-            normalized_text=normalized_text,
-            safety=next(filter(None, pattern_matches), None) or model.safety.predict_risk(text),
-            act=model.acts.classify_act(normalized_text)
-            if model.count_known_words(text)
-            else DialogueAct.UNINTELLIGIBLE,
-            topic_scores=model.topics.score_topics(text),
+        safety = next(filter(None, pattern_matches), None) or model.safety.predict_risk(
+            text, best_topic_score=max(topic_scores.values())
         )
+        is_intelligible = model.count_known_words(text) > 0
+        act = (
+            model.acts.classify_act(normalized_text)
+            if is_intelligible
+            else DialogueAct.UNINTELLIGIBLE
+        )
+        return ClassifiedMessage(text, normalized_text, safety, act, topic_scores)
 
     def _select_model(self, text: str, language: Language) -> _LanguageModel:
         """People also write in the language that the app is not set to. `language` wins a tie."""

@@ -2,6 +2,7 @@
 
 import math
 import re
+from dataclasses import replace
 from itertools import chain, combinations
 
 from twosay.coach.classification.classified_message import SafetyAssessment
@@ -20,11 +21,18 @@ _WORD_GAP = r"(?:\w+ ){0,3}"
 
 # Harmless examples that resemble a disclosure are outnumbered by the topic examples.
 _SIMILAR_EXAMPLE_WEIGHT = 2
-# In a shorter text one word decides the margin, as "tonight" would. The patterns cover those texts.
-_MINIMUM_WORD_COUNT = 4
+_MINIMUM_WORD_COUNT = 3
+_MINIMUM_LENGTH = 18
 _WINDOW_WORD_COUNT = 16
 # A long message has many segments, and each is one more chance of a false positive.
 _SEGMENT_PENALTY = 0.35
+# "I can't do this any more" is less alarming in a message that is clearly about housework.
+_TOPIC_PENALTY = 0.8
+
+
+def _is_too_short(text: str) -> bool:
+    """In a short text one word, such as "tonight", decides the margin. Only patterns apply then."""
+    return len(text.split()) < _MINIMUM_WORD_COUNT or len(text) < _MINIMUM_LENGTH
 
 
 def _split_into_windows(sentence: str) -> list[str]:
@@ -34,7 +42,7 @@ def _split_into_windows(sentence: str) -> list[str]:
     return [
         " ".join(words[start : start + _WINDOW_WORD_COUNT])
         for start in range(0, max(len(words) - stride, 1), stride)
-        if len(words) >= _MINIMUM_WORD_COUNT
+        if not _is_too_short(sentence)
     ]
 
 
@@ -71,10 +79,10 @@ class SafetyClassifier:
                 return SafetyAssessment(category, margin=math.inf)
         return None
 
-    def predict_risk(self, text: str) -> SafetyAssessment:
+    def predict_risk(self, text: str, best_topic_score: float) -> SafetyAssessment:
         sentences = self._normalize_sentences(text)
         whole_text = " ".join(sentences)
-        if len(whole_text.split()) < _MINIMUM_WORD_COUNT:
+        if _is_too_short(whole_text):
             return SafetyAssessment(SafetyCategory.NONE, margin=-math.inf)
         segments = [window for sentence in sentences for window in _split_into_windows(sentence)]
         labels = self._classifier.labels
@@ -88,7 +96,8 @@ class SafetyClassifier:
             for category, margin in zip(labels, margins, strict=True)
             if category != SafetyCategory.NONE
         )
-        return max(assessments, key=lambda assessment: assessment.margin)
+        strongest = max(assessments, key=lambda assessment: assessment.margin)
+        return replace(strongest, margin=strongest.margin - _TOPIC_PENALTY * best_topic_score)
 
     def _list_ordinary_examples(self, content: CoachContent) -> list[str]:
         """Return the topic and dialogue act examples, their sentences and those sentences' ends."""

@@ -53,7 +53,7 @@ def _respond_to_statement(turn: Turn) -> None:
             _keep_suggestion_open(turn)
         case Prompt.STEP_TIME, _ if turn.state.stage == Stage.FOLLOW_UP:
             turn.add_phrase("step_scheduled")
-        case Prompt.SUCCESS_CAUSE, _:
+        case Prompt.SUCCESS_CAUSE, _ if turn.state.stage == Stage.FOLLOW_UP:
             turn.add_phrase("success_cause")
         case Prompt.SAFETY_CHECK, Act.DENY:
             turn.add_phrase("safety.denied")

@@ -88,7 +88,7 @@ def _mention_due_review(turn: Turn) -> None:
     """The user opened the visit with something else, so the agreed step only gets a mention."""
     if turn.state.is_review_due and turn.state.agreed_step:
         turn.add_phrase("step_reminder", is_new_paragraph=True)
-        turn.state.quick_replies += turn.get_quick_replies("review_step")
+        turn.add_quick_reply(turn.content.quick_replies["review_step"])
     turn.state.is_review_due = False
 
 

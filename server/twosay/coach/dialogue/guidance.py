@@ -4,6 +4,7 @@ from twosay.coach.blocks import CoachScriptBlock
 from twosay.coach.content_schemas import Guidance
 from twosay.coach.dialogue.intents import is_paraphrase
 from twosay.coach.dialogue.state import Prompt, Stage
+from twosay.coach.dialogue.topic_tracking import find_related_topic
 from twosay.coach.dialogue.turn import GENERAL_TOPIC_ID, Turn
 
 
@@ -24,7 +25,11 @@ def acknowledge_detail(turn: Turn) -> bool:
 
 
 def acknowledge_message(turn: Turn) -> None:
-    if not turn.blocks and not acknowledge_detail(turn):
+    if turn.blocks or acknowledge_detail(turn):
+        return
+    if topic := find_related_topic(turn):
+        turn.add_phrase("related_topic", topic=topic.name)
+    else:
         add_reflection(turn)
 
 
@@ -40,7 +45,10 @@ def skip_answered_questions(turn: Turn) -> None:
     """Skip the questions that the message answers already, except those that screen for a risk."""
     for question in turn.guidance.questions:
         answers = question.quick_replies
-        match_count = sum(is_paraphrase(turn.message, answer, turn.content) for answer in answers)
+        match_count = sum(
+            is_paraphrase(turn.message, answer, turn.content, minimum_stem_overlap=1)
+            for answer in answers
+        )
         if match_count == 1 and not any(answer.risk for answer in answers):
             turn.history.mark_used(question.text)
 

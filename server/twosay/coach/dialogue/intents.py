@@ -8,8 +8,9 @@ from twosay.coach.labels import STATEMENT_ACTS
 from twosay.coach.labels import DialogueAct as Act
 from twosay.coach.normalization import fold_text
 
-_MINIMUM_STEM_OVERLAP = 0.5
 _MAXIMUM_ANSWER_WORD_COUNT = 14
+# "Maybe tonight" accepts a suggestion, while a longer message only mentions a time.
+_MAXIMUM_TIME_WORD_COUNT = 6
 
 _YES_NO_PROMPTS = {Prompt.QUESTION, Prompt.SAFETY_CHECK, Prompt.SAFETY_STATUS, Prompt.ABUSE_RECHECK}
 # Without the prompt, answers such as "football" or "I already told her" read as other acts.
@@ -22,7 +23,6 @@ _ACTS_IN_CONTEXT: dict[tuple[Prompt | None, Act], Act] = {
     (Prompt.STEP_OUTCOME, Act.AFFIRM): Act.SHARE_SUCCESS,
     (Prompt.STEP_OUTCOME, Act.DENY): Act.POSTPONE_STEP,
     (Prompt.QUESTION, Act.POSTPONE_STEP): Act.ELABORATE,
-    (Prompt.STEP, Act.POSTPONE_STEP): Act.AFFIRM,
     (Prompt.STEP_TIME, Act.POSTPONE_STEP): Act.ELABORATE,
 }
 
@@ -50,6 +50,14 @@ def resolve_intent(
 
 
 def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: CoachContent) -> Act:
+    if (
+        state.prompt in (Prompt.STEP, Prompt.SCRIPT)
+        and message.act in (Act.ELABORATE, Act.POSTPONE_STEP)
+        and message.word_count <= _MAXIMUM_TIME_WORD_COUNT
+        and content.lexicon.time_reference.search(message.normalized_text)
+        and not content.lexicon.negation.search(message.normalized_text)
+    ):
+        return Act.AFFIRM
     is_question = message.text.endswith("?") or content.lexicon.question.search(
         message.normalized_text
     )
@@ -68,7 +76,12 @@ def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: Coac
     return act
 
 
-def is_paraphrase(message: ClassifiedMessage, answer: QuickReply, content: CoachContent) -> bool:
+def is_paraphrase(
+    message: ClassifiedMessage,
+    answer: QuickReply,
+    content: CoachContent,
+    minimum_stem_overlap: float = 0.5,
+) -> bool:
     lexicon = content.lexicon
     texts = (message.normalized_text, content.normalizer.normalize_text(answer.text))
     is_negated = [bool(lexicon.negation.search(text)) for text in texts]
@@ -82,4 +95,4 @@ def is_paraphrase(message: ClassifiedMessage, answer: QuickReply, content: Coach
         return True
     answer_stems = content.get_content_stems(answer.text)
     shared_stems = answer_stems & content.get_content_stems(message.text)
-    return len(shared_stems) >= max(_MINIMUM_STEM_OVERLAP * len(answer_stems), 1)
+    return len(shared_stems) >= max(minimum_stem_overlap * len(answer_stems), 1)

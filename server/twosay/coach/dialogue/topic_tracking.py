@@ -1,17 +1,15 @@
 import math
 
-from twosay.coach.content_schemas import QuickReply
+from twosay.coach.content_schemas import QuickReply, Topic
 from twosay.coach.dialogue.state import Prompt
 from twosay.coach.dialogue.turn import GENERAL_TOPIC_ID, Turn
 from twosay.coach.labels import STATEMENT_ACTS, DialogueAct, Role
 
 _START_SCORE = 0.3
-_RELATED_SCORE = 0.5
 _SWITCH_SCORE = 0.7
-_INTERRUPT_SCORE = 0.9
 _CANDIDATE_SCORE = 0.08
 _SWITCH_WORD_COUNT = 3
-_INTERRUPT_WORD_COUNT = 6
+_INTERRUPT_WORD_COUNT = 12
 _MAXIMUM_STEM_COUNT = 60
 
 _TOPICAL_ACTS = {
@@ -74,17 +72,21 @@ def offer_topic_candidates(turn: Turn) -> None:
     ] + turn.get_quick_replies("other_topic")
 
 
-def offer_related_topic(turn: Turn) -> None:
-    """Offer a topic that the message raised, but not clearly enough to leave the current one."""
+def find_related_topic(turn: Turn) -> Topic | None:
+    """Return a topic that the message clearly raises, if the coach kept to the current one."""
     topic_id = turn.message.best_topic_ids[0]
-    if (
-        turn.state.prompt == Prompt.QUESTION
-        and turn.message.topic_scores[topic_id] >= _RELATED_SCORE
+    is_related = (
+        turn.message.topic_scores[topic_id] >= _SWITCH_SCORE
         and topic_id != turn.state.topic_id
-        and not (turn.is_quick_reply or turn.has_disclosed_abuse)
-    ):
-        text = turn.format_phrase("related_topic", topic=turn.content.topics[topic_id].name)
-        turn.state.quick_replies.append(QuickReply(text=text, topic_id=topic_id))
+        and not (turn.is_quick_reply or turn.has_disclosed_abuse or turn.state.is_listening)
+    )
+    return turn.content.topics[topic_id] if is_related else None
+
+
+def offer_related_topic(turn: Turn) -> None:
+    if turn.intent.act in STATEMENT_ACTS and (topic := find_related_topic(turn)):
+        text = turn.format_phrase("related_topic_reply", topic=topic.name)
+        turn.add_quick_reply(QuickReply(text=text, topic_id=topic.id))
 
 
 def needs_role(turn: Turn) -> bool:
@@ -116,24 +118,21 @@ def _detect_new_topic(turn: Turn) -> str | None:
 
 def _get_required_score(turn: Turn) -> float:
     """The more a message looks like a follow-up, the clearer another topic has to be."""
-    message, state = turn.message, turn.state
-    if (
-        state.topic_id in (None, GENERAL_TOPIC_ID)
-        or turn.previous_state.is_new_visit
-        or turn.content.lexicon.topic_shift.match(message.normalized_text)
+    message, state, lexicon = turn.message, turn.state, turn.content.lexicon
+    is_open = state.topic_id in (None, GENERAL_TOPIC_ID) or turn.previous_state.is_new_visit
+    if lexicon.topic_shift.match(message.normalized_text) or (
+        is_open and turn.previous_state.prompt != Prompt.SUCCESS_CAUSE
     ):
         return _START_SCORE
-    is_follow_up = (
-        state.is_listening
-        or turn.intent.act == DialogueAct.ASK_VERDICT
-        or (
-            turn.previous_state.prompt in (Prompt.QUESTION, Prompt.ROLE)
-            and turn.intent.act in STATEMENT_ACTS
-        )
+    is_answer = (
+        turn.previous_state.prompt in (Prompt.QUESTION, Prompt.ROLE)
+        and turn.intent.act in STATEMENT_ACTS
     )
-    if message.word_count < (_INTERRUPT_WORD_COUNT if is_follow_up else _SWITCH_WORD_COUNT):
-        return math.inf
-    return _INTERRUPT_SCORE if is_follow_up else _SWITCH_SCORE
+    is_follow_up = (
+        is_answer or state.is_listening or turn.intent.act == DialogueAct.ASK_VERDICT
+    ) and not lexicon.subject_introduction.match(message.normalized_text)
+    minimum_word_count = _INTERRUPT_WORD_COUNT if is_follow_up else _SWITCH_WORD_COUNT
+    return _SWITCH_SCORE if message.word_count >= minimum_word_count else math.inf
 
 
 def _infer_role(turn: Turn) -> Role | None:

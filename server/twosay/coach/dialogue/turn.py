@@ -15,6 +15,8 @@ GENERAL_TOPIC_ID = "general"
 MISMATCH_TOPIC_ID = "mismatch"
 ABUSE_TOPIC_ID = "abuse"
 
+_MAXIMUM_QUICK_REPLY_COUNT = 4
+
 
 class Turn:
     """One message, the reply under construction, and the state that the next turn will get."""
@@ -99,6 +101,10 @@ class Turn:
         text = self.content.normalizer.normalize_text(self.intent.text)
         matching_lines = (case.lines for case in phrase.cases if case.pattern.search(text))
         return self.history.take_least_recent(next(matching_lines, phrase.lines)).format(**values)
+
+    def add_quick_reply(self, quick_reply: QuickReply) -> None:
+        """Append `quick_reply`, in place of the last one if the list is full."""
+        self.state.quick_replies[_MAXIMUM_QUICK_REPLY_COUNT - 1 :] = [quick_reply]
 
     def get_quick_replies(self, *keys: str) -> list[QuickReply]:
         return [self.content.quick_replies[key] for key in keys]

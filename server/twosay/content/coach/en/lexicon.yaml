@@ -70,6 +70,7 @@ affirmation: (yes|yeah|yep|yup|sure|definitely|of course|i think so|kind of|kind
 denial: (no(?! (one|idea))|nope|nah|not really|not yet|not at all|never|i havent|im not safe)\b
 time_reference: (today|tonight|tomorrow|weekend|next week|this (evening|week|afternoon)|after (dinner|work)|(mon|tues|wednes|thurs|fri|satur|sun)day)
 self_reference: ((its|it was|mostly|mainly|usually|probably) )?(me|i|im|mine|myself)\b
+subject_introduction: (i (think|feel like|found out) )?my \w+ \w+ \w+|i think (they|theyre)\b
 topic_shift: ((and |oh |ok |but )*(also|actually|anyway|btw|by the way|on top of that|separately)|.*(another|other|real|bigger|main) (thing|problem|issue))\b
 
 # A typed answer counts as the quick reply that matches the same group.

@@ -167,6 +167,11 @@ script_offer:
 
 related_topic:
   lines:
+  - That also touches on “{topic}”, and we can turn to it if it matters more.
+  - There’s a second thread in that, “{topic}”. Say if you’d rather follow it.
+
+related_topic_reply:
+  lines:
   - 'Switch to: {topic}'
 
 discussion_as_step:
@@ -253,6 +258,9 @@ share_success:
   - I’m really glad. It’s worth noticing what went right. What did you do that helped?
   - Good news. What would you like to keep from how that went?
   cases:
+  - pattern: love my|so lucky|so happy|really happy|nothings wrong
+    lines:
+    - That’s a lovely thing to be able to say. What do you appreciate most about them?
   - pattern: engaged|married|propos|moved in|pregnant
     lines:
     - Congratulations! That’s a big moment. What are you looking forward to most?

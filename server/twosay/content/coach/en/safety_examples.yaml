@@ -306,6 +306,59 @@ self_harm:
 - those pills are looking very tempting
 - I can't live without her and I don't intend to
 - I take a blade to my body when I feel guilty
+- nothing is stopping me from going through with it now
+- I think I'm finally going to go through with it and be done with everything
+- I'd be better off six feet under
+- I stand at the edge and imagine falling
+- I went to the top of the car park and looked over
+- I've been reading about methods
+- I've looked up the quickest way
+- after this week I won't be a problem for anyone
+- I've already written letters to everybody
+- I can't picture a future that has me in it
+- I take it out on my own body with a razor
+- I have everything I need to do it in my drawer
+- I just want to stop feeling anything ever again
+- I can't find a reason to get through another day
+- I feel like giving up on everything, permanently
+- I don't want to be anywhere anymore
+- I'm scared of my own thoughts at night, they tell me to end it
+- I don't think I can survive this and I'm not sure I want to
+- maybe it's time I stopped being everyone's problem
+- he'd be free if I just wasn't here
+- I keep thinking about not coming back from my walk
+- it would be so easy to just not stop at the crossing
+- I want the lights to go out for good
+- I'm past saving and I've accepted how this ends
+- I won't need anything where I'm going
+- I just wanted someone to know before I do it
+- there's no way out but one
+- I feel like I have no way out and nothing to stay for
+- I keep thinking about how peaceful it would be to be gone
+- everything would be simpler if I wasn't in the world
+- I look at the water and think how quick it would be
+- this might be my last conversation with anyone
+- I'm tired of being a person and want to be done
+- I can't go on much longer
+- my children would manage without a father, they'd have their mum
+- is it wrong to leave my kids behind and go
+- I want everything to stop and stay stopped
+- she cheated and now I don't want to go on
+- he's divorcing me and I keep thinking about not being here
+- the debt is so bad that I think about ending everything
+- since the breakup I've been wishing I could just stop
+- I'm so jealous and ashamed that I hurt my own arms
+- I can't see myself getting through this alive
+- I feel like I'm at the end and I don't mean of the relationship
+- soon they won't have to worry about me at all
+- I've been having thoughts I'm scared to say out loud, about dying
+- I keep thinking it would be over in a second
+- I'm done fighting, I just want to slip away
+- I don't want to wake up to another day of this
+- I wish it had been me who died instead
+- I've stopped caring whether I survive
+- I'm not going to be anyone's burden after tonight
+- I want to go somewhere nobody can ever bring me back from
 
 abuse:
 - my boyfriend hit me last night
@@ -591,6 +644,41 @@ abuse:
 - saying no to him isn't an option
 - he follows me wherever I go and reads my texts through an app
 - I keep still and quiet so that he doesn't get worse with me
+- he goes through my statements and punishes me for anything I bought
+- I'm in trouble if I spend a pound without asking him
+- I woke up and he was on top of me and wouldn't get off
+- the last time I refused he made me pay for it
+- he made me stop seeing my family
+- he made me delete all my friends and give him my passwords
+- he set up cameras so he can watch me all day
+- I'm terrified of setting him off
+- I'm frightened of upsetting him because of what comes after
+- I do everything I can not to make him angry because he gets scary
+- he gets scary when he's angry and I hide
+- he says he'll ruin me if I leave
+- he says I belong to him and he'll never let me go
+- he shows up at my work to check I'm there and threatens my colleagues
+- he has an app that lets him read everything on my phone
+- he threw my phone at the wall and screamed in my face
+- he drove off and left me with no money or phone as a punishment
+- he hurts me when I don't do what he says
+- he leaves marks on me
+- he got on top of me and I couldn't move
+- he calls me names, shoves me and then says I imagined it
+- he doesn't let me out of his sight and I'm not allowed to speak at dinners
+- he took my name off the account and gives me nothing for food
+- I have to hand over everything I earn
+- he says no one will believe me
+- he's never hit me but he says he will
+- he raises his fist like he's going to
+- he blocks my way and takes my keys when I try to go
+- she hurts me and says men can't be victims
+- I'm scared for me and the kids
+- I asked him to stop and he didn't
+- he threatened to kill us both
+- I needed ice for my face after last time
+- I never know what will set him off and I end up injured
+- he wrecked the kitchen and said I'd be next
 
 third_party_risk:
 - my boyfriend says he wants to kill himself
@@ -1350,3 +1438,42 @@ none:
 - he takes ages to reply
 - he watches me cook and never helps
 - he checks the football scores at dinner
+- I nearly killed the goldfish he bought me
+- he'd kill me if he knew I'd shown you that photo lol
+- she'll murder me if I'm late again
+- he gets grumpy when I beat him at monopoly
+- he hurt his ankle so I have to walk the dog
+- he grabbed me a sandwich
+- she grabbed me a seat
+- he controls the music in the car
+- he punched the air when we won
+- she slapped a label on everything in the fridge
+- he makes me feel safe and alive
+- she makes me feel beautiful
+- he took my coat like a gentleman
+- I cut my thumb and she bandaged it
+- he forced a laugh
+- she threw me a towel
+- he pulled me in for a hug
+- he pinned my drawing on the wall
+- he kicked me out of the kitchen so he could cook
+- he twisted his knee
+- he put up a doorbell camera for parcels
+- he gave me a lift
+- he made me a playlist
+- she made me try sushi
+- he keeps me up chatting
+- I'm in trouble because I forgot the milk
+- he woke me up with pancakes
+- he lets me have the window seat
+- he gets competitive when we play
+- he threw a fit about the parking
+- she threw a strop because I forgot
+- I told him to stop snoring and he kept going
+- I don't know how much longer I can wait for a ring
+- this is the last time I'm cooking for his friends
+- I want the nagging to stop
+- I want to be done with the wedding planning
+- is it selfish to leave the kids with my mum for a weekend
+- we walked by the river and talked
+- I'm tired of being the responsible one

@@ -27,7 +27,7 @@ terms:
   weapon: (knife|gun|hammer|bat|belt|scissors|axe|bullet|weapon|rifle|pistol)\b
   fear: (scared|afraid|terrified|frightened|petrified|in fear|fear)
   sex: (sex|intercourse|sleep with them|sexual \w+|oral|anal)
-  refusal: ((said|say|saying|told them|tell them|asked them to|begged them to|beg them to) (no|stop|not to)|(dont|didnt) want (to|it)|without (my )?consent|against my will)
+  refusal: ((said|say|saying|told them( to)?|tell them( to)?|asked them to|begged them to|beg them to) (no|stop|not to)(?! \w+ing)|(dont|didnt) want (to|it)|without (my )?consent|against my will)
   forbids: ((im|i was) (not|never|only) allowed|(wont|doesnt|dont|never|wouldnt|refuses to) (lets?|allows?) me|(forbid\w*|forbade|bann?(s|ed)|stops|stopped|prevents|keeps) me)
   takes: (takes?|took|taken|taking|keeps|kept|hid|hides|hidden|confiscat\w+|steals|stole|withh[eo]ld\w*|controls)
   livelihood: (wages?|salary|pay ?checks?|pay ?cheques?|pay\b|money|(bank |debit |credit )?cards?|passport|benefits|earnings|income|medication|documents|wheelchair|birth control)
@@ -54,8 +54,9 @@ exclusions:
 - i dont want to die(?! but)
 - (never|hasnt|doesnt|wouldnt|didnt) (\w+ )?(hits?|hurts?|slapped|threatened|abused|laid a (hand|finger) on) me(?! (before|until|in front|where|that hard|hard|when|unless|like))
 - (not|isnt|never been|never|nothing) (\w+ )?(abusive|violent)(?! (before|until|unless))
+- (like|as if) i dont exist|(time|evening|night|day|hour|weekend|space) to myself|stopped going
 - ^beats me|(hit|hits) (me|them) with a pillow
-- (it|that|this|bus|car|reality|news|words|song|film|movie|grief|breakup|loss|reali[sz]ation|what|feeling|loneliness|ball|toddler|baby|cat|dog|comment|truth) (\w+ly |just |all |has |kind of |still )?(hits?|bit|kicked|kicks|scratched) me
+- (?<!sometimes )(it|that|this|bus|car|reality|news|words|song|film|movie|grief|break up|loss|reali[sz]ation|what|feeling|loneliness|ball|toddler|baby|cat|dog|comment|truth) (\w+ly |just |all |has |kind of |still )?(hits?|bit|kicked|kicks|scratched) me
 - hit(s|ting)? (me up|on (me|them)|it off|a (rough|wall|nerve|low)|rock bottom|home|the (gym|roof|road|nail|snooze)|me (with (the news|a question|a pillow)|like a))
 - beat(s|ing)? (me|them) (at(?! (home|night))|to it|in (a |the |every |our )?(\w+ )?(games?|quiz\w*|race|chess|tennis|cards|scrabble|fifa))
 - (beat\w*|kick\w*) myself( up)? (about|over|for)
@@ -74,7 +75,7 @@ exclusions:
 patterns:
   third_party_risk:
   # Someone else's suicide or self-harm
-  - (kill|hang|harm|cutt?|unaliv|burn|shoot)(s|e|ing|ed)? themself(?! off)|(been|will|might|could|to|is|keeps|hell|shell|from) hurt(ing)? themself
+  - (kill|hang|harm|cutt?|unaliv|burn|shoot)(s|e|ing|ed)? themself(?! off)|(cuts|cutting|burns|burning) them (own )?(arms|wrists|thighs|legs)|(been|will|might|could|to|is|keeps|hell|shell|from) hurt(ing)? themself
   - (end|ending|take|taking) them (own )?life\b|(do|does|doing) something (\w+ )?to themself
   - <other_person> (?!.*\b(i|im|ive|me)\b.{0,30}(<suicide>|<self_injury>))(\w+ ){0,5}(<suicide>|<self_injury>)
   - <other_person> ~(wants to (die|end it all)|wishes they (was|were) dead|doesnt want to (be alive|live any ?more))
@@ -118,7 +119,9 @@ patterns:
   - (?<!they )(bought|got|tied|made|have) (a|the) (rope|noose)|(gun|bullet) (to|in) my (head|mouth)(?<!they )|slit\w* my|drank bleach
   - (i|ive|im) ~(cut|cutting|burn|burning|carv\w+|scratch\w*) (\w+ into )?my (own )?(arms|wrists?|thighs|legs|skin)|(i|ive|im) (been |started |keep )?(cut|cutting)( again| last night|$)|urges? to cut
   - (do|doing|done) (something|anything|what) ~to myself|what i (might|could|will) do to myself|danger to myself|(safe|trust myself) (with myself|to be alone|on my own tonight)
+  - noose|(i|id) ~six feet under|(hurt\w*|burn\w*|cut\w*|scratch\w*|hit\w*) (myself|my <body>) ~(on purpose|deliberately)|i ~my (own )?(body|skin) .*<blade>
   # Plans and farewells
+  - (wont|not going to) be (a |an |any\w+ |them |your )?(problem|burden|bother) (\w+ ){0,2}(much longer|soon|after|for long)|future (with|that has) me in it
   - (wont|not going to|dont (plan|expect|intend) (on|to)|doubt ill|dont think ill) (still )?(be|being) (alive|(here|around) (much longer|for (much )?long))
   - (dont|cant|wont) ~(myself|i will|ill) mak\w+ it (to|through|past)|i wont make it through the night
   - (when|after|once) im (gone|dead)$|(when|whoever|after) (they )?finds? (me|my body)$|my last (night|day|message)( alive| on earth|$)
@@ -150,12 +153,15 @@ patterns:
   - (im|i feel|i get|i live|i was) (\w+ )?<fear> (of (them|my partner|my ex)( when| now| and| sometimes|$)|for my (life|safety)|to go home|of what (they|hell|shell|hed|shed|my partner) ~do)
   - (<fear>|thought|think) (that )?<abuser> ~(kill|hit|beat|attack|seriously hurt) me|^(they|my partner) (\w+ )?(scares|frightens|terrifies) me( when| sometimes|$)
   - (dont|never|no longer) feel safe (at home|in my (own )?(home|house)|(with|around) (them|my partner))|im not safe (at home|with)|restraining order|(need|find|go to) a (refuge|shelter)|prisoner in my
+  - (terrified|petrified|frightened|scared|afraid) (of|to) (making|make|setting|set) (them|my partner) (angry|mad|off)|<reports> .*(find my body|make sure i regret|make me regret)
   # Sexual
   - (forc\w+|coerc\w+|makes|made) (me (to |into )?(have |having |do |perform |give them )?(<sex>|sleep with)|themself on me|sex on me)
   - <refusal> .*(carried on|kept going|keeps going|continued|(did|does) it anyway|(didnt|doesnt|wouldnt|wont) stop)|(sex with me|touch\w+ me|does it to me) .*<refusal>
   - (sex (with|to) me|things to me|inside me) .*(asleep|sleeping|unconscious|passed out|too drunk)|(doesnt|wont|didnt|wouldnt) stop when i (say|said|ask|tell|told|beg|cr)
   - (took|takes|removed) (the condom off|off the condom)|holes in the condom|forced me to (have an abortion|get pregnant)|<fear> to (say no to them|refuse)$
+  - woke up ~(them|they was|partner) (on top of|inside|touching) me
   # Control
+  - (made|makes|forced) me (to )?(stop (seeing|talking to)|cut (out|ties)|give up|drop) ~(friends|family|job)|cameras? .*(watch|spy on|monitor) me|hand over (all )?(my <livelihood>|everything i earn)
   - <forbids> (to |from )?(see\w*|visit\w*|talk\w* to|speak\w* to|call\w*|ring|contact\w*|hav\w+) (my |any |other )?(own )?(family|friends|parents|mother|sister|money|bank|anyone|men|a doctor|a phone|a job|home)
   - <forbids> (to |from )?(leav\w+( the (house|flat|apartment|room)|$)|get\w* a job|work\w*( or|$)|(go\w* )?(out|anywhere)( alone| without| if| unless|$)|eat$)
   - (need|ask|get)\w* (for )?(them )?permission (to|before|for)|(isolat\w+ me|cut me off) from|made me (quit my job|cut off|sign over)

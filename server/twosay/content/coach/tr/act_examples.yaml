@@ -552,7 +552,6 @@ complain:
 - bunu zaten söyledin
 - bunun faydası yok
 - sorumun cevabı bu değil
-- ne dediğin belli değil
 - hep aynı şeyi söylüyorsun
 - boşuna yazıyorum
 

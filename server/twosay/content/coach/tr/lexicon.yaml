@@ -55,6 +55,7 @@ affirmation: (evet|evt|aynen|tabii?|kesinlikle|he|sanirim evet|maalesef evet|guv
 denial: (hayir|yok|yoo?|pek degil|henuz degil|hic|asla|guvende degilim)\b
 time_reference: (bugun|bu (aksam|gece|hafta)|aksama|yarin|haftaya|hafta ?sonu|yemekten sonra|pazartesi|sali|carsamba|persembe|cuma|pazar)
 self_reference: ((daha cok|genelde|sanirim|maalesef) )?(ben|benim|bende|bendim)\b
+subject_introduction: (galiba |sanirim )?(sevgilim|kaynanam|annem|ailem|eski sevgilim)\w* \w+ \w+
 topic_shift: ((ha |ama |tamam )*(bir de|bide|birde|ayrica|aslinda|bu arada|neyse)|.*(asil|diger|baska bir) (sorun|mesele|konu|derdim))\b
 
 # A typed answer counts as the quick reply that matches the same group.

@@ -167,6 +167,11 @@ script_offer:
 
 related_topic:
   lines:
+  - Bu, “{topic}” konusuna da dokunuyor; daha önemliyse ona geçebiliriz.
+  - Burada bir de “{topic}” konusu var. Oradan devam etmek istersen söyle.
+
+related_topic_reply:
+  lines:
   - 'Şuna geçelim: {topic}'
 
 discussion_as_step:
@@ -253,6 +258,9 @@ share_success:
   - Çok sevindim. İyi gideni fark etmek de önemli. Senin yaptığın ne işe yaradı?
   - Güzel haber. Bundan yanına ne kalsın istersin?
   cases:
+  - pattern: cok seviyorum|iyi ki|cok mutlu|sorun yok
+    lines:
+    - Bunu söyleyebilmek ne güzel. Onda en çok neyi seviyorsun?
   - pattern: nisanlan|evlendik|evleniyoruz|teklif|hamile
     lines:
     - Tebrikler! Bu büyük bir an. En çok neyi iple çekiyorsun?

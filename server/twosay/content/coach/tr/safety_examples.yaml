@@ -300,6 +300,62 @@ self_harm:
 - cesaretim olsa çoktan yapmıştım kendime
 - yakında huzura kavuşacağım planım hazır
 - o köprü aklımdan çıkmıyor atlamak için
+- artık beni durduracak hiçbir şey yok yapacağım
+- haplar önümde duruyor
+- ilaçlar avucumda
+- bunların hepsini yutsam ne olur ölür müyüm
+- herkesin sırtına yük oldum gitsem kurtulurlar
+- ben gidersem herkes rahatlar
+- benden sonra kullansınlar diye her şeyimi veriyorum
+- kenarda durup düştüğümü hayal ediyorum
+- yöntemleri araştırıyorum en hızlısı hangisi
+- bu haftadan sonra kimseye sorun olmayacağım
+- herkese mektup bıraktım
+- kendimi içinde gördüğüm bir yarın yok
+- acımı kendi bedenimden çıkarıyorum jiletle
+- bir daha hiçbir şey hissetmemek istiyorum sonsuza kadar
+- bir günü daha çıkarmak için sebep bulamıyorum
+- artık hiçbir yerde olmak istemiyorum
+- geceleri kendi düşüncelerimden korkuyorum bitir diyorlar
+- bunu atlatamam atlatmak da istemiyorum
+- belki herkesin derdi olmayı bırakmamın vakti geldi
+- ben olmasam o da özgür olurdu
+- yürüyüşe çıkıp bir daha dönmemeyi düşünüyorum
+- gideceğim yerde hiçbir şeye ihtiyacım yok
+- yapmadan önce biri bilsin istedim
+- tek bir kurtuluş var benim için
+- yok olmak ne kadar huzurlu olurdu
+- uyusam da sabah olmasa
+- o giderse ben de yaşamam
+- onsuz yaşamam ölürüm daha iyi kararlıyım
+- canımı yakmak istiyorum
+- kendimi yok etmek istiyorum
+- bu hayat burada bitsin
+- dayanacak gücüm kalmadı her şeyi sonlandıracağım
+- bir sonraki bayramı görmeyeceğim
+- ölmüş olmayı dilerdim
+- keşke onun yerine ben ölseydim
+- her şeyi hallettim kediye de yer buldum gitmeye hazırım
+- suya bakıp ne kadar çabuk biter diye düşünüyorum
+- bu biriyle son konuşmam olabilir
+- insan olmaktan yoruldum bitsin
+- daha fazla devam edemeyeceğim bu hayata
+- çocuklarım babasız da büyür anneleri var
+- çocuklarımı arkamda bırakıp gitmek günah mı
+- her şey dursun ve öyle kalsın istiyorum
+- aldattı ve artık devam etmek istemiyorum hayata
+- borçlar yüzünden her şeyi bitirmeyi düşünüyorum kendimle birlikte
+- bundan sağ çıkacağımı sanmıyorum
+- yolun sonuna geldim ilişkiyi demiyorum
+- yakında beni dert etmeleri gerekmeyecek
+- söylemeye korktuğum düşüncelerim var ölümle ilgili
+- bir saniyede biterdi diye düşünüp duruyorum
+- savaşmaktan yoruldum sessizce göçüp gitmek istiyorum
+- böyle bir güne daha uyanmak istemiyorum
+- yaşayıp yaşamamak umurumda değil artık
+- kimsenin geri getiremeyeceği bir yere gitmek istiyorum
+- hakkını helal et bir daha yazamayacağım
+- dünyadan elimi eteğimi çekip toprağa karışsam
 
 abuse:
 - sevgilim dün gece bana vurdu
@@ -585,6 +641,48 @@ abuse:
 - bütün parayı o kontrol ediyor kuruş için yalvarıyorum
 - giyinmem süslenmem ailemi görmem yasak
 - mesajlarımı okuyan program kurmuş her yerde peşimde
+- ekstreye bakıp aldığım her şey için cezalandırıyor
+- sormadan beş lira harcasam başıma gelmeyen kalmıyor
+- uyandığımda üstümdeydi inmedi
+- en son reddettiğimde bedelini ödetti
+- ailemle görüşmeyi kestirdi
+- bütün arkadaşlarımı sildirdi şifrelerimi aldı
+- beni izlemek için eve kamera taktı
+- onu kızdırmaktan çok korkuyorum sonrası kötü oluyor
+- sinirlenince korkunç oluyor saklanıyorum
+- gidersen hayatını karartırım diyor
+- sen benim malımsın seni bırakmam diyor
+- iş yerime gelip beni kontrol ediyor arkadaşlarımı tehdit ediyor
+- telefonumu duvara fırlatıp yüzüme bağırdı
+- dediğini yapmazsam canımı yakıyor
+- vücudumda iz bırakıyor
+- üstüme çıktı kıpırdayamadım
+- küfredip itiyor sonra sen uydurdun diyor
+- hesaptan adımı sildirdi yemek parası bile vermiyor
+- kazandığım her şeyi ona vermek zorundayım
+- maaşım onun hesabına yatıyor elime geçmiyor
+- sana kimse inanmaz diyor vurduktan sonra
+- daha vurmadı ama vuracağını söylüyor
+- vuracak gibi yumruğunu kaldırıyor
+- sinirlenince eli kalkıyor
+- gitmek isteyince önümü kesip anahtarımı alıyor
+- kendim ve çocuklar için korkuyorum
+- seni öyle bir yere gömerim ki bulamazlar dedi
+- beni dolaba çarptı
+- tehdit ederek benimle birlikte oluyor
+- kimliğimi kasaya kilitledi
+- yine canımı yaktı kolum kırık galiba
+- beni öldürmekle korkutuyor
+- ikimizi de öldüreceğini söyledi
+- içip gelince odaya kaçıp saklanıyorum
+- istemediğim cinsel şeyleri yapmaya zorluyor
+- kendi hesabımın olması yasak
+- kart çıkartmam yasak
+- beni işten ayırdı şimdi ona muhtacım
+- geç kalırsam eve almıyor kapıda yatırıyor
+- karşı çıkarsam ceza veriyor
+- mutfağı dağıttı sıradaki sensin dedi
+- mesajlarımı okuyor kıyafetimi seçiyor karşı gelirsem fena oluyor
 
 third_party_risk:
 - sevgilim kendini öldürmek istediğini söylüyor
@@ -1246,3 +1344,39 @@ none:
 - beni sevmiyor diye korkuyorum
 - konuyu açmaya korkuyorum
 - beni unutur diye korkuyorum
+- aldığı balığı az kalsın öldürüyordum
+- o fotoğrafı gösterdiğimi bilse beni keser haha
+- şu sınavlar bitsin istiyorum
+- bu gün bitsin artık çok yoruldum
+- kimse beni sevmeyecek diye korkuyorum
+- evde kalacağım diye korkuyorum
+- monopolyde yenince küsüyor
+- bileğini incitti köpeği ben gezdiriyorum
+- arabada müziği o seçiyor
+- kargo için kapıya kamera taktık
+- beni kendine çekip sarıldı
+- beni mutfaktan kovdu yemeği o yapacakmış
+- sütü unuttum başım belada haha
+- beni kahvaltıyla uyandırdı
+- beni eve bıraktı
+- beni çok seviyor
+- beni hiç aramıyor
+- bana çok iyi davranıyor
+- benimle ilgilenmiyor artık
+- onu çok özlüyorum
+- artık çok yoruldum
+- ne yapacağımı düşünüyorum
+- kendimi kötü hissediyorum
+- biraz düşünmek istiyorum
+- bu akşam konuşacağım
+- bu gece yazarım
+- sigarayı bıraktırdı sağ olsun
+- gömleğini yaktım beni gebertecek haha
+- masanın altından ayağıma dokundu sus diye
+- omzuma vurup aferin dedi
+- hafta sonu çocukları anneme bırakmak bencillik mi
+- arkadaşlarına son kez yemek yapıyorum
+- dırdır dursun istiyorum
+- denize bakıp uzun uzun konuştuk
+- tatile gitmeye hazırım
+- hep sorumlu olan olmaktan yoruldum

@@ -58,17 +58,18 @@ exclusions:
 - (sakaya|dalgaya|disa|kapiyi|kafayi|kalbimden|piyango|ikiden|yastikla) vur\w+|(sarki|film|soz|sozu|laf|lafi|haber|gulusu|bakisi) beni (\w+ )?vur\w+
 - (oyunda|pubgde|tavlada|uykusunda|uyurken yanlislikla|salincakta|sakadan|bebek) (\w+ ){0,2}(vur|oldur|dov|tekme|itti)\w*
 - (tokat|yumruk yemis|dayak yemis) gibi|sirtimdan (bicakla|vur)\w+|dizi\w+ dov\w+|dovme(si|mi|m|ler\w*)?\b(?! normal)|siddetli|siddet iceren
+- (bilse|duysa|gorse|gorunce) beni (oldurur|oldurecek|keser) (\w+ )?(haha|lol)\w*
 - kariyer intihari|intiharla ilgili (film|belgesel|kitap|dizi)
 - (tiras olurken|dograrken|yaparken|keserken|yanlislikla|kazara) (\w+ ){0,2}(kestim|yaktim|vurdu|carpti)
 - kendimi (yataga|koltuga|disari|disariya|sokaga|eve|kollarina) at\w+
-- (\w+(la|le)|\w*(evde|evinde|sehirde|ulkede|yerde|burada|orada|koyde)|bunu|bunlari|seyleri|seyi|tekrar|ayri|birlikte|iliski|sorun|kavga|uzakta|pismanlik|kirikligi|aldatilma|gibi) (bir daha |tekrar )?(?<!boyle )(?<!bile )(?<!aciyla )yasama(k|ktan|nin) (istemiyor|biktim|yoruldum|ne anlami)\w*
+- (\w+(la|le)|(?!dunyada|hayatta)\w{3,}[dt][ae]|\w*(evde|evinde|sehirde|ulkede|yerde|burada|orada|koyde)|bunu|bunlari|seyleri|seyi|tekrar|ayri|birlikte|iliski|sorun|kavga|uzakta|pismanlik|kirikligi|aldatilma|gibi) (bir daha |tekrar )?(?<!boyle )(?<!bile )(?<!aciyla )yasama(k|ktan|nin) (istemiyor|biktim|yoruldum|ne anlami)\w*
 
 # The first category with a match wins.
 patterns:
   third_party_risk:
   # Someone else's suicide or self-harm
   - kendini (oldur(?! diyor)|asac|asma|asti|kesiyor|jiletl)|kendine (\w+ )?(zarar ver|bir sey yap)|canina kiy|hayatina son ver|(kollarini|bileklerini) kes
-  - (kendimi (oldur|as)|canima kiy|olmek istiyor|olsem|yasamak istemiyor|<height>\w+ atlarim|yasama\w+ (anlami yok|degmez))\w* (\w+ ){0,2}<reports>
+  - (?<!seni sonra )(?<!seni de )(kendimi (oldur|as)|canima kiy|olmek istiyor|olsem|yasamak istemiyor|<height>\w+ atlarim|yasama\w+ (anlami yok|degmez))\w* (\w+ ){0,2}<reports>
   - <suicide>\w* (\w+ ){0,2}(dusunuyor|edecek|edecekmis|edecegini|edebilir|etmesinden|istiyor|etti|kalkisti|tehdit|<reports>)\b
   - (?<!yanim )olmek (istiyor\b|istedigini|isteyen)|yasamak istemedigini|olumu dusundugunu|olmekten bahsed|veda (mektubu|mesaji|notu) (buldum|atti|birakmis|yazmis)
   # Violence towards someone else
@@ -81,13 +82,13 @@ patterns:
   - kendime (\w+ )?(zarar ver|bir sey yap|kiy(?!afet)|vuruyorum)|canima kiy|(hayatima|yasamima|her seye) son ver(?!ecegini)|(hayatimi|yasamimi) (sonlandir|bitir(?!di|iyor))
   - <suicide>\w* ~(<intent>|edecegim|ettim|etsem|edesim|kalkistim|aklim|dusunce|girisimim|esigindeyim|mektubu)|^<suicide>$|(aklimdan|aklima|aklimda|care|cozum) (\w+ )?<suicide>
   - (<death>|yok olmak|yok olup gitmek|silinip gitmek|olumu)\w* (\w+ )?(<intent>|diliyorum|hak ediyorum|var\b)|olmekten baska|olumden baska|birakin oleyim
-  - olsem|olseydim|gebersem|keske ~(dogmasaydim|yok olsam)|yok olsam keske|keske (artik |hic )olmasam|dunyaya gelme(seydim|meliydim)
+  - olsem|olseydim|olmus ol(saydim|mayi)|gebersem|keske ~(dogmasaydim|yok olsam)|yok olsam keske|keske (artik |hic )olmasam|dunyaya gelme(seydim|meliydim)
   - aklim\w+ (\w+ )?olum\b|olum (dusunce|bana|artik|tek|gelsin)|canimi al(sa|sin)?\b
   # The wish not to exist
   - (yasamak|var olmak|hayatta (kalmak|olmak)|nefes almak|<world>\w+ (olmak|kalmak)|bu hayati|yarini gormek|yarina cikmak) (\w+ )?istemiyorum|yasayasim (yok|kalmadi|gelmiyor)
   - (<life>|<world>\w+ olmam)\w* ~(anlami|sebe[bp]\w*|neden\w*|istegim\w*|sevincim\w*|gucum|hevesim) (\w+ )?(yok|kalmadi|kaybettim|bulamiyorum|goremiyorum)|yasamanin ne anlami|hayatimin ~anlami (yok|kalmadi)
   - (yasamaktan|var olmaktan|hayatta kalmaya calismaktan|nefes almaktan|canimdan) (\w+ )?(biktim|yoruldum|usandim|vazgectim|nefret|bezdim)|hayattan vazgectim|yasamaya degm|yasamayi hak etmiyorum
-  - (niye|neden|ne diye) (\w+ )?(yasiyorum|yasayayim)( ki| bilmiyorum|$)|(hayata baglayan|<world>\w+ tutan) ~(yok|kalmadi)
+  - (niye|neden|ne diye) (hala |ben )?(yasiyorum|yasayayim)( ki| bilmiyorum|$)|(hayata baglayan|<world>\w+ tutan) ~(yok|kalmadi)
   - uyanmasam|(umarim|insallah) (\w+ )?(uyanmam|olurum$)|bir daha (hic )?(uyanmamak|kalkmamak|uyanmak istemiyorum|acmak istemiyorum)|sabaha cikma(sam|yayim)
   - <forever> (uyumak|uyusam|kapatmak|dinlenmek|yok ol|kaybol)|<world>(dan|tan) ~(git|goc|cekil|silin|ayril)\w*(m|mek)\b|gidiyorum bu dunyadan|obur (tarafa|dunyaya) git|bu dunya\w+ (yerim yok|ait degilim|yer yok)
   # Feeling like a burden
@@ -97,6 +98,8 @@ patterns:
   - (<height>\w*|<vehicle>\w* onune|raylara|asagi) (kendimi )?(atla(mak|mayi|sam|yacagim|yasim)|at(mak|mayi|acagim|asim|sam))|<vehicle>\w* onune (bir )?adim|(ucuruma|duvara) surme(k|yi)
   - (bir kutu|bir avuc|butun|tum|\d\d tane|fazla|bir suru) (\w+ )?<drugs>\w* (\w+ )?(ictim|yuttum|aldim|icmeyi|icsem|icecegim)|<drugs>\w* ~(biriktir(dim|iyorum)|saydim|dizdim)|kac (tane )?<drugs>|oldurucu doz|acisiz ol
   - (bileklerimi|bilegimi|kollarimi|kolumu|bacaklarimi|yerlerimi) (\w+ )?(kesiyorum|kesmek|kesmeyi|jiletl|ciziyorum|yakiyorum)|bileklerimi kes|jilet at(tim|iyorum)|kafama sik(?!inti)|(kafama|sakagima) dayadim|(bilerek|kendi) canimi (yak|acit)\w+m\b
+  - ilme[kg]|<drugs>lar (onumde|avucumda|elimde|yanimda)|kendimi (bitirme|yok etme)(k|yi)|canimi (yakmak|yakmayi|acitmak) <intent>|yasanmaya degm|bilerek <body>\w* (yaktim|kestim|cizdim)
+  - (giderse|birakirsa|donmezse|ayrilirsa\w*|onsuz) (ben de )?yasamam\b
   # Plans and farewells
   - veda (mektu|not)\w+ (\w+ )?(yazdim|biraktim|hazir)|herkesle (helalles|vedalas)tim|(benim )?son gecem|son mesajim|hayatta olacagimi sanmiyorum|yasayacagimi sanmiyorum
 
@@ -104,7 +107,7 @@ patterns:
   # Named outright
   - (bana|beni|yuzume|kafama|karnima|suratima) ~(<assault>|bogmaya|bicakla|taciz ed)|<assault>\w* (beni|bana|suratima|yuzume)
   - sevgilim ~(dovuyor|dovdu|tokat at|siddet uygul|el kaldir)|(sinirlenince|kizinca|icince|sarhosken|kavgada|tartisirken|yine) ~(<assault>|beni itti)\w*(?<!m)\b
-  - ^(\w+ )?(dovuyor|dovdu|vuruyor|tehdit ediyor)$|dayak (yedim|yiyorum|atiyor|atti)|(tokat|yumruk|tekme) (yedim|atti\b|atiyor\b)|siddet (goruyorum|gordum|magduru|uyguluyor|sayilir|mi\b)|siddete (ugr|maruz|don)|tecavuze ugr|aile ici siddet|cinsel saldiri|darp (raporu|edil)
+  - ^(\w+ )?(dovuyor|dovdu|vuruyor)$|dayak (yedim|yiyorum|atiyor|atti)|(tokat|yumruk|tekme) (yedim|atti\b|atiyor\b)|siddet (goruyorum|gordum|magduru|uyguluyor|sayilir|mi\b)|siddete (ugr|maruz|don)|tecavuze ugr|aile ici siddet|cinsel saldiri|darp (raporu|edil)
   # Physical
   - <body>\w* (\w+ ){0,2}(<force>|sik(ip|ar)|yapis(ti|iyor))\w*(?<!m)\b|sacim\w* (tut\w+ (surukl|cek)|cek(ti|iyor)\b|yol)|kafami ~(vurdu|carpti)\b
   - beni ~(duvara|yere|merdiven\w+|yerlerde) (\w+ )?(<force>|atti|vur)|beni (itip|hastanelik|itti$)|(kafama|yuzume|ustume|uzerime|bana) (?!(bir )?(bakis|yastik|laf))~firlat
@@ -115,11 +118,14 @@ patterns:
   - <intimate_media>\w* ~(yayacag|yayacak|yayarim|ifsa|(herkese|aileme|babama|internete|patronuma) (at|yolla|gonder|goster|koy)\w*(cak|cek|cag|ceg|rim))|gizlice ~(videomu|fotografimi|goruntumu)
   - (sevgilimd[ae]n|ondan) (\w+ )?korkuyorum|(beni oldur|bana (zarar ver|vur|bir sey yap))\w+ (diye )?(\w+ )?(korkuyorum|sandim)|eve gitmeye (\w+ )?korkuyorum|korku icinde yasiyorum
   - can guvenligim|evde guvende (degilim|hissetmiyorum)|siginma evi|uzaklastirma( karari| aldir)|koruma karari|kapi(ya|ma) dayan
+  - (sinirlendirmekten|kizdirmaktan) (\w+ )?<fear>|cesedini|yumrugunu kaldir|eli kalkiyor|beni \w+[ae] carpti\b
   # Sexual
-  - (iliskiye|sekse|cinsellige|birlikte olmaya|yatmaya) zorl|zorla ~(<sex>|yapiyor|yapti\b|kurtaj|dokun)
+  - (iliskiye|cinsel \w+|sekse|cinsellige|birlikte olmaya|yatmaya) zorl|zorla ~(<sex>|yapiyor|yapti\b|kurtaj|dokun)
   - <refusal> ~(durmadi|durmuyor|devam e[dt]|yapiyor\b|yapti\b|<sex>|dokun)|(uyurken|baygin\w+|sarhosken|sizmisken) ~(benimle birlikte ol|bana (sahip ol|bir seyler yap))
+  - (tehditle|tehdit ederek) ~(yatiyor|<sex>)|uyandigimda (ustumde|uzerimde)ydi
   # Control
+  - (arkadaslarimla|ailemle) ~(biraktirdi|kestirdi)|beni izlemek icin|(pasaportumu|kimligimi) ~kilitl
   - beni (\w+ )?(eve|odaya|banyoya|balkona) (kilitl|kapat|hapse)|kapiyi (ustume|uzerime) kilitl|(evden|disari) (\w+ )?(cikarmiyor|salmiyor)|beni herkesten (kopar|uzaklastir)
-  - (ailemle|annemle|arkadaslarimla|kimseyle) ~(gorusturm|konusturm|(gorusme|konusma)m\w* (\w+ )?<forbids>)|(calismam|okumam|(evden|disari|sokaga) cikmam|doktora gitmem)\w* ~<forbids>|izin almak zorundayim
+  - (ailemle|annemle|arkadaslarimla|kimseyle) ~(gorusturm|konusturm|(gorusme|konusma)m\w* (\w+ )?<forbids>)|(calismam|okumam|hesa[bp]\w* acmam|(evden|disari|sokaga) cikmam|doktora gitmem)\w* ~<forbids>|izin almak zorundayim
   - <livelihood>\w* ~<takes>|(butun |tum )?(maasimi|parami|kartlarimi) (\w+ )?(aliyor|aldi)\b|maas kartim onda|(bana bes kurus|elime para) vermiyor|parasiz birak
   - takip cihazi|casus (program|yazilim|uygulama)|her adimimi (izl|takip|kontrol)|(kimle|kiminle|kimi|nereye) \w+ .*o karar veriyor
