@@ -10,6 +10,7 @@ import { usePreferenceUpload } from "@/hooks/usePreferenceUpload";
 import { usePurchaseRecovery } from "@/hooks/usePurchaseRecovery";
 import { usePushTokenUpload } from "@/hooks/usePushTokenUpload";
 import { useRealtimeUpdates } from "@/hooks/useRealtimeUpdates";
+import { useUnlinkCleanup } from "@/hooks/useUnlinkCleanup";
 import { useUnlinkNotice } from "@/hooks/useUnlinkNotice";
 import { useUploadWorker } from "@/hooks/useUploadWorker";
 
@@ -25,6 +26,7 @@ export function SignedInEffects(): ReactNode {
   useEventNotifications();
   useNotificationRouting();
   useUnlinkNotice();
+  useUnlinkCleanup();
   useCoupleChangeReset();
   return <BadgeUnlockPresenter />;
 }

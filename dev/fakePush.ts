@@ -37,6 +37,9 @@ export const fakePush: Push = {
   async showNotification(notification) {
     if (hasPermission()) logNotification(notification);
   },
+  async dismissNotifications() {
+    lastNotification = undefined;
+  },
   onReceive: (handler) => addHandler(receiveHandlers, handler),
   onTap: (handler) => addHandler(tapHandlers, handler),
 };

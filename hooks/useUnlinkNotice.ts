@@ -1,51 +1,32 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-
-import { getRouteSessionId } from "@/lib/routeParams";
-import { getQuizSessionKey } from "@/services/api/queryKeys";
-import type { QuizSession } from "@/services/quizSessions/quizSession";
-import { findUpload } from "@/services/uploads/uploadQueue";
-import type { UserData } from "@/services/userData";
 
 import { useConfirmation } from "./useConfirmation";
 import { useCoupleChange } from "./useCoupleChange";
-import { useRootNavigation } from "./useRootNavigation";
+import { useIsAnyModalOpen } from "./useOpenModals";
 import { useUserData } from "./useUserData";
 
-function isCoupleRoute(route: { name: string; params?: object }, userData: UserData): boolean {
-  const sessionId = getRouteSessionId(route);
-  if (!sessionId) return route.name === "Invitation";
-  const session =
-    userData.unfinishedSessions.get(sessionId) ??
-    findUpload(userData.uploadQueue, "answers", sessionId)?.session ??
-    userData.queryClient.getQueryData<QuizSession>(getQuizSessionKey(sessionId));
-  return session?.mode !== "solo";
-}
-
-/**
- * Closes the former couple's screens, and says why unless the user unlinked on this device. It reads
- * cached sessions, so it must be called before `useCoupleChangeReset`.
- */
+/** Tells the user that the couple has ended, unless they unlinked on this device. */
 export function useUnlinkNotice(): void {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const userData = useUserData();
+  const { locallyUnlinkedCoupleIds } = useUserData();
   const requestConfirmation = useConfirmation();
-
-  function closeCoupleScreens(): void {
-    const state = navigation.getRootState();
-    if (!state) return;
-    const routes = state.routes.filter((route) => !isCoupleRoute(route, userData));
-    if (routes.length < state.routes.length)
-      navigation.resetRoot({ ...state, routes, index: routes.length - 1 });
-  }
+  const isAnyModalOpen = useIsAnyModalOpen();
+  const pendingPartnerName = useRef<string | null>(null);
 
   useCoupleChange((_home, { couple: formerCouple }) => {
-    if (!formerCouple) return;
-    closeCoupleScreens();
-    if (userData.locallyUnlinkedCoupleIds.has(formerCouple.id)) return;
+    if (formerCouple && !locallyUnlinkedCoupleIds.has(formerCouple.id))
+      pendingPartnerName.current = formerCouple.partnerName;
+  });
+
+  useEffect(() => {
+    const name = pendingPartnerName.current;
+    // iOS cannot present a modal beside an open one.
+    if (name === null || isAnyModalOpen) return;
+    pendingPartnerName.current = null;
     void requestConfirmation({
       icon: "leaf",
-      title: t("invitation.unlinked.title", { name: formerCouple.partnerName }),
+      title: t("invitation.unlinked.title", { name }),
       message: t("invitation.unlinked.message"),
       confirmLabel: t("common.ok"),
       cancelLabel: null,

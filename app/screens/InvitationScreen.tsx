@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { InvitationActions } from "@/components/invitation/InvitationActions";
@@ -20,15 +21,19 @@ import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { useHome } from "@/hooks/useHome";
 import { useRefresh } from "@/hooks/useRefresh";
 
+// In a shorter window the couple card would push the notification offer out of view.
+const MIN_COUPLE_CARD_WINDOW_HEIGHT = 720;
+
 // `InvitationStatus` is the first child in each stage, so it stays mounted and animates between them.
 function InvitationContent(): ReactNode {
   const { t } = useTranslation();
   const { couple, invitation } = useHome();
+  const { height } = useWindowDimensions();
   if (couple) {
     return (
       <>
         <InvitationStatus stage="linked" />
-        <LinkedCoupleCard />
+        {height >= MIN_COUPLE_CARD_WINDOW_HEIGHT && <LinkedCoupleCard />}
         <NotificationOffer />
       </>
     );

@@ -10,7 +10,6 @@ const PARTICLES = [
   { x: -108, y: -34, scale: 0.17, angle: -0.45, color: BRAND_COLORS.partner },
   { x: -126, y: 2, scale: 0.09, angle: -0.2, color: BRAND_COLORS.self },
   { x: -96, y: 30, scale: 0.14, angle: -0.55, color: BRAND_COLORS.gold },
-  { x: 0, y: -52, scale: 0.1, angle: 0, color: BRAND_COLORS.gold },
   { x: 102, y: -42, scale: 0.13, angle: 0.4, color: BRAND_COLORS.gold },
   { x: 120, y: -6, scale: 0.17, angle: 0.35, color: BRAND_COLORS.self },
   { x: 92, y: 34, scale: 0.1, angle: 0.5, color: BRAND_COLORS.partner },

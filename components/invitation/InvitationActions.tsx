@@ -84,13 +84,13 @@ export function InvitationActions({ code }: { code: string }): ReactNode {
         icon="refresh"
         label={t("invitation.replace.action")}
         isLoading={replaceInvitation.isPending}
-        onPress={handleReplace}
+        onPress={() => void handleReplace()}
       />
       <ActionTile
         icon="close-circle-outline"
         label={t("invitation.cancel.action")}
         isLoading={cancelInvitation.isPending}
-        onPress={handleCancel}
+        onPress={() => void handleCancel()}
       />
       <InvitationImage ref={imageRef} code={code} />
     </View>

@@ -1,9 +1,10 @@
+import { Image } from "expo-image";
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Illustration } from "@/components/ui/Illustration";
 import { Text } from "@/components/ui/Text";
+import { ILLUSTRATIONS } from "@/constants/artwork";
 import { BRAND_COLORS, SPACING } from "@/constants/tokens";
 import { useHome } from "@/hooks/useHome";
 import { usePalette } from "@/hooks/usePalette";
@@ -24,7 +25,7 @@ export function InvitationImage({ code, ref }: { code: string; ref: Ref<View> })
         collapsable={false}
         style={[styles.image, { backgroundColor: palette.background }]}
       >
-        <Illustration name="linkPartner" />
+        <Image source={ILLUSTRATIONS.linkPartner} style={styles.illustration} />
         <Text variant="question" align="center" allowFontScaling={false}>
           {t("invitation.image.title", { name: me.displayName })}
         </Text>
@@ -46,5 +47,6 @@ export function InvitationImage({ code, ref }: { code: string; ref: Ref<View> })
 const styles = StyleSheet.create({
   offscreen: { position: "absolute", bottom: 0, left: -4 * IMAGE_WIDTH, pointerEvents: "none" },
   image: { width: IMAGE_WIDTH, gap: SPACING.lg, padding: SPACING.xl },
+  illustration: { width: "100%", aspectRatio: 400 / 260 },
   instruction: { flex: 1, paddingVertical: SPACING.md, color: BRAND_COLORS.onArtwork },
 });

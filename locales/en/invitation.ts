@@ -30,7 +30,7 @@ export default {
   benefits: {
     compare: {
       title: "Compare your answers",
-      message: "See where you match and what to talk about.",
+      message: "See where you match and differ.",
     },
     guess: {
       title: "Guess each other",

@@ -1,4 +1,4 @@
-import type { ErrorEvent, Exception } from "@sentry/react-native";
+import type { ErrorEvent, Exception, StackFrame } from "@sentry/react-native";
 
 const EVENT_FIELDS = [
   "event_id",
@@ -24,13 +24,22 @@ function pickFields<Source extends object, Key extends keyof Source>(
   return Object.fromEntries(entries);
 }
 
+/** `error.stack` begins with the message, so the SDK can parse a later line of it as a frame. */
+function isFrameFromMessage(frame: StackFrame, message: string): boolean {
+  const laterLines = message.split("\n").slice(1).join("\n");
+  const baseName = frame.filename?.split("/").pop();
+  return [frame.function, baseName].some((name) => name && laterLines.includes(name));
+}
+
 // The message is omitted, because engines and libraries quote the offending value in it.
-function sanitizeException({ type, mechanism, stacktrace }: Exception): Exception {
+function sanitizeException({ type, value = "", mechanism, stacktrace }: Exception): Exception {
   return {
     type,
     mechanism: mechanism && pickFields(mechanism, ["type", "handled"]),
     stacktrace: stacktrace && {
-      frames: stacktrace.frames?.map((frame) => pickFields(frame, FRAME_FIELDS)),
+      frames: stacktrace.frames
+        ?.filter((frame) => !isFrameFromMessage(frame, value))
+        .map((frame) => pickFields(frame, FRAME_FIELDS)),
     },
   };
 }

@@ -19,6 +19,8 @@ export interface Push {
   register(): Promise<string | null>;
   /** Shows a local notification. Without permission it does nothing. */
   showNotification(notification: PushNotification): Promise<void>;
+  /** Removes the app's notifications from the system's notification list. */
+  dismissNotifications(): Promise<void>;
   /** Reports each remote notification that arrives while the app is in the foreground. */
   onReceive(handler: NotificationHandler): () => void;
   /** Reports each tapped notification once, including the one that launched the app. */

@@ -54,6 +54,7 @@ export function createDevicePush(): Push {
   return {
     getPermissionStatus,
     openSystemSettings: openSettings,
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
 
     async requestPermission() {
       await updateChannel();
