@@ -4,7 +4,7 @@ import path from "node:path";
 
 import sharp, { type Sharp } from "sharp";
 
-const ASSETS_DIRECTORY = path.join(import.meta.dirname, "..", "assets");
+const ASSETS_DIRECTORY = path.join(__dirname, "..", "assets");
 const SOURCE_DIRECTORY = path.join(ASSETS_DIRECTORY, "source");
 
 const SVG_DEFAULT_DPI = 72;
@@ -67,7 +67,7 @@ async function renderIcons() {
   }
 }
 
-await Promise.all([
+void Promise.all([
   renderDirectory("posters", () => POSTER_WIDTH),
   renderDirectory("art", getArtWidth),
   renderIcons(),
