@@ -16,7 +16,6 @@ import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { SkeletonBlock } from "@/components/ui/Skeleton";
-import { SPACING } from "@/constants/tokens";
 import { type HistoryFilter, useHistory } from "@/hooks/useHistory";
 import type { SessionSummary } from "@/services/api/generated/types.gen";
 
