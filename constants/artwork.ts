@@ -9,11 +9,13 @@ import error from "@/assets/art/error.webp";
 import expired from "@/assets/art/expired.webp";
 import handover from "@/assets/art/handover.webp";
 import linkPartner from "@/assets/art/link_partner.webp";
+import premium from "@/assets/art/premium.webp";
 import support from "@/assets/art/support.webp";
 import waiting from "@/assets/art/waiting.webp";
 import welcome from "@/assets/art/welcome.webp";
 
 export const APP_ICON = appIcon;
+export const PREMIUM_ARTWORK = premium;
 export const WELCOME_ARTWORK = welcome;
 
 export const AVATARS = { self: avatarSelf, partner: avatarPartner, coach: avatarCoach };

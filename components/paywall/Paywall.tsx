@@ -18,7 +18,7 @@ import { PaywallLinks } from "./PaywallLinks";
 import { PremiumArtwork } from "./PremiumArtwork";
 import { type PremiumFeature, PremiumFeatureList } from "./PremiumFeatureList";
 
-const MIN_ARTWORK_WINDOW_FRACTION = 0.28;
+const MIN_ARTWORK_WINDOW_FRACTION = 0.24;
 
 function useSubtitle(): string {
   const { t } = useTranslation();
@@ -52,6 +52,11 @@ export function Paywall({ feature, onClose }: PaywallProps): ReactNode {
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       >
         <PremiumArtwork style={[styles.artwork, { minHeight: minArtworkHeight }]} />
+        {onClose && (
+          <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
+            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          </View>
+        )}
         <View style={styles.body}>
           <View>
             <Text role="heading" variant="title" align="center">
@@ -66,11 +71,6 @@ export function Paywall({ feature, onClose }: PaywallProps): ReactNode {
         </View>
         <PaywallLinks checkout={checkout} />
       </ScrollView>
-      {onClose && (
-        <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
-          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-        </View>
-      )}
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function AccountCard(): ReactNode {
           {email}
         </Text>
       </View>
-      <IconTile icon="pencil" size={34} />
+      <IconTile icon="create-outline" size={38} />
     </TouchableCard>
   );
 }

@@ -69,7 +69,7 @@ export function SubscriptionStatusCard({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: "hidden" },
   artwork: { aspectRatio: 1.4 },
-  body: { gap: SPACING.sm, padding: SPACING.lg },
+  body: { gap: SPACING.md, padding: SPACING.lg },
   titleRow: {
     flexDirection: "row",
     flexWrap: "wrap",

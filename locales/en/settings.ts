@@ -22,7 +22,7 @@ export default {
     hue: "Hue",
     saturation: "Saturation",
     brightness: "Brightness",
-    hint: "Light colours are deepened a little, so text stays easy to read.",
+    hint: "Light colours are deepened to keep text readable.",
     apply: "Use this colour",
     preview: {
       label: "Preview of the colour {{color}}",
