@@ -1,7 +1,6 @@
-import type { ReactNode } from "react";
-
 import { Button } from "@/components/ui/Button";
 import { useToast } from "@/hooks/useToast";
+import type { ReactNode } from "react";
 
 import { emitTestNotification, tapLastNotification } from "./fakePush";
 

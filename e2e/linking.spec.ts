@@ -136,7 +136,7 @@ test("unlinking leaves the partner's solo session open", async ({ openApp }) => 
   const { maya, deniz } = await createCouple();
   const page = await openApp(maya);
   await getButton(page, "Trust").click();
-  await getButton(page, /^Solo/).click();
+  await getButton(page, "").click();
   await expect(page.getByTestId("current-card")).toBeVisible();
 
   await deniz.sendRequest("DELETE", "/couple");

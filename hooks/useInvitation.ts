@@ -1,6 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
-import { invalidateResources } from "@/services/api/invalidateResources";
 import {
   acceptInvitation,
   cancelInvitation,
@@ -13,6 +12,7 @@ import type {
   InvitationDetails,
   InvitationPreview,
 } from "@/services/api/generated/types.gen";
+import { invalidateResources } from "@/services/api/invalidateResources";
 import { QUERY_KEYS } from "@/services/api/queryKeys";
 
 import { useErrorToast } from "./useErrorToast";

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { Button } from "@/components/ui/Button";
 import { buildHome, buildLinkedHome } from "@/test/factories";
 import { refetchHome } from "@/test/linking";
 import { mockApi } from "@/test/mockApi";
-import { flushUpdates, renderScreen } from "@/test/renderScreen";
+import { pressButton } from "@/test/pressButton";
+import { renderScreen } from "@/test/renderScreen";
 
 import { useUnlinkNotice } from "./useUnlinkNotice";
 import { useUnlinkPartner } from "./useUnlinkPartner";
@@ -12,11 +13,6 @@ import { useUnlinkPartner } from "./useUnlinkPartner";
 function UnlinkButton() {
   useUnlinkNotice();
   return <Button label="Unlink" onPress={useUnlinkPartner().mutate} />;
-}
-
-async function pressUnlink() {
-  await fireEvent.press(screen.getByRole("button", { name: "Unlink" }));
-  await flushUpdates();
 }
 
 function queryNotice() {
@@ -32,7 +28,7 @@ it("shows the notice when the partner unlinks", async () => {
 it("shows no notice when the user unlinks", async () => {
   mockApi.onDelete("/couple").reply(204);
   const { userData } = await renderScreen(UnlinkButton, { home: buildLinkedHome() });
-  await pressUnlink();
+  await pressButton("Unlink");
   await refetchHome(userData, buildHome());
   expect(queryNotice()).not.toBeOnTheScreen();
 });
@@ -40,7 +36,7 @@ it("shows no notice when the user unlinks", async () => {
 it("shows the notice when the couple ends after the user's request failed", async () => {
   mockApi.onDelete("/couple").networkError();
   const { userData } = await renderScreen(UnlinkButton, { home: buildLinkedHome() });
-  await pressUnlink();
+  await pressButton("Unlink");
   await screen.findByText(/We can’t reach Twosay/);
   await refetchHome(userData, buildHome());
   expect(queryNotice()).toBeOnTheScreen();

@@ -1,20 +1,16 @@
 import { onlineManager } from "@tanstack/react-query";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
 import { buildHome, buildLinkedHome } from "@/test/factories";
 import { buildInvitation, buildWaitingHome, refetchHome } from "@/test/linking";
 import { mockApi } from "@/test/mockApi";
-import { flushUpdates, renderScreen } from "@/test/renderScreen";
+import { pressButton } from "@/test/pressButton";
+import { renderScreen } from "@/test/renderScreen";
 
 import { InvitationScreen } from "./InvitationScreen";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-  await flushUpdates();
-}
 
 function renderWaitingScreen(invitation?) {
   return renderScreen(InvitationScreen, { home: buildWaitingHome(invitation) });

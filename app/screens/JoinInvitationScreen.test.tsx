@@ -4,7 +4,8 @@ import { getStringAsync } from "expo-clipboard";
 import { buildLinkedHome } from "@/test/factories";
 import { refetchHome } from "@/test/linking";
 import { buildErrorBody, mockApi } from "@/test/mockApi";
-import { flushUpdates, renderScreen } from "@/test/renderScreen";
+import { pressButton } from "@/test/pressButton";
+import { renderScreen } from "@/test/renderScreen";
 
 import { JoinInvitationScreen } from "./JoinInvitationScreen";
 
@@ -13,11 +14,6 @@ jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 const OPEN_PATH = "/invitations/K7M4QX/open";
 const ACCEPT_PATH = "/invitations/K7M4QX/accept";
 const LINK_OPTIONS = { params: { code: "K7M4QX" } };
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-  await flushUpdates();
-}
 
 async function submitCode(text) {
   await fireEvent.changeText(screen.getByLabelText("Invitation code"), text);

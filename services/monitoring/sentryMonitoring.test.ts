@@ -1,6 +1,6 @@
 import * as Sentry from "@sentry/react-native";
 import { onlineManager } from "@tanstack/react-query";
-import { NativeModules } from "react-native";
+import { NativeModules, Platform } from "react-native";
 
 import { configureApiClient, httpClient, setAccessToken } from "@/services/api/apiClient";
 import { getHome, openInvitation } from "@/services/api/generated/sdk.gen";
@@ -123,7 +123,9 @@ it("sends the type, stack trace, release and device model of a fatal error", asy
 it("describes a failed request by its route, status and error code", async () => {
   await expectFailure(openInvitation({ path: { code: "abcdef" } }));
   const [event] = await readEvents();
-  expect(event.message).toBe("POST /invitations/{parameter}/open 500 internal_error");
+  const message = "POST /invitations/{parameter}/open 500 internal_error";
+  // The SDK wraps the message in an object for Android's native SDK.
+  expect(event.message).toEqual(Platform.OS === "android" ? { message } : message);
 });
 
 it("reports a repeated failure once", async () => {
