@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.play import play_shared_session
+from tests.support.play import play_shared_session, post_note
 
 
 @pytest.fixture
@@ -41,3 +41,13 @@ async def test_guess_is_not_an_opinion(play, first_mode, second_mode):
     await play(0, first_mode)
 
     assert get_new_match_ids(await play(10, second_mode)) == set()
+
+
+async def test_notes_of_a_former_mismatch_stay_in_their_session(play, maya):
+    first = await play(0)
+    for question_index in range(10):
+        await post_note(maya, first, question_index=question_index)
+
+    second = await play(10)
+
+    assert [item["notes"] for item in second["result"]["comparisons"]] == [[]] * 10

@@ -40,3 +40,12 @@ async def test_daily_session_expires_at_the_end_of_the_next_day_across_a_clock_c
     clock.now = datetime.fromisoformat("2027-03-27T12:00+01")
 
     assert (await start_daily_session(maya))["expiresAt"] == "2027-03-28T22:00:00Z"
+
+
+async def test_daily_sessions_of_two_weeks_share_no_question(maya, clock):
+    question_ids = set()
+    for _ in range(14):
+        question_ids.update((await start_daily_session(maya))["questionIds"])
+        clock.advance(days=1)
+
+    assert len(question_ids) == 14 * 3

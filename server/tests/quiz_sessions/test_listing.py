@@ -116,3 +116,15 @@ async def test_list_takes_one_statement_after_authentication(maya, deniz, sql_st
     await maya.get(path)
 
     assert len(sql_statements) == 2
+
+
+@pytest.mark.parametrize("path", ["/inbox", "/history"])
+async def test_deleted_result_does_not_shorten_a_page(maya, deniz, clock, path):
+    older_session = await play_shared_session(maya, deniz)
+    clock.advance(hours=1)
+    newer_session = await play_shared_session(maya, deniz)
+
+    await maya.delete(f"/sessions/{newer_session['id']}")
+
+    page = get_json(await maya.get(path, params={"limit": 1}))
+    assert get_ids(page["items"]) == [older_session["id"]]

@@ -108,3 +108,20 @@ async def test_offline_attempt_with_retired_questions_is_accepted(user, execute_
     await execute_sql(RETIRE_FIRST_30_QUESTIONS)
 
     assert (await play_solo_session(user))["state"] == "complete"
+
+
+async def test_edited_title_shows_in_history_at_once(user, execute_sql):
+    await play_solo_session(user)
+    await user.get("/history")
+
+    await execute_sql("UPDATE quizzes SET title_en = 'Edited'")
+
+    assert "Edited" in (await user.get("/history")).text
+
+
+async def test_edited_question_shows_in_a_session_at_once(user, execute_sql):
+    session = await start_session(user, "solo")
+
+    await execute_sql("UPDATE questions SET text_en = 'Edited'")
+
+    assert (await get_session(user, session))["questions"][0]["text"]["en"] == "Edited"

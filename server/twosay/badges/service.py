@@ -10,6 +10,15 @@ from twosay.context import Context
 from twosay.couples.service import lock_couple
 from twosay.models.badge import Badge, CoupleBadge
 
+_SELECT_BADGES = (
+    select(Badge, CoupleBadge.unlocked_at)
+    .outerjoin(
+        CoupleBadge,
+        and_(CoupleBadge.badge_id == Badge.id, CoupleBadge.couple_id == bindparam("couple_id")),
+    )
+    .where(~Badge.is_retired | CoupleBadge.unlocked_at.is_not(None))
+    .order_by(Badge.position)
+)
 _SELECT_UNSEEN_BADGES = (
     select(Badge)
     .join(CoupleBadge)
@@ -25,14 +34,7 @@ async def list_badges(context: Context, caller: Caller) -> list[BadgeProgress]:
     couple = await lock_couple(context, caller)
     # A scheduled evaluation may not have run yet, and a locked badge must not show full progress.
     metrics = await evaluate_badges(context, couple)
-    rows = await context.db_session.execute(
-        select(Badge, CoupleBadge.unlocked_at)
-        .outerjoin(
-            CoupleBadge, and_(CoupleBadge.badge_id == Badge.id, CoupleBadge.couple_id == couple.id)
-        )
-        .where(~Badge.is_retired | CoupleBadge.unlocked_at.is_not(None))
-        .order_by(Badge.position)
-    )
+    rows = await context.db_session.execute(_SELECT_BADGES, {"couple_id": couple.id})
     return [_build_progress(badge, unlocked_at, metrics) for badge, unlocked_at in rows]
 
 

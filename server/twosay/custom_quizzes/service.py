@@ -1,5 +1,7 @@
 from uuid import UUID, uuid4
 
+from sqlalchemy import insert
+
 from twosay.auth.caller import Caller
 from twosay.context import Context
 from twosay.couples.service import lock_couple
@@ -48,17 +50,19 @@ async def _insert_quiz(context: Context, caller: Caller, request: CustomQuizCrea
             couple_id=caller.require_couple().id,
         )
     )
-    await context.db_session.flush()
-    questions = [
-        Question(
-            id=uuid4(),
-            quiz_id=request.id,
-            is_custom=True,
-            position=position,
-            text_en=question.text,
-            text_tr=question.text,
-        )
-        for position, question in enumerate(request.questions, start=1)
-    ]
-    context.db_session.add_all(questions)
-    return [question.id for question in questions]
+    question_ids = [uuid4() for _ in request.questions]
+    await context.db_session.execute(
+        insert(Question),
+        [
+            {
+                "id": question_ids[index],
+                "quiz_id": request.id,
+                "is_custom": True,
+                "position": index + 1,
+                "text_en": question.text,
+                "text_tr": question.text,
+            }
+            for index, question in enumerate(request.questions)
+        ],
+    )
+    return question_ids

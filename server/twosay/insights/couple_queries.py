@@ -9,10 +9,10 @@ from sqlalchemy import ARRAY, DateTime, bindparam, func, select
 from twosay.context import Context
 from twosay.insights.match_rates import Score, build_match_rate
 from twosay.insights.schemas import InsightQuiz, MatchRate
-from twosay.insights.visibility import is_visible
 from twosay.models.couple import Couple
 from twosay.models.quiz import Quiz
 from twosay.models.quiz_session import QuizSession, SessionMode
+from twosay.quiz_sessions.visibility import is_visible
 
 MATCH_RATE_PERIOD = timedelta(days=30)
 

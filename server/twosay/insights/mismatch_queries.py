@@ -4,11 +4,11 @@ from sqlalchemy import and_, bindparam, func, select
 
 from twosay.context import Context
 from twosay.insights.schemas import UndiscussedMismatch
-from twosay.insights.visibility import is_visible
 from twosay.localization import LocalizedText
 from twosay.models.couple import Couple
 from twosay.models.discussion import Mismatch
 from twosay.models.quiz import Question, Quiz
+from twosay.quiz_sessions.visibility import is_visible
 
 MAX_LISTED_MISMATCH_COUNT = 20
 

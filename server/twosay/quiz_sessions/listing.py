@@ -24,6 +24,7 @@ from twosay.quiz_sessions.summary_rows import (
     ParticipantRow,
     SessionRow,
 )
+from twosay.quiz_sessions.visibility import is_visible
 from twosay.quizzes.summaries import QUIZ_SUMMARY_COLUMNS, build_quiz_summary
 
 RECENT_SESSION_COUNT = 3
@@ -48,20 +49,25 @@ _SELECT_HISTORY = (
 )
 _SELECT_HISTORY_BY_MODE = _SELECT_HISTORY.where(Participant.mode == bindparam("mode"))
 
-_SELECT_INBOX = (
-    _SELECT_SUMMARIES.where(
+_INBOX_ORDER = (QuizSession.closes_at.desc(), QuizSession.id.desc())
+# The page is selected first, because the planner would otherwise join every retained session.
+_inbox_page_ids = (
+    select(QuizSession.id)
+    .where(
         QuizSession.couple_id == bindparam("couple_id"),
         QuizSession.closes_at > bindparam("cutoff_time"),
         tuple_(QuizSession.closes_at, QuizSession.id) < _CURSOR,
+        is_visible(QuizSession.id),
     )
-    .order_by(QuizSession.closes_at.desc(), QuizSession.id.desc())
+    .order_by(*_INBOX_ORDER)
     .limit(bindparam("limit"))
 )
+_SELECT_INBOX = _SELECT_SUMMARIES.where(QuizSession.id.in_(_inbox_page_ids)).order_by(*_INBOX_ORDER)
 _SELECT_YOUR_TURN = _SELECT_SUMMARIES.where(
     QuizSession.couple_id == bindparam("couple_id"),
     QuizSession.closes_at > bindparam("now"),
     Participant.finished_at.is_(None),
-).order_by(QuizSession.closes_at.desc(), QuizSession.id.desc())
+).order_by(*_INBOX_ORDER)
 
 _SELECT_RECENT_SESSIONS = (
     select(QuizSession.id, QuizSession.created_at, QuizSession.question_ids)
