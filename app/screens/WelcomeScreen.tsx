@@ -59,9 +59,12 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
           <Text variant={isCompact ? "heading" : "title"} align="center">
             {t("auth.welcome.headline")}
           </Text>
-          <Text color="textSecondary" align="center">
-            {t("auth.welcome.message")}
-          </Text>
+          {/* A short screen needs this space for the sign-in buttons. */}
+          {!isCompact && (
+            <Text color="textSecondary" align="center">
+              {t("auth.welcome.message")}
+            </Text>
+          )}
           {wasRevoked && <Banner icon="log-out" message={t("errors.codes.unauthenticated")} />}
           <LanguageSelector />
           <Button
