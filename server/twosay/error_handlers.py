@@ -9,6 +9,7 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from twosay.body_limits import BodyTooLargeError
@@ -37,6 +38,7 @@ def register_error_handlers(app: FastAPI) -> None:
         sqlalchemy.exc.IntegrityError,
         sqlalchemy.exc.OperationalError,
         sqlalchemy.exc.TimeoutError,
+        StaleDataError,
         Exception,
     ):
         app.add_exception_handler(exception_type, _handle_exception)
@@ -59,6 +61,8 @@ def convert_exception(exception: Exception) -> ApiError:
         ):
             constraint = cause.diag.constraint_name
             return ApiError(ErrorCode.CONFLICT, f"A concurrent write violated {constraint=}")
+        case StaleDataError():
+            return ApiError(ErrorCode.CONFLICT, "A concurrent request deleted the updated row")
         case sqlalchemy.exc.OperationalError() | sqlalchemy.exc.TimeoutError():
             error_type = type(exception.__cause__ or exception).__name__
             logger.warning("database_unavailable", error_type=error_type)

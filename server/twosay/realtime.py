@@ -54,6 +54,8 @@ async def _handle_connect(
     runtime: Runtime, socket_id: str, environ: object, auth: object = None
 ) -> None:
     """A refusal reaches the client as `connect_error`, with the error body as its `data`."""
+    if _is_client_event(runtime, socket_id):
+        return
     token = str(auth.get("token")) if isinstance(auth, dict) else ""
     try:
         async with open_context(runtime) as context:
@@ -69,6 +71,8 @@ async def _handle_connect(
 
 
 async def _handle_disconnect(runtime: Runtime, socket_id: str, reason: str) -> None:
+    if _is_client_event(runtime, socket_id):
+        return
     try:
         socket_state = await runtime.socket_server.get_session(socket_id)
         async with open_context(runtime) as context:
@@ -76,6 +80,11 @@ async def _handle_disconnect(runtime: Runtime, socket_id: str, reason: str) -> N
     except Exception as exception:
         # If this handler raised, python-socketio would keep the socket in its rooms forever.
         log_exception("socket_detach_failed", exception)
+
+
+def _is_client_event(runtime: Runtime, socket_id: str) -> bool:
+    """The connect and disconnect handlers also receive a client's events of those names."""
+    return bool(runtime.socket_server.manager.is_connected(socket_id, "/"))
 
 
 async def _handle_event(
@@ -96,8 +105,8 @@ async def _handle_event(
     return {"error": error}
 
 
-def _handle_unknown_event(event: str, socket_id: str, *arguments: object) -> dict[str, object]:
-    return {"error": _serialize_exception(ApiError(ErrorCode.NOT_FOUND, f"Unknown {event=}"))}
+def _handle_unknown_event(*arguments: object) -> dict[str, object]:
+    return {"error": _serialize_exception(ApiError(ErrorCode.NOT_FOUND, "Unknown event name"))}
 
 
 def _parse_payload(payload_type: type[PayloadT], data: object) -> PayloadT:

@@ -1,7 +1,7 @@
 from base64 import b64encode
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Executable, delete
+from sqlalchemy import Executable, delete, select
 
 from twosay.account.export_queries import EXPORT_QUERIES
 from twosay.account.schemas import AccountExport, Record
@@ -9,7 +9,7 @@ from twosay.auth.auth_sessions import revoke_auth_sessions
 from twosay.auth.caller import Caller
 from twosay.context import Context
 from twosay.couple_profile.service import read_photo
-from twosay.couples.service import unlink_couple
+from twosay.couples.service import lock_couple_if_exists, unlink_couple
 from twosay.models.auth import SignInCode
 from twosay.models.user import User
 from twosay.users.service import build_me
@@ -30,11 +30,21 @@ async def export_account(context: Context, caller: Caller) -> AccountExport:
 async def delete_account(context: Context, caller: Caller) -> None:
     """Every other row of the user cascades from `users` or `couples`."""
     user = caller.user
+    await _lock_account(context, caller)
     if caller.couple:
         await unlink_couple(context, caller.couple)
     await revoke_auth_sessions(context, user.id)
     await context.db_session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     await context.db_session.execute(delete(User).where(User.id == user.id))
+
+
+async def _lock_account(context: Context, caller: Caller) -> None:
+    """Follows the writers' lock order: the couple, the user, then the rows that cascade."""
+    if caller.couple:
+        await lock_couple_if_exists(context, caller.couple)
+    await context.db_session.execute(
+        select(User.id).where(User.id == caller.user.id).with_for_update()
+    )
 
 
 async def _load_records(context: Context, caller: Caller, query: Executable) -> list[Record]:
