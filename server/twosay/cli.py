@@ -1,5 +1,6 @@
 import asyncio
 import json
+import sys
 from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
 from pathlib import Path
@@ -8,6 +9,7 @@ from typing import Annotated, TypeVar
 import typer
 from pydantic import ValidationError
 from sqlalchemy import select
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from twosay.adapters import get_current_time
@@ -20,6 +22,7 @@ from twosay.models.user import User
 from twosay.quizzes.content_files import load_content
 from twosay.quizzes.content_import import import_content
 from twosay.reports.service import list_reports
+from twosay.schema_version import has_current_schema
 from twosay.serving import run_server
 from twosay.subscriptions.entitlements import grant_premium
 
@@ -51,12 +54,22 @@ def run_in_transaction(
     return asyncio.run(run_operation())
 
 
+def check_database(settings: DatabaseSettings) -> None:
+    """Exits with the cause, because the logs of a running server omit exception messages."""
+    try:
+        if not has_current_schema(settings.database_url):
+            sys.exit("The database schema does not match this release. Run `twosay migrate`.")
+    except OperationalError as error:
+        sys.exit(f"Cannot connect to TWOSAY_DATABASE_URL: {error.orig}")
+
+
 @app.command("serve")
 def serve_api(workers: Annotated[int, typer.Option(min=1)] = 1) -> None:
     """Serve the API on TWOSAY_HOST and TWOSAY_PORT."""
     settings = load_settings(Settings)
     if workers > 1 and not settings.redis_url:
         raise typer.BadParameter(f"{workers=} requires TWOSAY_REDIS_URL")
+    check_database(settings)
     run_server("twosay.main:create_production_app", settings, workers)
 
 

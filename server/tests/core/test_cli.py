@@ -40,6 +40,31 @@ def test_serve_refuses_several_workers_without_redis():
     assert "TWOSAY_REDIS_URL" in result.stderr
 
 
+def test_serve_names_an_invalid_list_setting():
+    result = run_command("serve", TWOSAY_TRUSTED_PROXIES="10.0.0.0/8, nginx")
+
+    assert result.exit_code == 2
+    assert result.stderr.startswith("TWOSAY_TRUSTED_PROXIES: ")
+
+
+def test_serve_refuses_an_unmigrated_database():
+    with create_temporary_database() as database_url:
+        result = run_command("serve", TWOSAY_DATABASE_URL=database_url)
+
+    assert result.exit_code == 1
+    assert "twosay migrate" in result.output
+
+
+def test_serve_names_the_cause_of_a_failed_connection():
+    with create_temporary_database() as dropped_database_url:
+        pass
+
+    result = run_command("serve", TWOSAY_DATABASE_URL=dropped_database_url)
+
+    assert result.exit_code == 1
+    assert "twosay_test_" in result.output
+
+
 def test_migrate_and_import_content_fill_an_empty_database():
     with create_temporary_database() as database_url:
         run_command("migrate", TWOSAY_DATABASE_URL=database_url)
