@@ -7,8 +7,10 @@ import hypothesis
 import pytest
 from sqlalchemy import event, text
 
+from dev.smtp_inbox import serve_smtp_inbox
 from tests.support.databases import create_test_database
 from tests.support.fakes import FakeClock
+from tests.support.play_store import MockPlayStore
 from tests.support.sockets import RecordingSocket, serve_app
 from tests.support.users import ApiClient, create_couple, create_user
 from twosay.adapters import Adapters
@@ -135,14 +137,27 @@ async def server_url(app):
 
 
 @pytest.fixture
+async def inbox():
+    async with serve_smtp_inbox() as inbox:
+        yield inbox
+
+
+@pytest.fixture
+async def play_store(clock):
+    play_store = MockPlayStore(clock)
+    async with serve_app(play_store.app) as play_store.url:
+        yield play_store
+
+
+@pytest.fixture
 async def connect_socket(server_url):
     sockets = []
 
-    async def connect(user):
+    async def connect(user, url=server_url):
         socket = RecordingSocket()
         sockets.append(socket)
         await socket.connect(
-            server_url, auth={"token": user.access_token}, transports="websocket", wait_timeout=10
+            url, auth={"token": user.access_token}, transports="websocket", wait_timeout=10
         )
         return socket
 

@@ -2,17 +2,10 @@ import asyncio
 
 import pytest
 
-from dev.smtp_inbox import serve_smtp_inbox
 from tests.support.responses import get_error, get_field_errors, get_json
 from tests.support.users import ApiClient
 
 EMAIL = "user@example.com"
-
-
-@pytest.fixture
-async def inbox():
-    async with serve_smtp_inbox() as inbox:
-        yield inbox
 
 
 @pytest.fixture

@@ -1,10 +1,12 @@
+from unittest.mock import patch
+
 import pytest
 import socketio
 
 from tests.support.users import sign_in_again
 from twosay.context import open_context
 from twosay.events import Event
-from twosay.realtime import SocketHandler, register_socket_handlers
+from twosay.realtime import SocketHandler, close_revoked_sockets, register_socket_handlers
 from twosay.users.schemas import MeUpdate
 from twosay.users.service import update_user
 
@@ -55,6 +57,28 @@ async def test_sign_out_of_all_devices_closes_their_sockets(app, user, socket):
     await other_device.post("/auth/logout", json={"allDevices": True})
 
     assert await socket.wait_for_event("disconnect") == "server disconnect"
+
+
+async def test_job_closes_only_the_socket_whose_sign_out_was_not_delivered(
+    runtime, user, maya, socket, connect_socket, execute_sql
+):
+    revoked_socket = await connect_socket(maya)
+    await execute_sql("DELETE FROM auth_sessions WHERE user_id = :id", id=maya.id)
+
+    async with open_context(runtime) as context:
+        await close_revoked_sockets(context)
+
+    assert await revoked_socket.wait_for_event("disconnect") == "server disconnect"
+    assert await get_received_events(runtime, user, socket) == []
+
+
+async def test_socket_that_closes_during_a_database_outage_leaves_its_rooms(runtime, socket):
+    socket_id = socket.get_sid()
+
+    with patch("twosay.realtime.detach_socket", side_effect=ConnectionError):
+        await runtime.socket_server.disconnect(socket_id)
+
+    assert runtime.socket_server.rooms(socket_id) == []
 
 
 async def test_event_of_a_rolled_back_transaction_is_not_sent(runtime, user, socket):

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.support.interleaving import interleave_requests
 from tests.support.invitations import create_invitation_code, post_accept
 from tests.support.responses import get_json
 from tests.support.users import sign_in_again
@@ -45,3 +46,15 @@ async def test_linked_user_is_left_without_an_invitation(code, joiner, execute_s
     await asyncio.gather(post_accept(joiner, code), joiner.post("/invitations"))
 
     assert await execute_sql("SELECT code FROM invitations") == []
+
+
+@pytest.mark.parametrize("statement_count", range(1, 6))
+async def test_accept_during_the_inviters_account_deletion_leaves_no_couple(
+    runtime, code, inviter, joiner, execute_sql, statement_count
+):
+    deletion, acceptance, _ = await interleave_requests(
+        runtime, execute_sql, inviter.delete("/me"), post_accept(joiner, code), statement_count
+    )
+
+    assert (deletion.status_code, acceptance.status_code) in [(204, 200), (204, 404)]
+    assert await execute_sql("SELECT user_id FROM couple_members") == []

@@ -1,12 +1,9 @@
-import json
 from functools import partial
 
 import pytest
 
-from tests.support.play_store import PACKAGE_NAME, MockPlayStore
 from tests.support.premium import get_days_left, get_premium_status, post_purchase
 from tests.support.responses import get_error
-from tests.support.sockets import serve_app
 from tests.support.users import create_user
 from twosay.context import open_context
 from twosay.subscriptions.reverification import reverify_play_subscriptions
@@ -15,23 +12,8 @@ post_play_purchase = partial(post_purchase, store="play_store")
 
 
 @pytest.fixture
-async def play_store(clock):
-    play_store = MockPlayStore(clock)
-    async with serve_app(play_store.app) as play_store.url:
-        yield play_store
-
-
-@pytest.fixture
 def settings(settings, play_store, tmp_path):
-    key_path = tmp_path / "service-account.json"
-    key_path.write_text(json.dumps(play_store.build_service_account()))
-    return settings.model_copy(
-        update={
-            "play_service_account_path": key_path,
-            "android_package_name": PACKAGE_NAME,
-            "play_api_url": play_store.url,
-        }
-    )
+    return settings.model_copy(update=play_store.create_settings(tmp_path))
 
 
 @pytest.fixture

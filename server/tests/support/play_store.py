@@ -1,5 +1,6 @@
 """A mock of Google's token endpoint and of the Play Developer API's subscription routes."""
 
+import json
 from datetime import timedelta
 from typing import Annotated
 
@@ -39,6 +40,16 @@ class MockPlayStore:
             "client_email": "billing@example.com",
             "private_key": private_key.decode(),
             "token_uri": f"{self.url}/token",
+        }
+
+    def create_settings(self, directory):
+        """Writes the service account's key to `directory`, and returns the settings for it."""
+        key_path = directory / "service-account.json"
+        key_path.write_text(json.dumps(self.build_service_account()))
+        return {
+            "play_service_account_path": key_path,
+            "android_package_name": PACKAGE_NAME,
+            "play_api_url": self.url,
         }
 
     def add_purchase(self, user, token="token-1", plan="monthly", days_left=30, **fields):

@@ -4,6 +4,7 @@ import asyncio
 import socket
 from collections import defaultdict
 from contextlib import asynccontextmanager
+from uuid import uuid4
 
 import socketio
 import uvicorn
@@ -34,6 +35,11 @@ class RecordingSocket(socketio.AsyncClient):
     def _record_event(self, event, payload):
         self.event_names.append(event)
         self._queues[event].put_nowait(payload)
+
+    async def send_coach_message(self, text="Hello"):
+        """Returns whether it was stored. It can time out while a new server trains the coach."""
+        message = {"id": str(uuid4()), "text": text, "language": "en"}
+        return (await self.call("coach:send", message))["error"] is None
 
     async def wait_for_event(self, event):
         """Returns the payload of the oldest `event` that has not been returned yet."""
