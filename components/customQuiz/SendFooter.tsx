@@ -29,14 +29,24 @@ export function SendFooter({ coupleId, onSent }: SendFooterProps): ReactNode {
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const sendQuiz = useSendCustomQuiz(coupleId);
-  const { control, handleSubmit } = useFormContext<CustomQuizValues, unknown, ValidCustomQuiz>();
+  const { control, getValues, handleSubmit, setFocus } = useFormContext<
+    CustomQuizValues,
+    unknown,
+    ValidCustomQuiz
+  >();
   const { isSubmitted, isValid } = useFormState({ control });
   const hasTooFewQuestions = useWatch({ control, name: "questions" }).length < minQuestionCount;
 
   const submitForm = handleSubmit((quiz) => {
     Keyboard.dismiss();
     sendQuiz.mutate(quiz, { onSuccess: handleOutcome });
-  });
+  }, focusUnansweredQuestion);
+
+  // The form focuses only invalid text inputs, which would leave a missing answer off screen.
+  function focusUnansweredQuestion(): void {
+    const index = getValues("questions").findIndex(({ choice }) => choice === null);
+    if (index >= 0) setFocus(`questions.${index}.text`);
+  }
 
   async function handleOutcome(outcome: SendOutcome): Promise<void> {
     if (outcome === "sent") {

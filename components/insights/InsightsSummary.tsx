@@ -6,6 +6,7 @@ import { Divider } from "@/components/ui/Divider";
 import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useInsights } from "@/hooks/useInsights";
+import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 import type { Insights } from "@/services/api/generated/types.gen";
 
 import { CategoryRates } from "./CategoryRates";
@@ -16,17 +17,17 @@ import { TraitAxesCard } from "./TraitAxesCard";
 
 export const INSIGHTS_SKELETON_HEIGHT = 320;
 const MAX_CATEGORY_COUNT = 3;
-const MAX_AXIS_COUNT = 2;
 /** A rate below this is never shown without the explanation that it is not a grade. */
 const LOW_MATCH_PERCENT = 60;
 
 function SummaryCards({ insights }: { insights: Insights }): ReactNode {
   const { t } = useTranslation();
+  const axisCount = useIsCompactWindow() ? 1 : 2;
   const { matchPercent, categories, traitAxes, undiscussedCount } = insights;
   if (matchPercent === null) {
     return (
       <>
-        {traitAxes.length > 0 && <TraitAxesCard axes={traitAxes.slice(0, MAX_AXIS_COUNT)} />}
+        {traitAxes.length > 0 && <TraitAxesCard axes={traitAxes.slice(0, axisCount)} />}
         <SuggestedQuizCard insights={insights} />
       </>
     );

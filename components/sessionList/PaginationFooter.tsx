@@ -21,7 +21,12 @@ export function PaginationFooter({ query }: { query: UseInfiniteQueryResult }): 
       </Text>
     );
   }
-  if (!query.error || query.isFetching) return <Spinner />;
+  if (query.isFetching) return <Spinner />;
+  // Scrolling loads pages by itself, but a realtime refetch can cancel that request.
+  if (!query.error)
+    return (
+      <Button label={t("sessionList.showMore")} variant="text" onPress={query.fetchNextPage} />
+    );
   return (
     <Card>
       <ErrorText message={describeError(query.error, t)} />

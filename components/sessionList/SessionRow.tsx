@@ -18,8 +18,8 @@ import { DeleteSessionButton } from "./DeleteSessionButton";
 import { formatSessionTitle } from "./sessionText";
 
 const POSTER_SIZE = 56;
-/** Below this window width, at font scale 1, the status and the action go under the text. */
-const MIN_SINGLE_LINE_WIDTH = 350;
+/** Below these window widths, at font scale 1, the status or the action goes under the text. */
+const MIN_INLINE_WIDTH = { score: 300, other: 350 };
 
 export interface SessionStatus {
   appearance: "primary" | "tinted" | "score" | "muted";
@@ -52,7 +52,8 @@ export function SessionRow({ session, detail, status, action }: SessionRowProps)
   const openSession = useOpenSession();
   const { width, fontScale } = useWindowDimensions();
   const title = formatSessionTitle(session, useLanguage(), t);
-  const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const minInlineWidth = MIN_INLINE_WIDTH[status?.appearance === "score" ? "score" : "other"];
+  const isNarrow = width / fontScale < minInlineWidth;
   const isActionBelow = isNarrow || status !== undefined;
 
   return (
@@ -82,7 +83,7 @@ export function SessionRow({ session, detail, status, action }: SessionRowProps)
             )}
           </View>
         </Touchable>
-        {!isActionBelow && action}
+        {!isActionBelow && action && <View style={styles.inlineAction}>{action}</View>}
         <DeleteSessionButton session={session} title={title} />
       </View>
       {isActionBelow && action && <View style={styles.actionBelow}>{action}</View>}
@@ -104,6 +105,7 @@ const styles = StyleSheet.create({
   },
   stackedContent: { flex: 1, alignItems: "flex-start", gap: SPACING.xs },
   text: { flexShrink: 1, maxWidth: "100%" },
+  inlineAction: { marginLeft: SPACING.sm },
   actionBelow: {
     alignItems: "flex-start",
     marginLeft: POSTER_SIZE + SPACING.md,

@@ -21,12 +21,9 @@ type PagedListProps = Pick<
 export function usePagedListProps(query: UseInfiniteQueryResult): PagedListProps {
   const refreshLists = useRefresh(...SESSION_LIST_RESOURCES);
 
-  async function loadNextPage(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchNextPageError) return;
-    // During a refetch, a call that does not cancel it only waits for it and adds no page.
-    if (query.fetchStatus !== "idle" && !query.isFetchingNextPage)
-      await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
+  function loadNextPage(): void {
+    if (query.hasNextPage && query.fetchStatus === "idle" && !query.error)
+      void query.fetchNextPage();
   }
 
   return {

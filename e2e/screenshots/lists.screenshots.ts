@@ -50,7 +50,9 @@ async function scrollDown(page: Page) {
 }
 
 defineMainScreenshots("lists", async ({ t, openApp, captureScreen }) => {
-  const page = await openApp(await createActiveCouple());
+  const maya = await createActiveCouple();
+  const { undiscussedCount } = await maya.sendRequest("GET", "/insights");
+  const page = await openApp(maya);
   await openTab(page, t("common.tabs.Inbox"));
   await captureScreen(page, "inbox");
   await scrollDown(page);
@@ -65,7 +67,7 @@ defineMainScreenshots("lists", async ({ t, openApp, captureScreen }) => {
   await captureScreen(page, "insights");
   await scrollDown(page);
   await captureScreen(page, "insights-about-you");
-  await getButton(page, t("insights.mismatches.link", { count: 22 })).click();
+  await getButton(page, t("insights.mismatches.link", { count: undiscussedCount })).click();
   await captureScreen(page, "insights-differences");
 });
 

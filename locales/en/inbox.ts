@@ -8,6 +8,7 @@ export default {
   reveal: "Reveal",
   expired: "Expired",
   remind: "Remind",
+  remindPartner: "Remind {{name}}",
   remindLabel: "Remind {{name}} about {{title}}",
   reminded: "Reminded",
   queued: "Not sent yet",

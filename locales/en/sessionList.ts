@@ -1,6 +1,7 @@
 export default {
   tally: "{{labelA}}: {{choiceACount}}, {{labelB}}: {{choiceBCount}}",
   moreWhenOnline: "The rest will load when you’re back online.",
+  showMore: "Show more",
   keep: "Keep it",
   deletion: {
     erase: {
@@ -14,7 +15,7 @@ export default {
       label: "Delete {{title}}",
       title: "Delete “{{title}}”?",
       message:
-        "This removes the result for you only. {{name}} can still see it, with your answers and notes.",
+        "This removes the result from History and Inbox for you only. {{name}} can still see it, with your answers and notes.",
       confirm: "Delete for me",
       done: "Result deleted for you.",
     },

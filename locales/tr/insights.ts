@@ -18,8 +18,8 @@ export default {
     title: "Tahminleriniz",
     own: "Senin tahminlerin",
     partner: "Tahmin eden: {{name}}",
-    detail_one: "isabet, {{count}} testte",
-    detail_other: "isabet, {{count}} testte",
+    detail_one: "{{count}} testteki isabet",
+    detail_other: "{{count}} testteki isabet",
     none: "Henüz tahmin yok",
   },
   traits: {

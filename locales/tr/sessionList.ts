@@ -3,6 +3,7 @@ import type en from "../en/sessionList";
 export default {
   tally: "{{labelA}}: {{choiceACount}}, {{labelB}}: {{choiceBCount}}",
   moreWhenOnline: "Devamı bağlantın gelince yüklenecek.",
+  showMore: "Devamını göster",
   keep: "Kalsın",
   deletion: {
     erase: {
@@ -16,7 +17,7 @@ export default {
       label: "Sil: {{title}}",
       title: "“{{title}}” silinsin mi?",
       message:
-        "Sonuç yalnızca senden silinir. {{name}} sonucu, yanıtlarını ve notlarını görmeye devam eder.",
+        "Sonuç yalnızca senin geçmişinden ve gelenlerinden silinir. {{name}} sonucu, yanıtlarını ve notlarını görmeye devam eder.",
       confirm: "Benden sil",
       done: "Sonuç senden silindi.",
     },
