@@ -136,7 +136,8 @@ test("unlinking leaves the partner's solo session open", async ({ openApp }) => 
   const { maya, deniz } = await createCouple();
   const page = await openApp(maya);
   await getButton(page, "Trust").click();
-  await getButton(page, "").click();
+  await page.getByRole("radio", { name: /^Solo/ }).click();
+  await getButton(page, "Play solo").click();
   await expect(page.getByTestId("current-card")).toBeVisible();
 
   await deniz.sendRequest("DELETE", "/couple");
