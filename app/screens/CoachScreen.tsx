@@ -10,12 +10,15 @@ import { Paywall } from "@/components/paywall/Paywall";
 import { OfflineBanner } from "@/components/status/OfflineBanner";
 import { QueryContent } from "@/components/status/QueryContent";
 import { Screen } from "@/components/ui/Screen";
+import { useCoachComposer } from "@/hooks/useCoachComposer";
 import { useCoachThread } from "@/hooks/useCoachThread";
 import { useHome } from "@/hooks/useHome";
 
 function UnlockedCoachScreen({ navigation, route }: TabScreenProps<"Coach">): ReactNode {
   const { t } = useTranslation();
   const threadQuery = useCoachThread();
+  // Held here, so that the draft survives a reset of the thread.
+  const composer = useCoachComposer(threadQuery.data?.messages ?? []);
   return (
     <Screen>
       <CoachHeader thread={threadQuery.data} />
@@ -26,6 +29,7 @@ function UnlockedCoachScreen({ navigation, route }: TabScreenProps<"Coach">): Re
           <Conversation
             query={threadQuery}
             thread={thread}
+            composer={composer}
             mismatch={route.params}
             onMismatchSent={() => navigation.replaceParams(undefined)}
           />

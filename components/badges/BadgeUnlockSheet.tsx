@@ -15,18 +15,22 @@ import { BadgeDescription } from "./BadgeDescription";
 import { BadgeIcon } from "./BadgeIcon";
 import { BadgeUnlockAnimation } from "./BadgeUnlockAnimation";
 
-function BadgeRow({ badge }: { badge: BadgeSummary }): ReactNode {
+const MAX_DESCRIBED_BADGE_COUNT = 3;
+
+function BadgeRow({ badge, isCompact }: { badge: BadgeSummary; isCompact: boolean }): ReactNode {
   const language = useLanguage();
   return (
-    <View style={styles.row}>
-      <BadgeIcon badge={badge} size={44} />
+    <View style={[styles.row, { width: isCompact ? "50%" : "100%" }]}>
+      <BadgeIcon badge={badge} size={isCompact ? 32 : 44} />
       <View style={styles.rowText}>
-        <Text role="heading" variant="bodyStrong">
+        <Text role="heading" variant={isCompact ? "captionStrong" : "bodyStrong"}>
           {badge.name[language]}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {badge.description[language]}
-        </Text>
+        {!isCompact && (
+          <Text variant="caption" color="textSecondary">
+            {badge.description[language]}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -49,9 +53,13 @@ export function BadgeUnlockSheet({ badges, onClose }: BadgeUnlockSheetProps): Re
       {onlyBadge ? (
         <BadgeDescription badge={onlyBadge} />
       ) : (
-        <Card>
+        <Card style={styles.list}>
           {badges.map((badge) => (
-            <BadgeRow key={badge.code} badge={badge} />
+            <BadgeRow
+              key={badge.code}
+              badge={badge}
+              isCompact={badges.length > MAX_DESCRIBED_BADGE_COUNT}
+            />
           ))}
         </Card>
       )}
@@ -61,6 +69,7 @@ export function BadgeUnlockSheet({ badges, onClose }: BadgeUnlockSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  list: { flexDirection: "row", flexWrap: "wrap", columnGap: 0 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   rowText: { flex: 1 },
 });

@@ -20,7 +20,7 @@ export function CoachBubble({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm, paddingRight: SPACING.xl },
+  row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm, paddingRight: SPACING.lg },
   bubble: {
     flexShrink: 1,
     gap: SPACING.sm,

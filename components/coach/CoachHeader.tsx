@@ -39,7 +39,7 @@ export function CoachHeader({ thread }: { thread: CoachThread | undefined }): Re
           icon="trash-outline"
           label={t("coach.delete.action")}
           isDisabled={isPending}
-          onPress={confirmDeletion}
+          onPress={() => void confirmDeletion()}
         />
       )}
     </TabHeader>

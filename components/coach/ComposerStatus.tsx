@@ -15,15 +15,15 @@ function describeSendError(error: Error, t: TFunction): string {
 
 interface ComposerStatusProps {
   error: Error | undefined;
-  isLimitReached: boolean;
+  hasLimitNotice: boolean;
   /** Absent while the draft cannot be sent. */
   onRetry: (() => void) | undefined;
 }
 
-export function ComposerStatus({ error, isLimitReached, onRetry }: ComposerStatusProps): ReactNode {
+export function ComposerStatus({ error, hasLimitNotice, onRetry }: ComposerStatusProps): ReactNode {
   const { t } = useTranslation();
   if (!error)
-    return isLimitReached && <CoachBanner icon="moon" message={t("coach.limit.message")} />;
+    return hasLimitNotice && <CoachBanner icon="moon" message={t("coach.limit.message")} />;
   const canRetry = onRetry && isTransientError(error);
   return (
     <CoachBanner

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SPACING } from "@/constants/tokens";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useBottomInset } from "@/hooks/useBottomInset";
-import { type MismatchReference, useCoachComposer } from "@/hooks/useCoachComposer";
+import type { CoachComposer, MismatchReference } from "@/hooks/useCoachComposer";
 import type { CoachThread, CoachThreadQuery } from "@/hooks/useCoachThread";
 
 import { EmptyThread } from "./EmptyThread";
@@ -17,6 +17,7 @@ import { QuickReplies } from "./QuickReplies";
 interface ConversationProps {
   query: CoachThreadQuery;
   thread: CoachThread;
+  composer: CoachComposer;
   /** A mismatch to ask about. `onMismatchSent` must clear it. */
   mismatch: MismatchReference | undefined;
   onMismatchSent: () => void;
@@ -25,15 +26,16 @@ interface ConversationProps {
 export function Conversation({
   query,
   thread,
+  composer,
   mismatch,
   onMismatchSent,
 }: ConversationProps): ReactNode {
   const { messages, openers, quota } = thread;
   const bottomInset = useBottomInset();
-  const composer = useCoachComposer(messages);
   const { draft, pendingPayload, sendText } = composer;
   const [newestMessage, previousMessage] = messages;
   const isLimitReached = quota.remainingCount === 0;
+  const isSafetyReply = newestMessage?.blocks.some((block) => block.type === "helplines");
   const canQuickReply = newestMessage && !pendingPayload && !isLimitReached && draft === "";
   const isReplyToSentMessage = previousMessage && previousMessage.id === composer.sentMessageId;
   useAnnouncement(isReplyToSentMessage ? newestMessage?.body : undefined);
@@ -50,9 +52,9 @@ export function Conversation({
       ) : (
         <EmptyThread openers={isLimitReached ? [] : openers} onSelect={sendText} />
       )}
-      <View style={{ paddingBottom: bottomInset }}>
+      <View style={{ paddingTop: SPACING.xs, paddingBottom: bottomInset }}>
         {canQuickReply && <QuickReplies replies={newestMessage.quickReplies} onSelect={sendText} />}
-        <MessageComposer composer={composer} isLimitReached={isLimitReached} />
+        <MessageComposer composer={composer} hasLimitNotice={isLimitReached && !isSafetyReply} />
       </View>
       {mismatch && !pendingPayload && (
         <MismatchSender

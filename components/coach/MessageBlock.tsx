@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Poster } from "@/components/quiz/Poster";
 import { HelplineList } from "@/components/support/HelplineList";
-import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACING } from "@/constants/tokens";
@@ -50,7 +49,6 @@ function CardBlock({ block }: { block: CoachResultBlock | CoachQuizBlock }): Rea
           {block.caption}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={16} color={palette.textSecondary} />
     </Touchable>
   );
 }
@@ -78,7 +76,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.sm,
+    gap: 10,
     padding: SPACING.sm,
     borderRadius: RADIUS.field,
   },

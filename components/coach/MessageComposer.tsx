@@ -51,11 +51,11 @@ function DraftValidation({
 
 interface MessageComposerProps {
   composer: CoachComposer;
-  /** Sending stays enabled, because the server still answers a safety disclosure. */
-  isLimitReached: boolean;
+  /** Sending stays enabled at the limit, because the server still answers a safety disclosure. */
+  hasLimitNotice: boolean;
 }
 
-export function MessageComposer({ composer, isLimitReached }: MessageComposerProps): ReactNode {
+export function MessageComposer({ composer, hasLimitNotice }: MessageComposerProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const maxHeight = useWindowDimensions().height * MAX_INPUT_WINDOW_FRACTION;
@@ -67,7 +67,7 @@ export function MessageComposer({ composer, isLimitReached }: MessageComposerPro
     <>
       <ComposerStatus
         error={composer.error}
-        isLimitReached={isLimitReached}
+        hasLimitNotice={hasLimitNotice}
         onRetry={canSend ? composer.sendDraft : undefined}
       />
       <DraftValidation draft={composer.draft} cause={errorCause} />
@@ -124,7 +124,9 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
+    marginVertical: SPACING.xs,
     paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
     fontFamily: FONT_FAMILY.regular,

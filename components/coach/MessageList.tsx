@@ -47,8 +47,12 @@ export function MessageList({ query, messages, pendingPayload }: MessageListProp
 
   // An inverted list shows the end of a reply that is taller than the list.
   function scrollToMessageStart({ nativeEvent }: LayoutChangeEvent): void {
-    const offset = Math.max(0, nativeEvent.layout.height - listHeightRef.current);
-    listRef.current?.scrollToOffset({ offset, animated: false });
+    const messageHeight = nativeEvent.layout.height;
+    // The list's own layout event can follow this one in the same frame.
+    requestAnimationFrame(() => {
+      const offset = Math.max(0, messageHeight - listHeightRef.current);
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    });
   }
 
   return (

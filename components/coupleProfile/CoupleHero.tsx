@@ -1,5 +1,4 @@
 import { Image } from "expo-image";
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -8,46 +7,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "@/components/ui/Text";
 import { POSTERS_BY_SLUG } from "@/constants/posters";
 import { BRAND_COLORS, RADIUS, SCREEN_PADDING, SPACING } from "@/constants/tokens";
-import { useCouplePhotoSource } from "@/hooks/useCouplePhoto";
 import { useHome, usePartnerName } from "@/hooks/useHome";
-import { useIsOnline } from "@/hooks/useIsOnline";
 
+import { CouplePhoto } from "./CouplePhoto";
 import { PhotoActions } from "./PhotoActions";
 
 /** How far the next card reaches over the hero's bottom edge. */
 export const HERO_OVERLAP = 44;
 
-const { scrim, scrimTransparent } = BRAND_COLORS;
-
 export function useHeroHeight(): number {
   const { width, height } = useWindowDimensions();
   return Math.min(width, height * 0.54);
-}
-
-function CouplePhoto({ photoUrl }: { photoUrl: string }): ReactNode {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const source = useCouplePhotoSource(photoUrl);
-  return (
-    <>
-      <Image
-        // Remounting on reconnection repeats a load that failed offline.
-        key={String(isOnline)}
-        accessible
-        accessibilityLabel={t("coupleProfile.photo.label")}
-        source={source}
-        // A copy on disk would outlive an unlink or a sign-out.
-        cachePolicy="memory"
-        transition={250}
-        style={StyleSheet.absoluteFill}
-      />
-      <LinearGradient
-        colors={[scrim, scrimTransparent, scrimTransparent, scrim]}
-        locations={[0, 0.28, 0.5, 0.82]}
-        style={StyleSheet.absoluteFill}
-      />
-    </>
-  );
 }
 
 export function CoupleHero({ photoUrl }: { photoUrl: string | null }): ReactNode {
@@ -61,7 +31,7 @@ export function CoupleHero({ photoUrl }: { photoUrl: string | null }): ReactNode
       <Image
         aria-hidden
         source={POSTERS_BY_SLUG.romance}
-        contentPosition={{ top: "62%", left: "50%" }}
+        contentPosition="bottom"
         style={StyleSheet.absoluteFill}
       />
       {photoUrl !== null && <CouplePhoto photoUrl={photoUrl} />}

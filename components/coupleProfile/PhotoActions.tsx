@@ -58,7 +58,7 @@ export function PhotoActions({ hasPhoto }: { hasPhoto: boolean }): ReactNode {
             icon="trash-outline"
             label={t("coupleProfile.photo.remove")}
             isDisabled={isPending}
-            onPress={confirmRemoval}
+            onPress={() => void confirmRemoval()}
           />
         </>
       ) : (

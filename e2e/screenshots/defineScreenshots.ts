@@ -10,6 +10,7 @@ import type { TestUser } from "../support/TestUser";
 
 const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 30 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+const INSET_UPDATE_MS = 300;
 const ANIMATION_DURATION_MS = 1300;
 
 interface Variant {
@@ -59,6 +60,10 @@ function defineVariant(title: string, variantName: string, runScenario: Scenario
         });
         const devTools = await page.context().newCDPSession(page);
         await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: phone.insets });
+        // The browser reports no layout event for a change of padding, but does for one of width.
+        await page.setViewportSize({ ...phone.viewport, width: phone.viewport.width + 1 });
+        await page.waitForTimeout(INSET_UPDATE_MS);
+        await page.setViewportSize(phone.viewport);
         return page;
       },
       async captureScreen(page, name) {

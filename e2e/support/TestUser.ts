@@ -53,9 +53,12 @@ export class TestUser {
   }
 
   async markBadgesSeen() {
-    const { unseenBadges } = await this.sendRequest("GET", "/home");
-    const codes = unseenBadges.map(({ code }) => code);
-    if (codes.length > 0) await this.sendRequest("POST", "/badges/seen", { codes });
+    const { me, couple } = await this.sendRequest("GET", "/home");
+    if (!me.isPremium || !couple) return;
+    // Unlike Home, this route evaluates the badges before it responds.
+    const { items } = await this.sendRequest("GET", "/badges");
+    const codes = items.filter(({ unlockedAt }) => unlockedAt).map(({ code }) => code);
+    await this.sendRequest("POST", "/badges/seen", { codes });
   }
 
   async startSession(mode: "solo" | "couple" | "guess", slug = "trust"): Promise<SessionDetails> {

@@ -19,8 +19,7 @@ export default {
     removeMessage: "It’s deleted from Twosay for both of you.",
     removeConfirm: "Remove",
     deniedTitle: "Twosay can’t open your photos",
-    deniedMessage:
-      "Allow photo access in Settings to choose one. Only the photo you choose is uploaded, and only the two of you can see it.",
+    deniedMessage: "Allow photo access in Settings to choose one. Only the two of you will see it.",
     openSettings: "Open Settings",
   },
   startDate: {

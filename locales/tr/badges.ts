@@ -11,8 +11,8 @@ export default {
   unlockedOn: "{{date}} tarihinde kazanıldı",
   locked: "Henüz kazanılmadı",
   unlock: {
-    title_one: "Yeni bir rozet kazandınız!",
-    title_other: "{{count}} yeni rozet kazandınız!",
+    title_one: "Rozet kazandınız!",
+    title_other: "{{count}} rozet kazandınız!",
     action: "Harika",
   },
 } satisfies typeof en;

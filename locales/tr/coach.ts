@@ -1,9 +1,9 @@
 import type en from "../en/coach";
 
 export default {
-  remaining_zero: "Bugünlük mesajın bitti",
-  remaining_one: "Bugün {{count}} mesajın kaldı",
-  remaining_other: "Bugün {{count}} mesajın kaldı",
+  remaining_zero: "Bugünlük bu kadar",
+  remaining_one: "Bugün {{count}} mesaj kaldı",
+  remaining_other: "Bugün {{count}} mesaj kaldı",
   disclaimer: "Otomatik yanıtlar. Terapi değildir.",
   getHelp: "Yardım al",
   offline: "Çevrimdışısın. Koç için bağlantı gerekiyor.",

@@ -22,7 +22,7 @@ export default {
     removeConfirm: "Kaldır",
     deniedTitle: "Twosay fotoğraflarını açamıyor",
     deniedMessage:
-      "Fotoğraf seçmek için Ayarlar’dan erişime izin ver. Yalnızca seçtiğin fotoğraf yüklenir ve onu sadece ikiniz görürsünüz.",
+      "Fotoğraf seçmek için Ayarlar’dan erişime izin ver. Seçtiğin fotoğrafı sadece ikiniz görürsünüz.",
     openSettings: "Ayarları aç",
   },
   startDate: {
