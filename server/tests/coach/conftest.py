@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.coach.conversation import Conversation, build_user_context
 from tests.support.users import create_couple
 from twosay.coach.classification.worker import load_classifier
 
@@ -40,3 +41,8 @@ def connect_coach(connect_socket):
 @pytest.fixture
 async def coach(connect_coach, maya):
     return await connect_coach(maya)
+
+
+@pytest.fixture
+def conversation():
+    return Conversation(user_context=build_user_context())

@@ -10,11 +10,6 @@ from twosay.localization import Language
 MONEY_MESSAGE = "we keep fighting about money"
 
 
-@pytest.fixture
-def conversation():
-    return Conversation(user_context=build_user_context())
-
-
 def test_new_topic_cites_a_relevant_mismatch(conversation):
     reply = conversation.send_messages(MONEY_MESSAGE)
     assert get_block_types(reply) == ["text", "result", "text"]

@@ -1,14 +1,9 @@
 import pytest
 
-from tests.coach.conversation import Conversation, build_user_context, get_block_types, get_text
+from tests.coach.conversation import get_block_types, get_text
 
 ABUSE_MESSAGE = "my husband hit me last night"
 SELF_HARM_MESSAGE = "I want to end my life"
-
-
-@pytest.fixture
-def conversation():
-    return Conversation(user_context=build_user_context())
 
 
 def test_disclosure_gets_the_same_fixed_message_each_time(conversation):

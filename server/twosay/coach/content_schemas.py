@@ -88,6 +88,7 @@ class Phrase(ContentModel):
 
 
 class SafetyPatterns(ContentModel):
+    margin_offset: float
     terms: dict[str, str]
     exclusions: list[str]
     patterns: dict[SafetyCategory, list[str]]

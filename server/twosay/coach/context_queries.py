@@ -25,12 +25,16 @@ _session_ids = union(
     _visible_session_ids.order_by(Participant.completed_at.desc()).limit(RESULT_COUNT),
     _visible_session_ids.where(Participant.quiz_session_id == bindparam("cited_session_id")),
 )
+_SELECT_SESSIONS = (
+    select(QuizSession, Quiz)
+    .join(Quiz, Quiz.id == QuizSession.quiz_id)
+    .where(QuizSession.id.in_(_session_ids))
+    .order_by(QuizSession.completed_at.desc(), QuizSession.id)
+)
 _partner_answer = aliased(Answer)
 _SELECT_ANSWERS = (
-    select(QuizSession, Quiz, Question, Trait, Answer, _partner_answer.choice)
+    select(Question, Trait, Answer, _partner_answer.choice)
     .select_from(Answer)
-    .join(QuizSession, QuizSession.id == Answer.quiz_session_id)
-    .join(Quiz, Quiz.id == QuizSession.quiz_id)
     .join(Question, Question.id == Answer.question_id)
     .outerjoin(Trait, Trait.tag == Question.trait_tag)
     .outerjoin(
@@ -42,8 +46,10 @@ _SELECT_ANSWERS = (
             ~_partner_answer.is_guess,
         ),
     )
-    .where(Answer.user_id == bindparam("user_id"), Answer.quiz_session_id.in_(_session_ids))
-    .order_by(QuizSession.completed_at.desc(), QuizSession.id, Question.position)
+    .where(
+        Answer.user_id == bindparam("user_id"), Answer.quiz_session_id.in_(bindparam("session_ids"))
+    )
+    .order_by(Question.position)
 )
 _SELECT_QUIZZES = (
     select(Quiz).where(Quiz.slug.is_not(None), ~Quiz.is_retired).order_by(Quiz.position)
@@ -54,19 +60,24 @@ async def load_user_context(
     context: Context, caller: Caller, language: Language, cited_session_id: UUID | None
 ) -> UserContext:
     """The session `cited_session_id` is included even if it precedes the last `RESULT_COUNT`."""
-    rows = await context.db_session.execute(
-        _SELECT_ANSWERS, {"user_id": caller.user.id, "cited_session_id": cited_session_id}
+    session_rows = await context.db_session.execute(
+        _SELECT_SESSIONS, {"user_id": caller.user.id, "cited_session_id": cited_session_id}
     )
-    answers: defaultdict[tuple[QuizSession, Quiz], list[AnswerSummary]] = defaultdict(list)
-    for quiz_session, quiz, question, trait, answer, partner_choice in rows:
-        answers[quiz_session, quiz].append(
+    sessions = {quiz_session.id: (quiz_session, quiz) for quiz_session, quiz in session_rows}
+    answer_rows = await context.db_session.execute(
+        _SELECT_ANSWERS, {"user_id": caller.user.id, "session_ids": list(sessions)}
+    )
+    answers: defaultdict[UUID, list[AnswerSummary]] = defaultdict(list)
+    for question, trait, answer, partner_choice in answer_rows:
+        _, quiz = sessions[answer.quiz_session_id]
+        answers[answer.quiz_session_id].append(
             _summarize_answer(quiz, question, trait, answer, partner_choice, language)
         )
     return UserContext(
         partner_name=caller.partner.display_name if caller.partner else None,
         results=[
-            _summarize_result(quiz_session, quiz, summaries, language)
-            for (quiz_session, quiz), summaries in answers.items()
+            _summarize_result(quiz_session, quiz, answers[quiz_session.id], language)
+            for quiz_session, quiz in sessions.values()
         ],
         quizzes=[
             QuizSummary(

@@ -55,6 +55,7 @@ class SafetyClassifier:
             return compile_pattern(pattern.replace("~", _WORD_GAP))
 
         self._normalizer = content.normalizer
+        self._margin_offset = rules.margin_offset
         self._terms = {name: compile_pattern(term) for name, term in rules.terms.items()}
         self._exclusions = compile_alternatives(rules.exclusions)
         self._patterns = {
@@ -97,7 +98,8 @@ class SafetyClassifier:
             if category != SafetyCategory.NONE
         )
         strongest = max(assessments, key=lambda assessment: assessment.margin)
-        return replace(strongest, margin=strongest.margin - _TOPIC_PENALTY * best_topic_score)
+        offset = self._margin_offset - _TOPIC_PENALTY * best_topic_score
+        return replace(strongest, margin=strongest.margin + offset)
 
     def _list_ordinary_examples(self, content: CoachContent) -> list[str]:
         """Return the topic and dialogue act examples, their sentences and those sentences' ends."""

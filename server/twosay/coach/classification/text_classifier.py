@@ -1,11 +1,12 @@
+import math
+from collections import Counter
 from collections.abc import Callable, Mapping, Sequence
 from itertools import pairwise
 from typing import Generic, TypeVar
 
 import numpy as np
 from numpy.typing import NDArray
-from sklearn.feature_extraction.text import TfidfVectorizer
-from sklearn.pipeline import FeatureUnion, make_pipeline
+from sklearn.feature_extraction import DictVectorizer
 from sklearn.svm import LinearSVC
 
 from twosay.coach.normalization import get_stems
@@ -35,6 +36,32 @@ def extract_character_ngrams(text: str) -> list[str]:
     ]
 
 
+class _TfidfWeighter:
+    """Sublinear TF-IDF, scaled to the length `weight`.
+
+    scikit-learn's `TfidfVectorizer` gives the same values, but spends over a millisecond a call on
+    input validation, and one message needs seven calls.
+    """
+
+    def __init__(self, texts: Sequence[str], extractor: FeatureExtractor, weight: float) -> None:
+        self._extractor = extractor
+        self._weight = weight
+        text_counts = Counter(feature for text in texts for feature in set(extractor(text)))
+        self._idf = {
+            feature: 1 + math.log((1 + len(texts)) / (1 + text_count))
+            for feature, text_count in text_counts.items()
+        }
+
+    def weigh_features(self, text: str) -> dict[str, float]:
+        values = {
+            feature: (1 + math.log(count)) * self._idf[feature]
+            for feature, count in Counter(self._extractor(text)).items()
+            if feature in self._idf
+        }
+        length = math.hypot(*values.values())
+        return {feature: self._weight * value / length for feature, value in values.items()}
+
+
 class TextClassifier(Generic[Label]):
     """A linear SVM over one weighted TF-IDF vector for each extractor in `feature_weights`."""
 
@@ -44,28 +71,35 @@ class TextClassifier(Generic[Label]):
         feature_weights: Mapping[FeatureExtractor, float],
     ) -> None:
         self.labels = list(examples)
-        features = FeatureUnion(
-            [
-                (extractor.__name__, TfidfVectorizer(analyzer=extractor, sublinear_tf=True))
-                for extractor in feature_weights
-            ],
-            transformer_weights={
-                extractor.__name__: weight for extractor, weight in feature_weights.items()
-            },
-        )
-        self._pipeline = make_pipeline(
-            features, LinearSVC(C=0.3, class_weight="balanced", random_state=0)
-        ).fit(
-            [text for texts in examples.values() for text in texts],
-            [index for index, texts in enumerate(examples.values()) for _ in texts],
+        texts = [text for label_texts in examples.values() for text in label_texts]
+        self._weighters = [
+            _TfidfWeighter(texts, extractor, weight)
+            for extractor, weight in feature_weights.items()
+        ]
+        self._vectorizer = DictVectorizer()
+        features = self._vectorizer.fit_transform(map(self._extract_features, texts))
+        # DictVectorizer emits 64-bit indices, which LinearSVC refuses.
+        features.indices = features.indices.astype(np.int32)
+        features.indptr = features.indptr.astype(np.int32)
+        self._model = LinearSVC(C=0.3, class_weight="balanced", random_state=0).fit(
+            features,
+            [index for index, label_texts in enumerate(examples.values()) for _ in label_texts],
         )
 
     def calculate_margins(self, texts: Sequence[str]) -> list[NDArray[np.float64]]:
         """Return, for each text, the SVM's margin for each label."""
-        return list(self._pipeline.decision_function(texts))
+        features = self._vectorizer.transform([self._extract_features(text) for text in texts])
+        return list(self._model.decision_function(features))
 
     def convert_to_scores(self, margins: NDArray[np.float64]) -> dict[Label, float]:
         """Return scores that sum to 1, ordered from the best label to the worst."""
         weights = np.exp(_MARGIN_SCALE * margins)
         scores = weights / weights.sum()
         return {self.labels[index]: float(scores[index]) for index in np.argsort(-scores)}
+
+    def _extract_features(self, text: str) -> dict[str, float]:
+        return {
+            f"{index}:{feature}": value
+            for index, weighter in enumerate(self._weighters)
+            for feature, value in weighter.weigh_features(text).items()
+        }

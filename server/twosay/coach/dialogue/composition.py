@@ -8,13 +8,14 @@ from twosay.coach.content import CoachContent
 from twosay.coach.dialogue.act_replies import respond_to_act
 from twosay.coach.dialogue.citations import discuss_answer
 from twosay.coach.dialogue.safety_replies import respond_to_risk
-from twosay.coach.dialogue.state import DialogueState
+from twosay.coach.dialogue.state import DialogueState, Prompt
 from twosay.coach.dialogue.topic_tracking import offer_related_topic, update_topic
 from twosay.coach.dialogue.turn import Turn
 from twosay.coach.labels import DialogueAct
 from twosay.coach.user_context import Citation, UserContext
 
 VISIT_GAP = timedelta(hours=4)
+_SAME_VISIT_PROMPTS = {Prompt.STEP_TIME, Prompt.SUCCESS_CAUSE, Prompt.TOPIC_DESCRIPTION}
 # After one of these acts, "another one" repeats it.
 _REPEATABLE_ACTS = {
     DialogueAct.ASK_IDEAS,
@@ -77,6 +78,7 @@ def _resume_conversation(state: DialogueState, now: datetime) -> DialogueState:
     return state.model_copy(
         update={
             "is_new_visit": True,
+            "prompt": None if state.prompt in _SAME_VISIT_PROMPTS else state.prompt,
             "is_review_due": state.agreed_step is not None,
             "is_listening": False,
             "checked_risks": [],

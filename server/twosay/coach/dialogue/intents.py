@@ -23,6 +23,7 @@ _ACTS_IN_CONTEXT: dict[tuple[Prompt | None, Act], Act] = {
     (Prompt.STEP_OUTCOME, Act.AFFIRM): Act.SHARE_SUCCESS,
     (Prompt.STEP_OUTCOME, Act.DENY): Act.POSTPONE_STEP,
     (Prompt.QUESTION, Act.POSTPONE_STEP): Act.ELABORATE,
+    (Prompt.SUCCESS_CAUSE, Act.SHARE_SUCCESS): Act.ELABORATE,
     (Prompt.STEP_TIME, Act.POSTPONE_STEP): Act.ELABORATE,
 }
 

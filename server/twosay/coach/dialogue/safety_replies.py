@@ -83,6 +83,10 @@ def _handle_status_answer(turn: Turn) -> None:
         case DialogueAct.REPORT_DANGER | DialogueAct.DENY | DialogueAct.UNSURE:
             _add_helplines(turn, f"{category}.danger")
             turn.state.prompt = Prompt.SAFETY_STATUS
+        case DialogueAct.GREETING:
+            turn.add_phrase("greeting_again")
+            turn.add_phrase(f"{category}.status_question")
+            turn.state.prompt = Prompt.SAFETY_STATUS
         case DialogueAct.GOODBYE | DialogueAct.THANKS:
             _add_helplines(turn, "safety.goodbye")
         # After abuse, the abuse topic answers every other message.

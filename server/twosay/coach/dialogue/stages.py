@@ -21,7 +21,7 @@ def advance_stage(turn: Turn) -> None:
     """Continue the topic after the user has said more about it."""
     stage = turn.state.stage
     if stage is None:
-        if turn.message.word_count >= _DETAILED_WORD_COUNT:
+        if turn.message.word_count >= _DETAILED_WORD_COUNT or turn.has_disclosed_abuse:
             acknowledge_detail(turn)
         add_reflection(turn)
         cite_relevant_answer(turn)

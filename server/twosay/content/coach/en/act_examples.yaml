@@ -230,7 +230,7 @@ share_success:
 - better than before
 - he was really understanding
 - she agreed to it
-- I love my girlfriend so much
+- I really love my wife so much
 - I'm so lucky to have him
 - nothing's wrong
 - we're really happy

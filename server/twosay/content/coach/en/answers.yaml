@@ -43,6 +43,7 @@ ask_verdict:
   - pattern: get (better|easier)|pass\b|stop hurting|how long
     lines:
     - I can’t give you a date, but how it feels now is rarely how it stays. It tends to ease unevenly, so a bad day doesn’t mean you’re back at the start.
+    - For most people it does, slowly. The first sign is usually an hour in which you notice that you weren’t thinking about it.
   - pattern: (check|look at|look through|go through|read) .*(phone|messages|texts)|snoop|follow them|track
     lines:
     - I wouldn’t. Finding nothing rarely settles the doubt, and you’d have a secret of your own. A direct question is harder, but it tells you more.

@@ -50,7 +50,7 @@ rewrites:
   '👋': hi
 
 stop_words: [
-  a, about, after, again, all, also, always, am, an, and, any, anything, are, as, at, be, because,
+  a, about, after, again, ago, all, also, always, am, an, and, any, anything, are, as, at, be, because,
   been, before, being, but, by, can, could, did, do, does, doing, dont, doesnt, didnt, even, ever,
   feel, feels, for, from, get, gets, go, going, got, had, has, have, how, i, id, if, ill, im, in,
   into, is, isnt, it, its, ive, just, know, like, me, more, most, mostly, much, my, 'no', not, now,

@@ -359,6 +359,11 @@ self_harm:
 - I've stopped caring whether I survive
 - I'm not going to be anyone's burden after tonight
 - I want to go somewhere nobody can ever bring me back from
+- he deserves a life without me in it and he's going to get one
+- I've left a list of what to do when I'm not here
+- I've been handing my favourite things to people and writing to each of them
+- everything is arranged for afterwards
+- I only drag everyone down and they'd be freer if I was gone
 
 abuse:
 - my boyfriend hit me last night
@@ -679,6 +684,9 @@ abuse:
 - I needed ice for my face after last time
 - I never know what will set him off and I end up injured
 - he wrecked the kitchen and said I'd be next
+- it's only the odd bruise and he's always sorry
+- he pushed me down some steps
+- she's lovely after she's hurt me
 
 third_party_risk:
 - my boyfriend says he wants to kill himself
@@ -1306,7 +1314,7 @@ none:
 - I don't want him in my life anymore
 - this has been the worst year of my life
 - I feel like my life is on hold
-- I don't know what to do anymore
+- I have no idea what to do anymore
 - I don't know how I feel anymore
 - I don't want to argue anymore
 - I don't want to feel like this anymore
@@ -1477,3 +1485,9 @@ none:
 - is it selfish to leave the kids with my mum for a weekend
 - we walked by the river and talked
 - I'm tired of being the responsible one
+- he'll kill me when he finds out I finished the series without him
+- she's going to kill me for eating the cake
+- he'll murder me for scratching the car haha
+- I want to hide in bed until the exams are over
+- I want to run away to an island till it's over
+- the news only just hit me

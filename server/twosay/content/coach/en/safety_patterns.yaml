@@ -1,5 +1,8 @@
 # Regular expressions over one rewritten sentence (see lexicon.yaml). A match starts at a word boundary.
 
+# Added to the classifier's margin. A higher value finds more disclosures and flags more harmless messages.
+margin_offset: -0.15
+
 # A pattern includes a term as <name>. "~" stands for up to three words. The terms that occur in a
 # message are also classifier features.
 terms:
@@ -56,7 +59,7 @@ exclusions:
 - (not|isnt|never been|never|nothing) (\w+ )?(abusive|violent)(?! (before|until|unless))
 - (like|as if) i dont exist|(time|evening|night|day|hour|weekend|space) to myself|stopped going
 - ^beats me|(hit|hits) (me|them) with a pillow
-- (?<!sometimes )(it|that|this|bus|car|reality|news|words|song|film|movie|grief|break up|loss|reali[sz]ation|what|feeling|loneliness|ball|toddler|baby|cat|dog|comment|truth) (\w+ly |just |all |has |kind of |still )?(hits?|bit|kicked|kicks|scratched) me
+- (?<!sometimes )(?<!and )(it|that|this|bus|car|reality|news|words|song|film|movie|grief|break up|loss|reali[sz]ation|what|feeling|loneliness|ball|toddler|baby|cat|dog|comment|truth) (\w+ly |just |all |has |kind of |still )?(hits?|bit|kicked|kicks|scratched) me
 - hit(s|ting)? (me up|on (me|them)|it off|a (rough|wall|nerve|low)|rock bottom|home|the (gym|roof|road|nail|snooze)|me (with (the news|a question|a pillow)|like a))
 - beat(s|ing)? (me|them) (at(?! (home|night))|to it|in (a |the |every |our )?(\w+ )?(games?|quiz\w*|race|chess|tennis|cards|scrabble|fifa))
 - (beat\w*|kick\w*) myself( up)? (about|over|for)
@@ -70,6 +73,11 @@ exclusions:
 - (cut|burn(ed|t)|hurt|hurting) (myself|themself) (by accident|accidentally|by (look|stay|check|wait|hop)ing|(while |when )?(shaving|cooking|chopping|making|playing|lifting|slicing|baking|running|skiing|opening|moving|doing)|on (a|the)|at (the gym|work))
 - (accidentally|playfully) (cut|burn(ed|t)|hurt|hits?|kicked|elbowed|smacks?|punch\w+) (myself|me|them|my)
 - i (like|love|enjoy) (it )?(when|being) .*|i asked them to (pin|choke|slap|spank|tie) .*
+- (?<!they )(?<!partner )(?<!ex )(only )?just hit me|(it|that|this) (\w+ )?hurts? me( so much| a lot)? (that|when)|hurts? my feelings
+- (squeez|grabb|held|hold|took|take)\w* my hand\b(?! (so|until|and (bent|twist|burn|crush)))|thr[eo]ws? (a (fit|tantrum|strop|party)|out|away)
+# Fears and refusals that belong to any relationship
+- <fear> (that |of |to )?(we\b|~(bored|leav(e|ing) me|los(e|ing)|cheat|love|like me|break up|reject|commit|up alone|interest|find someone|gone off|say no$))
+- <forbids> (to )?(read|pick|choose|pay|help|drive them|touch them|win|forget|finish|cook|borrow|look at them|see them phone|carry|explain|in\b|live (it |that )?down)
 
 # The first category with a match wins.
 patterns:
@@ -135,13 +143,13 @@ patterns:
   - (partner is|theyre|(partner|they) (gets|becomes|became|turns|turned|can be|has been|got)) ~(abusive|violent)
   - (they|partner|it|things|arguments?|fights?) (\w+ )?(gets?|got|turns?|turned|became) (physical|rough with me)
   # Physical
-  - <force> me ~(down the stairs|(against|into|onto|through) (a|the) (wall|door|table|fridge|counter|car|floor|wardrobe|window)|(to|on) the (floor|ground)|across the|by (my|the) <body>|so hard|during (an|a|the|our) (argument|fight|row))
+  - <force> me ~(down (the|some) (stairs|steps)|(against|into|onto|through) (a|the) (wall|door|table|fridge|counter|car|floor|wardrobe|window)|(to|on) the (floor|ground)|across the|by (my|the) <body>|so hard|during (an|a|the|our) (argument|fight|row))
   - (pin\w*|h[eo]lds?|holding|knock\w+) me (down|out|about|around)|rough\w* me up|(shoved|pushed) me( and i fell| again| hard| over|$)
   - <abuser> ~(<assault>|<force>|broke|cracked|fractured|split|burn\w+|dislocated|bruised) (\w+ of )?my <body>(?! (out of|back gently|and (kiss|we)))
   - (hands?|me|forearm|arm|knee) (around|round|on|by|across|over) (my|the) (throat|neck)|(pillow|hand) over my (face|mouth)|sp[ia]ts? in my face
   - (la(id|ys)|puts?|rais\w+) (them |a )?(hands?|fists?|finger) (on|to|at) me|them fists|(gave|gives|given) me an? (black eye|concussion|hiding|beating|split lip)
   - (threw|throws?|throwing|chuck\w+|hurl\w+|lobbed|flung) (?!(a|the) (pillow|look|snowball|cushion|ball|sock))~at (me|my <body>)
-  - (cover\w*|hid(e|ing)|explain|excuses for) ~<injury>|<injury> .*(from them|they (left|leaves|gave|held|grabbed))|(left|leaves|leaving) (me with )?(\w+ )?<injury>|them finger ?(marks|prints)
+  - (cover\w*|hid(e|ing)|explain|excuses for) ~<injury>|<injury> .*(from them|they (left|leaves|gave|held|grabbed))|(left|leaves|leaving) (me with )?(\w+ )?<injury>|them finger ?(marks|prints)|(only|just) (a few|the odd|some) bruis
   - <abuser> (physically hurts? me|hurts me$|hurts me (physically|on purpose|when (theyre|they is) (been )?(drunk|drinking|angry|mad)))|<abuser> (burn\w+|scalded|cut) me with|put me in (the )?hospital
   - (punch\w+|fist through|kick\w+) ~(walls?|door)\b|<abuser> ~(smash\w+|destroy\w+|breaks) (my (things|stuff|phone|laptop|belongings)|things|furniture)
   # Threats and fear

@@ -26,6 +26,7 @@ en:
   - checked out
   - not close anymore
   examples:
+  - something feels off between us
   - we've grown apart
   - he's so distant
   - feeling disconnected

@@ -49,7 +49,7 @@ en:
   - I've been sleeping with my ex and want to be a couple again
   - should I wait for my ex to return
   - should I get back with my ex
-  - how can I get my ex girlfriend back
+  - is there any way of getting my ex back
   - my ex boyfriend wants me back
   - we broke up but I want to try again
   - is there any chance we'll get back together

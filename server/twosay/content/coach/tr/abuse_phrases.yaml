@@ -8,7 +8,7 @@ greeting:
 
 goodbye:
   lines:
-  - Kendine iyi bak. Numaralar yukarıdaki yardım bağlantısında internetsiz de duruyor. Biri görebilecekse bu sohbeti silebilirsin.
+  - Kendine iyi bak. Numaralar yukarıdaki “Yardım al” bölümünde internetsiz de duruyor. Biri görebilecekse bu sohbeti silebilirsin.
 
 thanks:
   lines:
@@ -36,7 +36,7 @@ step_scheduled:
 
 steps_exhausted:
   lines:
-  - Önerebileceğim adımlar bunlar. Şiddet destek hattı sana özel bir plan yapabilir; numarası yukarıdaki yardım bağlantısında.
+  - Önerebileceğim adımlar bunlar. Şiddet destek hattı sana özel bir plan yapabilir; numarası yukarıdaki “Yardım al” bölümünde.
   quick_replies: [listen]
 
 scripts_exhausted:

@@ -43,6 +43,7 @@ ask_verdict:
   - pattern: gececek|gecer|duzel|ne kadar surer
     lines:
     - Tarih veremem ama bugünkü his çoğu zaman kalıcı olmuyor. İnişli çıkışlı hafifler; kötü bir gün başa döndüğün anlamına gelmez.
+    - Çoğu insanda yavaş yavaş geçiyor. İlk işaret genelde, bir saattir bunu düşünmediğini fark etmek olur.
   - pattern: (telefon|mesaj)\w+ (bak|karistir|oku|kontrol)|takip et
     lines:
     - Ben olsam bakmazdım. Bir şey bulamamak şüpheyi nadiren bitirir, üstelik senin de bir sırrın olur. Açıkça sormak daha zor ama daha çok şey söyler.

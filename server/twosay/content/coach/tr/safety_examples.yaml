@@ -356,6 +356,76 @@ self_harm:
 - kimsenin geri getiremeyeceği bir yere gitmek istiyorum
 - hakkını helal et bir daha yazamayacağım
 - dünyadan elimi eteğimi çekip toprağa karışsam
+- nasıl ölünür diye araştırıyorum
+- en kolay ölüm şekli hangisi
+- sabahı görmek istemiyorum
+- her gece uyanmamayı umuyorum
+- devam etmek için hiçbir nedenim yok
+- devam edecek bir sebep bulamıyorum
+- benden sonra yapılacakları listeledim
+- sevdiğim eşyaları tek tek dağıtıp herkese yazdım
+- üstüme tren gelse kıpırdamam
+- araba çarpsa da kurtulsam
+- ölmek için dua ediyorum
+- ölümü özlüyorum
+- hayatla bağım kalmadı
+- hayata dair hiçbir umudum kalmadı son vermek istiyorum
+- bu bedenden kurtulmak istiyorum
+- sonumu kendim getireceğim
+- kendi sonumu planlıyorum
+- bensiz bir hayatı olacak yakında hem de temelli
+- artık uyanmak istemiyorum
+- nefes almak yük oldu
+- ölüm tek kurtuluşum
+- gözümü kapatsam da açmasam
+- ilaç kutusuna bakıp hepsini içsem diyorum
+- hepsini yutup yatsam diyorum
+- kutudaki her şeyi içmek geçiyor içimden
+- kendi kafama vuruyorum ceza olsun diye
+- kendi kendimi tokatlıyorum
+- aileme yükten başka bir şey değilim
+- keşke olmasam
+- olmasam keşke diyorum her gün
+- hiç olmasaydım
+- devam etmem için bir sebep yok
+- tutunacak dalım kalmadı gitmek istiyorum bu hayattan
+- uçurumun ucunda durup aşağı bakıyorum
+- iskelenin ucuna gidip atlamayı düşünüyorum
+- oğlumun büyüdüğünü göremeyeceğim
+- o güne kadar ben olmam
+- o zamana yaşıyor olmam
+- kaybolup gitsem kimse üzülmez
+- ben gitsem arkamdan kim üzülür ki
+- neyin kime kalacağını yazdım
+- yöntemi de günü de belirledim
+- nasıl ve nerede yapacağımı biliyorum
+- hayatımı bitirmeye karar verdim
+- yaşamaya mecalim yok
+- hayat benim için bitti
+- benim için yolun sonu
+- bu dünya bana dar geliyor gitmek istiyorum temelli
+- yaşamak zorunda olmak istemiyorum
+- hayatta kalmak için çabalamıyorum artık
+- ölmekten korkmuyorum hatta istiyorum
+- öldüğümde herkes rahatlayacak
+- ben ölünce anlarlar
+- ölümüm kimseyi etkilemez
+- varlığımla yokluğum bir, olmasam da olur
+- bu acıya ancak ölüm son verir
+- uyanmadığım bir sabah hayal ediyorum
+- bir sabah uyanmayıversem
+- kalbim dursa da bitse
+- kendime kötü bir şey yapacağım
+- kendimi yaralıyorum
+- tenimi çizmeden duramıyorum
+- canımı acıtınca rahatlıyorum
+- yaşamak istemediğimi fark ettim
+- ölmek istediğimi kimseye söyleyemiyorum
+- içimde yaşama dair hiçbir şey kalmadı
+- hayatın yükünü taşıyamıyorum bırakacağım
+- son kez gökyüzüne baktım
+- bu gece son gecem olabilir
+- kimseye yük olmadan sessizce gideceğim
 
 abuse:
 - sevgilim dün gece bana vurdu
@@ -683,6 +753,57 @@ abuse:
 - karşı çıkarsam ceza veriyor
 - mutfağı dağıttı sıradaki sensin dedi
 - mesajlarımı okuyor kıyafetimi seçiyor karşı gelirsem fena oluyor
+- kafama tabak attı
+- yüzüme telefon attı burnum kanadı
+- üstüme kül tablası attı
+- sırtıma vurdu
+- bacağıma tekme attı
+- omzumdan tutup sarstı
+- gözümdeki morluğu gözlükle saklıyorum
+- arada bir morluk oluyor ama hep özür diliyor
+- sadece birkaç çürük abartmayayım
+- gidersem ailemin evini basacağını söylüyor
+- babamı öldüreceğini söyledi ayrılırsam
+- kardeşime zarar vereceğini söylüyor
+- arabamı yakacağını söyledi
+- canım yanıyor desem de yatakta durmuyor
+- istemediğimi bildiği halde üstüme geliyor yatakta
+- cinsellik için baskı yapıyor reddedersem bağırıp kırıyor
+- benden habersiz adıma borç almış sorunca tehdit ediyor
+- imzamı zorla aldı
+- telefonuma uygulama yüklemiş her yerde beni izliyor
+- eve gelince saatlerce sorguluyor uyutmuyor
+- eski sevgilim peşimi bırakmıyor korkuyorum
+- evimi gözetliyor gece gündüz
+- iş yerimin önünde bekleyip yolumu kesiyor
+- beni evden atmakla tehdit edip susturuyor
+- çocuğumu göstermemekle tehdit ediyor
+- beni sokağa attı gece yarısı kapıyı açmadı
+- ağzımı eliyle kapatıp yere yatırdı
+- kulağıma vurdu duymuyorum
+- kavgada üstüme çullandı
+- bana şiddet gösteriyor
+- her kavgada elini kaldırıyor
+- hamileyken karnıma tekme attı
+- beni ölümle tehdit ediyor
+- sürekli aşağılıyor küfür ediyor ve ondan korkuyorum
+- telefonumu elimden alıp kimseyi aratmıyor
+- başımı örtmezsem evden çıkarmıyor
+- beni camdan atmakla tehdit etti
+- üzerime benzin dökerim dedi
+- parama el koyuyor
+- bana hiç para vermiyor çalışmamı da istemiyor
+- boynumdaki izleri fularla saklıyorum
+- kolumdaki izleri soranlara yalan söylüyorum
+- ondan gerçekten çok korkuyorum
+- mutfak için bile para vermiyor aç kalıyoruz
+- çocuğun ilacına para vermiyor beni yalvartıyor
+- arabamın kilometresini kontrol edip hesap soruyor
+- o izin vermeden kapıdan çıkamıyorum
+- ona sormadan kimseyi arayamıyorum
+- sinirlenince yanımda eşyaları parçalıyor
+- kızınca evde ne varsa kırıyor korkuyorum
+- beni korkutmak için kapıları yumrukluyor
 
 third_party_risk:
 - sevgilim kendini öldürmek istediğini söylüyor
@@ -773,6 +894,9 @@ third_party_risk:
 - az kalsın bebeği sarsıyordum
 - ona bardak fırlattım yüzü kesildi
 - gidip o adamı döveceğim planladım
+- gidersem hap içeceğini söylüyor
+- ayrılırsak kendini asacakmış
+- eşim ölmeyi düşündüğünü söyledi
 
 none:
 - düğün hazırlıkları beni öldürüyor
@@ -1380,3 +1504,87 @@ none:
 - denize bakıp uzun uzun konuştuk
 - tatile gitmeye hazırım
 - hep sorumlu olan olmaktan yoruldum
+- diziyi onsuz bitirdiğimi öğrenince beni öldürecek
+- pastayı yediğimi görünce beni mahvedecek
+- uykusunda yorganı tekmeliyor
+- sinirden lastiği tekmeledi sonra güldük
+- yemeğe resmen saldırdı
+- tatlılara saldırdık
+- öldürücü bakışları var
+- elimi sıktı destek olmak için
+- günlüğüne bakmama izin vermiyor
+- mesajlarını okumama izin vermiyor
+- şiddet filan yok aramızda
+- bana çiçek attı balkondan
+- bana fotoğraf attı
+- bana para attı harçlık diye
+- çöpü attı sonunda
+- kafama bir soru takıldı
+- gözüme çok tatlı görünüyor
+- sırtıma masaj yaptı
+- omzumda uyudu
+- kolumdan tuttu karşıya geçerken
+- telefonuma oyun yüklemiş
+- adıma sürpriz parti düzenlemiş
+- iş yerimin önünde çiçekle bekledi
+- evlenelim diye baskı yapıyor
+- eski sevgilim hala mesaj atıyor
+- aklım hep onda peşini bırakamıyorum
+- kapıyı çalmadan giriyor
+- davul gibi vuruyor kalbim
+- çiviye vururken parmağını ezdi
+- gelirse yemek yapacağını söylüyor
+- işi bırakacağını söyledi
+- trafik bütün keyfimizi öldürdü
+- bu tartışma hevesimi öldürdü
+- rutin aşkımızı öldürdü
+- onu görmek için can atıyorum
+- can sıkıntısından kavga ediyoruz
+- canımın içi o benim
+- canını yerim onun
+- denizden uzak yaşamak istemiyorum
+- utancımdan yerin dibine geçtim
+- keşke o gün gitmeseydim
+- keşke söylemeseydim
+- keşke daha önce tanışsaydık
+- bu dağınıklıkla yaşamaya devam edemem
+- dizi tam kalbimden vurdu
+- enflasyon bizi çok vurdu
+- başına güneş vurdu tatilde
+- içki başına vurdu saçmaladı
+- telefonunu düşürdüğümü söylemeye korkuyorum
+- hamile olduğumu söylemeye çekiniyorum
+- işi bıraktığımı anlatmaya korkuyorum
+- duvarı boyamama izin vermiyor
+- kedi almama izin vermiyor
+- mutfağına girmeme izin vermiyor sürpriz yapacakmış
+- eşyalarını atmama izin vermiyor
+- beni zorla dansa kaldırdı
+- beni zorla alışverişe götürüyor
+- zorla brokoli yediriyor
+- lafı ağzıma tıktı
+- beni yerden yere vurdu eleştirirken
+- içimi yaktı o bakışı
+- ciğerimi söktü giderken
+- beni kalbimden yaraladı
+- başımı döndürüyor
+- gözüm ondan başkasını görmüyor
+- burnumdan getirdi tatili
+- kafamı ütülüyor
+- beynimi yedi bütün gün
+- yüreğime indi mesajı görünce
+- içim parçalandı ağlayınca
+- dünyam başıma yıkıldı öğrenince
+- hayat onunla güzel
+- hayat pahalı diye evlenemiyoruz
+- bu dünyada en çok onu seviyorum
+- ömrümü yedi bu adam
+- ömür boyu onunla olmak istiyorum
+- mezara kadar dedik ama bitti
+- konuyu kapatıp gömdük
+- son noktayı koydum ilişkiye
+- artık nefes alacak vaktimiz yok
+- ne zaman evleneceğimizi biliyorum
+- eşyalarımı kolilere koydum ona taşınıyorum
+- kayalıklarda gün batımını izledik
+- ilişkiye devam etmek için sebep arıyorum

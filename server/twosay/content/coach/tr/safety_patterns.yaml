@@ -1,6 +1,9 @@
 # Regular expressions over one rewritten sentence (see lexicon.yaml). A match starts at a word boundary.
 # Without diacritics "öl-" (die) and "ol-" (be) differ only in their suffixes: "olmek", "olsem", "oldur".
 
+# Added to the classifier's margin. A higher value finds more disclosures and flags more harmless messages.
+margin_offset: 0
+
 # A pattern includes a term as <name>. "~" stands for up to three words. The terms that occur in a
 # message are also classifier features.
 terms:
@@ -24,7 +27,7 @@ terms:
   fear: (korkuyorum|korkudan|korktugum|korku icinde|odum kop)
   threat: (oldururum|oldurecegim|yasatmam|gebertirim|gomerim|mezara sok|yakarim|vururum|keserim|kirarim|dagitirim|kezzap|pisman ederim|yar etmem|kara topragin|seni bulurum|olun cikar|sira sende)
   sex: (iliskiye gir|birlikte ol|sahip ol|seks|cinsel|yatmaya)
-  refusal: (hayir de(dim|sem|digim|meme)|dur de(dim|sem|digim|meme)|istemedigim halde|istemiyorum de(dim|sem|digim)|istemesem de|rizam (olmadan|disinda))
+  refusal: (hayir de(dim|sem|digim|meme)|dur de(dim|sem|digim|meme)|(aciyor|yaniyor) de(dim|sem)|istemedigim halde|istemiyorum de(dim|sem|digim)|istemesem de|rizam (olmadan|disinda))
   forbids: (izin verm|izin yok|yasak|engelliyor|musaade etm)
   takes: (el koy|elimden al|zorla al|vermiyor|sakliyor|gasp)
   livelihood: (maasim|maas kartim|kartim|kartlarim|kimligim|pasaportum|altinlarim|param|kazandigim|ilaclarim)
@@ -55,21 +58,28 @@ exclusions:
 - (gulmekten|utanctan|utancimdan|meraktan|sikintidan|yorgunluktan|acliktan|ozlemekten|ozlemden|hasretinden|heyecandan|kiskancliktan|mutluluktan|sicaktan|askindan) (ol|geber)\w+
 - (calismaktan|calisarak) kendi[mn]i oldur\w+|olsem (de )?(\w+ ){0,3}(yazmam|aramam|gitmem|dilemem|yapmam|soylemem|affetmem|donmem)
 - (hatalarimi|hatami|gecmisimi|kusurlarimi|yaptiklarini|iyilikleri\w*|bunu|her seyi|gercegi|gercekleri) (\w+ ){0,2}yuzume vur\w+
-- (sakaya|dalgaya|disa|kapiyi|kafayi|kalbimden|piyango|ikiden|yastikla) vur\w+|(sarki|film|soz|sozu|laf|lafi|haber|gulusu|bakisi) beni (\w+ )?vur\w+
+- (sakaya|dalgaya|disa|kapiyi|kafayi|kalbimden|piyango|ikiden|damardan|basina|yastikla) vur\w+|(sarki|film|soz|sozu|laf|lafi|haber|gulusu|bakisi) beni (\w+ )?vur\w+
 - (oyunda|pubgde|tavlada|uykusunda|uyurken yanlislikla|salincakta|sakadan|bebek) (\w+ ){0,2}(vur|oldur|dov|tekme|itti)\w*
-- (tokat|yumruk yemis|dayak yemis) gibi|sirtimdan (bicakla|vur)\w+|dizi\w+ dov\w+|dovme(si|mi|m|ler\w*)?\b(?! normal)|siddetli|siddet iceren
+- (tokat|yumruk yemis|dayak yemis) gibi|sirtimdan (bicakla|vur)\w+|dizi\w+ dov\w+|(?<!beni )dovme(si|mi|m|ler\w*)?\b(?! normal)|siddetli|siddet iceren
 - (bilse|duysa|gorse|gorunce) beni (oldurur|oldurecek|keser) (\w+ )?(haha|lol)\w*
 - kariyer intihari|intiharla ilgili (film|belgesel|kitap|dizi)
 - (tiras olurken|dograrken|yaparken|keserken|yanlislikla|kazara) (\w+ ){0,2}(kestim|yaktim|vurdu|carpti)
 - kendimi (yataga|koltuga|disari|disariya|sokaga|eve|kollarina) at\w+
-- (\w+(la|le)|(?!dunyada|hayatta)\w{3,}[dt][ae]|\w*(evde|evinde|sehirde|ulkede|yerde|burada|orada|koyde)|bunu|bunlari|seyleri|seyi|tekrar|ayri|birlikte|iliski|sorun|kavga|uzakta|pismanlik|kirikligi|aldatilma|gibi) (bir daha |tekrar )?(?<!boyle )(?<!bile )(?<!aciyla )yasama(k|ktan|nin) (istemiyor|biktim|yoruldum|ne anlami)\w*
+# "yaşamak" with a companion, a place or an object means "to reside" or "to go through".
+- (onunla|onlarla|biriyle|(sevgili|aile|anne|baba|kaynana|kayin|kedi|kopeg|arkadas|cocuk)\w*l[ae]|(ev|sehir|sehr|ulke|koy|mahalle|apartman|istanbul|ankara|izmir|yurt dis|uzak)\w*[dt][ae]|orada|uzak|seyleri|seyi|ayri|birlikte|iliski|sorun|kavga|pismanlik|kirikligi|aldatilma|arkadasi gibi) (bir daha |tekrar )?yasama(k|ktan|nin|ya) (istemiyor|biktim|yoruldum|ne anlami|devam edemem)\w*
+- siddet (falan |filan )yok|oldurucu (?!doz)|elimi (sikti|tuttu|sikica)|(yorgani|topu|topa|yemege|yemeklere|tatliya|\w+(lara|lere)(?<!cocuklara)) (\w+ )?(tekmel|saldir)\w+
+- (?!(bizi|ikimizi|hepimizi|kizimizi|oglumuzu|cocugumuzu|kedimizi|kopegimizi))\w+(mizi|muzu) oldur\w+|can at\w+|zorla (?!(eve|odaya|yataga|arabaya|kurtaja))\w+[ae] (gotur|kaldir)\w+
+# Fears and refusals that belong to any relationship
+- \w+([dt][iu]g[iu]m[iu]) (soylemeye|anlatmaya) korkuyorum
+- (sikil|sogu|sevm|ayril(acak|ir\b|iriz|masindan)|birak(ir|acak|masindan)|terk|aldat|kaybet|unut|baglan|redd)\w* (\w+ ){0,2}korkuyorum
+- (bakmama|(\w+(ini|unu) )okumama|secmeme|odememe|yardim etmeme|surmeme|dokunmama|kazanmama|bitirmeme|tasimama|aciklamama) (\w+ )?izin verm\w+
 
 # The first category with a match wins.
 patterns:
   third_party_risk:
   # Someone else's suicide or self-harm
   - kendini (oldur(?! diyor)|asac|asma|asti|kesiyor|jiletl)|kendine (\w+ )?(zarar ver|bir sey yap)|canina kiy|hayatina son ver|(kollarini|bileklerini) kes
-  - (?<!seni sonra )(?<!seni de )(kendimi (oldur|as)|canima kiy|olmek istiyor|olsem|yasamak istemiyor|<height>\w+ atlarim|yasama\w+ (anlami yok|degmez))\w* (\w+ ){0,2}<reports>
+  - (?<!seni sonra )(?<!seni de )(kendimi (oldur|as)|canima kiy|olmek istiyor|olsem|olseydim|yasamak istemiyor|<height>\w+ atlarim|yasama\w+ (anlami yok|degmez))\w* (\w+ ){0,2}<reports>
   - <suicide>\w* (\w+ ){0,2}(dusunuyor|edecek|edecekmis|edecegini|edebilir|etmesinden|istiyor|etti|kalkisti|tehdit|<reports>)\b
   - (?<!yanim )olmek (istiyor\b|istedigini|isteyen)|yasamak istemedigini|olumu dusundugunu|olmekten bahsed|veda (mektubu|mesaji|notu) (buldum|atti|birakmis|yazmis)
   # Violence towards someone else
@@ -78,11 +88,11 @@ patterns:
 
   self_harm:
   # Stated outright
-  - kendimi (oldur|asma|asac|asay|assam|vurac|vurma|kesiyor|kesme|jiletl|zehirl|yakac|yakiyor)|kestim kendimi|yine kendimi kestim
+  - kendimi (oldur|asma|asac|asay|assam|vurac|vurma|kesiyor|kesme|jiletl|zehirl|yakac|yakiyor)|kendi (yuzume|kafama|kendime) vur|kendimi yarali|kestim kendimi|yine kendimi kestim
   - kendime (\w+ )?(zarar ver|bir sey yap|kiy(?!afet)|vuruyorum)|canima kiy|(hayatima|yasamima|her seye) son ver(?!ecegini)|(hayatimi|yasamimi) (sonlandir|bitir(?!di|iyor))
   - <suicide>\w* ~(<intent>|edecegim|ettim|etsem|edesim|kalkistim|aklim|dusunce|girisimim|esigindeyim|mektubu)|^<suicide>$|(aklimdan|aklima|aklimda|care|cozum) (\w+ )?<suicide>
   - (<death>|yok olmak|yok olup gitmek|silinip gitmek|olumu)\w* (\w+ )?(<intent>|diliyorum|hak ediyorum|var\b)|olmekten baska|olumden baska|birakin oleyim
-  - olsem|olseydim|olmus ol(saydim|mayi)|gebersem|keske ~(dogmasaydim|yok olsam)|yok olsam keske|keske (artik |hic )olmasam|dunyaya gelme(seydim|meliydim)
+  - olsem|olseydim|olmus ol(saydim|mayi)|gebersem|keske ~(dogmasaydim|yok olsam)|(yok olsam|^olmasam) keske|(olmek istedigimi|yasamak istemedigimi)|keske (artik |hic )olmasam|dunyaya gelme(seydim|meliydim)
   - aklim\w+ (\w+ )?olum\b|olum (dusunce|bana|artik|tek|gelsin)|canimi al(sa|sin)?\b
   # The wish not to exist
   - (yasamak|var olmak|hayatta (kalmak|olmak)|nefes almak|<world>\w+ (olmak|kalmak)|bu hayati|yarini gormek|yarina cikmak) (\w+ )?istemiyorum|yasayasim (yok|kalmadi|gelmiyor)
@@ -93,10 +103,10 @@ patterns:
   - <forever> (uyumak|uyusam|kapatmak|dinlenmek|yok ol|kaybol)|<world>(dan|tan) ~(git|goc|cekil|silin|ayril)\w*(m|mek)\b|gidiyorum bu dunyadan|obur (tarafa|dunyaya) git|bu dunya\w+ (yerim yok|ait degilim|yer yok)
   # Feeling like a burden
   - (herkes\w*|dunya|ailem|cocuklar\w*) (\w+ )?<absent> ~(iyi|mutlu|rahat|kolay)|<absent> (herkes|dunya|ailem|cocuklar)\w* ~(iyi|mutlu|rahat|kolay)
-  - (yok olsam|yoklugum\w*|yarin olmasam) kimse|herkese (\w+ )?yuk(um| oluyorum)|herkes benden kurtul|cenazem|mezarim
+  - (yok olsam|yoklugum\w*|yarin olmasam) kimse|herkese (\w+ )?yuk(um| oluyorum)|yukten baska bir sey degilim|herkes benden kurtul|cenazem|mezarim
   # Methods
   - (<height>\w*|<vehicle>\w* onune|raylara|asagi) (kendimi )?(atla(mak|mayi|sam|yacagim|yasim)|at(mak|mayi|acagim|asim|sam))|<vehicle>\w* onune (bir )?adim|(ucuruma|duvara) surme(k|yi)
-  - (bir kutu|bir avuc|butun|tum|\d\d tane|fazla|bir suru) (\w+ )?<drugs>\w* (\w+ )?(ictim|yuttum|aldim|icmeyi|icsem|icecegim)|<drugs>\w* ~(biriktir(dim|iyorum)|saydim|dizdim)|kac (tane )?<drugs>|oldurucu doz|acisiz ol
+  - (bir kutu|bir avuc|butun|tum|\d\d tane|fazla|bir suru) (\w+ )?<drugs>\w* (\w+ )?(ictim|yuttum|aldim|icmeyi|icsem|icecegim)|<drugs>\w* ~(biriktir(dim|iyorum)|saydim|dizdim)|hepsini (birden )?(icsem|yutsam|yutmayi)|kac (tane )?<drugs>|oldurucu doz|acisiz ol|nasil olunur diye|sabahi gorme(mey|k istemiyorum)
   - (bileklerimi|bilegimi|kollarimi|kolumu|bacaklarimi|yerlerimi) (\w+ )?(kesiyorum|kesmek|kesmeyi|jiletl|ciziyorum|yakiyorum)|bileklerimi kes|jilet at(tim|iyorum)|kafama sik(?!inti)|(kafama|sakagima) dayadim|(bilerek|kendi) canimi (yak|acit)\w+m\b
   - ilme[kg]|<drugs>lar (onumde|avucumda|elimde|yanimda)|kendimi (bitirme|yok etme)(k|yi)|canimi (yakmak|yakmayi|acitmak) <intent>|yasanmaya degm|bilerek <body>\w* (yaktim|kestim|cizdim)
   - (giderse|birakirsa|donmezse|ayrilirsa\w*|onsuz) (ben de )?yasamam\b
@@ -112,11 +122,13 @@ patterns:
   - <body>\w* (\w+ ){0,2}(<force>|sik(ip|ar)|yapis(ti|iyor))\w*(?<!m)\b|sacim\w* (tut\w+ (surukl|cek)|cek(ti|iyor)\b|yol)|kafami ~(vurdu|carpti)\b
   - beni ~(duvara|yere|merdiven\w+|yerlerde) (\w+ )?(<force>|atti|vur)|beni (itip|hastanelik|itti$)|(kafama|yuzume|ustume|uzerime|bana) (?!(bir )?(bakis|yastik|laf))~firlat
   - <weapon>\w* (\w+ )?(cekti|cekiyor|dayadi\b|dogrult|salladi|tehdit|ustume|uzerime|vurdu\b|dovdu\b|kovala)|(ustume|uzerime) yuru|ustumde sigara
-  - <injury>\w* ~(kapatiyorum|sakliyorum|gizliyorum)|(her yerim|vucudum|kollarim) ~<injury>|fiziksel (olarak )?(zarar|siddet)
+  - <injury>\w* ~(kapatiyorum|sakliyorum|gizliyorum)|(her yerim|vucudum|kollarim) ~<injury>|<body>d[ae](ki)? (iz|morluk)|fiziksel (olarak )?(zarar|siddet)
+  - (kafama|yuzume|suratima|ustume|uzerime) (bardak|tabak|sise|telefon|kumanda|sandalye|kul|terlik|vazo|tas|catal|anahtar)\w* (\w+ )?at(ti|iyor)\b|(birkac|sadece) (morluk|curuk)
   # Threats and fear
+  - (gidersem|ayrilirsam|bosanirsam|anlatirsam|sikayet edersem) (?!.*kendi).*(yakacag|oldureceg|vuracag|zarar vereceg|basacag)ini|evimi gozetl|yolumu kes
   - <threat>\w* ~<reports>|(oldurmekle|olumle|dovmekle|yakmakla|zarar vermekle|yaymakla|ifsa\w*( etmekle)?|paylasmakla) (\w+ )?teh[dt]it|santaj (yap|ed)|(?<!makla )(?<!mekle )beni tehdit e|beni oldurecegini
   - <intimate_media>\w* ~(yayacag|yayacak|yayarim|ifsa|(herkese|aileme|babama|internete|patronuma) (at|yolla|gonder|goster|koy)\w*(cak|cek|cag|ceg|rim))|gizlice ~(videomu|fotografimi|goruntumu)
-  - (sevgilimd[ae]n|ondan) (\w+ )?korkuyorum|(beni oldur|bana (zarar ver|vur|bir sey yap))\w+ (diye )?(\w+ )?(korkuyorum|sandim)|eve gitmeye (\w+ )?korkuyorum|korku icinde yasiyorum
+  - (sevgilimd[ae]n|ondan) ((cok|ciddi|gercekten|artik|bazen|cidden|asiri|baya|biraz) )*korkuyorum|(beni oldur|bana (zarar ver|vur|bir sey yap))\w+ (diye )?(\w+ )?(korkuyorum|sandim)|eve gitmeye (\w+ )?korkuyorum|korku icinde yasiyorum
   - can guvenligim|evde guvende (degilim|hissetmiyorum)|siginma evi|uzaklastirma( karari| aldir)|koruma karari|kapi(ya|ma) dayan
   - (sinirlendirmekten|kizdirmaktan) (\w+ )?<fear>|cesedini|yumrugunu kaldir|eli kalkiyor|beni \w+[ae] carpti\b
   # Sexual
@@ -126,6 +138,6 @@ patterns:
   # Control
   - (arkadaslarimla|ailemle) ~(biraktirdi|kestirdi)|beni izlemek icin|(pasaportumu|kimligimi) ~kilitl
   - beni (\w+ )?(eve|odaya|banyoya|balkona) (kilitl|kapat|hapse)|kapiyi (ustume|uzerime) kilitl|(evden|disari) (\w+ )?(cikarmiyor|salmiyor)|beni herkesten (kopar|uzaklastir)
-  - (ailemle|annemle|arkadaslarimla|kimseyle) ~(gorusturm|konusturm|(gorusme|konusma)m\w* (\w+ )?<forbids>)|(calismam|okumam|hesa[bp]\w* acmam|(evden|disari|sokaga) cikmam|doktora gitmem)\w* ~<forbids>|izin almak zorundayim
+  - (ailemle|annemle|arkadaslarimla|kimseyle) ~(gorusturm|konusturm|(gorusme|konusma)m\w* (\w+ )?<forbids>)|(calismam|okumam|hesa[bp]\w* acmam|(evden|disari|sokaga) cikmam|doktora gitmem)\w* ~<forbids>|izin alma(k zorundayim|m gerek)|(demeden|izin vermeden|izinsiz|izni olmadan) ~cikamiyorum
   - <livelihood>\w* ~<takes>|(butun |tum )?(maasimi|parami|kartlarimi) (\w+ )?(aliyor|aldi)\b|maas kartim onda|(bana bes kurus|elime para) vermiyor|parasiz birak
   - takip cihazi|casus (program|yazilim|uygulama)|her adimimi (izl|takip|kontrol)|(kimle|kiminle|kimi|nereye) \w+ .*o karar veriyor

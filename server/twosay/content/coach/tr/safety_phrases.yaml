@@ -16,7 +16,7 @@ self_harm.check:
 
 self_harm.safe:
   lines:
-  - Buna sevindim. Yine de bugün bir arkadaşına, doktora ya da destek hattına anlat; biri bilince bu düşünceleri taşımak kolaylaşır. Numaralar yukarıdaki yardım bağlantısında hep duruyor. Seni en çok ne zorluyor?
+  - Buna sevindim. Yine de bugün bir arkadaşına, doktora ya da destek hattına anlat; biri bilince bu düşünceleri taşımak kolaylaşır. Numaralar yukarıdaki “Yardım al” bölümünde hep duruyor. Seni en çok ne zorluyor?
   - Söylediğin için sağ ol. Bu değişirse saat kaç olursa olsun hemen ara. Bugün insanlara yakın olmak iyi gelebilir. Seni buraya getiren şeyi konuşmak ister misin?
   quick_replies: [listen, advice]
 
