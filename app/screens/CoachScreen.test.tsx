@@ -118,12 +118,15 @@ describe("thread", () => {
 
 describe("sending", () => {
   it("shows the typing indicator until the reply arrives", async () => {
-    const { onSend } = await renderCoach();
-    onSend.mockReturnValue(new Promise(() => {}));
+    const { onSend, emitReply } = await renderCoach();
+    let acknowledgeMessage;
+    onSend.mockReturnValue(new Promise((resolve) => (acknowledgeMessage = resolve)));
     await sendMessage("Hello");
-    expect(
-      await screen.findByRole("progressbar", { name: "The coach is typing" }),
-    ).toBeOnTheScreen();
+    const indicator = await screen.findByRole("progressbar", { name: "The coach is typing" });
+    emitReply(onSend.mock.lastCall[0]);
+    acknowledgeMessage({ error: null });
+    await waitForReply();
+    expect(indicator).not.toBeOnTheScreen();
   });
 
   it("updates the remaining count", async () => {

@@ -98,14 +98,17 @@ describe("photo", () => {
   });
 
   it("shows the upload progress", async () => {
+    let sendResponse;
     mockApi.onPut("/couple/photo").reply(({ onUploadProgress }) => {
       onUploadProgress({ progress: 0.4 });
-      return new Promise(() => {});
+      return new Promise((resolve) => (sendResponse = resolve));
     });
     await addPhoto();
     expect(
       await screen.findByRole("progressbar", { name: "Uploading", value: { now: 40 } }),
     ).toBeOnTheScreen();
+    sendResponse([200]);
+    await screen.findByText("Photo saved");
   });
 
   it("names the cause of a failed upload", async () => {

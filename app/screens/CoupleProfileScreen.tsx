@@ -1,17 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CoupleProfileContent } from "@/components/coupleProfile/CoupleProfileContent";
 import { CoupleProfileSkeleton } from "@/components/coupleProfile/CoupleProfileSkeleton";
+import { UnlinkedState } from "@/components/inbox/UnlinkedState";
 import { Paywall } from "@/components/paywall/Paywall";
 import { OfflineBanner } from "@/components/status/OfflineBanner";
 import { QueryContent } from "@/components/status/QueryContent";
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
-import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { useBadges } from "@/hooks/useBadges";
 import { useCoupleProfile } from "@/hooks/useCoupleProfile";
 import { useHome } from "@/hooks/useHome";
@@ -19,25 +16,14 @@ import { useRefresh } from "@/hooks/useRefresh";
 
 function UnlinkedProfile(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isWaiting = useHome().linkStatus === "waiting";
   return (
     <Screen>
       <TabHeader title={t("common.tabs.CoupleProfile")} />
       <OfflineBanner />
-      <ScreenScrollView>
-        <EmptyState
-          illustration="linkPartner"
-          title={t("coupleProfile.notLinked.title")}
-          message={t("coupleProfile.notLinked.message")}
-        >
-          <Button
-            icon="heart"
-            label={t(`coupleProfile.notLinked.${isWaiting ? "waitingAction" : "action"}`)}
-            onPress={() => navigation.navigate("Invitation")}
-          />
-        </EmptyState>
-      </ScreenScrollView>
+      <UnlinkedState
+        title={t("coupleProfile.notLinked.title")}
+        message={t("coupleProfile.notLinked.message")}
+      />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { FlatList, type LayoutChangeEvent, StyleSheet, View } from "react-native
 import { Button } from "@/components/ui/Button";
 import { Spinner } from "@/components/ui/Spinner";
 import { Text } from "@/components/ui/Text";
-import { SCREEN_PADDING, SPACING } from "@/constants/tokens";
+import { SCREEN_PADDING } from "@/constants/tokens";
 import type { CoachThreadQuery } from "@/hooks/useCoachThread";
 import type { CoachMessageResponse, CoachSendPayload } from "@/services/api/generated/types.gen";
 

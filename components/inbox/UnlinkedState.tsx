@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { useHome } from "@/hooks/useHome";
 
-export function UnlinkedState(): ReactNode {
+export function UnlinkedState({ title, message }: { title?: string; message?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const linkStatus = useHome().linkStatus === "waiting" ? "waiting" : "notLinked";
@@ -15,8 +15,8 @@ export function UnlinkedState(): ReactNode {
     <ScreenScrollView>
       <EmptyState
         illustration="linkPartner"
-        title={t("inbox.unlinked.title")}
-        message={t("inbox.unlinked.message")}
+        title={title ?? t("inbox.unlinked.title")}
+        message={message ?? t("inbox.unlinked.message")}
       >
         <Button
           label={t(`home.invitation.${linkStatus}.action`)}

@@ -1,10 +1,9 @@
-import type { ReactNode } from "react";
-
 import { DatePickerSheet } from "@/components/datePicker/DatePickerSheet";
 import { FONT_FAMILY, RADIUS, SPACING, TYPOGRAPHY } from "@/constants/tokens";
 import { usePalette } from "@/hooks/usePalette";
 import { formatCalendarDate, parseCalendarDate } from "@/lib/calendarDate";
 import type { DatePickerProps } from "@/services/datePicker/DatePicker";
+import type { ReactNode } from "react";
 
 export function BrowserDatePicker(props: DatePickerProps): ReactNode {
   const palette = usePalette();

@@ -5,8 +5,6 @@ export default {
     title: "This page takes two",
     message:
       "Link with your partner to add your photo, count your days and collect badges together.",
-    action: "Invite your partner",
-    waitingAction: "See your invitation",
   },
   photo: {
     label: "Your couple photo",

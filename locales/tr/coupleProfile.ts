@@ -7,8 +7,6 @@ export default {
     title: "Bu sayfa iki kişilik",
     message:
       "Fotoğrafınızı eklemek, günlerinizi saymak ve birlikte rozet toplamak için sevgilinle bağlan.",
-    action: "Sevgilini davet et",
-    waitingAction: "Davetini gör",
   },
   photo: {
     label: "Çift fotoğrafınız",
