@@ -56,6 +56,7 @@ async def test_every_event_reaches_a_socket_on_the_other_worker(
     await post_open(deniz, code)
     await post_accept(deniz, code)
     await deniz.patch("/me", json={"displayName": "Deniz"})
+    await start_session(deniz, slug="money")
     await post_note(deniz, await play_shared_session(maya, deniz))
     await wait_until(sending_socket.send_coach_message)
     await deniz.delete("/couple")

@@ -59,6 +59,7 @@ EXPECTED_STATUSES = {
     role: {operation_id: int(statuses[index]) for operation_id, *statuses in ROWS}
     for index, role in enumerate(ROLES)
 }
+ROLE_CHANGING_OPERATION_IDS = {"sign_out", "accept_invitation", "create_subscription"}
 
 
 @pytest.fixture
@@ -101,6 +102,8 @@ async def test_each_operation_returns_the_status_of_its_matrix_row(app, create_c
             caller = await create_caller(role, scenario)
         response = await scenario.send_request(caller, operation_id)
         statuses[operation_id] = response.status_code
-        needs_scenario = method != "GET" and response.is_success
+        needs_scenario = response.is_success and (
+            method == "DELETE" or operation_id in ROLE_CHANGING_OPERATION_IDS
+        )
 
     assert statuses == EXPECTED_STATUSES[role]
