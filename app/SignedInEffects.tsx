@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { BadgeUnlockPresenter } from "@/components/badges/BadgeUnlockPresenter";
 import { useCoupleChangeReset } from "@/hooks/useCoupleChangeReset";
+import { useDailyReminderSchedule } from "@/hooks/useDailyReminderSchedule";
 import { useEventNotifications } from "@/hooks/useEventNotifications";
 import { useInvitationLinkRouting } from "@/hooks/useInvitationLinkRouting";
 import { useLinkedScreenRedirect } from "@/hooks/useLinkedScreenRedirect";
@@ -25,6 +26,7 @@ export function SignedInEffects(): ReactNode {
   usePushTokenUpload();
   useEventNotifications();
   useNotificationRouting();
+  useDailyReminderSchedule();
   useUnlinkNotice();
   useUnlinkCleanup();
   useCoupleChangeReset();

@@ -1,7 +1,8 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { FREE_THEME_ID, PRESET_PALETTES } from "@/constants/themes";
+import { useServices } from "@/hooks/useServices";
 import { createQueryClient } from "@/services/api/queryClient";
 
 import { NavigationRoot } from "./navigation/NavigationRoot";
@@ -10,6 +11,14 @@ import { ThemeProvider } from "./providers/ThemeProvider";
 
 export function SignedOutApp({ overlay }: { overlay: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  const { push } = useServices();
+
+  // Notifications belong to the previous user, and name their partner.
+  useEffect(() => {
+    void push.cancelDailyReminder();
+    void push.dismissNotifications();
+  }, [push]);
+
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider palette={PRESET_PALETTES[FREE_THEME_ID]}>

@@ -1,3 +1,6 @@
+import { addDays } from "date-fns/addDays";
+
+import { setTimeOfDay } from "@/lib/timeOfDay";
 import type { NotificationHandler, Push, PushNotification } from "@/services/push/Push";
 
 import { createFakeSetting, updateFakeSetting } from "./fakeSetting";
@@ -11,6 +14,7 @@ export const notificationPermissionSetting = createFakeSetting("Notification per
 const receiveHandlers = new Set<NotificationHandler>();
 const tapHandlers = new Set<NotificationHandler>();
 let lastNotification: PushNotification | undefined;
+let reminderTimer: ReturnType<typeof setTimeout> | undefined;
 
 function hasPermission(): boolean {
   return notificationPermissionSetting.value === "granted";
@@ -40,6 +44,17 @@ export const fakePush: Push = {
   async dismissNotifications() {
     lastNotification = undefined;
   },
+  async scheduleDailyReminder(time, body) {
+    const now = new Date();
+    const todayDate = setTimeOfDay(now, time);
+    const nextDate = todayDate > now ? todayDate : addDays(todayDate, 1);
+    clearTimeout(reminderTimer);
+    reminderTimer = setTimeout(
+      () => logNotification({ body, isDailyReminder: true }),
+      nextDate.getTime() - now.getTime(),
+    );
+  },
+  cancelDailyReminder: async () => clearTimeout(reminderTimer),
   onReceive: (handler) => addHandler(receiveHandlers, handler),
   onTap: (handler) => addHandler(tapHandlers, handler),
 };

@@ -50,3 +50,25 @@ test("without permission, a received quiz shows in Inbox alone", async ({ openAp
   await expect(getVisibleText(page, "Trust")).toBeVisible();
   expect(notifications).toEqual([]);
 });
+
+test("the daily reminder fires at the picked time and opens Home", async ({ openApp }) => {
+  const page = await openApp((await createCouple()).maya);
+  const notifications = collectNotifications(page);
+  await page.clock.install({ time: new Date().setUTCHours(7, 0, 0) });
+  await page.reload();
+  await getButton(page, "Settings").click();
+  await getButton(page, "Daily reminder: Off").click();
+  await page.getByRole("switch").click();
+  await getButton(page, "Time: 20:00").click();
+  await page.getByRole("textbox", { name: "Time" }).fill("08:30");
+  await getButton(page, "Save").click();
+  await expect(getButton(page, "Time: 08:30")).toBeVisible();
+
+  await page.clock.fastForward("01:25:00");
+  expect(notifications).toEqual([]);
+  await page.clock.fastForward("05:00");
+  await expect.poll(() => notifications).toEqual(["Today’s three is ready. Got ten seconds?"]);
+  await getButton(page, "Development menu").click();
+  await getButton(page, "Tap last notification").click();
+  await expect(getButton(page, /^Today’s three/)).toBeVisible();
+});

@@ -21,8 +21,9 @@ export function useNotificationRouting(): void {
   const showErrorToast = useErrorToast();
   const isFirstRunComplete = useFirstRunStep() === "complete";
 
-  const handleTap = useEffectEvent(({ sessionId }: PushNotification) => {
-    // Only the notification that the couple is linked has no session.
+  const handleTap = useEffectEvent(({ sessionId, isDailyReminder }: PushNotification) => {
+    if (isDailyReminder) return navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+    // The only other notification without a session says that the couple is linked.
     if (!sessionId) return navigation.navigate("Invitation");
     // The session may have been finished or cancelled since the notification was shown.
     getSession({ path: { session_id: sessionId } }).then(

@@ -4,6 +4,7 @@ import enCoach from "./en/coach";
 import enCommon from "./en/common";
 import enCoupleProfile from "./en/coupleProfile";
 import enCustomQuiz from "./en/customQuiz";
+import enDailyReminder from "./en/dailyReminder";
 import enErrors from "./en/errors";
 import enFeedback from "./en/feedback";
 import enHistory from "./en/history";
@@ -25,6 +26,7 @@ import trCoach from "./tr/coach";
 import trCommon from "./tr/common";
 import trCoupleProfile from "./tr/coupleProfile";
 import trCustomQuiz from "./tr/customQuiz";
+import trDailyReminder from "./tr/dailyReminder";
 import trErrors from "./tr/errors";
 import trFeedback from "./tr/feedback";
 import trHistory from "./tr/history";
@@ -50,6 +52,7 @@ export const resources = {
       common: enCommon,
       coupleProfile: enCoupleProfile,
       customQuiz: enCustomQuiz,
+      dailyReminder: enDailyReminder,
       errors: enErrors,
       feedback: enFeedback,
       history: enHistory,
@@ -75,6 +78,7 @@ export const resources = {
       common: trCommon,
       coupleProfile: trCoupleProfile,
       customQuiz: trCustomQuiz,
+      dailyReminder: trDailyReminder,
       errors: trErrors,
       feedback: trFeedback,
       history: trHistory,

@@ -3,6 +3,7 @@ import { getLocales } from "expo-localization";
 
 import type { Language } from "@/constants/languages";
 import type { ThemeChoice } from "@/lib/palette";
+import type { TimeOfDay } from "@/lib/timeOfDay";
 
 import { accessRevoked, signedOut } from "./authSlice";
 
@@ -10,10 +11,15 @@ export interface PreferencesState {
   language: Language;
   /** `null` until a theme is chosen on this device; the account's theme applies until then. */
   theme: ThemeChoice | null;
+  dailyReminderTime: TimeOfDay | null;
 }
 
 export function getDefaultPreferences(): PreferencesState {
-  return { language: getLocales()[0].languageCode === "tr" ? "tr" : "en", theme: null };
+  return {
+    language: getLocales()[0].languageCode === "tr" ? "tr" : "en",
+    theme: null,
+    dailyReminderTime: null,
+  };
 }
 
 export const preferencesSlice = createSlice({
@@ -23,6 +29,9 @@ export const preferencesSlice = createSlice({
     languageSelected(state, action: PayloadAction<Language>) {
       state.language = action.payload;
     },
+    dailyReminderTimeSelected(state, action: PayloadAction<TimeOfDay | null>) {
+      state.dailyReminderTime = action.payload;
+    },
     themeSelected(state, action: PayloadAction<ThemeChoice>) {
       state.theme = action.payload;
     },
@@ -30,8 +39,10 @@ export const preferencesSlice = createSlice({
   extraReducers(builder) {
     builder.addMatcher(isAnyOf(signedOut, accessRevoked), (state) => {
       state.theme = null;
+      state.dailyReminderTime = null;
     });
   },
 });
 
-export const { languageSelected, themeSelected } = preferencesSlice.actions;
+export const { dailyReminderTimeSelected, languageSelected, themeSelected } =
+  preferencesSlice.actions;

@@ -32,6 +32,8 @@ export function createTestServices(): AppServices {
       openSystemSettings: jest.fn(async () => {}),
       register: jest.fn(async () => null),
       showNotification: jest.fn(async () => {}),
+      scheduleDailyReminder: jest.fn(async () => {}),
+      cancelDailyReminder: jest.fn(async () => {}),
       dismissNotifications: jest.fn(async () => {}),
       onReceive: jest.fn(() => jest.fn()),
       onTap: jest.fn(() => jest.fn()),

@@ -62,7 +62,7 @@ export function flushUpdates() {
 export async function renderScreen(Screen: ComponentType<never>, options: RenderOptions = {}) {
   const { params, home = buildHome(), language = "en" } = options;
   const services = { ...createTestServices(), ...options.services };
-  const store = createAppStore({ preferences: { language, theme: null } });
+  const store = createAppStore({ preferences: { language, theme: null, dailyReminderTime: null } });
   const navigationRef = createNavigationContainerRef();
   const onNavigate = jest.fn();
 

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { CustomColorScreen } from "@/app/screens/CustomColorScreen";
 import { CustomQuizEditorScreen } from "@/app/screens/CustomQuizEditorScreen";
+import { DailyReminderScreen } from "@/app/screens/DailyReminderScreen";
 import { DisclaimerScreen } from "@/app/screens/DisclaimerScreen";
 import { DisplayNameScreen } from "@/app/screens/DisplayNameScreen";
 import { EditDisplayNameScreen } from "@/app/screens/EditDisplayNameScreen";
@@ -55,6 +56,7 @@ export function SignedInNavigator(): ReactNode {
             // A full-screen back swipe would take the sliders' drags.
             options={{ fullScreenGestureEnabled: false }}
           />
+          <Stack.Screen name="DailyReminder" component={DailyReminderScreen} />
           <Stack.Screen name="Subscription" component={SubscriptionScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>

@@ -23,7 +23,8 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   QuizIntro: { quizId: string };
   Swipe: { sessionId: string };
-  Result: { sessionId: string };
+  /** `questionId` names a mismatch to scroll to. */
+  Result: { sessionId: string; questionId?: string };
   SharedDevice: { quizId: string; questions: BankQuestion[] };
   Invitation: undefined;
   /** `code` comes from an invitation link. */
@@ -34,6 +35,7 @@ export type StackParamList = {
   Settings: undefined;
   EditDisplayName: undefined;
   CustomColor: undefined;
+  DailyReminder: undefined;
   Subscription: undefined;
   SupportResources: undefined;
   /** `themeId` is the locked theme to apply after a purchase. */

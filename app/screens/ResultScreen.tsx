@@ -27,7 +27,7 @@ const SKELETON = (
 );
 
 export function ResultScreen({ navigation, route }: StackScreenProps<"Result">): ReactNode {
-  const { sessionId } = route.params;
+  const { sessionId, questionId } = route.params;
   const language = useLanguage();
   const sessionQuery = useQuizSession(sessionId);
   const session = sessionQuery.data;
@@ -60,7 +60,11 @@ export function ResultScreen({ navigation, route }: StackScreenProps<"Result">):
       <SessionContent query={sessionQuery} skeleton={SKELETON}>
         {(loadedSession) =>
           loadedSession.hasFinished ? (
-            <SessionResultView key={sessionId} session={loadedSession} />
+            <SessionResultView
+              key={sessionId}
+              session={loadedSession}
+              initialQuestionId={questionId}
+            />
           ) : (
             <YourTurnState session={loadedSession} />
           )

@@ -19,6 +19,7 @@ export function StartDatePicker({ startDate, onSelect, onClose }: StartDatePicke
   const [now] = useState(() => new Date());
   return (
     <DatePicker
+      mode="date"
       title={t("coupleProfile.startDate.title")}
       initialDate={startDate === null ? now : parseCalendarDate(startDate)}
       minimumDate={parseCalendarDate(EARLIEST_START_DATE)}

@@ -29,7 +29,7 @@ const pickerDriver = Platform.select({
 async function renderPicker() {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
   await renderScreen(() => (
-    <DeviceDatePicker title="Date" initialDate={new Date()} {...callbacks} />
+    <DeviceDatePicker mode="date" title="Date" initialDate={new Date()} {...callbacks} />
   ));
   return callbacks;
 }

@@ -18,7 +18,8 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
   // The library's component would reset the selection whenever a callback's identity changed.
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
-      mode: "date",
+      mode: props.mode,
+      is24Hour: true,
       value: props.initialDate,
       minimumDate: props.minimumDate,
       maximumDate: props.maximumDate,
@@ -31,8 +32,8 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
   );
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss("date");
-  }, []);
+    return () => void DateTimePickerAndroid.dismiss(props.mode);
+  }, [props.mode]);
   return null;
 }
 
@@ -43,7 +44,7 @@ function IosDatePicker(props: DatePickerProps): ReactNode {
     <DatePickerSheet {...props}>
       {(date, setDate) => (
         <DateTimePicker
-          mode="date"
+          mode={props.mode}
           display="spinner"
           value={date}
           minimumDate={props.minimumDate}

@@ -21,7 +21,12 @@ export function UndiscussedMismatchCard({
       icon="chatbubbles"
       title={mismatch.questionText[language]}
       detail={`${mismatch.quizTitle[language]} · ${day}`}
-      onPress={() => navigation.navigate("Result", { sessionId: mismatch.sessionId })}
+      onPress={() =>
+        navigation.navigate("Result", {
+          sessionId: mismatch.sessionId,
+          questionId: mismatch.questionId,
+        })
+      }
     />
   );
 }

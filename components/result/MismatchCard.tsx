@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -23,7 +23,7 @@ import type { AnsweredQuestion } from "@/services/quizSessions/quizSession";
 
 const STAGGER_MS = 120;
 
-interface MismatchCardProps {
+interface MismatchCardProps extends Pick<ViewProps, "onLayout"> {
   /** The card's position in its list, which delays its entrance. */
   index: number;
   quiz: QuizSummary;
@@ -40,6 +40,7 @@ export function MismatchCard({
   ownAnswer,
   ownName,
   partnerName,
+  onLayout,
   children,
 }: MismatchCardProps): ReactNode {
   const { t } = useTranslation();
@@ -62,7 +63,7 @@ export function MismatchCard({
   }));
 
   return (
-    <Animated.View testID="mismatch" style={entranceStyle}>
+    <Animated.View testID="mismatch" onLayout={onLayout} style={entranceStyle}>
       <Card style={styles.card}>
         <Text variant="bodyStrong">{question.text[language]}</Text>
         <View style={styles.choices}>

@@ -1,8 +1,6 @@
-import { type ReactNode, useRef } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { useReducedMotion } from "react-native-reanimated";
+import { StyleSheet, View } from "react-native";
 
 import { FeedbackView } from "@/components/feedback/FeedbackView";
 import { Button } from "@/components/ui/Button";
@@ -10,6 +8,7 @@ import { FormScrollView } from "@/components/ui/FormScrollView";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useReportContent } from "@/hooks/useReportContent";
+import { useScrollTarget } from "@/hooks/useScrollTarget";
 import { listAnsweredQuestions, type QuizSession } from "@/services/quizSessions/quizSession";
 
 import { AnswerList } from "./AnswerList";
@@ -19,31 +18,38 @@ import { SoloSummary } from "./SoloSummary";
 import { TallyBar } from "./TallyBar";
 import { WaitingSummary } from "./WaitingSummary";
 
+const FEEDBACK_TARGET_ID = "feedback";
+
+interface SessionResultViewProps {
+  session: QuizSession;
+  /** The mismatch to scroll to. */
+  initialQuestionId: string | undefined;
+}
+
 /** A session that the user has finished: its result or waiting state, and its feedback. */
-export function SessionResultView({ session }: { session: QuizSession }): ReactNode {
+export function SessionResultView({
+  session,
+  initialQuestionId,
+}: SessionResultViewProps): ReactNode {
   const { t } = useTranslation();
   const feedback = useFeedback(session);
   const reportContent = useReportContent();
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const shouldScrollToFeedback = useRef(false);
+  const { scrollViewRef, setScrollTarget, handleTargetLayout } = useScrollTarget(initialQuestionId);
 
   function handleFeedbackPress(): void {
-    shouldScrollToFeedback.current = true;
+    setScrollTarget(FEEDBACK_TARGET_ID);
     feedback.loadFeedback();
-  }
-
-  function handleFeedbackLayout(event: LayoutChangeEvent): void {
-    if (!shouldScrollToFeedback.current) return;
-    shouldScrollToFeedback.current = false;
-    scrollViewRef.current?.scrollTo({ y: event.nativeEvent.layout.y, animated: !isMotionReduced });
   }
 
   return (
     <>
       <FormScrollView ref={scrollViewRef}>
         {session.result ? (
-          <SharedResult session={session} result={session.result} />
+          <SharedResult
+            session={session}
+            result={session.result}
+            onMismatchLayout={handleTargetLayout}
+          />
         ) : (
           <>
             {session.mode === "solo" ? (
@@ -62,7 +68,7 @@ export function SessionResultView({ session }: { session: QuizSession }): ReactN
           </>
         )}
         {feedback.body && (
-          <View onLayout={handleFeedbackLayout}>
+          <View onLayout={(event) => handleTargetLayout(FEEDBACK_TARGET_ID, event)}>
             <FeedbackView
               quiz={session.quiz}
               body={feedback.body}

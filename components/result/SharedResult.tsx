@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { LayoutChangeEvent } from "react-native";
 
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { usePartnerName } from "@/hooks/useHome";
@@ -12,13 +13,13 @@ import { MismatchDiscussion } from "./MismatchDiscussion";
 import { ScoreSummary } from "./ScoreSummary";
 import { TallyBar } from "./TallyBar";
 
-export function SharedResult({
-  session,
-  result,
-}: {
+interface SharedResultProps {
   session: QuizSession;
   result: SessionResult;
-}): ReactNode {
+  onMismatchLayout: (questionId: string, event: LayoutChangeEvent) => void;
+}
+
+export function SharedResult({ session, result, onMismatchLayout }: SharedResultProps): ReactNode {
   const { t } = useTranslation();
   const partnerName = usePartnerName();
   const { quiz, isGuesser } = session;
@@ -55,6 +56,7 @@ export function SharedResult({
         <MismatchCard
           key={answer.question.id}
           index={index}
+          onLayout={(event) => onMismatchLayout(answer.question.id, event)}
           quiz={quiz}
           ownAnswer={answer}
           ownName={t(isGuesser ? "result.yourGuess" : "common.you")}

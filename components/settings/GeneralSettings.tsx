@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAppSelector } from "@/hooks/useAppSelector";
 import { useHome } from "@/hooks/useHome";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
+import { formatTimeOfDay } from "@/lib/timeOfDay";
 
 import { SettingsGroup } from "./SettingsGroup";
 import { SettingsRow } from "./SettingsRow";
@@ -11,8 +13,9 @@ import { SettingsRow } from "./SettingsRow";
 export function GeneralSettings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { me } = useHome();
+  const { me, couple } = useHome();
   const { status, requestPermission } = useNotificationPermission();
+  const reminderTime = useAppSelector((state) => state.preferences.dailyReminderTime);
   return (
     <SettingsGroup>
       <SettingsRow
@@ -27,6 +30,14 @@ export function GeneralSettings(): ReactNode {
         value={status && t(`settings.notifications.${status === "granted" ? "on" : "off"}`)}
         onPress={requestPermission}
       />
+      {couple && (
+        <SettingsRow
+          icon="alarm-outline"
+          label={t("dailyReminder.title")}
+          value={reminderTime ? formatTimeOfDay(reminderTime) : t("dailyReminder.off")}
+          onPress={() => navigation.navigate("DailyReminder")}
+        />
+      )}
       <SettingsRow
         icon="help-buoy-outline"
         label={t("settings.help")}

@@ -1,3 +1,5 @@
+import type { TimeOfDay } from "@/lib/timeOfDay";
+
 /** `undetermined`: the system can show its prompt. `denied`: only the system settings can grant it. */
 export type NotificationPermissionStatus = "granted" | "denied" | "undetermined";
 
@@ -5,6 +7,7 @@ export interface PushNotification {
   body: string;
   /** The quiz session that the notification is about. */
   sessionId?: string;
+  isDailyReminder?: true;
 }
 
 export type NotificationHandler = (notification: PushNotification) => void;
@@ -19,6 +22,9 @@ export interface Push {
   register(): Promise<string | null>;
   /** Shows a local notification. Without permission it does nothing. */
   showNotification(notification: PushNotification): Promise<void>;
+  /** Repeats a local notification every day at `time`, replacing any earlier schedule. */
+  scheduleDailyReminder(time: TimeOfDay, body: string): Promise<void>;
+  cancelDailyReminder(): Promise<void>;
   /** Removes the app's notifications from the system's notification list. */
   dismissNotifications(): Promise<void>;
   /** Reports each remote notification that arrives while the app is in the foreground. */

@@ -4,6 +4,8 @@ import { createDevicePush } from "./devicePush";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: {},
+  SchedulableTriggerInputTypes: { DAILY: "daily" },
+  cancelScheduledNotificationAsync: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: "device-token" })),
@@ -56,6 +58,23 @@ it("shows a notification on the channel that it created", async () => {
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject(
     buildSystemNotification({ channelId }).request,
   );
+});
+
+it("schedules the reminder with a daily trigger", async () => {
+  await createDevicePush().scheduleDailyReminder({ hour: 8, minute: 5 }, "Text");
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].trigger).toMatchObject({
+    type: "daily",
+    hour: 8,
+    minute: 5,
+  });
+});
+
+it("cancels the reminder that it scheduled", async () => {
+  const push = createDevicePush();
+  await push.scheduleDailyReminder({ hour: 8, minute: 5 }, "Text");
+  await push.cancelDailyReminder();
+  const [{ identifier }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(identifier);
 });
 
 it("shows nothing without permission", async () => {

@@ -7,6 +7,8 @@ import type { NotificationPermissionStatus, Push, PushNotification } from "./Pus
 
 // app.config.ts names this channel as the default for remote notifications.
 const CHANNEL_ID = "partner";
+// Identifies both the scheduled notification and its Android channel.
+const DAILY_REMINDER_ID = "daily-reminder";
 
 /** Creates the Android channel, or renames it in the current language. iOS has no channels. */
 async function updateChannel(): Promise<void> {
@@ -28,11 +30,10 @@ function isRemoteNotification({ request: { trigger } }: Notifications.Notificati
 }
 
 function convertNotification({ request }: Notifications.Notification): PushNotification {
+  const body = request.content.body ?? "";
+  if (request.identifier === DAILY_REMINDER_ID) return { body, isDailyReminder: true };
   const sessionId = request.content.data?.sessionId;
-  return {
-    body: request.content.body ?? "",
-    sessionId: typeof sessionId === "string" ? sessionId : undefined,
-  };
+  return { body, sessionId: typeof sessionId === "string" ? sessionId : undefined };
 }
 
 /** Also sets how the system presents notifications while the app is in the foreground. */
@@ -77,6 +78,24 @@ export function createDevicePush(): Push {
         trigger: { channelId: CHANNEL_ID },
       });
     },
+
+    async scheduleDailyReminder(time, body) {
+      await Notifications.setNotificationChannelAsync(DAILY_REMINDER_ID, {
+        name: i18n.t("dailyReminder.title"),
+        importance: Notifications.AndroidImportance.DEFAULT,
+      });
+      await Notifications.scheduleNotificationAsync({
+        identifier: DAILY_REMINDER_ID,
+        content: { body, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DAILY,
+          channelId: DAILY_REMINDER_ID,
+          ...time,
+        },
+      });
+    },
+
+    cancelDailyReminder: () => Notifications.cancelScheduledNotificationAsync(DAILY_REMINDER_ID),
 
     onReceive(handler) {
       const subscription = Notifications.addNotificationReceivedListener((notification) => {
