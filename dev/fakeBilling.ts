@@ -22,6 +22,7 @@ export const billingSetting = createFakeSetting("Billing", [
   "cancellation",
   "expired",
   "unavailable",
+  "unresponsive",
 ]);
 
 function throwForcedError(): void {
@@ -45,6 +46,7 @@ async function createPurchase(plan: Plan): Promise<StorePurchase | null> {
 export const fakeBilling: Billing = {
   async getPlans() {
     if (billingSetting.value === "unavailable") throwForcedError();
+    if (billingSetting.value === "unresponsive") return new Promise<never>(() => undefined);
     return OFFERS;
   },
   purchase: createPurchase,

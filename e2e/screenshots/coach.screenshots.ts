@@ -6,7 +6,11 @@ import { io } from "socket.io-client";
 import type { Language } from "@/constants/languages";
 import { API_URL } from "@/playwright.config";
 
-import { defineMainScreenshots, defineStateScreenshots } from "./defineScreenshots";
+import {
+  defineFreeUserScreenshots,
+  defineMainScreenshots,
+  defineStateScreenshots,
+} from "./defineScreenshots";
 import { getButton, openTab } from "../support/actions";
 import { dropFirstCoachMessage } from "../support/coachSocket";
 import { createCouple, TestUser } from "../support/TestUser";
@@ -91,7 +95,7 @@ defineStateScreenshots("coach sending", async ({ t, language, openApp, captureSc
   await captureScreen(page, "coach-offline");
 });
 
-defineStateScreenshots("coach states", async ({ t, openApp, captureScreen }) => {
+defineFreeUserScreenshots("coach states", async ({ t, openApp, captureScreen }) => {
   const freePage = await openApp(await TestUser.create());
   await openTab(freePage, t("common.tabs.Coach"));
   await captureScreen(freePage, "coach-locked");

@@ -1,6 +1,10 @@
 import { expect } from "@playwright/test";
 
-import { defineMainScreenshots, defineStateScreenshots } from "./defineScreenshots";
+import {
+  defineFreeUserScreenshots,
+  defineMainScreenshots,
+  defineStateScreenshots,
+} from "./defineScreenshots";
 import { getButton, openTab, setFakeSetting } from "../support/actions";
 import { choosePhoto } from "../support/couplePhoto";
 import { getPastDate } from "../support/dates";
@@ -67,9 +71,15 @@ defineStateScreenshots("couple profile editing", async ({ t, openApp, captureScr
   await getButton(page, t("common.cancel")).click();
   await page.context().setOffline(true);
   await captureScreen(page, "us-offline");
+
+  await page.context().setOffline(false);
+  await openTab(page, t("common.tabs.Home"));
+  await getButton(page, t("home.settings")).click();
+  await getButton(page, t("settings.photo.action")).click();
+  await captureScreen(page, "settings-photo-remove");
 });
 
-defineStateScreenshots("couple profile states", async ({ t, openApp, captureScreen }) => {
+defineFreeUserScreenshots("couple profile states", async ({ t, openApp, captureScreen }) => {
   const unlinkedPage = await openApp(await TestUser.create({ isPremium: true }));
   await openTab(unlinkedPage, t("common.tabs.CoupleProfile"));
   await captureScreen(unlinkedPage, "us-not-linked");

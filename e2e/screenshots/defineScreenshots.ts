@@ -5,16 +5,16 @@ import type { Language } from "@/constants/languages";
 import type { PresetThemeId } from "@/constants/themes";
 import { resources } from "@/locales/resources";
 
+import { emulatePhone, type Phone } from "./phoneEmulation";
 import { test } from "../support/fixtures";
 import type { TestUser } from "../support/TestUser";
 
 const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 30 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
-const INSET_UPDATE_MS = 300;
 const ANIMATION_DURATION_MS = 1300;
 
 interface Variant {
-  phone: typeof REGULAR_PHONE;
+  phone: Phone;
   language: Language;
   themeId?: PresetThemeId;
 }
@@ -23,11 +23,14 @@ const VARIANTS: Record<string, Variant> = {
   default: { phone: REGULAR_PHONE, language: "en" },
   turkish: { phone: REGULAR_PHONE, language: "tr" },
   small: { phone: SMALL_PHONE, language: "tr" },
+  "large-text": { phone: { ...REGULAR_PHONE, fontScale: 2 }, language: "tr" },
   midnight: { phone: REGULAR_PHONE, language: "tr", themeId: "midnight" },
   ocean: { phone: REGULAR_PHONE, language: "en", themeId: "ocean" },
   sunset: { phone: REGULAR_PHONE, language: "en", themeId: "sunset" },
   forest: { phone: REGULAR_PHONE, language: "en", themeId: "forest" },
 };
+
+const LAYOUT_VARIANT_NAMES = ["default", "small", "large-text"];
 
 interface ScenarioContext {
   language: Language;
@@ -42,6 +45,7 @@ type Scenario = (context: ScenarioContext) => Promise<void>;
 function defineVariant(title: string, variantName: string, runScenario: Scenario) {
   const { phone, language, themeId } = VARIANTS[variantName];
   test(`${title} @${variantName}`, async ({ openApp }) => {
+    test.slow();
     await runScenario({
       language,
       t: await createInstance().init({
@@ -54,17 +58,11 @@ function defineVariant(title: string, variantName: string, runScenario: Scenario
           await user.sendRequest("POST", "/dev/login", { email: user.email, isPremium: true });
           await user.sendRequest("PATCH", "/me", { themeId });
         }
-        const page = await openApp(user, {
+        return openApp(user, {
           viewport: phone.viewport,
           locale: language === "tr" ? "tr-TR" : "en-GB",
+          preparePage: (page) => emulatePhone(page, phone),
         });
-        const devTools = await page.context().newCDPSession(page);
-        await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: phone.insets });
-        // The browser reports no layout event for a change of padding, but does for one of width.
-        await page.setViewportSize({ ...phone.viewport, width: phone.viewport.width + 1 });
-        await page.waitForTimeout(INSET_UPDATE_MS);
-        await page.setViewportSize(phone.viewport);
-        return page;
       },
       async captureScreen(page, name) {
         await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -77,12 +75,35 @@ function defineVariant(title: string, variantName: string, runScenario: Scenario
   });
 }
 
-/** Captures main screens in both languages, on both phone sizes and in every theme. */
-export function defineMainScreenshots(title: string, runScenario: Scenario) {
-  for (const variantName of Object.keys(VARIANTS)) defineVariant(title, variantName, runScenario);
+export function defineScreenshots(title: string, variantNames: string[], runScenario: Scenario) {
+  for (const variantName of variantNames) defineVariant(title, variantName, runScenario);
 }
 
-/** Captures states (loading, empty, error, dialogs) in English, and in Turkish on the small phone. */
+/** Captures main screens in every variant. */
+export function defineMainScreenshots(title: string, runScenario: Scenario) {
+  defineScreenshots(title, Object.keys(VARIANTS), runScenario);
+}
+
+/** Captures states (loading, empty, error, dialogs) in each layout and in the dark theme. */
 export function defineStateScreenshots(title: string, runScenario: Scenario) {
-  for (const variantName of ["default", "small"]) defineVariant(title, variantName, runScenario);
+  defineScreenshots(title, [...LAYOUT_VARIANT_NAMES, "midnight"], runScenario);
+}
+
+/** Captures states of a signed-out or free user, who only has the default theme. */
+export function defineFreeUserScreenshots(title: string, runScenario: Scenario) {
+  defineScreenshots(title, LAYOUT_VARIANT_NAMES, runScenario);
+}
+
+let sampleAddressCount = 0;
+
+/** A readable address for screens that show one, unique across the workers of a run. */
+export function createSampleEmailAddress() {
+  sampleAddressCount += 1;
+  return `maya${test.info().workerIndex * 100 + sampleAddressCount}@example.com`;
+}
+
+/** Scrolls by three quarters of the screen. */
+export async function scrollDown(page: Page) {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, page.viewportSize().height * 0.75);
 }

@@ -1,11 +1,10 @@
 import { expect } from "@playwright/test";
 
-import { defineStateScreenshots } from "./defineScreenshots";
+import { createSampleEmailAddress, defineFreeUserScreenshots } from "./defineScreenshots";
 import { getButton, readEmailedCode } from "../support/actions";
-import { createEmailAddress } from "../support/TestUser";
 
-defineStateScreenshots("first run", async ({ t, openApp, captureScreen }) => {
-  const email = createEmailAddress();
+defineFreeUserScreenshots("first run", async ({ t, openApp, captureScreen }) => {
+  const email = createSampleEmailAddress();
   const page = await openApp();
   await expect(getButton(page, t("auth.welcome.continueWithEmail"))).toBeVisible();
   await captureScreen(page, "welcome");

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 
-import { defineMainScreenshots, defineStateScreenshots } from "./defineScreenshots";
+import { defineMainScreenshots, defineStateScreenshots, scrollDown } from "./defineScreenshots";
 import { getButton, getVisibleText, openTab } from "../support/actions";
 import { ageSession, completeSession, playSession } from "../support/sessions";
 import { createCouple, TestUser } from "../support/TestUser";
@@ -42,11 +42,6 @@ async function createActiveCouple() {
     questions: ["Camping", "Sailing", "Hiking"].map((text) => ({ text, choice: "B" })),
   });
   return maya;
-}
-
-async function scrollDown(page: Page) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 640);
 }
 
 defineMainScreenshots("lists", async ({ t, openApp, captureScreen }) => {

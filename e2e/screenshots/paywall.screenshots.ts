@@ -1,8 +1,10 @@
-import { defineStateScreenshots } from "./defineScreenshots";
+import { expect } from "@playwright/test";
+
+import { defineFreeUserScreenshots, scrollDown } from "./defineScreenshots";
 import { getButton, openTab, setFakeSetting } from "../support/actions";
 import { TestUser } from "../support/TestUser";
 
-defineStateScreenshots("paywall purchase", async ({ t, openApp, captureScreen }) => {
+defineFreeUserScreenshots("paywall purchase", async ({ t, openApp, captureScreen }) => {
   const page = await openApp(await TestUser.create());
   const price = t("premium.plans.yearly.price", { price: "$39.99" });
   const subscribeButton = getButton(page, t("premium.subscribe", { price }));
@@ -33,7 +35,7 @@ defineStateScreenshots("paywall purchase", async ({ t, openApp, captureScreen })
   await captureScreen(page, "subscription-active");
 });
 
-defineStateScreenshots("paywall in a tab", async ({ t, openApp, captureScreen }) => {
+defineFreeUserScreenshots("paywall in a tab", async ({ t, openApp, captureScreen }) => {
   const page = await openApp(await TestUser.create());
   await openTab(page, t("common.tabs.Coach"));
   await captureScreen(page, "paywall-tab");
@@ -42,4 +44,19 @@ defineStateScreenshots("paywall in a tab", async ({ t, openApp, captureScreen })
   await captureScreen(page, "paywall-offline");
   await page.context().setOffline(false);
   await captureScreen(page, "paywall-unavailable");
+});
+
+defineFreeUserScreenshots("paywall without data", async ({ t, openApp, captureScreen }) => {
+  const page = await openApp(await TestUser.create());
+  await setFakeSetting(page, "Billing", "unresponsive");
+  await openTab(page, t("common.tabs.Coach"));
+  await scrollDown(page);
+  await captureScreen(page, "paywall-loading");
+
+  await page.route("**/subscriptions/current", (route) => route.abort());
+  await openTab(page, t("common.tabs.Home"));
+  await getButton(page, t("home.settings")).click();
+  await page.getByRole("button", { name: t("premium.subscription.title") }).click();
+  await expect(getButton(page, t("common.retry"))).toBeVisible();
+  await captureScreen(page, "subscription-error");
 });

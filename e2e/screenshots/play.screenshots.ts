@@ -2,7 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { expect } from "@playwright/test";
 
-import { defineMainScreenshots, defineStateScreenshots } from "./defineScreenshots";
+import {
+  defineFreeUserScreenshots,
+  defineMainScreenshots,
+  defineStateScreenshots,
+} from "./defineScreenshots";
 import { getButton, setFakeSetting, tapChoices } from "../support/actions";
 import { createCouple, TestUser } from "../support/TestUser";
 
@@ -55,7 +59,7 @@ defineMainScreenshots("play as a couple", async ({ t, openApp, captureScreen }) 
   await captureScreen(page, "result-share");
 });
 
-defineStateScreenshots("play solo", async ({ t, openApp, captureScreen }) => {
+defineFreeUserScreenshots("play solo", async ({ t, openApp, captureScreen }) => {
   const page = await openApp(await TestUser.create());
   await getButton(page, TRUST_TITLE).click();
   await captureScreen(page, "quiz-intro-not-linked");
@@ -111,15 +115,18 @@ defineStateScreenshots("play on one phone", async ({ t, openApp, captureScreen }
   await captureScreen(page, "shared-device-result");
 });
 
-defineStateScreenshots("play before the bank has loaded", async ({ t, openApp, captureScreen }) => {
-  const page = await openApp();
-  const bankRoute = new Promise((resolve) => page.route("**/quizzes", resolve, { times: 1 }));
-  await getButton(page, "Development menu").click();
-  await getButton(page, "Sign in as a new user").click();
-  await captureScreen(page, "home-loading");
+defineFreeUserScreenshots(
+  "play before the bank has loaded",
+  async ({ t, openApp, captureScreen }) => {
+    const page = await openApp();
+    const bankRoute = new Promise((resolve) => page.route("**/quizzes", resolve, { times: 1 }));
+    await getButton(page, "Development menu").click();
+    await getButton(page, "Sign in as a new user").click();
+    await captureScreen(page, "home-loading");
 
-  await page.route("**/quizzes", (route) => route.abort());
-  await (await bankRoute).abort();
-  await expect(getButton(page, t("common.retry"))).toBeVisible();
-  await captureScreen(page, "home-error");
-});
+    await page.route("**/quizzes", (route) => route.abort());
+    await (await bankRoute).abort();
+    await expect(getButton(page, t("common.retry"))).toBeVisible();
+    await captureScreen(page, "home-error");
+  },
+);

@@ -1,9 +1,14 @@
-import { defineMainScreenshots, defineStateScreenshots } from "./defineScreenshots";
+import {
+  createSampleEmailAddress,
+  defineMainScreenshots,
+  defineStateScreenshots,
+} from "./defineScreenshots";
 import { getButton } from "../support/actions";
 import { createCouple } from "../support/TestUser";
 
 defineMainScreenshots("settings", async ({ t, openApp, captureScreen }) => {
-  const page = await openApp((await createCouple()).maya);
+  const { maya } = await createCouple({ email: createSampleEmailAddress() });
+  const page = await openApp(maya);
   await getButton(page, t("home.settings")).click();
   await captureScreen(page, "settings");
   await page.getByText(/^Twosay \d/).scrollIntoViewIfNeeded();
@@ -13,7 +18,8 @@ defineMainScreenshots("settings", async ({ t, openApp, captureScreen }) => {
 });
 
 defineStateScreenshots("settings states", async ({ t, openApp, captureScreen }) => {
-  const page = await openApp((await createCouple({ isPremium: true })).maya);
+  const { maya } = await createCouple({ email: createSampleEmailAddress(), isPremium: true });
+  const page = await openApp(maya);
 
   async function captureOpenedView(buttonName: string, name: string, closeButtonName: string) {
     await getButton(page, buttonName).click();

@@ -5,6 +5,7 @@ import type { Choice, SessionDetails } from "@/services/api/generated/types.gen"
 import type { Credentials } from "@/services/auth/credentialStorage";
 
 export interface TestUserOptions {
+  email?: string;
   displayName?: string;
   isPremium?: boolean;
 }
@@ -36,7 +37,7 @@ export class TestUser {
   ) {}
 
   static async create(options: TestUserOptions = {}) {
-    const email = createEmailAddress();
+    const email = options.email ?? createEmailAddress();
     return new TestUser(
       email,
       await sendApiRequest("POST", "/dev/login", { email, displayName: "Maya", ...options }),

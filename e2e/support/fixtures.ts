@@ -14,9 +14,14 @@ import type { TestUser } from "./TestUser";
 // Chromium itself logs these for each refused or failed request, which many tests cause on purpose.
 const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection to/;
 
+interface OpenAppOptions extends BrowserContextOptions {
+  /** Runs before the app loads. */
+  preparePage?: (page: Page) => Promise<void>;
+}
+
 interface Fixtures {
   /** Opens a fresh install on its own phone, signed in as `user` if given. A console error fails the test. */
-  openApp: (user?: TestUser, options?: BrowserContextOptions) => Promise<Page>;
+  openApp: (user?: TestUser, options?: OpenAppOptions) => Promise<Page>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -24,7 +29,7 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const consoleErrors: string[] = [];
 
-    await provideFixture(async (user, options) => {
+    await provideFixture(async (user, { preparePage, ...options } = {}) => {
       // The unlock sheet of a badge earned during set-up would cover the screen under test.
       await user?.markBadgesSeen();
       const localStorage = [{ name: BROWSER_API_URL_KEY, value: API_URL }];
@@ -47,6 +52,7 @@ export const test = baseTest.extend<Fixtures>({
         if (message.type() === "error" && !NETWORK_LOG_PATTERN.test(message.text()))
           consoleErrors.push(message.text());
       });
+      await preparePage?.(page);
       await Promise.all([user && waitForSocketConnection(page), page.goto("/")]);
       return page;
     });
