@@ -44,8 +44,8 @@ export default {
   tooFewQuestions: "Göndermek için en az {{limit}} soru ekle.",
   invalid: "İşaretli alanları düzeltip gönder.",
   offline: "Çevrimdışısın. Yazmaya devam et, sonra gönderirsin.",
-  send: "Sevgiline gönder",
-  sent: "Testin gönderildi.",
+  send: "{{name}} için gönder",
+  sent: "{{name}} için yazdığın test gönderildi.",
   sendFailed: "{{cause}} Taslağın duruyor.",
   outdated: {
     title: "Önceki hâli gönderilmiş",
