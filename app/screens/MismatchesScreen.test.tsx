@@ -16,7 +16,10 @@ function renderMismatches(insights) {
 it("opens the result of a mismatch", async () => {
   const { onNavigate } = await renderMismatches(buildInsights());
   await pressButton("Question 1. Trust · today");
-  expect(onNavigate).toHaveBeenCalledWith("Result", { sessionId: "session" });
+  expect(onNavigate).toHaveBeenCalledWith("Result", {
+    sessionId: "session",
+    questionId: "question-1",
+  });
 });
 
 it("counts the mismatches that the server did not list", async () => {
