@@ -1,8 +1,8 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
 import { buildHome, buildMe, buildSession } from "@/test/factories";
+import { listAnnouncements } from "@/test/listAnnouncements";
 import { buildErrorBody, mockApi } from "@/test/mockApi";
 import { pressButton } from "@/test/pressButton";
 import { renderScreen } from "@/test/renderScreen";
@@ -104,7 +104,7 @@ describe("thread", () => {
     mockApi.onGet(/^\/coach\/messages/).networkError();
     await pressButton("Delete conversation");
     await pressButton("Delete");
-    await screen.findByText("Conversation deleted");
+    await screen.findByText("Conversation deleted.");
     expect(screen.queryByText("Private")).toBeNull();
   });
 
@@ -138,10 +138,9 @@ describe("sending", () => {
 
   it("announces the reply to screen readers", async () => {
     await renderCoach();
-    AccessibilityInfo.announceForAccessibility.mockClear();
     await sendMessage("Hello");
     await waitForReply();
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[REPLY_TEXT]]);
+    expect(listAnnouncements()).toEqual([REPLY_TEXT]);
   });
 
   it.each([

@@ -108,7 +108,7 @@ describe("photo", () => {
       await screen.findByRole("progressbar", { name: "Uploading", value: { now: 40 } }),
     ).toBeOnTheScreen();
     sendResponse([200]);
-    await screen.findByText("Photo saved");
+    await screen.findByText("Photo saved.");
   });
 
   it("names the cause of a failed upload", async () => {

@@ -51,7 +51,7 @@ describe("limits", () => {
     ["only spaces", "Question 1", "   ", /can’t be empty or only spaces/],
     ["a NUL character", "Question 1", "a\0b", /hidden character/],
     ["141 characters", "Question 1", "x".repeat(141), /at most 140 characters/],
-    ["equal labels", "Left answer", " yes", /need to be different/],
+    ["equal labels", "Swipe left", " yes", /need to be different/],
   ])("refuses %s with the cause", async (_, label, text, expectedMessage) => {
     await renderEditor(buildCustomQuizValues());
     await enterText(label, text);

@@ -13,15 +13,19 @@ import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { Text } from "@/components/ui/Text";
 import { useUpdateMe } from "@/hooks/useUpdateMe";
 import { describeError } from "@/services/api/describeError";
+import { FirstRunHeader } from "@/components/auth/FirstRunHeader";
+import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 
 export function DisclaimerScreen({ navigation }: StackScreenProps<"Disclaimer">): ReactNode {
   const { t } = useTranslation();
   const updateMe = useUpdateMe();
+  const isCompact = useIsCompactWindow();
   const [isAdult, setIsAdult] = useState(false);
   return (
     <Screen>
+      <FirstRunHeader />
       <ScreenScrollView>
-        <Illustration name="support" />
+        {!isCompact && <Illustration name="support" />}
         <Text role="heading" variant="title" align="center">
           {t("auth.disclaimer.title")}
         </Text>

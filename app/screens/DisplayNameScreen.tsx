@@ -5,11 +5,13 @@ import { DisplayNameForm } from "@/components/auth/DisplayNameForm";
 import { FormIntroduction } from "@/components/auth/FormIntroduction";
 import { FormScrollView } from "@/components/ui/FormScrollView";
 import { Screen } from "@/components/ui/Screen";
+import { FirstRunHeader } from "@/components/auth/FirstRunHeader";
 
 export function DisplayNameScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
+      <FirstRunHeader />
       <FormScrollView>
         <FormIntroduction title={t("auth.displayName.title")}>
           {t("auth.displayName.message")}

@@ -46,7 +46,7 @@ it("compares the two turns", async () => {
 it("offers an unlinked user the invitation", async () => {
   const { onNavigate } = await playFirstTurn();
   await playSecondTurn();
-  await fireEvent.press(screen.getByRole("button", { name: "Link to save future results" }));
+  await fireEvent.press(screen.getByRole("button", { name: "Invite your partner" }));
   expect(onNavigate).toHaveBeenCalledWith("Invitation");
 });
 

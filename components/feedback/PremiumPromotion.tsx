@@ -2,7 +2,8 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet } from "react-native";
 
-import { Poster } from "@/components/quiz/Poster";
+import { PremiumArtwork } from "@/components/paywall/PremiumArtwork";
+import { PremiumFeatureList } from "@/components/paywall/PremiumFeatureList";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
@@ -11,8 +12,10 @@ import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { Text } from "@/components/ui/Text";
 import { RADIUS } from "@/constants/tokens";
 import { useCountdown } from "@/hooks/useCountdown";
+import { useModalRegistration } from "@/hooks/useOpenModals";
 import { setPromotionPresenter } from "@/services/ads/premiumPromotionAd";
 import type { RewardedAdOutcome } from "@/services/ads/RewardedAd";
+import { Card } from "@/components/ui/Card";
 
 const PROMOTION_DURATION_MS = 5000;
 
@@ -22,6 +25,7 @@ interface PromotionRequest {
 
 function PromotionModal({ onFinish }: PromotionRequest): ReactNode {
   const { t } = useTranslation();
+  useModalRegistration();
   const [deadlineMs] = useState(() => Date.now() + PROMOTION_DURATION_MS);
   const remainingSeconds = useCountdown(deadlineMs);
   const isEarned = remainingSeconds === 0;
@@ -40,13 +44,16 @@ function PromotionModal({ onFinish }: PromotionRequest): ReactNode {
           onLeave={handleClose}
         />
         <ScreenScrollView>
-          <Poster quiz={{ slug: "effort", posterUrl: null }} style={styles.artwork} />
+          <PremiumArtwork style={styles.artwork} />
           <Text role="heading" variant="title" align="center">
             {t("feedback.promotion.title")}
           </Text>
           <Text color="textSecondary" align="center">
-            {t("feedback.promotion.message")}
+            {t("premium.tagline")}
           </Text>
+          <Card>
+            <PremiumFeatureList highlightedFeature="feedback" />
+          </Card>
         </ScreenScrollView>
         <ScreenFooter>
           <Button
@@ -81,5 +88,5 @@ export function PremiumPromotion(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  artwork: { flexGrow: 1, minHeight: 200, borderRadius: RADIUS.sheet },
+  artwork: { flexGrow: 1, minHeight: 140, borderRadius: RADIUS.sheet },
 });

@@ -18,11 +18,7 @@ function RemindButton({ entry }: { entry: InboxEntry }): ReactNode {
   const title = formatSessionTitle(entry, useLanguage(), t);
   return (
     <ChipButton
-      label={
-        entry.group === "yourTurn"
-          ? t("inbox.remindPartner", { name: partnerName })
-          : t("inbox.remind")
-      }
+      label={entry.group === "yourTurn" ? t("inbox.remindPartner") : t("inbox.remind")}
       aria-label={t("inbox.remindLabel", { name: partnerName, title })}
       tone={sendReminder.isPending ? "outline" : "tinted"}
       onPress={() => {

@@ -26,6 +26,9 @@ defineFreeUserScreenshots("first run", async ({ t, openApp, captureScreen }) => 
   await page.keyboard.type(code);
   await page.getByRole("checkbox").click();
   await captureScreen(page, "disclaimer");
+  await getButton(page, t("common.back")).click();
+  await captureScreen(page, "first-run-leave");
+  await getButton(page, t("common.close")).click();
   await getButton(page, t("auth.disclaimer.accept")).click();
   await page.getByRole("textbox").fill("Maya");
   await captureScreen(page, "display-name");

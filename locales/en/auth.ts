@@ -1,7 +1,7 @@
 export default {
   welcome: {
     headline: "Swipe. Compare.\nTalk it over.",
-    message: "Ten quick cards show where you two agree, and what is worth a conversation.",
+    message: "Ten quick cards show where you two agree, and what’s worth a conversation.",
     continueWithEmail: "Continue with e-mail",
     legal:
       "By continuing you accept the <terms>Terms</terms> and <privacy>Privacy Policy</privacy>.",
@@ -44,12 +44,17 @@ export default {
     ageConfirmation: "I am 18 or older",
     accept: "I understand",
   },
+  leave: {
+    title: "Leave set-up?",
+    message: "You’re signed in as {{email}}.",
+    signOut: "Use another address",
+    deletionHint:
+      "Twosay is for people aged 18 or older. If you’re younger, or you’ve changed your mind, delete the account and we’ll erase your address.",
+    deleteAccount: "Delete this account",
+  },
   displayName: {
     title: "What should we call you?",
     message: "Your partner sees this name. You can change it later.",
     label: "Your name",
-  },
-  signOut: {
-    title: "Sign out?",
   },
 };

@@ -17,7 +17,7 @@ export default {
   composer: {
     label: "Write a message",
     send: "Send",
-    counter: "{{length}} / {{limit}}",
+    counter: "{{length}}/{{limit}}",
   },
   noReply: "The coach didn’t answer. Your message is still here.",
   tryAgain: "Try again",
@@ -35,6 +35,6 @@ export default {
     action: "Delete conversation",
     title: "Delete this conversation?",
     message: "Every message is erased for good. Today’s message count stays as it is.",
-    done: "Conversation deleted",
+    done: "Conversation deleted.",
   },
 };

@@ -12,7 +12,7 @@ export default {
     replace: "Change photo",
     remove: "Remove photo",
     uploading: "Uploading",
-    saved: "Photo saved",
+    saved: "Photo saved.",
     removeTitle: "Remove your photo?",
     removeMessage: "It’s deleted from Twosay for both of you.",
     removeConfirm: "Remove",

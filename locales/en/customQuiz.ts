@@ -6,11 +6,11 @@ export default {
       placeholder: "Give your quiz a name",
     },
     labelA: {
-      label: "Left answer",
+      label: "Swipe left",
       placeholder: "e.g. No way",
     },
     labelB: {
-      label: "Right answer",
+      label: "Swipe right",
       placeholder: "e.g. Let’s go",
     },
   },
@@ -35,7 +35,7 @@ export default {
   },
   discard: {
     action: "Discard draft",
-    title: "Start again?",
+    title: "Discard this draft?",
     message: "The title, the answers and every question in this draft will be deleted.",
     confirm: "Discard",
   },

@@ -17,8 +17,6 @@ export default {
   promotion: {
     label: "Ad",
     title: "Skip the wait with Premium",
-    message:
-      "Feedback at once, a coach that knows your results, 36 badges and every theme. One subscription covers you both.",
     countdown: "Feedback in {{count}} s",
     claim: "Show my feedback",
   },

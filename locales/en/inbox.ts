@@ -8,7 +8,7 @@ export default {
   reveal: "Reveal",
   expired: "Expired",
   remind: "Remind",
-  remindPartner: "Remind {{name}}",
+  remindPartner: "Remind your partner",
   remindLabel: "Remind {{name}} about {{title}}",
   reminded: "Reminded",
   queued: "Not sent yet",

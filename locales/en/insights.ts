@@ -1,5 +1,9 @@
 export default {
   title: "Insights",
+  empty: {
+    title: "A blank canvas",
+    message: "Finish a quiz, and what your answers say will take shape here.",
+  },
   unavailable: "Your insights didn’t load.",
   quizCount_one: "{{count}} quiz",
   quizCount_other: "{{count}} quizzes",

@@ -56,7 +56,7 @@ export default {
     expired: "No longer valid",
     copy: "Copy",
     copyLabel: "Copy code",
-    copied: "Code copied",
+    copied: "Code copied.",
   },
   image: {
     action: "Share image",

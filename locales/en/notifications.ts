@@ -3,7 +3,8 @@ export default {
   offer: {
     undetermined: {
       title: "Know when it’s your turn",
-      message: "Hear when {{name}} sends a quiz or a result is ready. Alerts never show answers.",
+      message:
+        "Hear when {{name}} sends a quiz or a result is ready. Notifications never show answers.",
     },
     granted: {
       title: "Notifications are on",

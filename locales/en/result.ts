@@ -4,7 +4,7 @@ export default {
   shareAction: "Share image",
   sharePrivacy: "The image shows no questions or answers.",
   customQuizTitle: "Our own quiz",
-  writeQuiz: "Write one",
+  writeQuiz: "Write a quiz",
   sent: {
     title: "{{name}} goes first",
     message: "It’s on its way. Your own cards wait in your Inbox until you’re ready.",

@@ -2,7 +2,7 @@ import type en from "../en/auth";
 
 export default {
   welcome: {
-    headline: "Kaydır. Karşılaştır.\nÜzerine konuş.",
+    headline: "Kaydır. Karşılaştır.\nBirlikte konuş.",
     message: "On kısa kart, nerede anlaştığınızı ve neyin konuşmaya değer olduğunu gösterir.",
     continueWithEmail: "E-postayla devam et",
     legal:
@@ -24,7 +24,7 @@ export default {
     submit: "Giriş yap",
     tryAgain: "Tekrar dene",
     resend: "Yeni kod gönder",
-    resendIn: "Yeni kod için kalan süre {{time}}",
+    resendIn: "Yeni kod için kalan süre: {{time}}",
     resent: "Yeni kod yolda.",
   },
   disclaimer: {
@@ -34,23 +34,28 @@ export default {
       body: "Twosay sohbet başlatır. Terapi, danışmanlık ya da sağlık hizmeti değildir.",
     },
     scores: {
-      title: "Yanlış yanıt yok",
-      body: "Hiçbir puan, sen ya da ilişkin hakkında bir hüküm değildir.",
+      title: "Yanlış cevap yok",
+      body: "Hiçbir puan seni ya da ilişkini yargılamaz.",
     },
     support: {
       title: "Zor zamanlarda biriyle konuş",
-      body: "Güvende hissetmiyorsan ya da bunaldıysan lütfen bir uzmana veya destek hattına ulaş.",
+      body: "Kendini güvende hissetmiyorsan ya da bunaldıysan lütfen bir uzmana veya destek hattına ulaş.",
     },
     getHelp: "Yardım al",
-    ageConfirmation: "18 yaşında ya da daha büyüğüm",
+    ageConfirmation: "18 yaşımı doldurdum",
     accept: "Anladım",
+  },
+  leave: {
+    title: "Kurulumdan çıkılsın mı?",
+    message: "{{email}} adresiyle giriş yaptın.",
+    signOut: "Başka bir adres kullan",
+    deletionHint:
+      "Twosay 18 yaş ve üzeri içindir. Yaşın tutmuyorsa ya da vazgeçtiysen hesabı sil, adresini de silelim.",
+    deleteAccount: "Bu hesabı sil",
   },
   displayName: {
     title: "Sana nasıl seslenelim?",
     message: "Sevgilin bu adı görecek. Sonradan değiştirebilirsin.",
     label: "Adın",
-  },
-  signOut: {
-    title: "Çıkış yapılsın mı?",
   },
 } satisfies typeof en;

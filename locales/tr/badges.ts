@@ -2,10 +2,10 @@ import type en from "../en/badges";
 
 export default {
   title: "Rozetler",
-  fraction: "{{value}} / {{total}}",
+  fraction: "{{value}}/{{total}}",
   progress: "İlerleme",
   unlockedLabel: "{{name}}, kazanıldı",
-  lockedLabel: "{{name}}, kilitli, {{progress}} / {{threshold}}",
+  lockedLabel: "{{name}}, kilitli, {{progress}}/{{threshold}}",
   unlockedTitle: "Rozetiniz",
   lockedTitle: "Sizi bekleyen rozet",
   unlockedOn: "{{date}} tarihinde kazanıldı",

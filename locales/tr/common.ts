@@ -30,7 +30,7 @@ export default {
   offlineMessage: "Bağlantın gelir gelmez burası yüklenecek.",
   errorTitle: "Yüklenemedi",
   crashTitle: "Bir şeyler ters gitti",
-  crashMessage: "Yanıtların güvende. Devam etmek için uygulamayı yeniden başlat.",
+  crashMessage: "Cevapların güvende. Devam etmek için uygulamayı yeniden başlat.",
   restart: "Yeniden başlat",
   modes: {
     solo: "Tek başına",

@@ -2,7 +2,7 @@ import type en from "../en/coupleProfile";
 
 export default {
   names: "{{name}} & {{partnerName}}",
-  offline: "Çevrimdışısın. Değişiklik için bağlantı gerekiyor.",
+  offline: "Çevrimdışısın. Değişiklik için internet gerekiyor.",
   notLinked: {
     title: "Bu sayfa iki kişilik",
     message:
@@ -14,13 +14,13 @@ export default {
     replace: "Fotoğrafı değiştir",
     remove: "Fotoğrafı kaldır",
     uploading: "Yükleniyor",
-    saved: "Fotoğraf kaydedildi",
+    saved: "Fotoğraf kaydedildi.",
     removeTitle: "Fotoğrafınız kaldırılsın mı?",
     removeMessage: "Twosay’den ikiniz için de silinir.",
     removeConfirm: "Kaldır",
     deniedTitle: "Twosay fotoğraflarını açamıyor",
     deniedMessage:
-      "Fotoğraf seçmek için Ayarlar’dan erişime izin ver. Seçtiğin fotoğrafı sadece ikiniz görürsünüz.",
+      "Fotoğraf seçmek için Ayarlar’dan erişime izin ver. Seçtiğin fotoğrafı yalnızca ikiniz görürsünüz.",
     openSettings: "Ayarları aç",
   },
   startDate: {

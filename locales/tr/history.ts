@@ -11,9 +11,9 @@ export default {
     action: "Bir test seç",
     all: "Bitirdiğin her test burada saklanır. İlki yaklaşık 40 saniye sürer.",
     solo: "Tek başına oynadığın testler burada durur, yalnızca sen görürsün.",
-    couple: "Birlikte oynadığınız testler, ikiniz de yanıtlayınca burada görünür.",
-    guess: "Birbirinizin yanıtlarını tahmin edin, puanlarınız burada görünsün.",
-    custom: "Birbirinize yazdığınız testler, yanıtlanınca burada görünür.",
-    daily: "Günün üçlüsü, ikinizin de yanıtladığı her gün burada görünür.",
+    couple: "Birlikte oynadığınız testler, ikiniz de cevaplayınca burada görünür.",
+    guess: "Birbirinizin cevaplarını tahmin edin, puanlarınız burada görünsün.",
+    custom: "Birbirinize yazdığınız testler, cevaplanınca burada görünür.",
+    daily: "Günün üçlüsü, ikinizin de cevapladığı her gün burada görünür.",
   },
 } satisfies typeof en;

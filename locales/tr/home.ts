@@ -13,8 +13,8 @@ export default {
   goDeeper: "Derine in",
   invitation: {
     notLinked: {
-      title: "İkiniz oynayın",
-      message: "Bağlanın, yanıtları karşılaştırın",
+      title: "Tam ikinize göre",
+      message: "Cevaplarınızı karşılaştırın",
       action: "Sevgilini davet et",
     },
     waiting: {
@@ -28,12 +28,12 @@ export default {
     streak_other: "{{count}} günlük seri",
     noStreak: "Seri başlatın",
     new: "İkinize üç yeni kart",
-    partnerAnswered: "{{name}} yanıtladı",
-    waiting: "{{name}} henüz yanıtlamadı",
-    complete: "İkiniz de yanıtladınız",
+    partnerAnswered: "{{name}} cevapladı",
+    waiting: "{{name}} henüz cevaplamadı",
+    complete: "İkiniz de cevapladınız",
     actions: {
       yourTurn: "Sıra sende",
-      waiting: "Yanıtların",
+      waiting: "Cevapların",
       complete: "Sonucu gör",
     },
   },

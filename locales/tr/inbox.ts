@@ -10,7 +10,7 @@ export default {
   reveal: "Sonucu aç",
   expired: "Süresi doldu",
   remind: "Hatırlat",
-  remindPartner: "{{name}} için hatırlat",
+  remindPartner: "Sevgiline hatırlat",
   remindLabel: "{{name}} için hatırlatma gönder: {{title}}",
   reminded: "Hatırlatıldı",
   queued: "Gönderilecek",

@@ -1,14 +1,18 @@
 import type en from "../en/insights";
 
 export default {
-  title: "İçgörüler",
-  unavailable: "İçgörülerin yüklenemedi.",
+  title: "Analizler",
+  empty: {
+    title: "Seni tanımaya hazırız",
+    message: "Bir test bitir, cevaplarının neler anlattığını burada gör.",
+  },
+  unavailable: "Analizlerin yüklenemedi.",
   quizCount_one: "{{count}} test",
   quizCount_other: "{{count}} test",
   matchRate: {
-    title: "Aynı yanıtlar, son 30 gün",
+    title: "Aynı cevaplar, son 30 gün",
     chartLabel:
-      "Aynı yanıt grafiği. {{firstDay}}: %{{firstPercent}}. {{lastDay}}: %{{lastPercent}}.",
+      "Aynı cevap grafiği. {{firstDay}}: %{{firstPercent}}. {{lastDay}}: %{{lastPercent}}.",
     singleDay: "Başka bir gün daha birlikte oynayın, grafiğiniz başlasın.",
     explanation:
       "Bu bir karne değil. Mutlu çiftler de sık sık farklı düşünür; her fark, birbirinizi tanımak için bir fırsattır.",
@@ -23,16 +27,16 @@ export default {
     none: "Henüz tahmin yok",
   },
   traits: {
-    title: "Senin hakkında",
+    title: "Sana dair",
     private: "Yalnızca sen görürsün",
     explanation:
-      "Tahminlerinden değil, kendi yanıtlarından çıkarılır. Hiçbir uç diğerinden iyi değildir.",
+      "Tahminlerinden değil, kendi cevaplarından çıkarılır. Hiçbir uç diğerinden iyi değildir.",
     empty: "Bir iki test bitir, neleri önemsediğin burada şekillensin.",
   },
   suggestion: {
     title: "Sıradaki: {{title}}",
     unlinked: "Her test seni biraz daha iyi anlatır.",
-    noMatchRate: "Birlikte oynayın, aynı yanıt grafiğiniz başlasın.",
+    noMatchRate: "Birlikte oynayın, grafiğiniz oluşmaya başlasın.",
     default: "Birlikte daha çok keşfedebileceğiniz bir konu.",
   },
   mismatches: {
@@ -40,10 +44,10 @@ export default {
     link_other: "Konuşulacak {{count}} fark",
     title: "Konuşulacaklar",
     introduction:
-      "Yanlış yanıt yok. Birini seçin, birbirinizi dinleyin, sonra konuşuldu diye işaretleyin.",
+      "Yanlış cevap yok. Birini seçin, birbirinizi dinleyin, sonra “Konuştuk” diye işaretleyin.",
     older_one: "Bunları konuştukça daha eski {{count}} fark da görünecek.",
     older_other: "Bunları konuştukça daha eski {{count}} fark da görünecek.",
     emptyTitle: "Hepsi konuşuldu",
-    emptyMessage: "Farklı yanıt verdiğiniz bir sonraki soru sizi burada bekleyecek.",
+    emptyMessage: "Farklı cevap verdiğiniz bir sonraki soru sizi burada bekleyecek.",
   },
 } satisfies typeof en;

@@ -31,7 +31,7 @@ export default {
   progressValue: "{{number}}/{{total}} adım",
   benefits: {
     compare: {
-      title: "Yanıtlarınızı karşılaştırın",
+      title: "Cevaplarınızı karşılaştırın",
       message: "Nerede uyuştuğunuzu, neyi konuşacağınızı görün.",
     },
     guess: {
@@ -40,7 +40,7 @@ export default {
     },
     privacy: {
       title: "Tek başına oynadıkların sende kalır",
-      message: "O yanıtları ve koç sohbetini yalnızca sen görürsün.",
+      message: "O cevapları ve koç sohbetini yalnızca sen görürsün.",
     },
   },
   offline: "Çevrimdışısın. Bağlanmak için internet gerekiyor.",
@@ -58,10 +58,10 @@ export default {
     expired: "Artık geçerli değil",
     copy: "Kopyala",
     copyLabel: "Kodu kopyala",
-    copied: "Kod kopyalandı",
+    copied: "Kod kopyalandı.",
   },
   image: {
-    action: "Görsel paylaş",
+    action: "Görseli paylaş",
     title: "{{name}} sana yer ayırdı",
     instruction:
       "Twosay uygulamasında önce “Sevgilini davet et”, sonra “Kodum var” düğmesine dokun.",
@@ -107,6 +107,6 @@ export default {
   unlinked: {
     title: "{{name}} ile artık bağlı değilsiniz",
     message:
-      "Burada paylaştıklarınız ikiniz için de silindi. Tek başına çözdüğün testler sende duruyor. Kendine zaman tanı.",
+      "Burada paylaştıklarınız ikiniz için de silindi. Tek başına oynadığın testler sende duruyor. Kendine zaman tanı.",
   },
 } satisfies typeof en;

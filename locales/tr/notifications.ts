@@ -6,11 +6,11 @@ export default {
     undetermined: {
       title: "Sıra sana gelince haberin olsun",
       message:
-        "{{name}} test gönderince ya da sonuç hazır olunca haber verelim. Bildirimlerde yanıtlar görünmez.",
+        "{{name}} test gönderince ya da sonuç hazır olunca haber verelim. Bildirimlerde cevaplar görünmez.",
     },
     granted: {
       title: "Bildirimler açık",
-      message: "Bildirimlerde soru, yanıt ya da not görünmez.",
+      message: "Bildirimlerde soru, cevap ya da not görünmez.",
     },
     denied: {
       title: "Hepsi Gelenler sekmesinde",
@@ -21,9 +21,9 @@ export default {
   messages: {
     coupleLinked: "Sevgilinle artık bağlısınız.",
     quizReceived: "{{name}} sana bir test gönderdi.",
-    partnerFinished: "{{name}} yanıtladı. Sıra sende!",
-    resultReady: "{{name}} yanıtladı. Sonucunuz hazır.",
-    reminder: "{{name}} yanıtlarını bekliyor.",
+    partnerFinished: "{{name}} cevapladı. Sıra sende!",
+    resultReady: "{{name}} cevapladı. Sonucunuz hazır.",
+    reminder: "{{name}} cevaplarını bekliyor.",
     noteReceived: "{{name}} sana bir not bıraktı.",
   },
 } satisfies typeof en;

@@ -1,19 +1,19 @@
 import type en from "../en/play";
 
 export default {
-  uploadRejected: "“{{title}}” yanıtların kaydedilemedi",
+  uploadRejected: "“{{title}}” cevapların kaydedilemedi",
   reminderSent: "{{name}} için hatırlatma gönderildi.",
   intro: {
     length: "{{count}} kart · yaklaşık 40 saniye",
-    modeGroup: "Nasıl oynanacak",
+    modeGroup: "Oyun türü",
     solo: {
       title: "Tek başına",
-      detail: "Yanıtlarını yalnızca sen görürsün",
+      detail: "Cevaplarını yalnızca sen görürsün",
       action: "Tek başına oyna",
     },
     couple: {
       title: "Birlikte",
-      detail: "İkiniz de yanıtlar, karşılaştırırsınız",
+      detail: "Cevaplayın, sonra karşılaştırın",
       action: "{{name}} ile oyna",
     },
     guess: {
@@ -23,12 +23,12 @@ export default {
     },
     send: {
       title: "Sevgiline gönder",
-      detail: "Önce {{name}} yanıtlasın",
-      action: "{{name}} için gönder",
+      detail: "Önce {{name}} cevaplasın",
+      action: "Gönder, {{name}} başlasın",
     },
     unlinkedPartnerName: "sevgilin",
     resume: "{{number}}. karttan devam et",
-    link: "Birlikte oynamak için bağlan",
+    link: "Sevgilini davet et",
     sharedDevice: "Tek telefonda oynayın",
     unavailableTitle: "Bu test yayından kalktı",
   },
@@ -37,23 +37,23 @@ export default {
     progress: "Kart {{number}}/{{total}}",
     undo: "Geri al",
     guessReminder: "Sence {{name}} ne der?",
-    guessedReminder: "Kendin için yanıtla. {{name}} tahmin ediyor.",
+    guessedReminder: "Kendi cevabını ver. {{name}} tahmin ediyor.",
     customReminder: "Yazan: {{name}}",
-    saveFailed: "Telefonun bu yanıtı kaydedemedi. Biraz yer aç.",
+    saveFailed: "Telefonun bu cevabı kaydedemedi. Biraz yer aç.",
   },
   deletedTitle: "Bu test artık yok",
   backToQuizzes: "Testlere dön",
   sharedDevice: {
     firstPlayer: "1. oyuncu",
     secondPlayer: "2. oyuncu",
-    turn: "Yanıtlayan: {{name}}",
+    turn: "Cevaplayan: {{name}}",
     handoverTitle: "Telefonu uzat",
-    handoverMessage: "İlk yanıtlar gizlendi. Sıradaki: {{name}}. Kopya çekmek yok!",
+    handoverMessage: "İlk cevaplar gizlendi. Sıradaki: {{name}}. Kopya çekmek yok!",
     ready: "Hazırım",
     notSaved: "Tek telefonda oynandığı için bu sonuç kaydedilmez.",
     invite: "Sevgilini davet et",
     leaveTitle: "Oyundan çıkılsın mı?",
-    leaveMessage: "Tek telefonda oynanan oyun kaydedilmez, şimdiye kadarki yanıtlar silinir.",
+    leaveMessage: "Tek telefonda oynanan oyun kaydedilmez, şimdiye kadarki cevaplar silinir.",
     leave: "Çık",
   },
 } satisfies typeof en;

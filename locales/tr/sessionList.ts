@@ -9,7 +9,7 @@ export default {
     erase: {
       label: "Sil: {{title}}",
       title: "“{{title}}” silinsin mi?",
-      message: "Yanıtların ve yorumun kalıcı olarak silinir.",
+      message: "Cevapların ve yorumun kalıcı olarak silinir.",
       confirm: "Sil",
       done: "Sonuç silindi.",
     },
@@ -17,21 +17,21 @@ export default {
       label: "Sil: {{title}}",
       title: "“{{title}}” silinsin mi?",
       message:
-        "Sonuç yalnızca senin geçmişinden ve gelenlerinden silinir. {{name}} sonucu, yanıtlarını ve notlarını görmeye devam eder.",
+        "Sonuç yalnızca senin geçmişinden ve gelenlerinden silinir. {{name}} sonucu, cevaplarını ve notlarını görmeye devam eder.",
       confirm: "Benden sil",
       done: "Sonuç senden silindi.",
     },
     decline: {
       label: "Reddet: {{title}}",
       title: "“{{title}}” reddedilsin mi?",
-      message: "Test, şimdiye kadarki yanıtlarla birlikte hem senin hem {{name}} için silinir.",
+      message: "Test, şimdiye kadarki cevaplarla birlikte hem senin hem {{name}} için silinir.",
       confirm: "Reddet",
       done: "Test reddedildi.",
     },
     cancel: {
       label: "İptal et: {{title}}",
       title: "“{{title}}” iptal edilsin mi?",
-      message: "{{name}} bu testi artık oynayamaz, şimdiye kadarki yanıtlar da silinir.",
+      message: "{{name}} bu testi artık oynayamaz, şimdiye kadarki cevaplar da silinir.",
       confirm: "Testi iptal et",
       done: "Test iptal edildi.",
     },
@@ -39,7 +39,7 @@ export default {
       label: "Kaldır: {{title}}",
       title: "“{{title}}” kaldırılsın mı?",
       message:
-        "Süresi dolan bu test hem senin hem {{name}} için silinir. Hiçbir yanıt gösterilmez.",
+        "Süresi dolan bu test hem senin hem {{name}} için silinir. Hiçbir cevap gösterilmez.",
       confirm: "Kaldır",
       done: "Test kaldırıldı.",
     },
