@@ -3,6 +3,7 @@ import avatarCoach from "@/assets/art/avatar_coach.webp";
 import avatarPartner from "@/assets/art/avatar_partner.webp";
 import avatarSelf from "@/assets/art/avatar_self.webp";
 import coach from "@/assets/art/coach.webp";
+import discussed from "@/assets/art/discussed.webp";
 import emptyHistory from "@/assets/art/empty_history.webp";
 import emptyInbox from "@/assets/art/empty_inbox.webp";
 import error from "@/assets/art/error.webp";
@@ -22,6 +23,7 @@ export const AVATARS = { self: avatarSelf, partner: avatarPartner, coach: avatar
 
 export const ILLUSTRATIONS = {
   coach,
+  discussed,
   emptyHistory,
   emptyInbox,
   error,

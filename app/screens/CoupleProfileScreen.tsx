@@ -39,8 +39,10 @@ function LinkedProfile(): ReactNode {
     isPaused: profileQuery.isPaused || badgesQuery.isPaused,
     refetch: useRefresh("coupleProfile", "badges"),
   };
+  const hasFailed = !combinedQuery.data && (combinedQuery.error !== null || combinedQuery.isPaused);
   return (
-    <Screen isFullBleed>
+    <Screen isFullBleed={!hasFailed}>
+      {hasFailed && <TabHeader title={t("common.tabs.CoupleProfile")} />}
       <QueryContent query={combinedQuery} skeleton={<CoupleProfileSkeleton />}>
         {(data) => <CoupleProfileContent {...data} />}
       </QueryContent>

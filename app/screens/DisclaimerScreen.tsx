@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { DisclaimerCard } from "@/components/auth/DisclaimerCard";
+import { FirstRunHeader } from "@/components/auth/FirstRunHeader";
 import { Button } from "@/components/ui/Button";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { ErrorText } from "@/components/ui/ErrorText";
@@ -11,10 +12,9 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { Text } from "@/components/ui/Text";
+import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 import { useUpdateMe } from "@/hooks/useUpdateMe";
 import { describeError } from "@/services/api/describeError";
-import { FirstRunHeader } from "@/components/auth/FirstRunHeader";
-import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 
 export function DisclaimerScreen({ navigation }: StackScreenProps<"Disclaimer">): ReactNode {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DisplayNameForm } from "@/components/auth/DisplayNameForm";
+import { FirstRunHeader } from "@/components/auth/FirstRunHeader";
 import { FormIntroduction } from "@/components/auth/FormIntroduction";
 import { FormScrollView } from "@/components/ui/FormScrollView";
 import { Screen } from "@/components/ui/Screen";
-import { FirstRunHeader } from "@/components/auth/FirstRunHeader";
 
 export function DisplayNameScreen(): ReactNode {
   const { t } = useTranslation();

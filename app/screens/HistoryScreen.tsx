@@ -7,7 +7,8 @@ import type { TabScreenProps } from "@/app/navigation/routes";
 import { EmptyHistory } from "@/components/history/EmptyHistory";
 import { HistoryFilterBar } from "@/components/history/HistoryFilterBar";
 import { HistoryRow } from "@/components/history/HistoryRow";
-import { INSIGHTS_SKELETON_HEIGHT, InsightsSummary } from "@/components/insights/InsightsSummary";
+import { InsightsCardSkeleton } from "@/components/insights/InsightsCardSkeleton";
+import { InsightsSummary } from "@/components/insights/InsightsSummary";
 import { SessionListSkeleton } from "@/components/sessionList/SessionListSkeleton";
 import { usePagedListProps } from "@/components/sessionList/usePagedListProps";
 import { OfflineBanner } from "@/components/status/OfflineBanner";
@@ -30,7 +31,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<"History">): ReactN
 
   const skeleton = (
     <SessionListSkeleton>
-      <SkeletonBlock height={INSIGHTS_SKELETON_HEIGHT} />
+      <InsightsCardSkeleton hasChart />
       <SkeletonBlock width="80%" height={32} />
     </SessionListSkeleton>
   );

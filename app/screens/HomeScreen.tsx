@@ -1,30 +1,25 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { type ReactNode, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
-import type { TabScreenProps } from "@/app/navigation/routes";
 import { DailyQuizCard } from "@/components/home/DailyQuizCard";
+import { HomeHeader } from "@/components/home/HomeHeader";
 import { HomeSkeleton } from "@/components/home/HomeSkeleton";
 import { InvitationCard } from "@/components/home/InvitationCard";
-import { PartnerStatusChip } from "@/components/home/PartnerStatusChip";
 import { PendingRequestsCard } from "@/components/home/PendingRequestsCard";
 import { QuizCatalog } from "@/components/home/QuizCatalog";
 import { ResumeSessionCard } from "@/components/home/ResumeSessionCard";
 import { OfflineBanner } from "@/components/status/OfflineBanner";
 import { QueryContent } from "@/components/status/QueryContent";
-import { IconButton } from "@/components/ui/IconButton";
 import { PullToRefresh } from "@/components/ui/PullToRefresh";
 import { Screen } from "@/components/ui/Screen";
-import { TabHeader } from "@/components/ui/ScreenHeader";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { useHome } from "@/hooks/useHome";
 import { useQuestionBank } from "@/hooks/useQuestionBank";
 import { useRefresh } from "@/hooks/useRefresh";
 
-export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactNode {
-  const { t } = useTranslation();
-  const { me, daily } = useHome();
+export function HomeScreen(): ReactNode {
+  const { daily } = useHome();
   const bankQuery = useQuestionBank();
   const refreshHome = useRefresh("home", "questionBank");
   const scrollViewRef = useRef<ScrollView>(null);
@@ -32,14 +27,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactNode {
 
   return (
     <Screen>
-      <TabHeader title={t("home.greeting", { name: me.displayName })}>
-        <PartnerStatusChip />
-        <IconButton
-          icon="settings-outline"
-          label={t("home.settings")}
-          onPress={() => navigation.navigate("Settings")}
-        />
-      </TabHeader>
+      <HomeHeader />
       <OfflineBanner />
       <QueryContent query={bankQuery} skeleton={<HomeSkeleton />}>
         {(bank) => (

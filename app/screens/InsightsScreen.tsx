@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { CategoryRates } from "@/components/insights/CategoryRates";
 import { GuessRatesCard } from "@/components/insights/GuessRatesCard";
+import { InsightsCardSkeleton } from "@/components/insights/InsightsCardSkeleton";
 import { MatchRateCard } from "@/components/insights/MatchRateCard";
 import { MismatchesLink } from "@/components/insights/MismatchesLink";
 import { SuggestedQuizCard } from "@/components/insights/SuggestedQuizCard";
@@ -11,11 +12,12 @@ import { TraitAxesCard } from "@/components/insights/TraitAxesCard";
 import { OfflineBanner } from "@/components/status/OfflineBanner";
 import { QueryContent } from "@/components/status/QueryContent";
 import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { PullToRefresh } from "@/components/ui/PullToRefresh";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
-import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useHome } from "@/hooks/useHome";
 import { useInsights } from "@/hooks/useInsights";
@@ -29,9 +31,9 @@ export function InsightsScreen({ navigation }: StackScreenProps<"Insights">): Re
 
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={250} />
-      <SkeletonBlock height={190} />
-      <SkeletonBlock height={210} />
+      <InsightsCardSkeleton hasChart />
+      <InsightsCardSkeleton />
+      <InsightsCardSkeleton />
     </Skeleton>
   );
   return (
@@ -41,6 +43,13 @@ export function InsightsScreen({ navigation }: StackScreenProps<"Insights">): Re
       <QueryContent query={insightsQuery} skeleton={skeleton}>
         {(insights) => (
           <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refreshInsights} />}>
+            {insights.matchPercent === null && insights.traitAxes.length === 0 && (
+              <EmptyState
+                illustration="emptyHistory"
+                title={t("insights.empty.title")}
+                message={t("insights.empty.message")}
+              />
+            )}
             {insights.matchPercent !== null && (
               <>
                 <MatchRateCard insights={insights}>

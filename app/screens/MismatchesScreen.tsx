@@ -61,7 +61,7 @@ export function MismatchesScreen({ navigation }: StackScreenProps<"Mismatches">)
               <MismatchList insights={insights} />
             ) : (
               <EmptyState
-                illustration="emptyHistory"
+                illustration="discussed"
                 title={t("insights.mismatches.emptyTitle")}
                 message={t("insights.mismatches.emptyMessage")}
               >

@@ -16,6 +16,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
+import { BUTTON_HEIGHT, RADIUS } from "@/constants/tokens";
 import { useCheckout } from "@/hooks/useCheckout";
 import { useEntitlement } from "@/hooks/useEntitlement";
 import { isBillingStore } from "@/services/billing/stores";
@@ -23,8 +24,18 @@ import { isBillingStore } from "@/services/billing/stores";
 function SubscriptionSkeleton(): ReactNode {
   return (
     <Skeleton>
-      <SkeletonBlock height={400} />
-      <SkeletonBlock height={220} />
+      <Card>
+        <SkeletonBlock height={220} borderRadius={RADIUS.field} />
+        <SkeletonBlock width="45%" height={24} />
+        <SkeletonBlock width="80%" height={14} />
+        <SkeletonBlock height={BUTTON_HEIGHT} borderRadius={RADIUS.button} />
+      </Card>
+      <Card>
+        <SkeletonBlock width="35%" height={18} />
+        <SkeletonBlock width="75%" height={14} />
+        <SkeletonBlock width="65%" height={14} />
+        <SkeletonBlock width="80%" height={14} />
+      </Card>
     </Skeleton>
   );
 }

@@ -92,7 +92,9 @@ export function FeedbackView({
               {section.title}
             </Text>
           </View>
-          <Text>{section.body}</Text>
+          {section.body.split("\n\n").map((paragraph, index) => (
+            <Text key={index}>{paragraph}</Text>
+          ))}
         </Card>
       ))}
       {body.answers.length > 0 && <SectionHeader title={t("feedback.answerByAnswer")} />}

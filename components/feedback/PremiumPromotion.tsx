@@ -5,6 +5,7 @@ import { Modal, StyleSheet } from "react-native";
 import { PremiumArtwork } from "@/components/paywall/PremiumArtwork";
 import { PremiumFeatureList } from "@/components/paywall/PremiumFeatureList";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -15,7 +16,6 @@ import { useCountdown } from "@/hooks/useCountdown";
 import { useModalRegistration } from "@/hooks/useOpenModals";
 import { setPromotionPresenter } from "@/services/ads/premiumPromotionAd";
 import type { RewardedAdOutcome } from "@/services/ads/RewardedAd";
-import { Card } from "@/components/ui/Card";
 
 const PROMOTION_DURATION_MS = 5000;
 

@@ -3,19 +3,18 @@ import { useTranslation } from "react-i18next";
 
 import { ShortcutCard } from "@/components/home/ShortcutCard";
 import { Divider } from "@/components/ui/Divider";
-import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useInsights } from "@/hooks/useInsights";
 import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 import type { Insights } from "@/services/api/generated/types.gen";
 
 import { CategoryRates } from "./CategoryRates";
+import { InsightsCardSkeleton } from "./InsightsCardSkeleton";
 import { MatchRateCard } from "./MatchRateCard";
 import { MismatchesLink } from "./MismatchesLink";
 import { SuggestedQuizCard } from "./SuggestedQuizCard";
 import { TraitAxesCard } from "./TraitAxesCard";
 
-export const INSIGHTS_SKELETON_HEIGHT = 320;
 const MAX_CATEGORY_COUNT = 3;
 /** A rate below this is never shown without the explanation that it is not a grade. */
 const LOW_MATCH_PERCENT = 60;
@@ -56,7 +55,7 @@ export function InsightsSummary(): ReactNode {
   const { data: insights, error, isPaused, refetch } = useInsights();
   if (insights) return <SummaryCards insights={insights} />;
   if (isPaused) return null;
-  if (!error) return <SkeletonBlock height={INSIGHTS_SKELETON_HEIGHT} />;
+  if (!error) return <InsightsCardSkeleton hasChart />;
   return (
     <ShortcutCard
       icon="refresh"

@@ -38,7 +38,7 @@ export function LinkConfirmation({ preview, onDecline }: LinkConfirmationProps):
         {error && <ErrorText message={describeError(error, t)} />}
         <Button
           label={t(isTransientError(error) ? "common.retry" : "invitation.confirm.accept")}
-          icon="heart"
+          icon={isTransientError(error) ? "refresh" : "heart"}
           isLoading={isPending}
           onPress={() => acceptInvitation(preview.code)}
         />

@@ -18,7 +18,7 @@ export function QuizHero({ quiz }: { quiz: BankQuiz }): ReactNode {
     <View style={styles.hero}>
       <Poster
         quiz={quiz}
-        contentPosition={{ top: "65%", left: "50%" }}
+        contentPosition={{ top: "75%", left: "50%" }}
         style={StyleSheet.absoluteFill}
       />
       <PosterScrim />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Poster } from "@/components/quiz/Poster";
+import { PosterScene } from "@/components/quiz/PosterScene";
 import { RADIUS } from "@/constants/tokens";
 import { useLanguage } from "@/hooks/useLanguage";
 import { getChoiceLabel, type QuizSession } from "@/services/quizSessions/quizSession";
@@ -24,12 +24,12 @@ export function SoloSummary({ session }: { session: QuizSession }): ReactNode {
 
   return (
     <>
-      <Poster quiz={quiz} contentPosition={{ top: "45%", left: "50%" }} style={styles.poster} />
+      <PosterScene quiz={quiz} style={styles.poster} />
       <ResultHeadline title={getTitle()} message={t("result.solo.privacy")} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  poster: { width: "100%", aspectRatio: 3 / 2, borderRadius: RADIUS.sheet },
+  poster: { width: "100%", aspectRatio: 4 / 3, borderRadius: RADIUS.sheet },
 });

@@ -17,7 +17,7 @@ import type { SessionSummary } from "@/services/api/generated/types.gen";
 import { DeleteSessionButton } from "./DeleteSessionButton";
 import { formatSessionTitle } from "./sessionText";
 
-const POSTER_SIZE = 56;
+export const POSTER_SIZE = 56;
 /** Below these window widths, at font scale 1, the status or the action goes under the text. */
 const MIN_INLINE_WIDTH = { score: 300, other: 350 };
 

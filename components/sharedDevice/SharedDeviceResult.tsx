@@ -10,11 +10,11 @@ import { ResultBackground } from "@/components/result/ResultBackground";
 import { ScoreSummary } from "@/components/result/ScoreSummary";
 import { ShareResultButton } from "@/components/result/ShareResultButton";
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { Text } from "@/components/ui/Text";
 import { useHome } from "@/hooks/useHome";
 import { useLanguage } from "@/hooks/useLanguage";
 import { calculateScore } from "@/lib/scoring";
@@ -66,7 +66,9 @@ export function SharedDeviceResult({
       </ScreenHeader>
       <ScreenScrollView>
         <ScoreSummary kind="couple" score={score} {...names} />
-        <Chip tone="outline" label={t("play.sharedDevice.notSaved")} />
+        <Text variant="caption" color="textSecondary" align="center">
+          {t("play.sharedDevice.notSaved")}
+        </Text>
         {!couple && (
           <Button
             variant="tinted"

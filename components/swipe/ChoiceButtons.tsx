@@ -1,26 +1,24 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
 
-import { TONE_COLORS } from "@/components/ui/Chip";
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
-import { RADIUS, SCREEN_PADDING, SPACING } from "@/constants/tokens";
+import { SCREEN_PADDING, SPACING } from "@/constants/tokens";
 import { useLanguage } from "@/hooks/useLanguage";
-import { usePalette } from "@/hooks/usePalette";
 import type { Choice, QuizSummary } from "@/services/api/generated/types.gen";
 import { getChoiceLabel } from "@/services/quizSessions/quizSession";
+
+import { ChoiceButton } from "./ChoiceButton";
 
 // The second tap of a double tap would otherwise answer a card that the user has not read.
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface ChoiceButtonsProps {
   quiz: QuizSummary;
+  currentOffsetX: SharedValue<number>;
   onChoose: (choice: Choice) => void;
 }
 
-export function ChoiceButtons({ quiz, onChoose }: ChoiceButtonsProps): ReactNode {
-  const palette = usePalette();
+export function ChoiceButtons({ quiz, currentOffsetX, onChoose }: ChoiceButtonsProps): ReactNode {
   const language = useLanguage();
   const [isDebouncing, setIsDebouncing] = useState(false);
 
@@ -36,35 +34,20 @@ export function ChoiceButtons({ quiz, onChoose }: ChoiceButtonsProps): ReactNode
   }
 
   return (
-    <View style={[styles.row, isDebouncing && styles.debouncing]}>
-      {(["A", "B"] as const).map((choice) => {
-        const label = getChoiceLabel(quiz, choice)[language];
-        const { foreground, background } = TONE_COLORS[choice];
-        return (
-          <Touchable
-            key={choice}
-            testID={`choice-${choice}`}
-            aria-label={label}
-            onPress={() => handlePress(choice)}
-            style={[styles.button, styles[choice], { backgroundColor: palette[background] }]}
-          >
-            <Icon
-              name={choice === "A" ? "arrow-back" : "arrow-forward"}
-              size={18}
-              color={palette[foreground]}
-            />
-            <Text
-              variant="label"
-              color={foreground}
-              align="center"
-              maxFontSizeMultiplier={1.4}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View
+      // Otherwise each change of `pointerEvents` reattaches the buttons, which drops screen reader focus.
+      collapsable={false}
+      style={[styles.row, isDebouncing && styles.debouncing]}
+    >
+      {(["A", "B"] as const).map((choice) => (
+        <ChoiceButton
+          key={choice}
+          choice={choice}
+          label={getChoiceLabel(quiz, choice)[language]}
+          currentOffsetX={currentOffsetX}
+          onPress={() => handlePress(choice)}
+        />
+      ))}
     </View>
   );
 }
@@ -72,16 +55,4 @@ export function ChoiceButtons({ quiz, onChoose }: ChoiceButtonsProps): ReactNode
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.md, paddingHorizontal: SCREEN_PADDING },
   debouncing: { pointerEvents: "none" },
-  button: {
-    flex: 1,
-    minHeight: 64,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 6,
-    padding: SPACING.sm,
-    borderRadius: RADIUS.card,
-  },
-  A: { flexDirection: "row" },
-  B: { flexDirection: "row-reverse" },
-  label: { flexShrink: 1 },
 });

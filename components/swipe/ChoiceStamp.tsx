@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
-import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import { StyleSheet } from "react-native";
+import Animated, { type SharedValue } from "react-native-reanimated";
 
 import { TONE_COLORS } from "@/components/ui/Chip";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACING } from "@/constants/tokens";
 import { usePalette } from "@/hooks/usePalette";
-import { COMMIT_WIDTH_FRACTION } from "@/lib/swipe";
 import type { Choice } from "@/services/api/generated/types.gen";
+
+import { useDragFadeStyle } from "./useDragFadeStyle";
 
 interface ChoiceStampProps {
   choice: Choice;
@@ -19,11 +20,7 @@ interface ChoiceStampProps {
 export function ChoiceStamp({ choice, label, offsetX }: ChoiceStampProps): ReactNode {
   const palette = usePalette();
   const { foreground, background } = TONE_COLORS[choice];
-  const commitOffsetX =
-    useWindowDimensions().width * COMMIT_WIDTH_FRACTION * (choice === "A" ? -1 : 1);
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(offsetX.get() / commitOffsetX, [0.1, 0.6], [0, 1], "clamp"),
-  }));
+  const fadeStyle = useDragFadeStyle(choice, offsetX);
   return (
     <Animated.View
       aria-hidden
@@ -34,7 +31,7 @@ export function ChoiceStamp({ choice, label, offsetX }: ChoiceStampProps): React
         fadeStyle,
       ]}
     >
-      <Text variant="label" color={foreground}>
+      <Text variant="label" color={foreground} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Animated.View>
@@ -45,6 +42,7 @@ const styles = StyleSheet.create({
   stamp: {
     position: "absolute",
     top: SPACING.xl,
+    maxWidth: "80%",
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.field,

@@ -4,12 +4,14 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   interpolate,
   ReduceMotion,
+  useAnimatedReaction,
   useAnimatedStyle,
+  useDerivedValue,
   useReducedMotion,
   withTiming,
 } from "react-native-reanimated";
 
-import { Poster } from "@/components/quiz/Poster";
+import { PosterScene } from "@/components/quiz/PosterScene";
 import { Chip } from "@/components/ui/Chip";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SHADOW, SPACING } from "@/constants/tokens";
@@ -22,6 +24,7 @@ import type { Choice, QuizSummary } from "@/services/api/generated/types.gen";
 import { ChoiceStamp } from "./ChoiceStamp";
 
 const MAX_TILT_DEGREES = 8;
+const NEXT_CARD_SCALE = 0.95;
 
 interface SwipeCardProps {
   quiz: QuizSummary;
@@ -29,6 +32,8 @@ interface SwipeCardProps {
   reminder: string | undefined;
   isCurrent: boolean;
   choice: Choice | undefined;
+  /** Receives the offset of this card while it is the current one. */
+  currentOffsetX: SharedValue<number>;
   onSwipe: (choice: Choice) => void;
 }
 
@@ -38,6 +43,7 @@ export function SwipeCard({
   reminder,
   isCurrent,
   choice,
+  currentOffsetX,
   onSwipe,
 }: SwipeCardProps): ReactNode {
   const palette = usePalette();
@@ -47,6 +53,18 @@ export function SwipeCard({
   const { gesture, offsetX } = useSwipeGesture({ isEnabled: isCurrent, choice, onSwipe });
   const isFadingOut = useReducedMotion() && choice !== undefined;
 
+  const isNext = !isCurrent && choice === undefined;
+  const scale = useDerivedValue(() =>
+    withTiming(isNext ? NEXT_CARD_SCALE : 1, { duration: EXIT_DURATION_MS }),
+  );
+
+  useAnimatedReaction(
+    () => offsetX.get(),
+    (value) => {
+      if (isCurrent) currentOffsetX.set(value);
+    },
+  );
+
   const motionStyle = useAnimatedStyle(() => {
     const translateX = isFadingOut ? 0 : offsetX.get();
     const tilt = interpolate(
@@ -55,7 +73,7 @@ export function SwipeCard({
       [-MAX_TILT_DEGREES, MAX_TILT_DEGREES],
       "clamp",
     );
-    return { transform: [{ translateX }, { rotate: `${tilt}deg` }] };
+    return { transform: [{ translateX }, { rotate: `${tilt}deg` }, { scale: scale.get() }] };
   });
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isFadingOut ? 0 : 1, {
@@ -72,19 +90,20 @@ export function SwipeCard({
         style={[
           styles.card,
           isCurrent ? styles.current : styles.inactive,
-          { backgroundColor: palette.surface },
+          { backgroundColor: palette.surface, borderColor: palette.border },
           motionStyle,
           fadeStyle,
         ]}
       >
-        <Poster
-          quiz={quiz}
-          contentPosition={{ top: isCompact ? "56%" : "45%", left: "50%" }}
-          style={{ height: isCompact ? "32%" : "43%" }}
-        />
+        <PosterScene quiz={quiz} style={styles.poster} />
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
           {reminder !== undefined && <Chip label={reminder} />}
-          <Text role="heading" variant={isCompact ? "heading" : "question"} align="center">
+          <Text
+            role="heading"
+            variant={isCompact ? "heading" : "question"}
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
             {text}
           </Text>
         </ScrollView>
@@ -96,9 +115,16 @@ export function SwipeCard({
 }
 
 const styles = StyleSheet.create({
-  card: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.sheet, overflow: "hidden" },
+  card: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    overflow: "hidden",
+  },
   current: { boxShadow: SHADOW.raised },
   inactive: { pointerEvents: "none" },
+  // A long question shrinks the poster to its minimum before the text has to scroll.
+  poster: { height: "50%", minHeight: "30%", flexShrink: 1000 },
   body: {
     flexGrow: 1,
     alignItems: "center",

@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -49,6 +50,7 @@ export function SwipeDeck({
   const verticalGap = useIsCompactWindow() ? SPACING.md : SPACING.xl;
   const bottomInset = useBottomInset();
 
+  const currentOffsetX = useSharedValue(0);
   const currentIndex = choices.length;
   const currentQuestion = questions[currentIndex];
   const position = {
@@ -111,11 +113,16 @@ export function SwipeDeck({
             reminder={reminder}
             isCurrent={index === currentIndex}
             choice={choices[index]}
+            currentOffsetX={currentOffsetX}
             onSwipe={(choice) => answerQuestion(question, choice)}
           />
         ))}
       </View>
-      <ChoiceButtons quiz={quiz} onChoose={(choice) => answerQuestion(currentQuestion, choice)} />
+      <ChoiceButtons
+        quiz={quiz}
+        currentOffsetX={currentOffsetX}
+        onChoose={(choice) => answerQuestion(currentQuestion, choice)}
+      />
     </View>
   );
 }

@@ -38,5 +38,11 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
-  actions: { maxWidth: "100%", alignSelf: "center", gap: SPACING.sm, marginTop: SPACING.md },
+  actions: {
+    minWidth: 180,
+    maxWidth: "100%",
+    alignSelf: "center",
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+  },
 });

@@ -9,7 +9,7 @@ import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADIUS, SCREEN_PADDING, SPACING } from "@/constants/tokens";
+import { BRAND_COLORS, RADIUS, SCREEN_PADDING, SPACING } from "@/constants/tokens";
 import { useModalRegistration } from "@/hooks/useOpenModals";
 import { usePalette } from "@/hooks/usePalette";
 
@@ -25,6 +25,8 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
       accessibilityRole={null}
       accessibilityLabel={null}
       accessibilityHint={null}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
     />
@@ -55,7 +57,7 @@ export function Sheet({ title, hasDraggableContent, onClose, children }: SheetPr
   useModalRegistration();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <GestureHandlerRootView>
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onClose}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -87,6 +89,7 @@ export function Sheet({ title, hasDraggableContent, onClose, children }: SheetPr
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: BRAND_COLORS.scrim },
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   handle: {
     width: 40,

@@ -1,6 +1,6 @@
+import { defineStateScreenshots } from "./defineScreenshots";
 import { getButton, setFakeSetting } from "../support/actions";
 import { createCouple } from "../support/TestUser";
-import { defineStateScreenshots } from "./defineScreenshots";
 
 defineStateScreenshots("daily reminder", async ({ t, openApp, captureScreen }) => {
   const page = await openApp((await createCouple()).maya);

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import type { QuizSummary } from "@/services/api/generated/types.gen";
+
+import { Poster } from "./Poster";
+
+interface PosterSceneProps {
+  quiz: QuizSummary;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A poster without its title area. A short frame crops the sky, never the characters. */
+export function PosterScene({ quiz, style }: PosterSceneProps): ReactNode {
+  return (
+    <View style={[styles.frame, style]}>
+      <View style={styles.poster}>
+        <Poster quiz={quiz} style={StyleSheet.absoluteFill} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden" },
+  poster: {
+    position: "absolute",
+    bottom: 0,
+    width: "100%",
+    aspectRatio: 3 / 4,
+    transform: [{ translateY: "22.5%" }],
+  },
+});
