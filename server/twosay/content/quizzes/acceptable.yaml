@@ -1009,7 +1009,7 @@ questions:
     en: Your partner promised you the last slice of cake, then ate it at midnight.
     tr: Sevgilin “Pastanın son dilimi senin” diye söz vermişti. Gece yarısı kendisi yemiş.
   subject:
-    en: the promised last slice, eaten
+    en: eating the slice promised to you
     tr: söz verilip yenen son dilim
   feedback_a:
     en: You’d been looking forward to that slice on good authority.

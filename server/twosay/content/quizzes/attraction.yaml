@@ -27,7 +27,7 @@ questions:
     en: First on the dance floor, with total confidence and no rhythm at all.
     tr: Oyun havası başlar başlamaz pistte. Özgüven tam, ritim sıfır.
   subject:
-    en: confident, terrible dancing
+    en: confidently terrible dancing
     tr: ritimsiz ama özgüvenli dans
   feedback_a:
     en: A little poise does more for you than a lot of elbows.
@@ -236,7 +236,7 @@ questions:
     en: They do impressions of everyone you know, including you.
     tr: Tanıdığınız herkesin taklidini yapıyor. Sen de dâhil.
   subject:
-    en: impressions of everyone, you included
+    en: impressions of everyone you know
     tr: seninki dâhil herkesin taklidi
   feedback_a:
     en: You relax more when you’re not potential material.
@@ -560,7 +560,7 @@ questions:
     tr: Sen uyanana kadar sekiz kilometre koşmuş, bir de İtalyanca çalışmış.
   subject:
     en: a full day before breakfast
-    tr: kahvaltıdan önce koşu ve ders
+    tr: kahvaltıdan önce dolu bir gün
   feedback_a:
     en: You’re more taken with someone who can enjoy a pillow.
     tr: Yastığın kıymetini bilen biri sana daha cazip geliyor.
@@ -863,7 +863,7 @@ questions:
     en: They have exactly two friends, both from primary school, and no vacancies.
     tr: Tam iki arkadaşı var, ikisi de ilkokuldan. Kontenjan dolu.
   subject:
-    en: two old friends and no vacancies
+    en: a closed club of two old friends
     tr: iki eski dostla dolan kontenjan
   feedback_a:
     en: You like a life with room for new faces.
@@ -1357,8 +1357,8 @@ questions:
     en: Uncombed hair, yesterday’s jumper, and not a thought given to either.
     tr: Saç taranmamış, kazak dünkü. İkisi de zerre umurunda değil.
   subject:
-    en: uncombed hair and yesterday’s jumper
-    tr: dağınık saç ve dünkü kazak
+    en: the just-out-of-bed look
+    tr: yataktan kalktığı gibi gezmek
   feedback_a:
     en: A little grooming tells you the occasion matters.
     tr: Biraz özen sana buluşmanın önemsendiğini gösterir.
@@ -1452,7 +1452,7 @@ questions:
     en: Your date eats a burger with a knife and fork, and doesn’t spill a seed.
     tr: Flörtün lahmacunu çatal bıçakla yiyor, tek maydanoz düşürmüyor.
   subject:
-    en: a burger with knife and fork
+    en: a burger eaten with cutlery
     tr: çatal bıçakla yenen lahmacun
   feedback_a:
     en: You trust a person with sauce on their wrist.
@@ -1471,8 +1471,8 @@ questions:
     en: Their books are dog-eared, scribbled in and ringed with coffee.
     tr: Kitaplarının köşesi kıvrık, satırları çizili, kapağı çay lekeli.
   subject:
-    en: battered, scribbled-in books
-    tr: kıvrılmış, çizilmiş kitaplar
+    en: books full of scribbles
+    tr: satırları çizili yıpranmış kitaplar
   feedback_a:
     en: You read love in how carefully a thing is kept.
     tr: Sen sevgiyi, bir şeyin ne kadar iyi korunduğundan anlarsın.

@@ -668,7 +668,7 @@ questions:
     tr: “Çıktım.” “Bindim.” “İndim.” Sevgilin yolun her adımını haber vermeyi seviyor.
   subject:
     en: updates at every stop
-    tr: çıktım, bindim, indim haberleri
+    tr: yolun her adımında gelen haber
   feedback_a:
     en: Arriving is the only update you feel the need to give.
     tr: Sence varmak, başlı başına yeterli bir haber.

@@ -199,7 +199,7 @@ questions:
     tr: Sesler yükseliyor. Sevgilin “Karnımız doymadan kimse tek kelime etmiyor” diyor.
   subject:
     en: eating before arguing
-    tr: önce yemek, sonra tartışma
+    tr: tartışmadan önce yemek yemek
   feedback_a:
     en: You can’t swallow a thing with the point still stuck in your throat.
     tr: Laf boğazında dururken lokma geçmiyor.
@@ -255,8 +255,8 @@ questions:
     en: When angry, your partner scrubs the whole kitchen in silence and only then is ready to talk.
     tr: Sevgilin sinirlenince önce sessizce bütün mutfağı ovuyor, ancak ondan sonra konuşabiliyor.
   subject:
-    en: scrubbing first, talking later
-    tr: önce temizlik, sonra konuşma
+    en: scrubbing the kitchen before talking
+    tr: konuşmadan önce mutfağı ovmak
   feedback_a:
     en: Every clank of a pan would sound like a comment to you.
     tr: Her tencere sesi sana laf gibi gelir.
@@ -407,7 +407,7 @@ questions:
     en: 'The day after a fight, a huge bouquet arrives with a card: “Let’s forget it.”'
     tr: Kavganın ertesi günü koca bir buket geliyor. Kartta “Unutalım gitsin” yazıyor.
   subject:
-    en: flowers and “let’s forget it”
+    en: a “let’s forget it” bouquet
     tr: “unutalım gitsin” çiçeği
   feedback_a:
     en: Flowers can’t answer the question you asked.
@@ -594,7 +594,7 @@ questions:
   trait_tag: forgiveness
   high_pole_choice: B
   text:
-    en: Your partner suggests that “you always” and “you never”, said in a row, shouldn’t be held against either of you.
+    en: Your partner suggests that an angry “you always” or “you never” shouldn’t be held against either of you.
     tr: Sevgilin, kavgada ağızdan çıkan “Sen hep...” ve “Sen hiç...” sözlerini ikinizin de ciddiye almamasını öneriyor.
   subject:
     en: an amnesty for angry exaggerations
@@ -654,7 +654,7 @@ questions:
     en: 'Twenty minutes of deadlock. Your partner holds out a fist: rock, paper, scissors.'
     tr: 'Yirmi dakikadır kimse geri adım atmıyor. Sevgilin elini uzatıyor: Taş, kâğıt, makas.'
   subject:
-    en: settling it by rock, paper, scissors
+    en: settling it by rock-paper-scissors
     tr: taş kâğıt makasla çözmek
   feedback_a:
     en: If it was worth twenty minutes, it’s worth a real answer.
@@ -1012,7 +1012,7 @@ questions:
   trait_tag: candor
   high_pole_choice: A
   text:
-    en: In a row, your partner keeps their harshest thoughts to themselves, even when you ask for everything.
+    en: During an argument, your partner keeps their harshest thoughts back, even when you ask for everything.
     tr: Sevgilin kavgada aklından geçen en sert şeyleri, “Hepsini söyle” desen bile kendine saklıyor.
   subject:
     en: harsh thoughts left unsaid
@@ -1281,7 +1281,7 @@ questions:
     en: During a disagreement your partner drops the “darling” and turns calm, cool and practical.
     tr: Tartışırken sevgilin “canım”ı, “aşkım”ı bırakıp sakin, mesafeli ve çözüm odaklı oluyor.
   subject:
-    en: a cool, businesslike argument
+    en: a businesslike argument
     tr: iş toplantısı gibi tartışma
   feedback_a:
     en: The chill would worry you more than the disagreement.
@@ -1509,7 +1509,7 @@ questions:
     en: 'Shaken by a row, you ask if you two are in trouble. Your partner shrugs: “Couples argue.”'
     tr: 'Kavgadan sonra “Bize bir şey mi oluyor?” diyorsun. Sevgilin omuz silkiyor: “Tuzu biberi bunlar.”'
   subject:
-    en: a shrug and “couples argue”
+    en: a shrugged “couples argue”
     tr: “ilişkinin tuzu biberi” cevabı
   feedback_a:
     en: You asked about the two of you and got a statistic.

@@ -116,7 +116,7 @@ questions:
     en: To make room for a game, your partner wiped the only copy of your childhood photos.
     tr: Oyuna yer açmak isteyen sevgilin, çocukluk fotoğraflarının tek kopyasını bakmadan silmiş.
   subject:
-    en: your childhood photos, wiped
+    en: losing your childhood photos
     tr: silinen çocukluk fotoğrafları
   feedback_a:
     en: Not stopping to check is what you couldn’t get past.
@@ -477,8 +477,8 @@ questions:
     en: Your partner trades crypto for a living. Some years it’s lobster, some years it’s toast.
     tr: Sevgilin geçimini kriptodan sağlıyor. Bir yıl her gün ziyafet, bir yıl her gün makarna.
   subject:
-    en: feast one year and toast the next
-    tr: bir yıl ziyafet, bir yıl makarna
+    en: living on crypto swings
+    tr: kriptoya bağlı bir geçim
   feedback_a:
     en: You’d take a steady sandwich over that menu.
     tr: Sen her gün kaynayan mütevazı bir tencereyi seçersin.
@@ -686,8 +686,8 @@ questions:
     en: Your partner will always work nights. You’ll overlap for breakfast and Sundays.
     tr: Sevgilin hep gece vardiyasında çalışacak. Bir kahvaltılarda görüşeceksiniz, bir de pazarları.
   subject:
-    en: only breakfasts and Sundays together
-    tr: yalnızca kahvaltılar ve pazarlar
+    en: a lifetime of night shifts
+    tr: ömür boyu gece vardiyası
   feedback_a:
     en: Ordinary evenings are the part you signed up for.
     tr: Sen bu ilişkiyi en çok sıradan akşamlar için istiyorsun.

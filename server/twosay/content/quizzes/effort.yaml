@@ -1167,8 +1167,8 @@ questions:
     en: Your partner borrows your car and returns it on the dot, with a full tank.
     tr: Sevgilin arabanı ödünç alıyor; dediği saatte, deposu dolu getiriyor.
   subject:
-    en: a car returned on time and full
-    tr: vaktinde, dolu depoyla dönen araba
+    en: a car returned with a full tank
+    tr: dolu depoyla vaktinde dönen araba
   feedback_a:
     en: Being close is no reason to be casual with your things.
     tr: Samimiyet sence emanete özensizliğin bahanesi olamaz.

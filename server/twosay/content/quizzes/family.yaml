@@ -363,7 +363,7 @@ questions:
     en: You and your partner’s sister have fallen out. Your partner intends to stay strictly neutral.
     tr: Sevgilinin ablasıyla aran açıldı. Sevgilin “Ben karışmam, tarafsızım” diyor.
   subject:
-    en: neutrality between you and their sister
+    en: neutrality in your row with their sister
     tr: ablasıyla aranda tarafsız kalması
   feedback_a:
     en: Neutral feels a lot like alone to you.
@@ -1104,7 +1104,7 @@ questions:
     en: When their dad hurts his back, your partner books a month at his place, then tells you.
     tr: Sevgilin, babası belini incitince bir aylığına memlekete bilet alıyor. Sana sonra söylüyor.
   subject:
-    en: a month away, decided alone
+    en: a month away booked without asking
     tr: danışmadan bir aylığına memlekete gitmek
   feedback_a:
     en: You’d have helped pack, had you been part of the decision.

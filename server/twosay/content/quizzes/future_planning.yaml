@@ -344,8 +344,8 @@ questions:
     en: You both work three days a week for good. Small flat, old car, long breakfasts.
     tr: İkiniz de hep haftada üç gün çalışacaksınız. Küçük ev, eski araba, uzun kahvaltılar.
   subject:
-    en: less work and a smaller life
-    tr: az iş, küçük ev, uzun kahvaltı
+    en: a three-day working week
+    tr: haftada üç gün çalışmak
   feedback_a:
     en: By the fourth free day you’d be itching to build something.
     tr: Dördüncü boş günde bir şeyler başarmak için kıvranırsın.
@@ -591,7 +591,7 @@ questions:
     en: A fortune-teller promises you two a happy, wholly unremarkable life. You can lock it in now.
     tr: Falcı size mutlu ama baştan sona sıradan bir hayat vadediyor. İsterseniz şimdi imzalıyorsunuz.
   subject:
-    en: a happy, unremarkable life
+    en: a happily unremarkable life
     tr: mutlu ama sıradan bir hayat
   feedback_a:
     en: You’d always wonder what else you had in you.
@@ -1180,8 +1180,8 @@ questions:
     en: 'One car for life, by choice: you’ll drop each other off and run every errand together.'
     tr: Bile isteye hep tek arabanız olacak. Birbirinizi bırakacak, her işe birlikte gideceksiniz.
   subject:
-    en: one car and every errand together
-    tr: tek araba, her yere birlikte
+    en: one car for every errand
+    tr: tek arabayla her yere birlikte gitmek
   feedback_a:
     en: You like being able to leave when you’re ready.
     tr: Canın istediğinde kalkıp gidebilmeyi seviyorsun.

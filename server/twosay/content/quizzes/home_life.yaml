@@ -192,8 +192,8 @@ questions:
     en: Your home has cushions you can’t lean on and towels you can’t use. Your partner likes them just so.
     tr: Evde yaslanılmayan kırlentler, el sürülmeyen havlular var. Sevgilin düzenleri bozulsun istemiyor.
   subject:
-    en: cushions and towels for display
-    tr: süs kırlentleri, misafir havluları
+    en: cushions kept for display
+    tr: yaslanılmayan süs kırlentleri
   feedback_a:
     en: Everything in your home should be ready for a nap.
     tr: Evindeki her şey kullanılmak için olsun istiyorsun.
@@ -307,7 +307,7 @@ questions:
     tr: Sevgilin köpeği yatağa alıyor. Yastıkta tüy, ayak ucunda kum var.
   subject:
     en: dog fur in the bed
-    tr: yataktaki köpek ve tüyleri
+    tr: yataktaki köpek tüyleri
   feedback_a:
     en: You adore the dog, and also clean sheets.
     tr: Köpeği çok seviyorsun ama temiz çarşafı da.
@@ -420,8 +420,8 @@ questions:
     en: Your partner has their own shelf in the fridge, their own mug and their own end of the sofa.
     tr: Sevgilinin buzdolabında kendi rafı, kendi kupası, koltukta da kendi köşesi var.
   subject:
-    en: a shelf and mug of their own
-    tr: kendine ait raf, kupa ve köşe
+    en: a fridge shelf of their own
+    tr: buzdolabında kendine ayırdığı raf
   feedback_a:
     en: It feels a bit like having a flatmate to you.
     tr: Bu sana biraz öğrenci evi gibi geliyor.
@@ -823,7 +823,7 @@ questions:
     tr: yatıya kalan yemek misafirleri
   feedback_a:
     en: Your favourite part of hosting is closing the door afterwards.
-    tr: Misafirliğin en sevdiğin anı, kapıyı kapatıp baş başa kaldığınız an.
+    tr: Misafir ağırlamanın en sevdiğin kısmı, kapıyı kapatıp baş başa kaldığınız an.
   feedback_b:
     en: You get a crowded breakfast as a bonus.
     tr: Üstüne bir de kalabalık kahvaltı çıkıyor; daha ne olsun.
@@ -1371,7 +1371,7 @@ questions:
     tr: On saniye çıplak ayak geziyorsun; sevgilin elinde terlik ve hırkayla beliriyor.
   subject:
     en: slippers you didn’t ask for
-    tr: istemeden gelen terlik ve hırka
+    tr: sen istemeden gelen terlikler
   feedback_a:
     en: You’ll report it yourself if your feet get cold.
     tr: Ayağın üşürse bunu kendin bildirirsin.
@@ -1504,7 +1504,7 @@ questions:
     tr: Öğün atlasan, az uyusan, su içmesen sevgilin fark ediyor ve hepsini tek tek söylüyor.
   subject:
     en: having your habits noticed
-    tr: yediğinin, içtiğinin fark edilmesi
+    tr: her alışkanlığının fark edilmesi
   feedback_a:
     en: You’d like to neglect yourself in peace now and then.
     tr: Arada bir kendini rahat rahat ihmal etmek istiyorsun.

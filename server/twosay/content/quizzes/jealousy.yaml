@@ -154,7 +154,7 @@ questions:
     en: Back from a trip without you, your partner calls it the best week of their life.
     tr: 'Sensiz gittiği tatilden dönen sevgilinin ilk cümlesi: “Hayatımın en güzel haftasıydı!”'
   subject:
-    en: their best week, without you
+    en: their best week without you
     tr: sensiz geçen en güzel hafta
   feedback_a:
     en: You had hoped to appear in the week that holds the record.
@@ -306,7 +306,7 @@ questions:
     en: For a school reunion, your partner makes more effort than for any date with you this year.
     tr: Lise buluşmasına giden sevgilin, bu yıl senin için hiç hazırlanmadığı kadar özenle hazırlanıyor.
   subject:
-    en: their best look, saved for a reunion
+    en: their best look saved for a reunion
     tr: lise buluşmasına saklanan şıklık
   feedback_a:
     en: You’d like to be worth an hour at the mirror too.
@@ -629,7 +629,7 @@ questions:
     en: Your partner’s friends whisk them off to the very city you two always talked about.
     tr: Yıllardır baş başa gitmeyi konuştuğunuz Kapadokya’ya sevgilini arkadaşları götürüyor.
   subject:
-    en: your dream trip, taken with friends
+    en: your dream trip taken with friends
     tr: arkadaşlarla gidilen hayal tatiliniz
   feedback_a:
     en: There’s only one first time, and you wanted it together.
@@ -686,8 +686,8 @@ questions:
     en: Your partner once wrote songs for an ex. For you, so far, there have been shopping lists.
     tr: 'Sevgilin zamanında eski sevgilisine şiirler yazmış. Sana şimdiye kadar yazdığı: market listesi.'
   subject:
-    en: songs for an ex, lists for you
-    tr: ona şiir, sana market listesi
+    en: songs written only for an ex
+    tr: eski sevgiliye yazılmış şiirler
   feedback_a:
     en: You’d like some evidence that you inspire more than groceries.
     tr: Domates, biber dışında bir şeylere de ilham verdiğini görmek istiyorsun.
@@ -781,7 +781,7 @@ questions:
     en: You’ve recommended a book for months. Someone else mentions it once, and your partner buys it that day.
     tr: Aylardır önerdiğin kitabı başkası bir kez söylüyor. Sevgilin aynı gün gidip alıyor.
   subject:
-    en: your tip, taken from someone else
+    en: your tip taken from someone else
     tr: başkası söyleyince dinlenen önerin
   feedback_a:
     en: You’d like a sign that your opinion carries that much weight.
@@ -800,7 +800,7 @@ questions:
     en: A stranger slipped your partner their number. A week later, it’s still in their coat pocket.
     tr: Biri sevgiline peçeteye yazıp numarasını vermiş. Peçete bir hafta sonra hâlâ montunun cebinde.
   subject:
-    en: a stranger’s number, still in a pocket
+    en: a stranger’s number in their pocket
     tr: cepte kalan telefon numarası
   feedback_a:
     en: They’ve passed a lot of bins this week, and you’d ask about that.
@@ -915,7 +915,7 @@ questions:
     tr: Sevgilini en yakın arkadaşınla sen tanıştırdın. Artık sensiz de buluşuyorlar.
   subject:
     en: your two favourites meeting without you
-    tr: sensiz buluşan sevgilin ve dostun
+    tr: dostunla sensiz buluşması
   feedback_a:
     en: You built that bridge and didn’t expect to be left on the bank.
     tr: Köprüyü sen kurdun; kıyıda kalmak hesapta yoktu.
@@ -1314,7 +1314,7 @@ questions:
     tr: 'Sokakta biri sevgiline uzun uzun sarılıyor. Açıklama kısa: “Eskilerden bir tanıdık.”'
   subject:
     en: a long hug with a short explanation
-    tr: uzun sarılma, kısa açıklama
+    tr: açıklaması kısa tutulan uzun sarılma
   feedback_a:
     en: You’d like the explanation to be as long as the hug.
     tr: Açıklamanın da en az sarılma kadar uzun olmasını bekliyorsun.

@@ -173,8 +173,8 @@ questions:
     en: You have flu, and your partner said they’d stay. Then a festival ticket turns up. They leave you soup and go.
     tr: Gripten yatıyorsun, sevgilin “Yanında kalırım” demişti. Festival bileti çıkınca başucuna çorba bırakıp gidiyor.
   subject:
-    en: being left with flu and soup
-    tr: grip ve çorbayla baş başa kalmak
+    en: being left alone with flu
+    tr: gripken yalnız bırakılmak
   feedback_a:
     en: Staying when it’s no fun is part of the deal for you.
     tr: Sana göre “hastalıkta, sağlıkta” sözü festival günü de geçerli.
@@ -607,7 +607,7 @@ questions:
   trait_tag: reliability
   high_pole_choice: A
   text:
-    en: Your partner promised to attend your grandmother’s funeral. A final interview is moved to that morning, and they go to it.
+    en: Your partner promised to attend your grandmother’s funeral, but misses it when a final job interview is moved to that morning.
     tr: Sevgilin babaannenin cenazesine geleceğine söz vermişti. Son mülakatı o sabaha alınınca mülakata gidiyor.
   subject:
     en: an interview instead of the funeral
@@ -1159,13 +1159,13 @@ questions:
   high_pole_choice: A
   text:
     en: You agreed to go to the party dressed as salt and pepper. You arrive as salt. Your partner came in jeans.
-    tr: Partiye çift kostümüyle gitmeye sözleştiniz. Sen tuzluk kılığında geliyorsun; sevgilin vazgeçmiş, kotla gelmiş.
+    tr: Partiye tuzluk ve biberlik kılığında gitmek için sözleştiniz. Sen kostümle geliyorsun, sevgilin kotla.
   subject:
     en: being left alone in fancy dress
     tr: kostümle tek başına bırakılmak
   feedback_a:
     en: Looking ridiculous was fine as long as it was a joint venture.
-    tr: Komik duruma düşmeye vardın ama söz, birlikte düşmekti.
+    tr: Komik duruma düşmeye razıydın ama söz, birlikte düşmekti.
   feedback_b:
     en: Nerves happen, and salt can carry an evening alone.
     tr: İnsan son anda çekinebilir; sen geceyi tek başına da götürürsün.

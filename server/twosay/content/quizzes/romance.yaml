@@ -27,7 +27,7 @@ questions:
     en: You open the door to fifty candles and a trail of rose petals.
     tr: 'Kapıyı açıyorsun: elli tane mum, yerde gül yapraklarından bir yol.'
   subject:
-    en: candles and a trail of petals
+    en: a candlelit trail of petals
     tr: gül yapraklarından bir yol
   feedback_a:
     en: You see the love, and also the sweeping up.
@@ -85,7 +85,7 @@ questions:
     tr: Yıl dönümü yemeğiniz vapurda iki çay, bir simit. Yarısı da martılara.
   subject:
     en: an anniversary on the ferry
-    tr: vapurda çay ve simitle yıl dönümü
+    tr: vapurda kutlanan yıl dönümü
   feedback_a:
     en: Lovely for a Tuesday, but an anniversary needs a tablecloth.
     tr: Sıradan bir gün için harika ama yıl dönümü masa örtüsü ister.
@@ -293,7 +293,7 @@ questions:
     en: 'Your first date, recreated exactly: same table, same clothes, even the same waiter.'
     tr: 'İlk buluşmanız birebir yeniden kuruluyor: aynı masa, aynı kıyafetler, hatta aynı garson.'
   subject:
-    en: your first date, restaged
+    en: a restaging of your first date
     tr: yeniden canlandırılan ilk buluşma
   feedback_a:
     en: You prefer the two of you as you are on any evening now.
@@ -1148,7 +1148,7 @@ questions:
     en: No speeches, ever. Just a lumpy scarf that took your partner all winter to knit.
     tr: Süslü söz hiç yok. Yalnızca sevgilinin bütün kış ördüğü yamuk yumuk bir atkı var.
   subject:
-    en: a hand-knitted scarf, no speeches
+    en: a hand-knitted scarf instead of speeches
     tr: süslü söz yerine el örgüsü atkı
   feedback_a:
     en: You’d wear it, and still be waiting for the words.

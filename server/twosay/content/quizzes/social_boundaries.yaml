@@ -838,8 +838,8 @@ questions:
     en: For your birthday, your partner suggests skipping the party and celebrating as just the two of you.
     tr: Sevgilin doğum gününü arkadaşlarla parti yapmak yerine baş başa kutlamayı öneriyor.
   subject:
-    en: a birthday with no friends invited
-    tr: arkadaşsız, baş başa doğum günü
+    en: a birthday for just two
+    tr: baş başa kutlanan doğum günü
   feedback_a:
     en: You want every face you love around that cake.
     tr: O pastanın başında sevdiğin herkesi görmek istiyorsun.
@@ -1009,7 +1009,7 @@ questions:
     en: Your partner agrees to mind a friend’s parrot for a month. You find out when it says hello.
     tr: Sevgilin bir arkadaşının papağanına bir ay bakmayı kabul etmiş. Sen kuş “Merhaba” deyince öğreniyorsun.
   subject:
-    en: a friend’s parrot, unannounced
+    en: a friend’s parrot arriving unannounced
     tr: habersiz gelen emanet papağan
   feedback_a:
     en: Anything that talks counts as a housemate and needs your vote.
