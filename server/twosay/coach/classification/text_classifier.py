@@ -6,9 +6,8 @@ from typing import Generic, TypeVar
 
 import numpy as np
 from numpy.typing import NDArray
-from sklearn.feature_extraction import DictVectorizer
-from sklearn.svm import LinearSVC
 
+from twosay.coach.classification.linear_svm import train_linear_svm
 from twosay.coach.normalization import get_stems
 
 Label = TypeVar("Label", bound=str)
@@ -76,20 +75,14 @@ class TextClassifier(Generic[Label]):
             _TfidfWeighter(texts, extractor, weight)
             for extractor, weight in feature_weights.items()
         ]
-        self._vectorizer = DictVectorizer()
-        features = self._vectorizer.fit_transform(map(self._extract_features, texts))
-        # DictVectorizer emits 64-bit indices, which LinearSVC refuses.
-        features.indices = features.indices.astype(np.int32)
-        features.indptr = features.indptr.astype(np.int32)
-        self._model = LinearSVC(C=0.3, class_weight="balanced", random_state=0).fit(
-            features,
+        self._model = train_linear_svm(
+            map(self._extract_features, texts),
             [index for index, label_texts in enumerate(examples.values()) for _ in label_texts],
         )
 
     def calculate_margins(self, texts: Sequence[str]) -> list[NDArray[np.float64]]:
         """Return, for each text, the SVM's margin for each label."""
-        features = self._vectorizer.transform([self._extract_features(text) for text in texts])
-        return list(self._model.decision_function(features))
+        return [self._model.calculate_margins(self._extract_features(text)) for text in texts]
 
     def convert_to_scores(self, margins: NDArray[np.float64]) -> dict[Label, float]:
         """Return scores that sum to 1, ordered from the best label to the worst."""

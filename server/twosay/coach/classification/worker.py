@@ -8,15 +8,11 @@ from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from functools import cache
-from typing import TYPE_CHECKING
 
 from twosay.coach.classification.classified_message import ClassifiedMessage
+from twosay.coach.classification.message_classifier import MessageClassifier
 from twosay.coach.content import load_content
 from twosay.localization import Language
-
-# Importing scikit-learn takes a second, which start-up and other commands should not wait for.
-if TYPE_CHECKING:
-    from twosay.coach.classification.message_classifier import MessageClassifier
 
 _TRAINING_COMMAND = [sys.executable, "-m", "twosay.coach.classification.training"]
 
@@ -31,7 +27,7 @@ def _get_training_process() -> subprocess.Popen[bytes]:
 
 
 @cache
-def load_classifier() -> "MessageClassifier":
+def load_classifier() -> MessageClassifier:
     """Wait for training to finish. After a failure, the next call trains again."""
     process = _get_training_process()
     output, _ = process.communicate()
