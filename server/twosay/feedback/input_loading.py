@@ -3,7 +3,7 @@ from sqlalchemy import any_, bindparam, select
 from twosay.context import Context
 from twosay.feedback.answers import AnsweredQuestion, BankAnswer
 from twosay.feedback.composer import FeedbackInput
-from twosay.models.quiz import Question, Trait
+from twosay.models.quiz import Question, Quiz, Trait
 from twosay.models.quiz_session import SessionState
 from twosay.quiz_sessions.access import Participation
 from twosay.quiz_sessions.details import load_choices, load_questions
@@ -15,6 +15,7 @@ _SELECT_TRAITS = select(Trait).where(Trait.tag == any_(bindparam("tags")))
 async def load_feedback_input(context: Context, participation: Participation) -> FeedbackInput:
     quiz_session, partner = participation.quiz_session, participation.partner_participant
     user_id = participation.participant.user_id
+    quiz = await context.db_session.get_one(Quiz, quiz_session.quiz_id)
     questions = await load_questions(context, quiz_session)
     choices = await load_choices(context, quiz_session, user_id)
     partner_choices = {}
@@ -33,7 +34,7 @@ async def load_feedback_input(context: Context, participation: Participation) ->
         return BankAnswer(question, choice, partner_choice, traits_by_tag[question.trait_tag])
 
     return FeedbackInput(
-        quiz=participation.quiz,
+        quiz=quiz,
         mode=quiz_session.mode,
         is_guesser=is_guesser(quiz_session, user_id),
         answers=[build_answer(question) for question in questions],

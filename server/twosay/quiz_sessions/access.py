@@ -12,6 +12,8 @@ from twosay.couples.service import lock_couple_if_exists
 from twosay.errors import ApiError, ErrorCode
 from twosay.models.quiz import Quiz
 from twosay.models.quiz_session import Participant, QuizSession, SessionState
+from twosay.quizzes.schemas import QuizSummary
+from twosay.quizzes.summaries import QUIZ_SUMMARY_COLUMNS, build_quiz_summary
 
 
 class SessionNotFoundError(ApiError):
@@ -24,7 +26,7 @@ class SessionNotFoundError(ApiError):
 @dataclass(frozen=True)
 class Participation:
     quiz_session: QuizSession
-    quiz: Quiz
+    quiz: QuizSummary
     participant: Participant
     # None in a solo session.
     partner_participant: Participant | None
@@ -32,7 +34,8 @@ class Participation:
 
 _partner = aliased(Participant)
 _SELECT_PARTICIPATION = (
-    select(QuizSession, Quiz, Participant, _partner)
+    select(QuizSession, Participant, _partner, *QUIZ_SUMMARY_COLUMNS)
+    .select_from(QuizSession)
     .join(Quiz, Quiz.id == QuizSession.quiz_id)
     .join(Participant, Participant.quiz_session_id == QuizSession.id)
     .outerjoin(
@@ -81,4 +84,6 @@ async def _load_participation(
     row = result.one_or_none()
     if row is None:
         raise SessionNotFoundError(quiz_session_id)
-    return Participation(*row)
+    quiz_session, participant, partner_participant, *quiz_values = row
+    quiz = build_quiz_summary(tuple(quiz_values))
+    return Participation(quiz_session, quiz, participant, partner_participant)

@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import delete, text
 
 from twosay.auth.caller import Caller
@@ -18,12 +19,11 @@ from twosay.quiz_sessions.schemas import AnswerSubmission
 from twosay.quiz_sessions.scoring import find_matches
 from twosay.quiz_sessions.session_state import get_state, is_guesser
 
-# One statement text serves any number of answers, so PostgreSQL prepares it once.
+# One prepared statement serves any number of answers. Encoding JSON is faster than encoding arrays.
 _INSERT_ANSWERS = text("""
     INSERT INTO answers (quiz_session_id, user_id, is_guess, question_id, choice, answered_at)
-    SELECT :quiz_session_id, :user_id, :is_guess, * FROM unnest(
-        CAST(:question_ids AS uuid[]), CAST(:choices AS text[]), CAST(:times AS timestamptz[])
-    )
+    SELECT :quiz_session_id, :user_id, :is_guess, *
+    FROM json_to_recordset(:answers) AS (question_id uuid, choice text, answered_at timestamptz)
 """)
 
 
@@ -77,6 +77,10 @@ async def store_answers(
     participant_key = {"quiz_session_id": quiz_session.id, "user_id": participant.user_id}
     choices = [answer.choice for answer in answers]
     times = [sanitize_client_time(answer.answered_at, context.now) for answer in answers]
+    rows = [
+        {"question_id": answer.question_id, "choice": answer.choice, "answered_at": time}
+        for answer, time in zip(answers, times, strict=True)
+    ]
 
     if participant.choice_a_count or participant.choice_b_count:
         await context.db_session.execute(delete(Answer).filter_by(**participant_key))
@@ -84,9 +88,7 @@ async def store_answers(
         _INSERT_ANSWERS,
         **participant_key,
         is_guess=is_guesser(quiz_session, participant.user_id),
-        question_ids=[answer.question_id for answer in answers],
-        choices=[choice.value for choice in choices],
-        times=times,
+        answers=to_json(rows).decode(),
     )
 
     participant.choice_a_count = choices.count(Choice.A)

@@ -64,8 +64,7 @@ async def _draw_daily_questions(context: Context, couple_id: UUID) -> tuple[UUID
     days_per_pass = sum(
         math.ceil(len(pool) / QUESTIONS_PER_DAILY_SESSION) for pool in pools.values()
     )
-    rows = await context.execute_statement(
+    previous_draws = await context.execute_statement(
         _SELECT_PREVIOUS_DRAWS, couple_id=couple_id, limit=days_per_pass
     )
-    previous_draws = [(row.quiz_id, row.question_ids) for row in rows]
-    return select_daily_questions(pools, previous_draws, context.random)
+    return select_daily_questions(pools, previous_draws.all(), context.random)

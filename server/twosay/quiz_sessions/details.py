@@ -1,7 +1,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import bindparam, func, select
 
 from twosay.context import Context
 from twosay.models.quiz import Choice, Question
@@ -10,12 +10,14 @@ from twosay.quiz_sessions.access import Participation, SessionNotFoundError
 from twosay.quiz_sessions.results import load_result
 from twosay.quiz_sessions.schemas import SessionAnswer, SessionDetails
 from twosay.quiz_sessions.summaries import build_summary_fields
-from twosay.quizzes.schemas import QuizSummary, SessionQuestion
+from twosay.quizzes.schemas import SessionQuestion
 from twosay.quizzes.summaries import SESSION_QUESTION_COLUMNS, build_session_question
 
 QuestionT = TypeVar("QuestionT", Question, SessionQuestion)
 
-_IS_IN_SESSION = Question.id == any_(bindparam("question_ids"))
+_IS_IN_SESSION = Question.id.in_(
+    select(func.unnest(QuizSession.question_ids)).where(QuizSession.id == bindparam("id"))
+)
 _SELECT_QUESTIONS = select(Question).where(_IS_IN_SESSION)
 _SELECT_CHOICES = select(Answer.question_id, Answer.choice).where(
     Answer.quiz_session_id == bindparam("id")
@@ -34,9 +36,7 @@ _SELECT_ANSWERED_QUESTIONS = (
 
 async def load_questions(context: Context, quiz_session: QuizSession) -> list[Question]:
     """Returns the session's questions in play order, retired ones included."""
-    questions = await context.db_session.scalars(
-        _SELECT_QUESTIONS, {"question_ids": quiz_session.question_ids}
-    )
+    questions = await context.db_session.scalars(_SELECT_QUESTIONS, {"id": quiz_session.id})
     return _sort_in_play_order({question.id: question for question in questions}, quiz_session)
 
 
@@ -57,7 +57,6 @@ async def load_session_details(context: Context, participation: Participation) -
     rows = await context.execute_statement(
         _SELECT_ANSWERED_QUESTIONS,
         id=quiz_session.id,
-        question_ids=quiz_session.question_ids,
         user_id=participant.user_id,
         partner_id=revealed_partner.user_id if revealed_partner else None,
     )
@@ -73,9 +72,8 @@ async def load_session_details(context: Context, participation: Participation) -
     result = None
     if revealed_partner:
         result = await load_result(context, participation, my_choices, partner_choices)
-    quiz = QuizSummary.model_validate(participation.quiz)
     return SessionDetails(
-        **build_summary_fields(quiz_session, participant, quiz, context.now),
+        **build_summary_fields(quiz_session, participant, participation.quiz, context.now),
         question_ids=quiz_session.question_ids,
         questions=_sort_in_play_order(questions_by_id, quiz_session),
         my_answers=[

@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from twosay.auth.caller import Caller
 from twosay.context import Context
 from twosay.events import Event
+from twosay.models.quiz import Quiz
 from twosay.models.quiz_session import OPEN_STATES, QuizSession, SessionMode, SessionState
 from twosay.quiz_sessions.access import lock_participation, require_complete
 
@@ -22,9 +23,11 @@ async def delete_session(context: Context, caller: Caller, quiz_session_id: UUID
     if partner and quiz_session.state is SessionState.COMPLETE:
         participation.participant.hidden_at = context.now
         return
-    # A custom quiz has exactly one session, which cascades from it.
-    is_custom = quiz_session.mode is SessionMode.CUSTOM
-    await context.db_session.delete(participation.quiz if is_custom else quiz_session)
+    if quiz_session.mode is SessionMode.CUSTOM:
+        # A custom quiz has exactly one session, which cascades from it.
+        await context.db_session.execute(delete(Quiz).where(Quiz.id == quiz_session.quiz_id))
+    else:
+        await context.db_session.delete(quiz_session)
     if partner:
         context.emit_event(Event.SESSION_UPDATED, [partner.user_id], {"sessionId": quiz_session_id})
 
