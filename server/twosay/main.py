@@ -13,6 +13,7 @@ from twosay.adapters import Adapters
 from twosay.auth.router import router as auth_router
 from twosay.badges.router import router as badges_router
 from twosay.body_limits import BodyLimitMiddleware
+from twosay.cache_control import NoStoreMiddleware
 from twosay.coach.classification.worker import train_in_background
 from twosay.coach.router import router as coach_router
 from twosay.coach.router import send_handler, socket_event_docs
@@ -102,6 +103,7 @@ def create_http_api() -> FastAPI:
         },
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
