@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { BRAND_COLORS, RADIUS, SHADOW, SPACING } from "@/constants/tokens";
 import type { ConfirmationOptions } from "@/hooks/useConfirmation";
-import { useModalRegistration } from "@/hooks/useOpenModals";
 import { usePalette } from "@/hooks/usePalette";
 import { applyAlpha } from "@/lib/palette";
 
 import { Button } from "./Button";
+import { DialogOverlay } from "./DialogOverlay";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -27,19 +27,16 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  useModalRegistration();
   const accentColor = isDestructive ? palette.danger : palette.primary;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => onClose(false)}
-    >
-      <View style={styles.scrim} onAccessibilityEscape={() => onClose(false)}>
+    <DialogOverlay onRequestClose={() => onClose(false)}>
+      <View collapsable={false} style={styles.scrim} onAccessibilityEscape={() => onClose(false)}>
         <View style={[styles.panel, { backgroundColor: palette.surface }]}>
-          <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+          <ScrollView
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+            alwaysBounceVertical={false}
+          >
             <View style={[styles.outerCircle, { backgroundColor: applyAlpha(accentColor, 0.14) }]}>
               <View style={[styles.innerCircle, { backgroundColor: accentColor }]}>
                 <Icon name={icon} size={26} color={palette.onPrimary} />
@@ -66,7 +63,7 @@ export function Dialog({
           )}
         </View>
       </View>
-    </Modal>
+    </DialogOverlay>
   );
 }
 
@@ -87,6 +84,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.dialog,
     boxShadow: SHADOW.raised,
   },
+  // In Yoga, a scroll view's default `flexGrow` stretches the panel to its maximum height.
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   outerCircle: {
     alignSelf: "center",
