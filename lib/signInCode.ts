@@ -1,14 +1,14 @@
 import { SIGN_IN_CODE_LENGTH } from "@/constants/limits";
 
-/** The code after the focused cell's text became `cellText`, by typing, pasting or autofill. */
-export function applyCellText(code: string, cellText: string): string {
-  const digitRuns = cellText.replace(/[\s-]/g, "").match(/\d+/g) ?? [];
-  // The cell's previous digit precedes whatever was entered, so only the end of a run is new.
-  const pastedRun = digitRuns.find((run) => run.length >= SIGN_IN_CODE_LENGTH);
-  if (pastedRun) return pastedRun.slice(-SIGN_IN_CODE_LENGTH);
+/** The code after the field's text changed from `previousCode` to `text`, by typing, pasting or autofill. */
+export function parseSignInCode(text: string, previousCode: string): string {
+  const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
+  const digitRuns = insertedText.replace(/[\s-]/g, "").match(/\d+/g) ?? [];
+  const pastedCode = digitRuns.find((run) => run.length === SIGN_IN_CODE_LENGTH);
+  if (pastedCode) return pastedCode;
 
-  const typedDigit = /\d$/.exec(cellText)?.[0];
-  if (!typedDigit) return code;
+  const digits = text.replace(/\D/g, "");
+  if (digits.length <= SIGN_IN_CODE_LENGTH) return digits;
   // Typing after a full, refused code starts a new one.
-  return code.length === SIGN_IN_CODE_LENGTH ? typedDigit : code + typedDigit;
+  return digits.slice(SIGN_IN_CODE_LENGTH, 2 * SIGN_IN_CODE_LENGTH);
 }

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildErrorBody, mockApi } from "@/test/mockApi";
+import { buildErrorBody, getRequestBodies, mockApi } from "@/test/mockApi";
 import { flushUpdates, renderScreen } from "@/test/renderScreen";
 
 import { VerificationCodeScreen } from "./VerificationCodeScreen";
 
 const CREDENTIALS = { accessToken: "token", userId: "maya" };
 
-const getCells = () => screen.getAllByLabelText("Six-digit code");
+const getCells = () => screen.getAllByTestId(/^otp_input_/, { includeHiddenElements: true });
 const getCellValues = () => getCells().map((cell) => cell.props.value);
 
 function renderCodeScreen(resendAtMs = 0) {
@@ -16,8 +16,8 @@ function renderCodeScreen(resendAtMs = 0) {
   });
 }
 
-async function enterText(text, cellIndex = 0) {
-  await fireEvent.changeText(getCells()[cellIndex], text);
+async function enterText(text) {
+  await fireEvent.changeText(screen.getByLabelText("Six-digit code"), text);
   await flushUpdates();
 }
 
@@ -44,7 +44,7 @@ it("moves a typed digit to the next cell", async () => {
 it("removes the last digit on backspace", async () => {
   await renderCodeScreen();
   await enterText("123456");
-  await fireEvent(getCells()[5], "keyPress", { nativeEvent: { key: "Backspace" } });
+  await enterText("12345");
   expect(getCellValues().join("")).toBe("12345");
 });
 
@@ -54,6 +54,12 @@ it("stores the credentials once the sixth digit is entered", async () => {
   await waitFor(() =>
     expect(services.credentialStorage.writeCredentials).toHaveBeenCalledWith(CREDENTIALS),
   );
+});
+
+it("sends one request for a code that is autofilled digit by digit", async () => {
+  await renderCodeScreen();
+  for (const text of ["", "1", "12", "123", "1234", "12345", "123456"]) await enterText(text);
+  expect(getRequestBodies("post")).toEqual([{ email: "maya@example.com", code: "123456" }]);
 });
 
 it("shows the attempts left after a wrong code", async () => {

@@ -52,7 +52,7 @@ export function VerificationCodeScreen({
           {t("auth.code.afterEmail")}
         </FormIntroduction>
         <VerificationCodeInput
-          key={resendAtMs}
+          code={code}
           hasError={verifyCode.isError}
           onChange={handleCodeChange}
         />

@@ -1,64 +1,77 @@
-import { type ReactNode, useRef } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, TextInput, View } from "react-native";
 import OtpTextInput from "react-native-otp-textinput";
 
 import { SIGN_IN_CODE_LENGTH } from "@/constants/limits";
 import { FONT_FAMILY, RADIUS, SPACING } from "@/constants/tokens";
 import { usePalette } from "@/hooks/usePalette";
-import { applyCellText } from "@/lib/signInCode";
+import { parseSignInCode } from "@/lib/signInCode";
 
 interface VerificationCodeInputProps {
+  code: string;
   hasError: boolean;
   onChange: (code: string) => void;
 }
 
 /**
- * Six cells that behave as one field: a digit is appended, backspace removes the last digit, and a
- * pasted or autofilled code fills them all. The library's own handlers keep one character of a paste.
+ * One invisible field over six read-only cells. With a field per cell, a paste keeps one digit, and
+ * the focus changes interrupt autofill and screen readers.
  */
 export function VerificationCodeInput({
+  code,
   hasError,
   onChange,
 }: VerificationCodeInputProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const inputRef = useRef<OtpTextInput>(null);
-  const codeRef = useRef("");
+  const activeIndex = Math.min(code.length, SIGN_IN_CODE_LENGTH - 1);
+  const borderColors = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => {
+    if (hasError) return palette.danger;
+    return index === activeIndex ? palette.primary : palette.border;
+  });
 
-  function updateCode(code: string): void {
-    if (code === codeRef.current) return;
-    codeRef.current = code;
-    inputRef.current?.setValue(code);
-    onChange(code);
+  function handleChangeText(text: string): void {
+    const newCode = parseSignInCode(text, code);
+    if (newCode !== code) onChange(newCode);
   }
 
   return (
-    <OtpTextInput
-      ref={inputRef}
-      autoFocus
-      aria-label={t("auth.code.label")}
-      inputCount={SIGN_IN_CODE_LENGTH}
-      keyboardType="number-pad"
-      autoComplete="one-time-code"
-      maxLength={undefined}
-      maxFontSizeMultiplier={1.4}
-      onChangeText={(cellText) => updateCode(applyCellText(codeRef.current, cellText))}
-      onKeyPress={(event) => {
-        if (event.nativeEvent.key === "Backspace") updateCode(codeRef.current.slice(0, -1));
-      }}
-      tintColor={hasError ? palette.danger : palette.primary}
-      offTintColor={hasError ? palette.danger : palette.border}
-      containerStyle={styles.row}
-      textInputStyle={StyleSheet.flatten([
-        styles.cell,
-        { color: palette.text, backgroundColor: palette.surface },
-      ])}
-    />
+    <View>
+      <View aria-hidden style={styles.cells}>
+        <OtpTextInput
+          // The library has no `value` prop, and its `setValue` moves the focus.
+          key={code}
+          defaultValue={code}
+          disabled
+          inputCount={SIGN_IN_CODE_LENGTH}
+          maxFontSizeMultiplier={1.4}
+          tintColor={borderColors}
+          offTintColor={borderColors}
+          containerStyle={styles.row}
+          textInputStyle={StyleSheet.flatten([
+            styles.cell,
+            { color: palette.text, backgroundColor: palette.surface },
+          ])}
+        />
+      </View>
+      <TextInput
+        autoFocus
+        aria-label={t("auth.code.label")}
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+        value={code}
+        onChangeText={handleChangeText}
+        style={styles.input}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // iOS sends no touches to a view whose opacity is 0.01 or less. Tiny text keeps a tap's caret at the end.
+  input: { ...StyleSheet.absoluteFill, opacity: 0.02, fontSize: 1 },
+  cells: { pointerEvents: "none" },
   row: { gap: SPACING.sm },
   cell: {
     flex: 1,
