@@ -4,8 +4,14 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { devicePhotoLibrary } from "./photoLibrary";
 
 const mockDeleteFile = jest.fn();
+const mockDeleteDirectory = jest.fn();
 
 jest.mock("expo-file-system", () => ({
+  Paths: { cache: "file:///cache" },
+  Directory: jest.fn((...segments) => ({
+    exists: true,
+    delete: () => mockDeleteDirectory(segments.join("/")),
+  })),
   File: jest.fn((uri) => ({ delete: () => mockDeleteFile(uri) })),
 }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -22,7 +28,7 @@ function mockPickedHeic(width = 800, height = 600) {
   return context;
 }
 
-beforeEach(() => mockDeleteFile.mockClear());
+beforeEach(() => jest.clearAllMocks());
 
 it("converts a HEIC from the picker to JPEG", async () => {
   mockPickedHeic();
@@ -52,6 +58,12 @@ it("deletes the picker's copy and the converted file", async () => {
     "file:///cache/picked.heic",
     "file:///cache/converted.jpeg",
   ]);
+});
+
+it("deletes the directory in which Android's crop step leaves a copy", async () => {
+  mockPickedHeic();
+  await devicePhotoLibrary.pickPhoto();
+  expect(mockDeleteDirectory).toHaveBeenCalledWith("file:///cache/ImagePicker");
 });
 
 it("resolves to null when the picker is cancelled", async () => {

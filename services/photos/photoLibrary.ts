@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { Linking } from "react-native";
@@ -41,13 +41,20 @@ export async function convertToJpeg(sourceUri: string): Promise<string> {
   return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
 }
 
+function deletePickerFiles(pickedUri: string): void {
+  new File(pickedUri).delete();
+  // Android's crop step leaves a second copy here, with its EXIF data, and reports no URI for it.
+  const pickerDirectory = new Directory(Paths.cache, "ImagePicker");
+  if (pickerDirectory.exists) pickerDirectory.delete();
+}
+
 export const devicePhotoLibrary: PhotoLibrary = {
   requestPermission: async () => (await requestMediaLibraryPermissionsAsync()).granted,
   openPermissionSettings: () => Linking.openSettings(),
   async pickPhoto() {
     const sourceUri = await pickImageUri();
     if (sourceUri === null) return null;
-    const uri = await convertToJpeg(sourceUri).finally(() => new File(sourceUri).delete());
+    const uri = await convertToJpeg(sourceUri).finally(() => deletePickerFiles(sourceUri));
     return {
       // React Native's FormData takes this descriptor in place of a Blob, and streams the file.
       file: { uri, name: "photo.jpg", type: "image/jpeg" } as unknown as Blob,
