@@ -23,13 +23,17 @@ import { useFirstRunStep } from "@/hooks/useHome";
 
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
+import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator<StackParamList>();
+
+// From iOS 26 a back swipe can start anywhere, which would take the drags of a card or a slider.
+const EDGE_BACK_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function SignedInNavigator(): ReactNode {
   const firstRunStep = useFirstRunStep();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       {firstRunStep === "disclaimer" && (
         <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
       )}
@@ -40,9 +44,13 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="QuizIntro" component={QuizIntroScreen} />
-          <Stack.Screen name="Swipe" component={SwipeScreen} />
+          <Stack.Screen name="Swipe" component={SwipeScreen} options={EDGE_BACK_SWIPE_OPTIONS} />
           <Stack.Screen name="Result" component={ResultScreen} />
-          <Stack.Screen name="SharedDevice" component={SharedDeviceScreen} />
+          <Stack.Screen
+            name="SharedDevice"
+            component={SharedDeviceScreen}
+            options={EDGE_BACK_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="CustomQuizEditor" component={CustomQuizEditorScreen} />
           <Stack.Screen name="Insights" component={InsightsScreen} />
           <Stack.Screen name="Mismatches" component={MismatchesScreen} />
@@ -53,8 +61,7 @@ export function SignedInNavigator(): ReactNode {
           <Stack.Screen
             name="CustomColor"
             component={CustomColorScreen}
-            // A full-screen back swipe would take the sliders' drags.
-            options={{ fullScreenGestureEnabled: false }}
+            options={EDGE_BACK_SWIPE_OPTIONS}
           />
           <Stack.Screen name="DailyReminder" component={DailyReminderScreen} />
           <Stack.Screen name="Subscription" component={SubscriptionScreen} />

@@ -6,12 +6,13 @@ import { VerificationCodeScreen } from "@/app/screens/VerificationCodeScreen";
 import { WelcomeScreen } from "@/app/screens/WelcomeScreen";
 
 import type { StackParamList } from "./routes";
+import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
 export function SignedOutNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
       <Stack.Screen name="VerificationCode" component={VerificationCodeScreen} />

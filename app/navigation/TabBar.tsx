@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
 import { type ReactNode, use } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { EdgeFade } from "@/components/ui/EdgeFade";
 import { SPACING } from "@/constants/tokens";
@@ -20,7 +20,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View
-      role="tablist"
+      accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >

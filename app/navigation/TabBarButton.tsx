@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { CountBadge } from "@/components/ui/CountBadge";
 import { Icon } from "@/components/ui/Icon";
@@ -36,10 +36,11 @@ export function TabBarButton({
   const palette = usePalette();
   const label = t(`common.tabs.${name}`);
   const color = isFocused ? "primary" : "textSecondary";
-  const icon = TAB_ICONS[name];
+  const icon = isFocused ? TAB_ICONS[name] : (`${TAB_ICONS[name]}-outline` as const);
   return (
     <Touchable
-      role="tab"
+      // iOS has no tab role: VoiceOver reads a button inside a tab bar as a tab.
+      role={Platform.OS === "ios" ? "button" : "tab"}
       aria-selected={isFocused}
       aria-label={
         badgeCount > 0 ? t("common.tabWithCount", { tab: label, count: badgeCount }) : label
@@ -58,7 +59,7 @@ export function TabBarButton({
         </View>
       ) : (
         <View>
-          <Icon name={isFocused ? icon : `${icon}-outline`} size={26} color={palette[color]} />
+          <Icon name={icon} size={26} color={palette[color]} />
           {badgeCount > 0 && <CountBadge count={badgeCount} style={styles.badge} />}
         </View>
       )}

@@ -1,9 +1,11 @@
+import { StackActions } from "@react-navigation/native";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Profiler } from "react";
-import { AccessibilityInfo } from "react-native";
 
+import { saveSessionProgress } from "@/services/quizSessions/localSessions";
 import { findUpload } from "@/services/uploads/uploadQueue";
 import { buildLinkedHome, buildSession } from "@/test/factories";
+import { listAnnouncements } from "@/test/listAnnouncements";
 import { buildErrorBody, mockApi } from "@/test/mockApi";
 import { renderScreen } from "@/test/renderScreen";
 import { dragCard, swipeCards } from "@/test/swipeCard";
@@ -87,9 +89,7 @@ it.each(["GO_BACK", "POP"])("undoes one answer on the system's %s action", async
 it("announces the next card to screen readers", async () => {
   await renderSoloSession();
   await fireEvent.press(screen.getByRole("button", { name: "Not okay" }));
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    expect.stringContaining("Card 2 of 3. Question 2"),
-  );
+  expect(listAnnouncements().at(-1)).toContain("Card 2 of 3. Question 2");
 });
 
 it("resumes a shared session at the server's next card", async () => {
@@ -105,4 +105,32 @@ it("reminds the guesser whose answer to predict", async () => {
 it("explains a cancelled session", async () => {
   await renderServerSession(404, buildErrorBody("session_not_found"));
   expect(await screen.findByText("This quiz was cancelled or deleted.")).toBeOnTheScreen();
+});
+
+describe("when another session opens", () => {
+  async function renderWithOtherSession() {
+    const result = await renderSoloSession("AB");
+    await act(() => saveSessionProgress(result.userData, buildSession({ id: "other" })));
+    return result;
+  }
+
+  it("gives the next answer to the session in the new parameters", async () => {
+    const { navigationRef, userData } = await renderWithOtherSession();
+    await act(() => navigationRef.navigate("ScreenUnderTest", { sessionId: "other" }));
+    await swipeCards("B");
+    const sessions = [...userData.unfinishedSessions.getSnapshot().values()];
+    expect(sessions.map(({ id, myAnswers }) => [id, myAnswers.length])).toEqual([
+      ["session", 2],
+      ["other", 1],
+    ]);
+  });
+
+  it("does not replace it when the covered session finishes", async () => {
+    const { navigationRef, userData, onNavigate } = await renderWithOtherSession();
+    await act(() =>
+      navigationRef.dispatch(StackActions.push("ScreenUnderTest", { sessionId: "other" })),
+    );
+    await act(() => saveSessionProgress(userData, buildSession({}, "ABA")));
+    expect(onNavigate).not.toHaveBeenCalled();
+  });
 });

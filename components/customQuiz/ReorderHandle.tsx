@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { type AccessibilityActionEvent, AccessibilityInfo } from "react-native";
+import type { AccessibilityActionEvent } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 
 import { PlainIconButton } from "@/components/ui/PlainIconButton";
+import { announceMessage } from "@/services/screenReader";
 
 const DRAG_DELAY_MS = 80;
 
@@ -26,7 +27,7 @@ export function ReorderHandle({ index, questionCount, onMove }: ReorderHandlePro
     const move = moves.find(({ name }) => name === nativeEvent.actionName);
     if (!move) return;
     onMove(index, move.toIndex);
-    AccessibilityInfo.announceForAccessibility(
+    announceMessage(
       t("customQuiz.question.moved", { number: move.toIndex + 1, total: questionCount }),
     );
   }

@@ -1,20 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import ColorPicker, {
-  BrightnessSlider,
-  HueSlider,
-  SaturationSlider,
-} from "reanimated-color-picker";
+import { StyleSheet } from "react-native";
+import ColorPicker from "reanimated-color-picker";
 
-import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/tokens";
 
-const SLIDERS = [
-  { channel: "hue", Slider: HueSlider },
-  { channel: "saturation", Slider: SaturationSlider },
-  { channel: "brightness", Slider: BrightnessSlider },
-] as const;
+import { ColorSlider } from "./ColorSlider";
 
 interface ColorSlidersProps {
   color: string;
@@ -23,7 +13,7 @@ interface ColorSlidersProps {
 }
 
 export function ColorSliders({ color, onChange }: ColorSlidersProps): ReactNode {
-  const { t } = useTranslation();
+  const handleChange = (hex: string): void => onChange(hex.toUpperCase());
   return (
     <ColorPicker
       value={color}
@@ -31,23 +21,16 @@ export function ColorSliders({ color, onChange }: ColorSlidersProps): ReactNode 
       sliderThickness={MIN_TOUCH_SIZE}
       thumbSize={MIN_TOUCH_SIZE}
       enableColorAnnouncements={false}
-      onCompleteJS={({ hex }) => onChange(hex.toUpperCase())}
+      onCompleteJS={({ hex }) => handleChange(hex)}
       style={styles.picker}
     >
-      {SLIDERS.map(({ channel, Slider }) => (
-        <View key={channel} style={styles.field}>
-          <Text aria-hidden variant="captionStrong" color="textSecondary">
-            {t(`settings.color.${channel}`)}
-          </Text>
-          <Slider accessibilityLabel={t(`settings.color.${channel}`)} style={styles.slider} />
-        </View>
-      ))}
+      <ColorSlider channel="hue" color={color} onAdjust={handleChange} />
+      <ColorSlider channel="saturation" color={color} onAdjust={handleChange} />
+      <ColorSlider channel="brightness" color={color} onAdjust={handleChange} />
     </ColorPicker>
   );
 }
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.sm },
-  field: { gap: SPACING.xs },
-  slider: { borderRadius: MIN_TOUCH_SIZE / 2 },
 });

@@ -36,7 +36,10 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: palette.surface }]}
+            style={[
+              styles.segment,
+              isSelected && { backgroundColor: palette.surface, borderColor: palette.primary },
+            ]}
           >
             <Text variant="bodyStrong" color={isSelected ? "text" : "textSecondary"}>
               {option.label}
@@ -57,5 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.field - 3,
+    borderWidth: 1,
+    borderColor: "transparent",
   },
 });
