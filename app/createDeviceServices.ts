@@ -1,3 +1,5 @@
+import { Appearance } from "react-native";
+
 import { DeviceDatePicker } from "@/components/datePicker/DeviceDatePicker";
 import { premiumPromotionAd } from "@/services/ads/premiumPromotionAd";
 import type { AppServices } from "@/services/AppServices";
@@ -19,6 +21,7 @@ export function createDeviceServices(apiUrl: string): Omit<AppServices, "monitor
     photoLibrary: devicePhotoLibrary,
     push: createDevicePush(),
     rewardedAd: premiumPromotionAd,
+    setColorScheme: Appearance.setColorScheme,
     sharing: deviceSharing,
   };
 }

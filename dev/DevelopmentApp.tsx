@@ -22,6 +22,8 @@ const browserServices: Partial<AppServices> = {
   platformSignIns: [browserAppleSignIn],
   DatePicker: BrowserDatePicker,
   photoLibrary: browserPhotoLibrary,
+  setColorScheme: (colorScheme) =>
+    document.documentElement.style.setProperty("color-scheme", colorScheme),
   sharing: browserSharing,
 };
 

@@ -20,5 +20,7 @@ export interface AppServices {
   monitoring: Monitoring;
   push: Push;
   rewardedAd: RewardedAd;
+  /** Applies to what the system draws: the keyboard, pickers and share sheet. */
+  setColorScheme: (colorScheme: "light" | "dark") => void;
   sharing: Sharing;
 }

@@ -39,10 +39,12 @@ export function createTestServices(): AppServices {
       onTap: jest.fn(() => jest.fn()),
     },
     rewardedAd: { load: jest.fn(async () => {}), show: jest.fn(async () => "earned") },
+    setColorScheme: jest.fn(),
     sharing: {
       shareText: jest.fn(async () => {}),
       shareViewAsImage: jest.fn(async () => {}),
       shareJsonFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(),
     },
   };
 }

@@ -7,6 +7,7 @@ import { ConfirmationProvider } from "@/components/ui/ConfirmationProvider";
 import { ToastProvider } from "@/components/ui/ToastProvider";
 import type { Palette } from "@/constants/themes";
 import { PaletteContext } from "@/hooks/usePalette";
+import { useServices } from "@/hooks/useServices";
 import { isDarkPalette } from "@/lib/palette";
 
 interface ThemeProviderProps {
@@ -14,8 +15,13 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-/** Applies `palette` to the screens, dialogs, toasts, status bar and system background. */
+/** Applies `palette` to the screens, dialogs, toasts and system UI. */
 export function ThemeProvider({ palette, children }: ThemeProviderProps): ReactNode {
+  const { setColorScheme } = useServices();
+  const isDark = isDarkPalette(palette);
+
+  useEffect(() => setColorScheme(isDark ? "dark" : "light"), [isDark, setColorScheme]);
+
   useEffect(() => {
     void setBackgroundColorAsync(palette.background);
   }, [palette.background]);
@@ -25,7 +31,7 @@ export function ThemeProvider({ palette, children }: ThemeProviderProps): ReactN
 
   return (
     <PaletteContext value={palette}>
-      <StatusBar style={isDarkPalette(palette) ? "light" : "dark"} />
+      <StatusBar style={isDark ? "light" : "dark"} />
       <ToastProvider>
         <ConfirmationProvider>{children}</ConfirmationProvider>
       </ToastProvider>
