@@ -57,6 +57,7 @@ export function buildLinkedHome(overrides: Partial<Home> = {}): Home {
       partnerHasFinished: false,
       matchPercent: null,
       streakDays: 0,
+      dayEndsAt: "2100-01-01T00:00:00Z",
     },
     ...overrides,
   });

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from tests.support.play import (
     answer_session,
     play_shared_session,
@@ -79,3 +81,12 @@ async def test_home_takes_at_most_five_statements(app, sql_statements):
     await get_home(maya)
 
     assert len(sql_statements) <= 5
+
+
+async def test_day_ends_at_the_couples_midnight_after_a_clock_change(app, clock):
+    clock.now = datetime.fromisoformat("2027-03-28T00:30+01")
+    maya, _ = await create_couple(app, time_zone="Europe/Berlin")
+
+    (day_ends_at,) = await get_daily_values(maya, "dayEndsAt")
+
+    assert datetime.fromisoformat(day_ends_at) == datetime.fromisoformat("2027-03-29T00:00+02")

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -28,27 +29,27 @@ _SELECT_DAILY_SESSION = (
 
 
 async def load_daily_summary(context: Context, couple: Couple, user_id: UUID) -> DailySummary:
-    streak_days = await get_streak_days(context, couple)
+    today = couple.get_local_date(context.now)
+    summary = DailySummary(
+        status=DailyStatus.YOUR_TURN,
+        streak_days=await get_streak_days(context, couple),
+        day_ends_at=couple.get_day_start(today + timedelta(days=1)),
+    )
     result = await context.execute_statement(
-        _SELECT_DAILY_SESSION,
-        couple_id=couple.id,
-        today=couple.get_local_date(context.now),
-        user_id=user_id,
+        _SELECT_DAILY_SESSION, couple_id=couple.id, today=today, user_id=user_id
     )
     row = result.one_or_none()
     if row is None:
-        return DailySummary(status=DailyStatus.YOUR_TURN, streak_days=streak_days)
-    if row.state is not SessionState.COMPLETE:
-        return DailySummary(
-            session_id=row.id,
-            status=DailyStatus.WAITING if row.finished_at else DailyStatus.YOUR_TURN,
-            partner_has_finished=row.state is SessionState.WAITING_PARTNER and not row.finished_at,
-            streak_days=streak_days,
-        )
-    summary = DailySummary(
-        status=DailyStatus.COMPLETE, partner_has_finished=True, streak_days=streak_days
-    )
-    if row.hidden_at is None:
-        summary.session_id = row.id
+        return summary
+    if row.state is SessionState.COMPLETE:
+        summary.status = DailyStatus.COMPLETE
+        summary.partner_has_finished = True
+        if row.hidden_at:
+            return summary
         summary.match_percent = calculate_match_percent(row.match_count, row.question_count)
+    elif row.finished_at:
+        summary.status = DailyStatus.WAITING
+    else:
+        summary.partner_has_finished = row.state is SessionState.WAITING_PARTNER
+    summary.session_id = row.id
     return summary

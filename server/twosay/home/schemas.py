@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -29,6 +30,8 @@ class DailySummary(Schema):
     partner_has_finished: bool = False
     match_percent: int | None = None
     streak_days: int
+    # Midnight in the couple's time zone, after which a cached summary describes a past day.
+    day_ends_at: datetime
 
 
 class Home(Schema):
