@@ -5,7 +5,8 @@ import { HomeSkeleton } from "@/components/home/HomeSkeleton";
 import { QueryContent } from "@/components/status/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { useEffectivePalette } from "@/hooks/useEffectivePalette";
-import { HomeContext, useHomeQuery } from "@/hooks/useHome";
+import { HomeContext } from "@/hooks/useHome";
+import { useHomeQuery } from "@/hooks/useHomeQuery";
 
 import { NavigationRoot } from "./navigation/NavigationRoot";
 import { SignedInNavigator } from "./navigation/SignedInNavigator";

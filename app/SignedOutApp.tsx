@@ -11,13 +11,14 @@ import { ThemeProvider } from "./providers/ThemeProvider";
 
 export function SignedOutApp({ overlay }: { overlay: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  const { push } = useServices();
+  const { push, sharing } = useServices();
 
-  // Notifications belong to the previous user, and name their partner.
+  // Notifications and shared files, such as the data export, belong to the previous user.
   useEffect(() => {
     void push.cancelDailyReminder();
     void push.dismissNotifications();
-  }, [push]);
+    sharing.deleteSharedFiles();
+  }, [push, sharing]);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -30,7 +30,6 @@ export async function initializeApp(services: AppServices): Promise<AppStore> {
   configureApiClient({
     apiUrl: services.apiUrl,
     onFailedRequest: services.monitoring.reportFailedRequest,
-    // The user's stored data is kept, so that queued uploads resume at their next sign-in.
     onUnauthorized() {
       setAccessToken(null);
       store.dispatch(accessRevoked());

@@ -2,17 +2,12 @@ import { focusManager } from "@tanstack/react-query";
 
 import { buildHome, buildLinkedHome } from "@/test/factories";
 import { buildWaitingHome } from "@/test/linking";
-import { renderScreen } from "@/test/renderScreen";
+import { renderAppHook } from "@/test/renderAppHook";
 
 import { useEventNotifications } from "./useEventNotifications";
 
-function EventNotifications() {
-  useEventNotifications();
-  return null;
-}
-
 async function collectNotifications(event, payload = {}, options = {}) {
-  const { services, userData } = await renderScreen(EventNotifications, {
+  const { services, userData } = await renderAppHook(useEventNotifications, {
     home: buildLinkedHome(),
     ...options,
   });

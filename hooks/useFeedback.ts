@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { playRewardedAd } from "@/services/ads/RewardedAd";
 import { getFeedback } from "@/services/api/generated/sdk.gen";
-import type { FeedbackBody } from "@/services/api/generated/types.gen";
+import type { FeedbackBody, FeedbackState } from "@/services/api/generated/types.gen";
 import { getFeedbackKey } from "@/services/api/queryKeys";
 import { composeFallbackFeedback } from "@/services/feedback/fallbackFeedback";
 import { requestFeedback } from "@/services/feedback/requestFeedback";
@@ -18,7 +18,7 @@ import { useServices } from "./useServices";
 import { useToast } from "./useToast";
 import { usePersistentMap, useUserData } from "./useUserData";
 
-export interface SessionFeedbackState {
+interface SessionFeedbackState {
   /** In the current language; `undefined` while locked. */
   body: FeedbackBody | undefined;
   isFallback: boolean;
@@ -38,25 +38,35 @@ export function useFeedback(session: QuizSession): SessionFeedbackState {
   const traits = useQuestionBank().data?.traits ?? [];
   const queryKey = getFeedbackKey(session.id);
 
+  const hasQueuedAnswers = findUpload(uploads, "answers", session.id) !== undefined;
+  const fetchState = async (): Promise<FeedbackState> =>
+    (await getFeedback({ path: { session_id: session.id } })).data;
+
   const { data: serverState } = useQuery({
     queryKey,
-    queryFn: async () => (await getFeedback({ path: { session_id: session.id } })).data,
-    enabled: !findUpload(uploads, "answers", session.id),
+    queryFn: fetchState,
+    enabled: !hasQueuedAnswers,
   });
   const serverBody = serverState?.[language];
   const body =
     serverBody ?? findUpload(uploads, "fallbackFeedback", session.id)?.feedback[language];
 
+  /** Asks the server if the device does not know of an earlier unlock, and rejects if that fails. */
+  async function checkRequiresAd(): Promise<boolean> {
+    if (isPremium || body) return false;
+    if (hasQueuedAnswers) return true;
+    return !(serverState ?? (await fetchState())).isUnlocked;
+  }
+
   const mutation = useMutation({
     async mutationFn() {
-      const requiresAd = !isPremium && !body;
-      if (requiresAd && (await playRewardedAd(rewardedAd)) === "closed")
-        return showToast(t("feedback.adClosed"), "info");
       try {
-        queryClient.setQueryData(
-          queryKey,
-          await requestFeedback(uploadQueue, session.id, language),
-        );
+        if ((await checkRequiresAd()) && (await playRewardedAd(rewardedAd)) === "closed")
+          return showToast(t("feedback.adClosed"), "info");
+        const unlockedState = await requestFeedback(uploadQueue, session.id, language);
+        // A fetch that started before the unlock would lock the feedback again.
+        await queryClient.cancelQueries({ queryKey });
+        queryClient.setQueryData(queryKey, unlockedState);
       } catch (error) {
         if (body) throw error;
         const feedback = composeFallbackFeedback(session, traits);

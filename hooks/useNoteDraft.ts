@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import type { NoteCreate } from "@/services/api/generated/types.gen";
+import { getNoteDraftKey } from "@/services/quizSessions/localSessions";
 
 import { usePersistentMap, useUserData } from "./useUserData";
 
@@ -13,7 +14,7 @@ interface NoteDraftState {
 /** An unsent note, kept on the device so that leaving the screen loses no text. */
 export function useNoteDraft(sessionId: string, questionId: string): NoteDraftState {
   const { noteDrafts } = useUserData();
-  const key = `${sessionId}.${questionId}`;
+  const key = getNoteDraftKey(sessionId, questionId);
   return {
     draft: usePersistentMap(noteDrafts).get(key),
     // The id changes with the text: the server stores a repeated send once, and an edited one as new.

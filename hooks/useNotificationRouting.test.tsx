@@ -2,17 +2,13 @@ import { waitFor } from "@testing-library/react-native";
 
 import { buildLinkedHome, buildSession } from "@/test/factories";
 import { buildErrorBody, mockApi } from "@/test/mockApi";
-import { flushUpdates, renderScreen } from "@/test/renderScreen";
+import { renderAppHook } from "@/test/renderAppHook";
+import { flushUpdates } from "@/test/renderScreen";
 
 import { useNotificationRouting } from "./useNotificationRouting";
 
-function NotificationRouting() {
-  useNotificationRouting();
-  return null;
-}
-
 async function getRouteAfterTap(sessionId?) {
-  const { services, onNavigate } = await renderScreen(NotificationRouting, {
+  const { services, onNavigate } = await renderAppHook(useNotificationRouting, {
     home: buildLinkedHome(),
   });
   services.push.onTap.mock.lastCall[0]({ body: "", sessionId });
@@ -40,7 +36,7 @@ it("opens the linked screen for a notification without a session", async () => {
 });
 
 it("refetches Home when a remote notification arrives", async () => {
-  const { services } = await renderScreen(NotificationRouting);
+  const { services } = await renderAppHook(useNotificationRouting);
   mockApi.resetHistory();
   services.push.onReceive.mock.lastCall[0]({ body: "" });
   await flushUpdates();

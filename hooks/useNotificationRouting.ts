@@ -3,7 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
 import { getSession } from "@/services/api/generated/sdk.gen";
-import { invalidateResources, SESSION_LIST_RESOURCES } from "@/services/api/invalidateResources";
+import { invalidateResources, SESSION_RESOURCES } from "@/services/api/invalidateResources";
 import { getQuizSessionKey } from "@/services/api/queryKeys";
 import type { PushNotification } from "@/services/push/Push";
 
@@ -43,10 +43,7 @@ export function useNotificationRouting(): void {
   }, [isFirstRunComplete, push]);
 
   useEffect(
-    () =>
-      push.onReceive(
-        () => void invalidateResources(queryClient, [...SESSION_LIST_RESOURCES, "quizSession"]),
-      ),
+    () => push.onReceive(() => void invalidateResources(queryClient, SESSION_RESOURCES)),
     [push, queryClient],
   );
 }

@@ -5,17 +5,12 @@ import { unavailableBilling } from "@/services/billing/unavailableBilling";
 import { buildEntitlement } from "@/test/buildEntitlement";
 import { buildHome, buildMe } from "@/test/factories";
 import { getRequestBodies, mockApi } from "@/test/mockApi";
-import { renderScreen } from "@/test/renderScreen";
+import { renderAppHook } from "@/test/renderAppHook";
 
 import { usePurchaseRecovery } from "./usePurchaseRecovery";
 
 const PURCHASE = { store: "play_store", purchaseToken: "paid" };
 const billing = { ...unavailableBilling, currentEntitlement: async () => PURCHASE };
-
-function PurchaseRecovery() {
-  usePurchaseRecovery();
-  return null;
-}
 
 function storeUnconfirmedPurchase({ unconfirmedPurchases }) {
   return unconfirmedPurchases.set(PURCHASE.store, PURCHASE);
@@ -26,7 +21,7 @@ beforeEach(() => {
 });
 
 it("confirms a stored purchase at launch", async () => {
-  const { userData } = await renderScreen(PurchaseRecovery, {
+  const { userData } = await renderAppHook(usePurchaseRecovery, {
     prepareUserData: storeUnconfirmedPurchase,
   });
   await screen.findByText("Welcome to Twosay Premium!");
@@ -35,20 +30,20 @@ it("confirms a stored purchase at launch", async () => {
 
 it("confirms a stored purchase on reconnect", async () => {
   onlineManager.setOnline(false);
-  await renderScreen(PurchaseRecovery, { prepareUserData: storeUnconfirmedPurchase });
+  await renderAppHook(usePurchaseRecovery, { prepareUserData: storeUnconfirmedPurchase });
   await act(() => onlineManager.setOnline(true));
   await screen.findByText("Welcome to Twosay Premium!");
   expect(getRequestBodies("post")).toEqual([PURCHASE]);
 });
 
 it("confirms a subscription that only the store knows of", async () => {
-  await renderScreen(PurchaseRecovery, { services: { billing } });
+  await renderAppHook(usePurchaseRecovery, { services: { billing } });
   await screen.findByText("Welcome to Twosay Premium!");
   expect(getRequestBodies("post")).toEqual([PURCHASE]);
 });
 
 it("does not resend the store's subscription for a premium user", async () => {
   const home = buildHome({ me: buildMe({ isPremium: true }) });
-  await renderScreen(PurchaseRecovery, { home, services: { billing } });
+  await renderAppHook(usePurchaseRecovery, { home, services: { billing } });
   expect(getRequestBodies("post")).toEqual([]);
 });

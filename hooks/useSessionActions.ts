@@ -1,10 +1,9 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "@/services/api/ApiError";
-import { deleteSession, markResultSeen, sendReminder } from "@/services/api/generated/sdk.gen";
+import { markResultSeen, sendReminder } from "@/services/api/generated/sdk.gen";
 import type { SessionSummary } from "@/services/api/generated/types.gen";
-import { SESSION_LIST_RESOURCES } from "@/services/api/invalidateResources";
+import { deleteServerSession } from "@/services/quizSessions/deleteServerSession";
 import { discardLocalSession } from "@/services/quizSessions/localSessions";
 import { enqueueUpload } from "@/services/uploads/uploadQueue";
 
@@ -21,19 +20,15 @@ export function useDeleteSession(): UseMutationResult<
   Pick<SessionSummary, "id" | "mode">
 > {
   const userData = useUserData();
-  const refreshLists = useRefresh(...SESSION_LIST_RESOURCES, "coach");
   return useMutation({
     async mutationFn({ id, mode }) {
       if (mode === "solo") {
         await discardLocalSession(userData, id);
         await enqueueUpload(userData.uploadQueue, { kind: "deletion", sessionId: id });
-        return;
+      } else {
+        await deleteServerSession(userData, id);
+        await discardLocalSession(userData, id);
       }
-      await deleteSession({ path: { session_id: id } }).catch((error: unknown) => {
-        if (!hasErrorCode(error, "session_not_found")) throw error;
-      });
-      await discardLocalSession(userData, id);
-      await refreshLists();
     },
     onError: useErrorToast(),
   });

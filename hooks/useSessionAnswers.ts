@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { AnswerSubmission, Choice } from "@/services/api/generated/types.gen";
-import { saveSessionProgress } from "@/services/quizSessions/localSessions";
+import { findLocalSession, saveSessionProgress } from "@/services/quizSessions/localSessions";
 import { type QuizSession, replaceAnswers } from "@/services/quizSessions/quizSession";
 
 import { useToast } from "./useToast";
@@ -18,15 +18,18 @@ export function useSessionAnswers(session: QuizSession): SessionAnswers {
   const { t } = useTranslation();
   const showToast = useToast();
   const userData = useUserData();
-  const { myAnswers } = session;
 
   function saveAnswers(answers: AnswerSubmission[]): void {
-    if (session.hasFinished) return;
+    // A second input before the next render was aimed at a card that is no longer the current one.
+    const latestSession = findLocalSession(userData, session.id) ?? session;
+    if (latestSession.myAnswers.length !== session.myAnswers.length || session.hasFinished) return;
+
     saveSessionProgress(userData, replaceAnswers(session, answers, new Date())).catch(() =>
       showToast(t("play.swipe.saveFailed"), "error"),
     );
   }
 
+  const { myAnswers } = session;
   return {
     choices: myAnswers.map((answer) => answer.choice),
     addAnswer: (questionId, choice) =>

@@ -1,7 +1,7 @@
 import { getRouteSessionId } from "@/lib/routeParams";
 import { getQuizSessionKey } from "@/services/api/queryKeys";
+import { findLocalSession } from "@/services/quizSessions/localSessions";
 import type { QuizSession } from "@/services/quizSessions/quizSession";
-import { findUpload } from "@/services/uploads/uploadQueue";
 import type { UserData } from "@/services/userData";
 
 import { useCoupleChange } from "./useCoupleChange";
@@ -15,20 +15,16 @@ function isCoupleRoute(route: { name: string; params?: object }, userData: UserD
   const sessionId = getRouteSessionId(route);
   if (!sessionId) return COUPLE_ROUTE_NAMES.includes(route.name);
   const session =
-    userData.unfinishedSessions.get(sessionId) ??
-    findUpload(userData.uploadQueue, "answers", sessionId)?.session ??
+    findLocalSession(userData, sessionId) ??
     userData.queryClient.getQueryData<QuizSession>(getQuizSessionKey(sessionId));
   return session?.mode !== "solo";
 }
 
-/**
- * Closes the former couple's screens and dismisses its notifications. It reads cached sessions, so
- * it must be called before `useCoupleChangeReset`.
- */
+/** Closes the former couple's screens, and removes its notifications and shared images. */
 export function useUnlinkCleanup(): void {
   const navigation = useRootNavigation();
   const userData = useUserData();
-  const { push } = useServices();
+  const { push, sharing } = useServices();
 
   useCoupleChange((_home, previousHome) => {
     const state = navigation.getRootState();
@@ -37,5 +33,6 @@ export function useUnlinkCleanup(): void {
     if (routes.length < state.routes.length)
       navigation.resetRoot({ ...state, routes, index: routes.length - 1 });
     void push.dismissNotifications();
+    sharing.deleteSharedFiles();
   });
 }

@@ -2,17 +2,28 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { hasErrorCode } from "@/services/api/ApiError";
 import { unlinkCouple } from "@/services/api/generated/sdk.gen";
+import type { Home } from "@/services/api/generated/types.gen";
+import { updateCachedHome } from "@/services/home/homeCache";
 
 import { useErrorToast } from "./useErrorToast";
 import { useHome } from "./useHome";
-import { useRefresh } from "./useRefresh";
 import { useUserData } from "./useUserData";
+
+const UNLINKED_HOME_FIELDS: Omit<Home, "me"> = {
+  linkStatus: "notLinked",
+  couple: null,
+  invitation: null,
+  yourTurnCount: 0,
+  yourTurnSessions: [],
+  daily: null,
+  unseenBadges: [],
+  hasCouplePhoto: false,
+};
 
 /** Ends the couple, and records that this device asked, so that it shows no unlink notice. */
 export function useUnlinkPartner(): UseMutationResult<void, Error, void> {
-  const { locallyUnlinkedCoupleIds } = useUserData();
+  const { locallyUnlinkedCoupleIds, queryClient } = useUserData();
   const { couple } = useHome();
-  const refreshHome = useRefresh("home");
   return useMutation({
     async mutationFn() {
       if (!couple) return;
@@ -23,7 +34,7 @@ export function useUnlinkPartner(): UseMutationResult<void, Error, void> {
         locallyUnlinkedCoupleIds.delete(couple.id);
         throw error;
       });
-      await refreshHome();
+      updateCachedHome(queryClient, () => UNLINKED_HOME_FIELDS);
     },
     onError: useErrorToast(),
   });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ApiError } from "@/services/api/ApiError";
 import { describeError } from "@/services/api/describeError";
-import { invalidateResources, SESSION_LIST_RESOURCES } from "@/services/api/invalidateResources";
+import { invalidateResources, SESSION_RESOURCES } from "@/services/api/invalidateResources";
 import { sendUpload } from "@/services/uploads/sendUpload";
 import type { Upload } from "@/services/uploads/uploadQueue";
 import { startUploadWorker } from "@/services/uploads/uploadWorker";
@@ -22,7 +22,7 @@ export function useUploadWorker(): void {
   const handleRejection = useEffectEvent((upload: Upload, error: ApiError) => {
     if (upload.kind !== "answers") return;
     void userData.unfinishedSessions.delete(upload.sessionId);
-    void invalidateResources(userData.queryClient, [...SESSION_LIST_RESOURCES, "quizSession"]);
+    void invalidateResources(userData.queryClient, SESSION_RESOURCES);
     if (!upload.session.hasFinished) return;
     void requestConfirmation({
       icon: "cloud-offline",
@@ -36,7 +36,7 @@ export function useUploadWorker(): void {
   useEffect(
     () =>
       startUploadWorker(userData.uploadQueue, {
-        sendUpload: (upload) => sendUpload(userData, upload),
+        sendUpload: (upload, signal) => sendUpload(userData, upload, signal),
         onRejected: (upload, error) => handleRejection(upload, error),
       }),
     [userData],

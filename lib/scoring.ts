@@ -6,7 +6,7 @@ export interface Score {
   matchPercent: number;
 }
 
-export interface Tally {
+interface Tally {
   choiceACount: number;
   choiceBCount: number;
 }

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { QueryClient } from "@tanstack/react-query";
 import type { Socket } from "socket.io-client";
 
@@ -9,11 +8,10 @@ import type { StorePurchase } from "./billing/Billing";
 import type { CustomQuizDraft, CustomQuizDrafts } from "./customQuizzes/customQuizDrafts";
 import type { QuizSession } from "./quizSessions/quizSession";
 import { createSocket } from "./realtime/socket";
-import { listKeys } from "./storage/jsonStorage";
 import { PersistentMap } from "./storage/PersistentMap";
-import { restoreQueryCache } from "./storage/queryCacheStorage";
+import { deleteStoredQueryCache, restoreQueryCache } from "./storage/queryCacheStorage";
 import { readStoredQuestionBank } from "./storage/questionBankStorage";
-import { getUserKeyPrefix } from "./storage/storageKeys";
+import { UserStorage } from "./storage/UserStorage";
 import type { Upload, UploadQueue } from "./uploads/uploadQueue";
 
 type QuestionDraw = Omit<RecentSession, "id">;
@@ -21,6 +19,7 @@ type QuestionDraw = Omit<RecentSession, "id">;
 /** The state that belongs to one signed-in user on this device. */
 export interface UserData {
   userId: string;
+  storage: UserStorage;
   queryClient: QueryClient;
   socket: Socket;
   uploadQueue: UploadQueue;
@@ -38,7 +37,7 @@ export interface UserData {
 }
 
 export async function loadUserData(userId: string, apiUrl: string): Promise<UserData> {
-  const keyPrefix = getUserKeyPrefix(userId);
+  const storage = new UserStorage(userId);
   const queryClient = createQueryClient();
   const [
     uploadQueue,
@@ -49,20 +48,21 @@ export async function loadUserData(userId: string, apiUrl: string): Promise<User
     unconfirmedPurchases,
     questionBank,
   ] = await Promise.all([
-    PersistentMap.load<Upload>(`${keyPrefix}uploads.`),
-    PersistentMap.load<CustomQuizDraft>(`${keyPrefix}customQuizDrafts.`),
-    PersistentMap.load<QuizSession>(`${keyPrefix}unfinishedSessions.`),
-    PersistentMap.load<QuestionDraw[]>(`${keyPrefix}recentDraws.`),
-    PersistentMap.load<NoteCreate>(`${keyPrefix}noteDrafts.`),
-    PersistentMap.load<StorePurchase>(`${keyPrefix}unconfirmedPurchases.`),
+    PersistentMap.load<Upload>(storage, "uploads."),
+    PersistentMap.load<CustomQuizDraft>(storage, "customQuizDrafts."),
+    PersistentMap.load<QuizSession>(storage, "unfinishedSessions."),
+    PersistentMap.load<QuestionDraw[]>(storage, "recentDraws."),
+    PersistentMap.load<NoteCreate>(storage, "noteDrafts."),
+    PersistentMap.load<StorePurchase>(storage, "unconfirmedPurchases."),
     readStoredQuestionBank(),
-    restoreQueryCache(queryClient, userId),
+    restoreQueryCache(queryClient, storage),
   ]);
   // `updatedAt: 0` marks the stored bank as stale, so that its ETag is checked at each launch.
   if (questionBank)
     queryClient.setQueryData(QUERY_KEYS.questionBank, questionBank, { updatedAt: 0 });
   return {
     userId,
+    storage,
     queryClient,
     socket: createSocket(apiUrl),
     uploadQueue,
@@ -75,8 +75,14 @@ export async function loadUserData(userId: string, apiUrl: string): Promise<User
   };
 }
 
-/** Empties the query cache, and removes every stored value under the user's key prefix. */
-export async function clearUserData({ userId, queryClient }: UserData): Promise<void> {
-  queryClient.clear();
-  await AsyncStorage.multiRemove(await listKeys(getUserKeyPrefix(userId)));
+/** Removes everything that the device holds for the user. */
+export function clearUserData({ storage }: UserData): Promise<void> {
+  storage.disableWrites();
+  return storage.removeAllItems();
+}
+
+/** Removes the server's responses. Queued uploads and drafts stay for the user's next sign-in. */
+export function clearCachedUserData({ storage }: UserData): Promise<void> {
+  storage.disableWrites();
+  return deleteStoredQueryCache(storage);
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export interface AuthState {
+interface AuthState {
   userId: string | null;
   /** Whether the server, rather than the user, ended the last sign-in. */
   wasRevoked: boolean;

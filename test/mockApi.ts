@@ -23,3 +23,12 @@ export function buildErrorBody(code: ErrorCode, details: Partial<ErrorDetails> =
 export function getRequestBodies(method: "post" | "put" | "patch") {
   return mockApi.history[method].map((request) => JSON.parse(request.data ?? "null"));
 }
+
+/** A `reply` callback that withholds its response until `sendResponse(status, body)` is called. */
+export function createDeferredReply() {
+  let sendResponse: (status: number, body?: unknown) => void;
+  const response = new Promise<[number, unknown]>((resolve) => {
+    sendResponse = (status, body) => resolve([status, body]);
+  });
+  return { reply: () => response, sendResponse };
+}

@@ -1,11 +1,13 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, useEffect } from "react";
+import { useStore } from "react-redux";
 
 import { useLoadedValue } from "@/hooks/useLoadedValue";
 import { useServices } from "@/hooks/useServices";
 import { UserDataContext } from "@/hooks/useUserData";
 import { persistQueryCache } from "@/services/storage/queryCacheStorage";
-import { loadUserData } from "@/services/userData";
+import { clearCachedUserData, loadUserData } from "@/services/userData";
+import type { AppState } from "@/store/appStore";
 
 interface UserDataProviderProps {
   userId: string;
@@ -14,11 +16,21 @@ interface UserDataProviderProps {
 
 export function UserDataProvider({ userId, children }: UserDataProviderProps): ReactNode {
   const { apiUrl } = useServices();
+  const store = useStore<AppState>();
   const userData = useLoadedValue(() => loadUserData(userId, apiUrl));
 
   useEffect(() => {
-    if (userData) return persistQueryCache(userData.queryClient, userId);
-  }, [userData, userId]);
+    if (userData) return persistQueryCache(userData.queryClient, userData.storage);
+  }, [userData]);
+
+  // A selector would not see the revocation, because the same action unmounts this provider.
+  useEffect(
+    () =>
+      store.subscribe(() => {
+        if (userData && store.getState().auth.wasRevoked) void clearCachedUserData(userData);
+      }),
+    [store, userData],
+  );
 
   if (!userData) return null;
   return (

@@ -9,19 +9,33 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { TextField } from "@/components/ui/TextField";
 import { useSendSignInCode } from "@/hooks/useSignIn";
-import { hasErrorCode, isTransientError } from "@/services/api/ApiError";
+import { getRateLimitWaitSeconds, hasErrorCode, isTransientError } from "@/services/api/ApiError";
 import { describeError } from "@/services/api/describeError";
 
 export function EmailSignInScreen({ navigation }: StackScreenProps<"EmailSignIn">): ReactNode {
   const { t } = useTranslation();
   const sendCode = useSendSignInCode();
   const [text, setText] = useState("");
+  const [lastRecipient, setLastRecipient] = useState<string>();
 
   function handleSubmit(): void {
     if (sendCode.isPending) return;
     const email = text.trim();
     sendCode.mutate(email, {
-      onSuccess: (resendAtMs) => navigation.navigate("VerificationCode", { email, resendAtMs }),
+      onSuccess(resendAtMs) {
+        setLastRecipient(email.toLowerCase());
+        navigation.navigate("VerificationCode", { email, resendAtMs });
+      },
+      // A resend limit must not keep the user from entering the code that they already have.
+      onError(error) {
+        const waitSeconds = getRateLimitWaitSeconds(error);
+        if (waitSeconds === null || email.toLowerCase() !== lastRecipient) return;
+        sendCode.reset();
+        navigation.navigate("VerificationCode", {
+          email,
+          resendAtMs: Date.now() + waitSeconds * 1000,
+        });
+      },
     });
   }
 

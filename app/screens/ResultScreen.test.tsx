@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildSession } from "@/test/factories";
 import { mockApi } from "@/test/mockApi";
@@ -60,4 +60,11 @@ it("puts only the title and score on the shared image", async () => {
   await renderResult(buildCompleteSession());
   await fireEvent.press(screen.getByRole("button", { name: "Share the result" }));
   expect(screen.getByTestId("result-image")).toHaveTextContent("Twosay · Trust67%same answers");
+});
+
+it("shows the session in new parameters while it is open", async () => {
+  mockApi.onGet("/sessions/other").reply(200, buildCompleteSession({ id: "other" }));
+  const { navigationRef } = await renderResult(buildSession({}, "ABB"));
+  await act(() => navigationRef.navigate("ScreenUnderTest", { sessionId: "other" }));
+  expect(await screen.findByLabelText("67% same answers")).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 
 import type { StackScreenProps } from "@/app/navigation/routes";
@@ -22,14 +23,16 @@ export function SwipeScreen({ navigation, route }: StackScreenProps<"Swipe">): R
   const sessionQuery = useQuizSession(sessionId);
   const session = sessionQuery.data;
 
+  // `replace` acts on the focused route, which can be another one if a second device finishes the session.
+  const shouldOpenResult = useIsFocused() && session?.hasFinished;
   useEffect(() => {
-    if (session?.hasFinished) navigation.replace("Result", { sessionId });
-  }, [session?.hasFinished, navigation, sessionId]);
+    if (shouldOpenResult) navigation.replace("Result", { sessionId });
+  }, [shouldOpenResult, navigation, sessionId]);
 
   if (session && session.state !== "expired") {
     return (
       <Screen>
-        <SessionDeck session={session} onClose={navigation.popToTop} />
+        <SessionDeck key={sessionId} session={session} onClose={navigation.popToTop} />
       </Screen>
     );
   }

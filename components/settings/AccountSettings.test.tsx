@@ -72,6 +72,15 @@ describe("unlink", () => {
     expect(mockApi.history.delete).toEqual([]);
   });
 
+  it("shows the user as unlinked even if the Home refetch fails", async () => {
+    mockApi.onDelete("/couple").reply(204);
+    await renderScreen(AccountSettings, { home: buildLinkedHome() });
+    mockApi.onGet("/home").networkError();
+    await pressButtons("Unlink from Deniz", "Unlink");
+    await screen.findByText("You’re no longer linked.");
+    expect(screen.queryByRole("button", { name: "Unlink from Deniz" })).toBeNull();
+  });
+
   it("unlinks after confirmation", async () => {
     mockApi.onDelete("/couple").reply(204);
     await renderScreen(AccountSettings, { home: buildLinkedHome() });

@@ -1,5 +1,6 @@
-import type { Sharing } from "@/services/sharing/sharing";
 import { captureRef } from "react-native-view-shot";
+
+import type { Sharing } from "@/services/sharing/sharing";
 
 function downloadFile(fileName: string, url: string): void {
   const link = document.createElement("a");
@@ -18,4 +19,5 @@ export const browserSharing: Sharing = {
   shareViewAsImage: async (viewRef) =>
     downloadFile("twosay.png", await captureRef(viewRef, { result: "data-uri" })),
   shareJsonFile: async (fileName, json) => downloadText(fileName, json),
+  deleteSharedFiles() {},
 };

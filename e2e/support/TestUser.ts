@@ -4,7 +4,7 @@ import { API_URL } from "@/playwright.config";
 import type { Choice, SessionDetails } from "@/services/api/generated/types.gen";
 import type { Credentials } from "@/services/auth/credentialStorage";
 
-export interface TestUserOptions {
+interface TestUserOptions {
   email?: string;
   displayName?: string;
   isPremium?: boolean;

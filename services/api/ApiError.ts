@@ -43,3 +43,9 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
 export function isTransientError(error: unknown): boolean {
   return hasErrorCode(error, ...TRANSIENT_ERROR_CODES);
 }
+
+/** Returns `null` if `error` is not a rate limit. */
+export function getRateLimitWaitSeconds(error: unknown): number | null {
+  if (!(error instanceof ApiError) || error.code !== "rate_limited") return null;
+  return error.details?.retryAfterSeconds ?? 0;
+}

@@ -5,7 +5,7 @@ import type { FailedRequest } from "@/services/monitoring/Monitoring";
 import { convertAxiosError } from "./ApiError";
 import { client } from "./generated/client.gen";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export const httpClient = createAxios({ timeout: REQUEST_TIMEOUT_MS });
 

@@ -5,6 +5,9 @@ import { QUERY_KEYS, type ResourceName } from "./queryKeys";
 /** The resources that list or count quiz sessions. */
 export const SESSION_LIST_RESOURCES = ["home", "inbox", "history", "insights"] as const;
 
+/** The resources that a change to one quiz session affects. */
+export const SESSION_RESOURCES = [...SESSION_LIST_RESOURCES, "quizSession"] as const;
+
 /** Marks the resources stale, and resolves when those on screen have been fetched again. */
 export async function invalidateResources(
   queryClient: QueryClient,

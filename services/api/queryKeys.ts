@@ -18,6 +18,13 @@ export const QUERY_KEYS = {
 
 export type ResourceName = keyof typeof QUERY_KEYS;
 
+export function isResourceQuery(
+  query: { queryKey: readonly unknown[] },
+  name: ResourceName,
+): boolean {
+  return query.queryKey[0] === QUERY_KEYS[name][0];
+}
+
 export function getQuizSessionKey(sessionId: string): string[] {
   return [...QUERY_KEYS.quizSession, sessionId];
 }

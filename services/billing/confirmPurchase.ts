@@ -1,8 +1,9 @@
 import { hasErrorCode } from "@/services/api/ApiError";
 import { createSubscription } from "@/services/api/generated/sdk.gen";
-import type { Entitlement, Home } from "@/services/api/generated/types.gen";
+import type { Entitlement } from "@/services/api/generated/types.gen";
 import { invalidateResources } from "@/services/api/invalidateResources";
 import { QUERY_KEYS } from "@/services/api/queryKeys";
+import { updateCachedHome } from "@/services/home/homeCache";
 import type { UserData } from "@/services/userData";
 
 import type { StorePurchase } from "./Billing";
@@ -19,12 +20,11 @@ export async function confirmPurchase(
   try {
     const { data: entitlement } = await createSubscription({ body: purchase });
     queryClient.setQueryData(QUERY_KEYS.entitlement, entitlement);
-    // The paywall must not offer a second purchase if the refetch of Home fails.
-    queryClient.setQueryData<Home>(
-      QUERY_KEYS.home,
-      (home) => home && { ...home, me: { ...home.me, isPremium: entitlement.isPremium } },
-    );
-    void invalidateResources(queryClient, ["home", "entitlement"]);
+    void invalidateResources(queryClient, ["entitlement"]);
+    const { isPremium, periodEnd } = entitlement;
+    updateCachedHome(queryClient, ({ me }) => ({
+      me: { ...me, isPremium, premiumUntil: periodEnd },
+    }));
     await unconfirmedPurchases.delete(purchase.store);
     return entitlement;
   } catch (error) {

@@ -1,4 +1,5 @@
 import { PersistentMap } from "@/services/storage/PersistentMap";
+import { UserStorage } from "@/services/storage/UserStorage";
 import { buildCustomQuizValues, mockCustomQuizEndpoint } from "@/test/customQuizzes";
 import { buildErrorBody, mockApi } from "@/test/mockApi";
 
@@ -22,13 +23,13 @@ async function sendWithLostResponse(values) {
 }
 
 beforeEach(async () => {
-  drafts = await PersistentMap.load("drafts.");
+  drafts = await PersistentMap.load(new UserStorage("maya"), "drafts.");
   endpoint = mockCustomQuizEndpoint();
 });
 
 it("creates one quiz when a send is repeated after a lost response and a restart", async () => {
   await sendWithLostResponse(QUIZ);
-  drafts = await PersistentMap.load("drafts.");
+  drafts = await PersistentMap.load(new UserStorage("maya"), "drafts.");
   expect(await saveAndSend(QUIZ)).toBe("sent");
   expect(endpoint.listTitles()).toEqual(["Our trip"]);
 });

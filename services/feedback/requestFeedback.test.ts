@@ -1,4 +1,5 @@
 import { PersistentMap } from "@/services/storage/PersistentMap";
+import { UserStorage } from "@/services/storage/UserStorage";
 import { discardSessionUploads, enqueueUpload } from "@/services/uploads/uploadQueue";
 import { mockApi } from "@/test/mockApi";
 
@@ -7,7 +8,7 @@ import { requestFeedback } from "./requestFeedback";
 jest.useFakeTimers();
 
 async function createQueueWithAnswers() {
-  const queue = await PersistentMap.load("uploads.");
+  const queue = await PersistentMap.load(new UserStorage("maya"), "uploads.");
   await enqueueUpload(queue, { kind: "answers", sessionId: "session" });
   return queue;
 }

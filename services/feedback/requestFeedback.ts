@@ -6,7 +6,7 @@ import { getFeedback, unlockFeedback } from "@/services/api/generated/sdk.gen";
 import type { FeedbackState } from "@/services/api/generated/types.gen";
 import { findUpload, type UploadQueue } from "@/services/uploads/uploadQueue";
 
-export const FEEDBACK_TIMEOUT_MS = 15_000;
+const FEEDBACK_TIMEOUT_MS = 15_000;
 
 function waitUntilAnswersUploaded(queue: UploadQueue, sessionId: string): Promise<void> {
   return new Promise((resolve) => {

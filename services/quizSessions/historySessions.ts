@@ -1,5 +1,5 @@
 import type { SessionSummary } from "@/services/api/generated/types.gen";
-import { findUpload, type Upload } from "@/services/uploads/uploadQueue";
+import { findUpload, listQueuedSessions, type Upload } from "@/services/uploads/uploadQueue";
 
 export function getCompletionDate(session: SessionSummary): Date {
   return new Date(session.completedAt ?? session.createdAt);
@@ -11,9 +11,8 @@ export function applyUploadsToHistory(
   uploads: ReadonlyMap<string, Upload>,
 ): SessionSummary[] {
   const sessionsById = new Map(serverSessions.map((session) => [session.id, session]));
-  for (const upload of uploads.values()) {
-    if (upload.kind === "answers" && upload.session.state === "complete")
-      sessionsById.set(upload.sessionId, upload.session);
+  for (const session of listQueuedSessions(uploads)) {
+    if (session.state === "complete") sessionsById.set(session.id, session);
   }
   return Array.from(sessionsById.values())
     .filter((session) => !findUpload(uploads, "deletion", session.id))

@@ -1,8 +1,22 @@
 import { getFeedbackKey, getQuizSessionKey } from "@/services/api/queryKeys";
-import { discardSessionUploads, enqueueUpload } from "@/services/uploads/uploadQueue";
+import { discardSessionUploads, enqueueUpload, findUpload } from "@/services/uploads/uploadQueue";
 import type { UserData } from "@/services/userData";
 
 import type { QuizSession } from "./quizSession";
+
+/** The session with the answers that are on this device, if it is queued or unfinished. */
+export function findLocalSession(
+  { uploadQueue, unfinishedSessions }: UserData,
+  sessionId: string,
+): QuizSession | undefined {
+  return (
+    findUpload(uploadQueue, "answers", sessionId)?.session ?? unfinishedSessions.get(sessionId)
+  );
+}
+
+export function getNoteDraftKey(sessionId: string, questionId: string): string {
+  return `${sessionId}.${questionId}`;
+}
 
 /** Stores the session's answers on the device and queues them. A solo session is queued once it is finished. */
 export async function saveSessionProgress(userData: UserData, session: QuizSession): Promise<void> {
@@ -22,30 +36,15 @@ export async function saveSessionProgress(userData: UserData, session: QuizSessi
   }
 }
 
-/** Removes the session's progress, queued uploads and cached responses from the device. */
+/** Removes the session's progress, queued uploads, note drafts and cached responses from the device. */
 export async function discardLocalSession(userData: UserData, sessionId: string): Promise<void> {
+  const { queryClient, unfinishedSessions, uploadQueue, noteDrafts } = userData;
   for (const queryKey of [getQuizSessionKey(sessionId), getFeedbackKey(sessionId)]) {
-    userData.queryClient.removeQueries({ queryKey });
+    queryClient.removeQueries({ queryKey });
   }
   await Promise.all([
-    userData.unfinishedSessions.delete(sessionId),
-    discardSessionUploads(userData.uploadQueue, sessionId),
+    unfinishedSessions.delete(sessionId),
+    discardSessionUploads(uploadQueue, sessionId),
+    noteDrafts.deleteWhere((_draft, key) => key.startsWith(getNoteDraftKey(sessionId, ""))),
   ]);
-}
-
-/** Discards the progress, uploads and note drafts of every session that was played with a partner. */
-export async function discardSharedSessions(userData: UserData): Promise<void> {
-  for (const key of userData.noteDrafts.getSnapshot().keys()) void userData.noteDrafts.delete(key);
-
-  const sharedSessionIds = new Set<string>();
-  for (const session of userData.unfinishedSessions.getSnapshot().values()) {
-    if (session.mode !== "solo") sharedSessionIds.add(session.id);
-  }
-  for (const upload of userData.uploadQueue.getSnapshot().values()) {
-    if (upload.kind === "answers" && upload.session.mode !== "solo")
-      sharedSessionIds.add(upload.sessionId);
-  }
-  await Promise.all(
-    Array.from(sharedSessionIds, (sessionId) => discardLocalSession(userData, sessionId)),
-  );
 }

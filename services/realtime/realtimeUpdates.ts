@@ -1,14 +1,13 @@
 import { focusManager, type QueryClient } from "@tanstack/react-query";
 import type { Socket } from "socket.io-client";
 
-import { invalidateResources, SESSION_LIST_RESOURCES } from "@/services/api/invalidateResources";
+import { invalidateResources, SESSION_RESOURCES } from "@/services/api/invalidateResources";
 import { QUERY_KEYS, type ResourceName } from "@/services/api/queryKeys";
 
 export const DISCONNECTED_POLL_INTERVAL_MS = 5000;
 // With several workers and Redis down, a socket stays connected but misses events.
 export const CONNECTED_POLL_INTERVAL_MS = 30_000;
 
-const SESSION_RESOURCES = [...SESSION_LIST_RESOURCES, "quizSession"] as const;
 const POLLED_RESOURCES = ["home", "inbox", "quizSession"] as const;
 
 const RESOURCES_BY_EVENT: Record<string, readonly ResourceName[]> = {

@@ -8,8 +8,3 @@ export async function readJson<Value>(key: string): Promise<Value | null> {
 export function writeJson(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify(value));
 }
-
-export async function listKeys(keyPrefix: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys.filter((key) => key.startsWith(keyPrefix));
-}

@@ -1,19 +1,21 @@
+import { ApiError } from "@/services/api/ApiError";
 import { createQueryClient } from "@/services/api/queryClient";
-import { QUERY_KEYS } from "@/services/api/queryKeys";
+import { getQuizSessionKey, QUERY_KEYS } from "@/services/api/queryKeys";
 
 import { persistQueryCache, restoreQueryCache } from "./queryCacheStorage";
+import { UserStorage } from "./UserStorage";
 
 jest.useFakeTimers();
 
 /** Runs `changeCache` as Maya, and returns the cache that `nextUserId` gets after a restart. */
 async function restartAfter(changeCache, nextUserId = "maya") {
   const queryClient = createQueryClient();
-  persistQueryCache(queryClient, "maya");
+  persistQueryCache(queryClient, new UserStorage("maya"));
   await changeCache(queryClient);
   await jest.runAllTimersAsync();
 
   const restoredClient = createQueryClient();
-  await restoreQueryCache(restoredClient, nextUserId);
+  await restoreQueryCache(restoredClient, new UserStorage(nextUserId));
   return restoredClient;
 }
 
@@ -49,4 +51,22 @@ it("drops the oldest queries above the limit", async () => {
       queryClient.setQueryData([updatedAt], "cached", { updatedAt });
   });
   expect([client.getQueryData([1]), client.getQueryData([2])]).toEqual([undefined, "cached"]);
+});
+
+it("keeps Home when it is the oldest query", async () => {
+  const client = await restartAfter((queryClient) => {
+    queryClient.setQueryData(QUERY_KEYS.home, "cached", { updatedAt: 1 });
+    for (let index = 0; index < 80; index++) queryClient.setQueryData([index], "newer");
+  });
+  expect(client.getQueryData(QUERY_KEYS.home)).toBe("cached");
+});
+
+it("does not restore a session that the server has deleted", async () => {
+  const queryKey = getQuizSessionKey("session");
+  const client = await restartAfter(async (queryClient) => {
+    queryClient.setQueryData(queryKey, "cached");
+    const queryFn = () => Promise.reject(new ApiError("session_not_found", "deleted"));
+    await queryClient.prefetchQuery({ queryKey, queryFn });
+  });
+  expect(client.getQueryData(queryKey)).toBeUndefined();
 });

@@ -1,24 +1,27 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type { InfiniteData, Query, QueryClient } from "@tanstack/react-query";
 import {
   type PersistedClient,
-  type Persister,
+  type PersistQueryClientOptions,
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 
-import { QUERY_KEYS } from "@/services/api/queryKeys";
+import { hasErrorCode } from "@/services/api/ApiError";
+import { isResourceQuery } from "@/services/api/queryKeys";
 
-import { getUserKeyPrefix } from "./storageKeys";
+import type { UserStorage } from "./UserStorage";
 
+const QUERY_CACHE_KEY = "queryCache";
 // The cache is one storage value, and Android cannot read a value over about 2 MB.
-const MAX_PERSISTED_QUERY_COUNT = 80;
+const MAX_RECENT_QUERY_COUNT = 80;
 
 function serializeRecentQueries(client: PersistedClient): string {
   const queries = [...client.clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_PERSISTED_QUERY_COUNT)
+    // No signed-in screen renders without Home.
+    .filter((query, index) => index < MAX_RECENT_QUERY_COUNT || isResourceQuery(query, "home"))
     // A failed refetch leaves the data valid, and an Error does not survive JSON.
     .map((query) => ({
       ...query,
@@ -36,32 +39,48 @@ function keepFirstPage(data: unknown): unknown {
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
-// The question bank has its own storage key, because this cache is rewritten whole on each change.
 function shouldPersistQuery(query: Query): boolean {
-  return query.state.data !== undefined && query.queryKey[0] !== QUERY_KEYS.questionBank[0];
+  // The question bank has its own storage key, because this cache is rewritten whole on each change.
+  if (isResourceQuery(query, "questionBank")) return false;
+  return query.state.data !== undefined && !hasErrorCode(query.state.error, "session_not_found");
 }
 
-function createPersister(userId: string): Persister {
-  return createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: `${getUserKeyPrefix(userId)}queryCache`,
-    serialize: serializeRecentQueries,
-  });
-}
-
-export function restoreQueryCache(queryClient: QueryClient, userId: string): Promise<void> {
-  return persistQueryClientRestore({
+function createPersistOptions(
+  queryClient: QueryClient,
+  storage: UserStorage,
+): PersistQueryClientOptions {
+  return {
     queryClient,
-    persister: createPersister(userId),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: QUERY_CACHE_KEY,
+      serialize: serializeRecentQueries,
+    }),
     maxAge: Infinity,
-  });
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery, serializeData: keepFirstPage },
+  };
 }
 
-/** Writes the cache to storage on each change, until the returned function is called. */
-export function persistQueryCache(queryClient: QueryClient, userId: string): () => void {
-  return persistQueryClientSubscribe({
-    queryClient,
-    persister: createPersister(userId),
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery, serializeData: keepFirstPage },
-  });
+/** An unreadable cache is deleted and restores nothing, since the server has all of its data. */
+export async function restoreQueryCache(
+  queryClient: QueryClient,
+  storage: UserStorage,
+): Promise<void> {
+  await persistQueryClientRestore(createPersistOptions(queryClient, storage)).catch(
+    () => undefined,
+  );
+}
+
+/** Writes the cache after each change, at most once a second, until the returned function is called. */
+export function persistQueryCache(queryClient: QueryClient, storage: UserStorage): () => void {
+  return persistQueryClientSubscribe(createPersistOptions(queryClient, storage));
+}
+
+/** Writes the cache without the delay of `persistQueryCache`. */
+export function saveQueryCache(queryClient: QueryClient, storage: UserStorage): Promise<void> {
+  return persistQueryClientSave(createPersistOptions(queryClient, storage));
+}
+
+export function deleteStoredQueryCache(storage: UserStorage): Promise<void> {
+  return storage.removeItem(QUERY_CACHE_KEY);
 }

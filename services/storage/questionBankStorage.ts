@@ -10,8 +10,9 @@ export interface QuestionBank extends Bank {
   etag: string;
 }
 
+/** Resolves to `null` for an unreadable bank too, which is then downloaded again. */
 export function readStoredQuestionBank(): Promise<QuestionBank | null> {
-  return readJson(QUESTION_BANK_KEY);
+  return readJson<QuestionBank>(QUESTION_BANK_KEY).catch(() => null);
 }
 
 /** Downloads and stores the bank, unless the server's still has the ETag of `cachedBank`. */
@@ -25,6 +26,7 @@ export async function refreshQuestionBank(
   if (cachedBank && response.status === NOT_MODIFIED_STATUS) return cachedBank;
 
   const bank = { ...response.data, etag: response.headers.etag };
-  await writeJson(QUESTION_BANK_KEY, bank);
+  // With a full disk, the bank is still playable from memory.
+  await writeJson(QUESTION_BANK_KEY, bank).catch(() => undefined);
   return bank;
 }

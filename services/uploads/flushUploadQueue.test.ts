@@ -1,5 +1,6 @@
 import { ApiError } from "@/services/api/ApiError";
 import { PersistentMap } from "@/services/storage/PersistentMap";
+import { UserStorage } from "@/services/storage/UserStorage";
 
 import { flushUploadQueue } from "./flushUploadQueue";
 import { enqueueUpload } from "./uploadQueue";
@@ -8,7 +9,7 @@ const FIRST_ANSWERS = { kind: "answers", sessionId: "first" };
 const FIRST_FEEDBACK = { kind: "fallbackFeedback", sessionId: "first" };
 const SECOND_ANSWERS = { kind: "answers", sessionId: "second" };
 
-const loadQueue = () => PersistentMap.load("uploads.");
+const loadQueue = () => PersistentMap.load(new UserStorage("maya"), "uploads.");
 const listStoredUploads = async () => [...(await loadQueue()).getSnapshot().values()];
 
 async function createQueue(...uploads) {
@@ -20,7 +21,7 @@ async function createQueue(...uploads) {
 async function flushQueue(queue, sendUpload = jest.fn(), signal = new AbortController().signal) {
   const onRejected = jest.fn();
   await flushUploadQueue(queue, { sendUpload, onRejected }, signal);
-  return { onRejected, sentUploads: sendUpload.mock.calls.flat() };
+  return { onRejected, sentUploads: sendUpload.mock.calls.map(([upload]) => upload) };
 }
 
 it("sends an upload once across restarts", async () => {

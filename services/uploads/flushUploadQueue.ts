@@ -3,7 +3,8 @@ import { ApiError, hasErrorCode, isTransientError } from "@/services/api/ApiErro
 import { getUploadKey, type Upload, UPLOAD_KINDS, type UploadQueue } from "./uploadQueue";
 
 export interface UploadHandlers {
-  sendUpload(upload: Upload): Promise<void>;
+  /** `signal` aborts at sign-out, so that no request of `upload` carries the next user's token. */
+  sendUpload(upload: Upload, signal: AbortSignal): Promise<void>;
   /** Called for an upload that the server will never accept, after it has left the queue. */
   onRejected(upload: Upload, error: ApiError): void;
 }
@@ -30,7 +31,7 @@ async function flushSessionUploads(
 
     let rejection: ApiError | undefined;
     try {
-      await handlers.sendUpload(upload);
+      await handlers.sendUpload(upload, signal);
     } catch (error) {
       if (!isPermanentRejection(error)) return false;
       rejection = error;

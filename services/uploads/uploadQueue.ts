@@ -31,6 +31,13 @@ export function enqueueUpload(queue: UploadQueue, upload: Upload): Promise<void>
   return queue.set(getUploadKey(upload), upload);
 }
 
-export async function discardSessionUploads(queue: UploadQueue, sessionId: string): Promise<void> {
-  await Promise.all(UPLOAD_KINDS.map((kind) => queue.delete(getUploadKey({ kind, sessionId }))));
+export function discardSessionUploads(queue: UploadQueue, sessionId: string): Promise<void> {
+  return queue.deleteWhere((upload) => upload.sessionId === sessionId);
+}
+
+/** The sessions whose answers are queued. */
+export function listQueuedSessions(uploads: ReadonlyMap<string, Upload>): QuizSession[] {
+  return Array.from(uploads.values()).flatMap((upload) =>
+    upload.kind === "answers" ? [upload.session] : [],
+  );
 }

@@ -2,6 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 
 import { ApiError } from "@/services/api/ApiError";
 import { PersistentMap } from "@/services/storage/PersistentMap";
+import { UserStorage } from "@/services/storage/UserStorage";
 
 import { enqueueUpload } from "./uploadQueue";
 import { startUploadWorker } from "./uploadWorker";
@@ -12,7 +13,7 @@ let stopWorker;
 afterEach(() => stopWorker());
 
 async function startWorkerWithUpload(sendUpload) {
-  const queue = await PersistentMap.load("uploads.");
+  const queue = await PersistentMap.load(new UserStorage("maya"), "uploads.");
   stopWorker = startUploadWorker(queue, { sendUpload, onRejected: jest.fn() });
   await enqueueUpload(queue, { kind: "deletion", sessionId: "first" });
   return queue;
