@@ -36,7 +36,7 @@ en:
 tr:
   title: Gizlilik politikası
   updated: "Son güncelleme: 9 Ocak 2027"
-  summary: Tek başına oynadıkların sende kalır. Birlikte oynadıklarınız partnerinle paylaşılır. Verilerini satmayız, seni başka uygulamalarda izlemeyiz.
+  summary: Tek başına oynadıkların sende kalır. Birlikte oynadıklarınız sevgilinle paylaşılır. Verilerini satmayız, seni başka uygulamalarda izlemeyiz.
   contact_heading: Bize ulaş
   sections:
     - heading: Neleri saklıyoruz?
@@ -56,12 +56,12 @@ tr:
         - E-posta adresini, tek başına çözdüğün testleri, sana yazılan yorumları ve koç mesajlarını hiçbir zaman görmez.
     - heading: Başka kimler işin içinde?
       paragraphs:
-        - Yorumlar ve koçun yanıtları kendi sunucumuzda hazırlanır. Yazdıkların dışarıdaki bir yapay zekâ hizmetine gitmez; reklam ağı da kullanmayız. Verilerin uçtan uca şifreli değildir, yani sunucumuzun bakımını yapan kişiler bunlara erişebilir.
+        - Yorumlar ve koçun cevapları kendi sunucumuzda hazırlanır. Yazdıkların dışarıdaki bir yapay zekâ hizmetine gitmez; reklam ağı da kullanmayız. Verilerin uçtan uca şifreli değildir, yani sunucumuzun bakımını yapan kişiler bunlara erişebilir.
         - Sunucuyu barındırma sağlayıcımız çalıştırır, giriş kodlarını e-posta sağlayıcımız iletir. Ödemeleri ve kendi giriş yöntemlerini Apple ile Google yürütür. Çökme raporları Sentry’ye gönderilebilir. Bu raporlarda ve sunucu kayıtlarımızda teknik ayrıntılar bulunur; cevapların, notların ve koç mesajların asla yer almaz.
     - heading: Ne kadar süre saklıyoruz?
       paragraphs:
-        - Sen silene kadar. Tek başına çözdüğün bir testi ya da koç sohbetini sildiğinde tamamen silinir. Ortak bir sonucu sildiğinde sonuç senden gizlenir, partnerinde kalır.
-        - Bağlantıyı kaldırmak ortak testlerinizi, notlarınızı, fotoğrafınızı ve rozetlerinizi ikiniz için de siler; yalnızca şikâyet edilen metinlerin kopyası kalır. Hesabını sildiğinde bağlantın kalkar ve geri kalan her şey hemen silinir. Silinen veriler, yedekler yenilenene kadar yedeklerde durur.
+        - Sen silene kadar. Tek başına çözdüğün bir testi ya da koç sohbetini sildiğinde tamamen silinir. Ortak bir sonucu sildiğinde sonuç senden gizlenir, sevgilinde kalır.
+        - Bağı kaldırmak ortak testlerinizi, notlarınızı, fotoğrafınızı ve rozetlerinizi ikiniz için de siler; yalnızca şikâyet edilen metinlerin kopyası kalır. Hesabını sildiğinde bağın kalkar ve geri kalan her şey hemen silinir. Silinen veriler, yedekler yenilenene kadar yedeklerde durur.
         - Uygulama çevrimdışı çalışabilmek için telefonunda da bir kopya tutar. Çıkış yaptığında bu kopya silinir.
     - heading: Seçim senin
       paragraphs:

@@ -39,12 +39,12 @@ tr:
         - "Bu uygulama {operator} tarafından sunulur. Uygulamayı kullanarak bu koşulları kabul etmiş olursun. En az 18 yaşında olmalısın; hesabın yalnızca sana aittir."
     - heading: Eğlenmek ve düşünmek için
       paragraphs:
-        - Testler, puanlar, yorumlar ve koç, eğlenmen ve kendin üzerine düşünmen içindir. Terapi, tıbbi bakım ya da ilişkin hakkında bir hüküm değildir. Yorumlar ve koçun yanıtları otomatik hazırlanır, hatalı olabilir.
+        - Testler, puanlar, yorumlar ve koç, eğlenmen ve kendin üzerine düşünmen içindir. Terapi, tıbbi bakım ya da ilişkin hakkında bir hüküm değildir. Yorumlar ve koçun cevapları otomatik hazırlanır, hatalı olabilir.
         - Koç sohbetini kimse takip etmez. Zor bir dönemden geçiyorsan ya da kendini güvende hissetmiyorsan bir uzmana başvur veya acil yardım numarasını ara. Ayarlar’daki Yardım al bölümünde destek hatları var ve her zaman ücretsiz.
     - heading: Yazdıkların ve yüklediklerin
       paragraphs:
-        - Testlerin, notların ve fotoğrafın sana aittir. Uygulamanın çalışması için bunları saklamamıza ve partnerine göstermemize izin verirsin.
-        - Twosay’i kimseyi tehdit etmek, rahatsız etmek ya da kontrol altında tutmak için kullanma; yalnızca paylaşma hakkın olan görselleri yükle. Sana gelen bir testi ya da notu şikâyet edebilir, partnerinin onayı olmadan bağlantıyı istediğin an kaldırabilirsin. Bu kurallara uymayan içerikleri silebilir, hesapları kapatabiliriz.
+        - Testlerin, notların ve fotoğrafın sana aittir. Uygulamanın çalışması için bunları saklamamıza ve sevgiline göstermemize izin verirsin.
+        - Twosay’i kimseyi tehdit etmek, rahatsız etmek ya da kontrol altında tutmak için kullanma; yalnızca paylaşma hakkın olan görselleri yükle. Sana gelen bir testi ya da notu şikâyet edebilir, sevgilinin onayı olmadan bağı istediğin an kaldırabilirsin. Bu kurallara uymayan içerikleri silebilir, hesapları kapatabiliriz.
     - heading: Premium
       paragraphs:
         - Premium, App Store ya da Google Play üzerinden, satın almadan önce gösterilen fiyatla sunulan haftalık, aylık veya yıllık bir aboneliktir. Bağlı olduğunuz sürece tek abonelik ikinize de yeter.
@@ -52,7 +52,7 @@ tr:
         - Uygulamayı ya da hesabını silmek aboneliği iptal etmez. Önce mağazadan iptal et.
     - heading: Ayrılmak istersen
       paragraphs:
-        - Bağlantıyı ikinizden biri kaldırabilir; bu, ortak verilerinizi ikiniz için de siler. Ayarlar’dan istediğin zaman verilerini dışa aktarabilir ya da hesabını silebilirsin. Bağlantıyı kaldırmak ve hesabı silmek geri alınamaz.
+        - Bağlantıyı ikinizden biri kaldırabilir; bu, ortak verilerinizi ikiniz için de siler. Ayarlar’dan istediğin zaman verilerini dışa aktarabilir ya da hesabını silebilirsin. Bağı kaldırmak ve hesabı silmek geri alınamaz.
     - heading: Sorumluluğumuz
       paragraphs:
         - Twosay’in sorunsuz çalışması için uğraşıyoruz, ancak her an erişilebilir ya da hatasız olacağına söz veremeyiz. Yasaların izin verdiği ölçüde, uygulamaya dayanarak aldığın kararlardan sorumlu değiliz. Buradaki hiçbir madde tüketici haklarını sınırlamaz.
