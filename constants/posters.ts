@@ -17,6 +17,10 @@ import romance from "@/assets/posters/romance.webp";
 import socialBoundaries from "@/assets/posters/social_boundaries.webp";
 import trust from "@/assets/posters/trust.webp";
 
+export const POSTER_ASPECT_RATIO = 3 / 4;
+/** The dark band at the bottom of every poster, under the characters. */
+export const POSTER_TITLE_AREA_HEIGHT = "22.5%";
+
 export const CUSTOM_QUIZ_POSTER = custom;
 export const DAILY_QUIZ_POSTER = daily;
 

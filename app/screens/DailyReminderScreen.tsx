@@ -6,9 +6,9 @@ import type { StackScreenProps } from "@/app/navigation/routes";
 import { SettingsGroup } from "@/components/settings/SettingsGroup";
 import { SettingsRow } from "@/components/settings/SettingsRow";
 import { SettingsSwitch } from "@/components/settings/SettingsSwitch";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Illustration } from "@/components/ui/Illustration";
+import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
@@ -65,7 +65,7 @@ export function DailyReminderScreen({ navigation }: StackScreenProps<"DailyRemin
         </SettingsGroup>
         {time && status && status !== "granted" && (
           <>
-            <Banner icon="notifications-off" message={t("dailyReminder.permissionMissing")} />
+            <Notice tone="warning" message={t("dailyReminder.permissionMissing")} />
             <Button
               variant="tinted"
               label={t("notifications.offer.accept")}

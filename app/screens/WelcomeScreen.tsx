@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { StackScreenProps } from "@/app/navigation/routes";
@@ -10,7 +10,7 @@ import { LegalNotice } from "@/components/auth/LegalNotice";
 import { PlatformSignInButtons } from "@/components/auth/PlatformSignInButtons";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { LightStatusBar } from "@/components/ui/LightStatusBar";
+import { FullBleedScrollView } from "@/components/ui/FullBleedScrollView";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { WELCOME_ARTWORK } from "@/constants/artwork";
@@ -24,16 +24,18 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactWindow();
+  // Any shorter, and the wordmark would lie on the artwork's pale heart.
+  const minArtworkHeight = useWindowDimensions().width * (isCompact ? 0.92 : 1.05);
   const wasRevoked = useAppSelector((state) => state.auth.wasRevoked);
   return (
     <Screen isFullBleed>
-      <LightStatusBar />
-      <ScrollView
-        bounces={false}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-      >
-        <View style={[styles.artwork, { paddingTop: insets.top + (isCompact ? 0 : SPACING.xl) }]}>
+      <FullBleedScrollView bounces={false} contentContainerStyle={styles.content}>
+        <View
+          style={[
+            styles.artwork,
+            { minHeight: minArtworkHeight, paddingTop: insets.top + (isCompact ? 0 : SPACING.xl) },
+          ]}
+        >
           <Image
             aria-hidden
             source={WELCOME_ARTWORK}
@@ -53,6 +55,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
         <View
           style={[
             styles.panel,
+            isCompact && styles.compactPanel,
             { backgroundColor: palette.background, paddingBottom: insets.bottom + SPACING.md },
           ]}
         >
@@ -75,14 +78,15 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
           <PlatformSignInButtons />
           <LegalNotice />
         </View>
-      </ScrollView>
+      </FullBleedScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  artwork: { flexGrow: 1, minHeight: 310 },
+  artwork: { flexGrow: 1 },
+  compactPanel: { gap: SPACING.sm, paddingTop: SPACING.lg },
   wordmark: { color: BRAND_COLORS.onArtwork },
   panel: {
     gap: SPACING.md,

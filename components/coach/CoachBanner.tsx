@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import type { IconName } from "@/constants/icons";
-import { RADIUS, SCREEN_PADDING, SPACING } from "@/constants/tokens";
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING, SPACING } from "@/constants/tokens";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePalette } from "@/hooks/usePalette";
 
@@ -28,11 +28,22 @@ export function CoachBanner({ icon, message, isError, action }: CoachBannerProps
         role={isError ? "alert" : undefined}
         variant="caption"
         color={color}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.message}
       >
         {message}
       </Text>
-      {action && <Button variant="text" size="small" style={styles.action} {...action} />}
+      {action && (
+        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Text
+            variant="captionStrong"
+            color="primary"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -48,5 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   message: { flex: 1, paddingVertical: SPACING.sm },
-  action: { paddingHorizontal: 0 },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
 });

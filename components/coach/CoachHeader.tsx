@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { TabHeader } from "@/components/ui/ScreenHeader";
-import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
 import { type CoachThread, useDeleteCoachThread } from "@/hooks/useCoachThread";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useToast } from "@/hooks/useToast";
@@ -30,7 +30,13 @@ export function CoachHeader({ thread }: { thread: CoachThread | undefined }): Re
   return (
     <TabHeader title={t("common.tabs.Coach")}>
       {thread && (
-        <Text variant="caption" color="textSecondary" align="right" style={styles.quota}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          style={styles.quota}
+        >
           {t("coach.remaining", { count: thread.quota.remainingCount })}
         </Text>
       )}

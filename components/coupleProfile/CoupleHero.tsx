@@ -1,11 +1,10 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { PosterBackdrop } from "@/components/quiz/PosterBackdrop";
 import { Text } from "@/components/ui/Text";
-import { POSTERS_BY_SLUG } from "@/constants/posters";
 import { BRAND_COLORS, RADIUS, SCREEN_PADDING, SPACING } from "@/constants/tokens";
 import { useHome, usePartnerName } from "@/hooks/useHome";
 
@@ -14,6 +13,7 @@ import { PhotoActions } from "./PhotoActions";
 
 /** How far the next card reaches over the hero's bottom edge. */
 export const HERO_OVERLAP = 44;
+const MAX_TITLE_SIZE_LENGTH = 20;
 
 export function useHeroHeight(): number {
   const { width, height } = useWindowDimensions();
@@ -24,20 +24,23 @@ export function CoupleHero({ photoUrl }: { photoUrl: string | null }): ReactNode
   const { t } = useTranslation();
   const { me } = useHome();
   const partnerName = usePartnerName();
-  const paddingTop = useSafeAreaInsets().top + SPACING.sm;
+  const actionsTop = useSafeAreaInsets().top + SPACING.sm;
+  const names = t("coupleProfile.names", { name: me.displayName, partnerName });
   const minHeight = useHeroHeight();
   return (
-    <View style={[styles.hero, { minHeight, paddingTop }]}>
-      <Image
-        aria-hidden
-        source={POSTERS_BY_SLUG.romance}
-        contentPosition="bottom"
-        style={StyleSheet.absoluteFill}
-      />
+    <View style={[styles.hero, { minHeight }]}>
+      <PosterBackdrop quiz={{ slug: "romance", posterUrl: null }} />
       {photoUrl !== null && <CouplePhoto photoUrl={photoUrl} />}
-      <PhotoActions hasPhoto={photoUrl !== null} />
-      <Text role="heading" variant="title" align="center" style={styles.names}>
-        {t("coupleProfile.names", { name: me.displayName, partnerName })}
+      <View style={[styles.actions, { top: actionsTop }]}>
+        <PhotoActions hasPhoto={photoUrl !== null} />
+      </View>
+      <Text
+        role="heading"
+        variant={names.length > MAX_TITLE_SIZE_LENGTH ? "heading" : "title"}
+        align="center"
+        style={styles.names}
+      >
+        {names}
       </Text>
     </View>
   );
@@ -45,14 +48,16 @@ export function CoupleHero({ photoUrl }: { photoUrl: string | null }): ReactNode
 
 const styles = StyleSheet.create({
   hero: {
-    justifyContent: "space-between",
-    gap: SPACING.lg,
-    paddingHorizontal: SCREEN_PADDING,
     paddingBottom: HERO_OVERLAP + SPACING.md,
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: BRAND_COLORS.ink,
     overflow: "hidden",
   },
-  names: { color: BRAND_COLORS.onArtwork },
+  actions: { position: "absolute", left: SCREEN_PADDING, right: SCREEN_PADDING },
+  names: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: SPACING.xl,
+    color: BRAND_COLORS.onArtwork,
+  },
 });

@@ -1,16 +1,14 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BadgeGrid } from "@/components/badges/BadgeGrid";
 import { OfflineBanner } from "@/components/status/OfflineBanner";
-import { LightStatusBar } from "@/components/ui/LightStatusBar";
+import { FullBleedScrollView } from "@/components/ui/FullBleedScrollView";
 import { PullToRefresh } from "@/components/ui/PullToRefresh";
 import { useScreenContentStyle } from "@/components/ui/ScreenScrollView";
-import { SPACING } from "@/constants/tokens";
-import { usePalette } from "@/hooks/usePalette";
 import { useRefresh } from "@/hooks/useRefresh";
 import type { BadgeProgress, CoupleProfile } from "@/services/api/generated/types.gen";
 
@@ -24,48 +22,28 @@ interface CoupleProfileContentProps {
 
 export function CoupleProfileContent({ profile, badges }: CoupleProfileContentProps): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const contentStyle = useScreenContentStyle();
   const refreshProfile = useRefresh("coupleProfile", "badges", "home");
-  const [isScrolled, setIsScrolled] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
   return (
-    <>
-      <ScrollView
-        ref={scrollViewRef}
-        showsVerticalScrollIndicator={false}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACING.xl)}
-        refreshControl={
-          <PullToRefresh progressViewOffset={insets.top} onRefresh={refreshProfile} />
-        }
-      >
-        <CoupleHero photoUrl={profile.photoUrl} />
-        <View style={[contentStyle, styles.body]}>
-          <DaysTogetherCard profile={profile} />
-          <OfflineBanner message={t("coupleProfile.offline")} style={styles.offlineBanner} />
-          <BadgeGrid badges={badges} />
-        </View>
-      </ScrollView>
-      {isScrolled ? (
-        <View
-          style={[
-            styles.statusBarBackground,
-            { height: insets.top, backgroundColor: palette.background },
-          ]}
-        />
-      ) : (
-        <LightStatusBar />
-      )}
-    </>
+    <FullBleedScrollView
+      ref={scrollViewRef}
+      refreshControl={<PullToRefresh progressViewOffset={insets.top} onRefresh={refreshProfile} />}
+    >
+      <CoupleHero photoUrl={profile.photoUrl} />
+      <View style={[contentStyle, styles.body]}>
+        <DaysTogetherCard profile={profile} />
+        <OfflineBanner message={t("coupleProfile.offline")} style={styles.offlineBanner} />
+        <BadgeGrid badges={badges} />
+      </View>
+    </FullBleedScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   body: { marginTop: -HERO_OVERLAP, paddingTop: 0 },
   offlineBanner: { marginHorizontal: 0, marginBottom: 0 },
-  statusBarBackground: { position: "absolute", top: 0, left: 0, right: 0 },
 });

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { TouchableCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
@@ -14,6 +14,8 @@ import { formatLongDate } from "@/lib/dates";
 import type { CoupleProfile } from "@/services/api/generated/types.gen";
 
 import { StartDatePicker } from "./StartDatePicker";
+
+const MIN_TEXT_WIDTH = 100;
 
 interface CardText {
   title: string;
@@ -41,6 +43,7 @@ function useCardText({ startDate, daysTogether }: CoupleProfile): CardText {
 export function DaysTogetherCard({ profile }: { profile: CoupleProfile }): ReactNode {
   const { title, caption, label } = useCardText(profile);
   const { mutate: updateStartDate, isPending } = useUpdateStartDate();
+  const { fontScale } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -56,7 +59,7 @@ export function DaysTogetherCard({ profile }: { profile: CoupleProfile }): React
               {profile.daysTogether}
             </Text>
           )}
-          <View style={styles.text}>
+          <View style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
             <Text variant={profile.daysTogether === null ? "heading" : "bodyStrong"}>{title}</Text>
             <Text variant="caption" color="textSecondary">
               {caption}
@@ -91,6 +94,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: SPACING.md,
   },
-  text: { flexGrow: 1, flexBasis: 100 },
   icon: { width: MIN_TOUCH_SIZE },
 });

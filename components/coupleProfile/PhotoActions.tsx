@@ -8,8 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/tokens";
-import { useConfirmation } from "@/hooks/useConfirmation";
-import { useCouplePhotoUpload, useDeleteCouplePhoto } from "@/hooks/useCouplePhoto";
+import { useCouplePhotoDeletion, useCouplePhotoUpload } from "@/hooks/useCouplePhoto";
 
 function UploadProgress({ percent }: { percent: number }): ReactNode {
   const { t } = useTranslation();
@@ -27,21 +26,9 @@ function UploadProgress({ percent }: { percent: number }): ReactNode {
 
 export function PhotoActions({ hasPhoto }: { hasPhoto: boolean }): ReactNode {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const upload = useCouplePhotoUpload();
-  const deletion = useDeleteCouplePhoto();
+  const deletion = useCouplePhotoDeletion();
   const isPending = upload.isPending || deletion.isPending;
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: "trash",
-      title: t("coupleProfile.photo.removeTitle"),
-      message: t("coupleProfile.photo.removeMessage"),
-      confirmLabel: t("coupleProfile.photo.removeConfirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate();
-  }
 
   if (upload.uploadPercent !== null) return <UploadProgress percent={upload.uploadPercent} />;
   return (
@@ -58,7 +45,7 @@ export function PhotoActions({ hasPhoto }: { hasPhoto: boolean }): ReactNode {
             icon="trash-outline"
             label={t("coupleProfile.photo.remove")}
             isDisabled={isPending}
-            onPress={() => void confirmRemoval()}
+            onPress={deletion.confirmAndDeletePhoto}
           />
         </>
       ) : (

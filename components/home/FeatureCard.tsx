@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { DAILY_QUIZ_POSTER } from "@/constants/posters";
 import { BRAND_COLORS, RADIUS, SPACING } from "@/constants/tokens";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 interface FeatureCardProps {
   streakLabel?: string;
@@ -27,6 +28,7 @@ export function FeatureCard({
   isLoading,
   onPress,
 }: FeatureCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={[title, streakLabel, message, actionLabel].filter(Boolean).join(". ")}
@@ -56,14 +58,16 @@ export function FeatureCard({
           </Text>
         </View>
       </View>
-      <View style={styles.artwork}>
-        <Image
-          aria-hidden
-          source={DAILY_QUIZ_POSTER}
-          contentPosition={{ top: "35%", left: "50%" }}
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+      {!isLargeText && (
+        <View style={styles.artwork}>
+          <Image
+            aria-hidden
+            source={DAILY_QUIZ_POSTER}
+            contentPosition={{ top: "35%", left: "50%" }}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      )}
     </Touchable>
   );
 }

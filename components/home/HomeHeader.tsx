@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
 import { SCREEN_PADDING, SPACING } from "@/constants/tokens";
 import { useHome } from "@/hooks/useHome";
-import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
+import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 
 import { PartnerStatusChip } from "./PartnerStatusChip";
 
@@ -16,14 +16,14 @@ export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { me } = useHome();
-  const isNarrow = useIsNarrowLayout();
+  const isCompact = useIsCompactWindow();
   return (
     <View style={styles.header}>
       <Text
         role="heading"
-        variant={isNarrow ? "heading" : "title"}
+        variant={isCompact ? "heading" : "title"}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.greeting}
       >
         {t("home.greeting", { name: me.displayName })}

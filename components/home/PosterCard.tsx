@@ -6,6 +6,7 @@ import { Poster } from "@/components/quiz/Poster";
 import { PosterScrim } from "@/components/quiz/PosterScrim";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { POSTER_ASPECT_RATIO } from "@/constants/posters";
 import { BRAND_COLORS, RADIUS, SPACING } from "@/constants/tokens";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { BankQuiz } from "@/services/api/generated/types.gen";
@@ -36,7 +37,7 @@ export function PosterCard({
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, backgroundColor: BRAND_COLORS.ink, overflow: "hidden" },
-  poster: { width: "100%", aspectRatio: 3 / 4 },
+  poster: { width: "100%", aspectRatio: POSTER_ASPECT_RATIO },
   title: {
     position: "absolute",
     left: SPACING.md,

@@ -34,7 +34,7 @@ export function ShortcutCard({
       </View>
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" numberOfLines={4}>
           {detail}
         </Text>
       </View>

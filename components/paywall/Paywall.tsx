@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FullBleedScrollView } from "@/components/ui/FullBleedScrollView";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -46,9 +47,8 @@ export function Paywall({ feature, onClose }: PaywallProps): ReactNode {
   const checkout = useCheckout();
   return (
     <Screen isFullBleed>
-      <ScrollView
+      <FullBleedScrollView
         bounces={false}
-        showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       >
         <PremiumArtwork style={[styles.artwork, { minHeight: minArtworkHeight }]} />
@@ -70,7 +70,7 @@ export function Paywall({ feature, onClose }: PaywallProps): ReactNode {
           <CheckoutSection checkout={checkout} />
         </View>
         <PaywallLinks checkout={checkout} />
-      </ScrollView>
+      </FullBleedScrollView>
     </Screen>
   );
 }

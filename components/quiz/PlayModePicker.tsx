@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { TouchableCard } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/tokens";
 import { useHome } from "@/hooks/useHome";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { usePalette } from "@/hooks/usePalette";
 
 const PLAY_MODES = [
@@ -18,8 +19,6 @@ const PLAY_MODES = [
 
 export type PlayMode = (typeof PLAY_MODES)[number]["mode"];
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 interface PlayModePickerProps {
   selectedMode: PlayMode;
   onSelect: (mode: PlayMode) => void;
@@ -29,7 +28,7 @@ export function PlayModePicker({ selectedMode, onSelect }: PlayModePickerProps):
   const { t } = useTranslation();
   const palette = usePalette();
   const { couple } = useHome();
-  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "40%";
+  const flexBasis = useIsLargeText() ? "100%" : "40%";
   const name = couple?.partnerName ?? t("play.intro.unlinkedPartnerName");
   return (
     <View role="radiogroup" aria-label={t("play.intro.modeGroup")} style={styles.grid}>

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { CUSTOM_QUIZ_POSTER, POSTERS_BY_SLUG } from "@/constants/posters";
 import type { QuizSummary } from "@/services/api/generated/types.gen";
 
-interface PosterProps extends Pick<ImageProps, "style" | "contentPosition"> {
+export interface PosterProps extends Pick<ImageProps, "style" | "contentPosition"> {
   quiz: Pick<QuizSummary, "slug" | "posterUrl">;
 }
 

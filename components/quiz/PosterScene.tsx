@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { POSTER_ASPECT_RATIO, POSTER_TITLE_AREA_HEIGHT } from "@/constants/posters";
 import type { QuizSummary } from "@/services/api/generated/types.gen";
 
 import { Poster } from "./Poster";
@@ -27,7 +28,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     bottom: 0,
     width: "100%",
-    aspectRatio: 3 / 4,
-    transform: [{ translateY: "22.5%" }],
+    aspectRatio: POSTER_ASPECT_RATIO,
+    transform: [{ translateY: POSTER_TITLE_AREA_HEIGHT }],
   },
 });

@@ -8,20 +8,14 @@ import { BRAND_COLORS, RADIUS, SPACING } from "@/constants/tokens";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { BankQuiz } from "@/services/api/generated/types.gen";
 
-import { Poster } from "./Poster";
-import { PosterScrim } from "./PosterScrim";
+import { PosterBackdrop } from "./PosterBackdrop";
 
 export function QuizHero({ quiz }: { quiz: BankQuiz }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
     <View style={styles.hero}>
-      <Poster
-        quiz={quiz}
-        contentPosition={{ top: "75%", left: "50%" }}
-        style={StyleSheet.absoluteFill}
-      />
-      <PosterScrim />
+      <PosterBackdrop quiz={quiz} />
       <View style={styles.caption}>
         <Text role="heading" variant="title" style={styles.text}>
           {quiz.title[language]}
@@ -39,8 +33,6 @@ export function QuizHero({ quiz }: { quiz: BankQuiz }): ReactNode {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
-    minHeight: 280,
-    justifyContent: "flex-end",
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: BRAND_COLORS.ink,
@@ -53,7 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACING.md,
     paddingHorizontal: 20,
-    paddingBottom: 14,
+    paddingVertical: 14,
   },
   text: { flexShrink: 1, color: BRAND_COLORS.onArtwork },
 });

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/status/OfflineBanner";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
-import { LightStatusBar } from "@/components/ui/LightStatusBar";
+import { FullBleedScrollView } from "@/components/ui/FullBleedScrollView";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { Text } from "@/components/ui/Text";
 import { SCREEN_PADDING, SPACING } from "@/constants/tokens";
@@ -31,12 +31,7 @@ export function QuizIntro({ quiz }: { quiz: BankQuiz }): ReactNode {
   const mode = couple ? selectedMode : "solo";
   return (
     <>
-      <LightStatusBar />
-      <ScrollView
-        bounces={false}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.scrollContent}
-      >
+      <FullBleedScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <QuizHero quiz={quiz} />
         <View style={styles.details}>
           <Text color="textSecondary">{quiz.description[language]}</Text>
@@ -66,7 +61,7 @@ export function QuizIntro({ quiz }: { quiz: BankQuiz }): ReactNode {
             />
           )}
         </View>
-      </ScrollView>
+      </FullBleedScrollView>
       <ScreenFooter>
         {mode !== "solo" && <OfflineBanner style={styles.banner} />}
         <StartSessionButton quiz={quiz} mode={mode} />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
 import { RoundButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
 import { useLanguage } from "@/hooks/useLanguage";
 import { languageSelected } from "@/store/preferencesSlice";
 
@@ -16,7 +16,7 @@ export function LanguageToggle(): ReactNode {
       label={t("result.switchLanguage")}
       onPress={() => dispatch(languageSelected(otherLanguage))}
     >
-      <Text variant="captionStrong" maxFontSizeMultiplier={1.4}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {otherLanguage.toUpperCase()}
       </Text>
     </RoundButton>

@@ -73,6 +73,11 @@ export function NoteComposer({
 
 const styles = StyleSheet.create({
   composer: { gap: SPACING.sm },
-  actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
   counter: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { ErrorText } from "@/components/ui/ErrorText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { POSTER_ASPECT_RATIO } from "@/constants/posters";
 import { BRAND_COLORS, RADIUS, SPACING } from "@/constants/tokens";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useServices } from "@/hooks/useServices";
@@ -79,7 +80,7 @@ export function ShareResultButton({
 const styles = StyleSheet.create({
   frame: { width: "80%", alignSelf: "center", borderRadius: RADIUS.card, overflow: "hidden" },
   image: {
-    aspectRatio: 3 / 4,
+    aspectRatio: POSTER_ASPECT_RATIO,
     alignItems: "center",
     padding: SPACING.md,
     backgroundColor: BRAND_COLORS.ink,

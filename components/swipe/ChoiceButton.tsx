@@ -4,10 +4,11 @@ import Animated, { type SharedValue } from "react-native-reanimated";
 
 import { TONE_COLORS } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACING } from "@/constants/tokens";
-import { useIsNarrowLayout } from "@/hooks/useIsNarrowLayout";
+import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { usePalette } from "@/hooks/usePalette";
 import type { Choice } from "@/services/api/generated/types.gen";
 
@@ -28,7 +29,8 @@ export function ChoiceButton({
   onPress,
 }: ChoiceButtonProps): ReactNode {
   const palette = usePalette();
-  const isNarrow = useIsNarrowLayout();
+  const isCompact = useIsCompactWindow();
+  const isLargeText = useIsLargeText();
   const fadeStyle = useDragFadeStyle(choice, currentOffsetX);
   const { foreground, background } = TONE_COLORS[choice];
   return (
@@ -45,10 +47,10 @@ export function ChoiceButton({
         color={palette[foreground]}
       />
       <Text
-        variant={isNarrow ? "bodyStrong" : "label"}
+        variant={isCompact || isLargeText ? "bodyStrong" : "label"}
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.label}
       >
         {label}

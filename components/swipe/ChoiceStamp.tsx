@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import Animated, { type SharedValue } from "react-native-reanimated";
 
 import { TONE_COLORS } from "@/components/ui/Chip";
-import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
 import { RADIUS, SPACING } from "@/constants/tokens";
 import { usePalette } from "@/hooks/usePalette";
 import type { Choice } from "@/services/api/generated/types.gen";
@@ -31,7 +31,7 @@ export function ChoiceStamp({ choice, label, offsetX }: ChoiceStampProps): React
         fadeStyle,
       ]}
     >
-      <Text variant="label" color={foreground} maxFontSizeMultiplier={1.4}>
+      <Text variant="label" color={foreground} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {label}
       </Text>
     </Animated.View>

@@ -13,9 +13,10 @@ import Animated, {
 
 import { PosterScene } from "@/components/quiz/PosterScene";
 import { Chip } from "@/components/ui/Chip";
-import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
 import { RADIUS, SHADOW, SPACING } from "@/constants/tokens";
 import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useLanguage } from "@/hooks/useLanguage";
 import { usePalette } from "@/hooks/usePalette";
 import { EXIT_DURATION_MS, useSwipeGesture } from "@/hooks/useSwipeGesture";
@@ -49,6 +50,7 @@ export function SwipeCard({
   const palette = usePalette();
   const language = useLanguage();
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isCompact = useIsCompactWindow();
   const { gesture, offsetX } = useSwipeGesture({ isEnabled: isCurrent, choice, onSwipe });
   const isFadingOut = useReducedMotion() && choice !== undefined;
@@ -95,14 +97,18 @@ export function SwipeCard({
           fadeStyle,
         ]}
       >
-        <PosterScene quiz={quiz} style={styles.poster} />
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+        {!isLargeText && <PosterScene quiz={quiz} style={styles.poster} />}
+        <ScrollView
+          persistentScrollbar
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.body}
+        >
           {reminder !== undefined && <Chip label={reminder} />}
           <Text
             role="heading"
             variant={isCompact ? "heading" : "question"}
             align="center"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {text}
           </Text>

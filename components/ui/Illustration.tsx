@@ -9,7 +9,7 @@ const MAX_WINDOW_FRACTION = 0.24;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactNode {
   const window = useWindowDimensions();
-  const height = Math.min(MAX_HEIGHT, window.height * MAX_WINDOW_FRACTION);
+  const height = Math.min(MAX_HEIGHT, (window.height * MAX_WINDOW_FRACTION) / window.fontScale);
   return (
     <Image
       aria-hidden

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from "@/constants/tokens";
 
 import { IconButton } from "./IconButton";
-import { Text } from "./Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "./Text";
 
 interface ScreenHeaderProps {
   title?: string;
@@ -40,7 +40,7 @@ export function ScreenHeader({
             variant="label"
             align={titleAlign}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}
           </Text>

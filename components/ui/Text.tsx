@@ -9,6 +9,8 @@ import { usePalette } from "@/hooks/usePalette";
 const DISPLAY_FONT_SIZE = 25;
 const MAX_DISPLAY_FONT_SCALE = 1.4;
 export const MAX_FONT_SCALE = 2;
+/** For bars and controls that do not scroll, and would otherwise leave the content no room. */
+export const MAX_FIXED_FONT_SCALE = 1.4;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -48,12 +48,12 @@ defineFreeUserScreenshots("paywall in a tab", async ({ t, openApp, captureScreen
 
 defineFreeUserScreenshots("paywall without data", async ({ t, openApp, captureScreen }) => {
   const page = await openApp(await TestUser.create());
+  await page.route("**/subscriptions/current", (route) => route.abort());
   await setFakeSetting(page, "Billing", "unresponsive");
   await openTab(page, t("common.tabs.Coach"));
   await scrollDown(page);
   await captureScreen(page, "paywall-loading");
 
-  await page.route("**/subscriptions/current", (route) => route.abort());
   await openTab(page, t("common.tabs.Home"));
   await getButton(page, t("home.settings")).click();
   await page.getByRole("button", { name: t("premium.subscription.title") }).click();

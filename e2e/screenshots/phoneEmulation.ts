@@ -30,12 +30,12 @@ function scaleRenderedText(fontScale: number) {
   }
 
   function scaleNewElements() {
-    const selector = ":is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled])";
+    const selector =
+      ":is([dir=auto], [dir=auto] span, input, textarea):not([style*='font-size: calc'])";
     // Children go first, so that none inherits an already scaled size.
     for (const element of [...document.querySelectorAll<HTMLElement>(selector)].reverse()) {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const multiplier = getMultiplier(element);
-      element.dataset.scaled = "true";
       element.style.fontSize = `calc(${fontSize} * ${multiplier})`;
       element.style.lineHeight = `calc(${lineHeight} * ${multiplier})`;
     }
