@@ -1,9 +1,0 @@
-import { useWindowDimensions } from "react-native";
-
-const MIN_REGULAR_WINDOW_WIDTH = 350;
-
-/** Whether a line holds little text, because the window is narrow or the font scale is large. */
-export function useIsNarrowLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WINDOW_WIDTH;
-}
