@@ -29,6 +29,7 @@ function UnlinkedProfile(): ReactNode {
 }
 
 function LinkedProfile(): ReactNode {
+  const { t } = useTranslation();
   const profileQuery = useCoupleProfile();
   const badgesQuery = useBadges();
   const { data: profile } = profileQuery;
