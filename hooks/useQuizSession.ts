@@ -7,7 +7,8 @@ import { getQuizSessionKey } from "@/services/api/queryKeys";
 import type { QuizSession } from "@/services/quizSessions/quizSession";
 import { findUpload } from "@/services/uploads/uploadQueue";
 
-import { usePersistentMap, useUserData } from "./useUserData";
+import { usePersistentMap } from "./usePersistentMap";
+import { useUserData } from "./useUserData";
 
 export interface QuizSessionQuery extends Pick<UseQueryResult, "error" | "isPaused" | "refetch"> {
   data: QuizSession | undefined;
@@ -15,7 +16,7 @@ export interface QuizSessionQuery extends Pick<UseQueryResult, "error" | "isPaus
   isDeleted: boolean;
 }
 
-/** A session with the device's answers, which take precedence while the server still accepts answers. */
+/** A session with the device's answers, unless the server has closed it or another device has answered more cards. */
 export function useQuizSession(sessionId: string): QuizSessionQuery {
   const { uploadQueue, unfinishedSessions } = useUserData();
   const queuedSession = findUpload(usePersistentMap(uploadQueue), "answers", sessionId)?.session;
@@ -36,10 +37,16 @@ export function useQuizSession(sessionId: string): QuizSessionQuery {
 
   const isDeleted = hasErrorCode(error, "session_not_found");
   const isClosed = isDeleted || serverSession?.hasFinished || serverSession?.state === "expired";
+  const wasContinuedElsewhere =
+    !queuedSession &&
+    serverSession &&
+    unfinishedSession &&
+    serverSession.myAnswers.length > unfinishedSession.myAnswers.length;
+  const isLocalSessionOutdated = isClosed || wasContinuedElsewhere;
   useEffect(() => {
-    if (isClosed) void unfinishedSessions.delete(sessionId);
-  }, [isClosed, sessionId, unfinishedSessions]);
+    if (isLocalSessionOutdated) void unfinishedSessions.delete(sessionId);
+  }, [isLocalSessionOutdated, sessionId, unfinishedSessions]);
 
-  const session = isClosed ? serverSession : (localSession ?? serverSession);
+  const session = isLocalSessionOutdated ? serverSession : (localSession ?? serverSession);
   return { data: isDeleted ? undefined : session, isDeleted, error, isPaused, refetch };
 }

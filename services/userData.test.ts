@@ -55,3 +55,11 @@ it.each(["twosay.v1.user.maya.queryCache", "twosay.v1.questionBank"])(
     expect((await loadTestUserData()).uploadQueue.getSnapshot().size).toBe(1);
   },
 );
+
+it("drops the progress of an expired shared session, and keeps an equally old solo one", async () => {
+  const { unfinishedSessions } = await loadTestUserData();
+  for (const mode of ["solo", "couple"])
+    await unfinishedSessions.set(mode, buildSession({ mode, expiresAt: "2020-01-01T00:00:00Z" }));
+  await loadTestUserData();
+  expect(await listStoredUserKeys()).toEqual(["unfinishedSessions.solo"]);
+});

@@ -57,6 +57,10 @@ export async function loadUserData(userId: string, apiUrl: string): Promise<User
     readStoredQuestionBank(),
     restoreQueryCache(queryClient, storage),
   ]);
+  // Nothing else removes a shared session that the user abandoned and never opens again.
+  void unfinishedSessions.deleteWhere(
+    ({ mode, expiresAt }) => mode !== "solo" && Date.parse(expiresAt) < Date.now(),
+  );
   // `updatedAt: 0` marks the stored bank as stale, so that its ETag is checked at each launch.
   if (questionBank)
     queryClient.setQueryData(QUERY_KEYS.questionBank, questionBank, { updatedAt: 0 });

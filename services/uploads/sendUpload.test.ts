@@ -42,6 +42,20 @@ it("sends no answers after a sign-out during the preceding request", async () =>
   expect(mockApi.history.put).toEqual([]);
 });
 
+it("ignores a fetch that started before the upload of an Undo", async () => {
+  let resolveFetch;
+  const queryFn = () => new Promise((resolve) => (resolveFetch = resolve));
+  const staleFetch = userData.queryClient.prefetchQuery({ queryKey: SESSION_KEY, queryFn });
+  const session = buildSession({ mode: "couple" }, "A");
+  mockApi.onPut("/sessions/session/answers").reply(200, session);
+
+  await enqueueAndSend({ kind: "answers", sessionId: "session", session });
+  resolveFetch(buildSession({ mode: "couple" }, "AB"));
+  await staleFetch;
+
+  expect(userData.queryClient.getQueryData(SESSION_KEY).myAnswers).toHaveLength(1);
+});
+
 it("keeps a result that arrived before the upload's response", async () => {
   const session = buildSession({ mode: "couple" }, "AAA");
   userData.queryClient.setQueryData(SESSION_KEY, buildCompleteSession());

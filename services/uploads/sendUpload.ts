@@ -30,8 +30,11 @@ async function sendAnswers(
   });
   if (!findUpload(uploadQueue, "answers", id)) return;
 
+  const queryKey = getQuizSessionKey(id);
+  // A fetch that started before this upload would bring back an answer that was undone.
+  void queryClient.cancelQueries({ queryKey });
   // A refetch after the partner's last answer can return before this response does.
-  queryClient.setQueryData<QuizSession>(getQuizSessionKey(id), (cached) =>
+  queryClient.setQueryData<QuizSession>(queryKey, (cached) =>
     cached?.state === "complete" ? cached : data,
   );
   if (!data.hasFinished) return;
