@@ -61,6 +61,13 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-explicit-any": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Property[key.name='textTransform']",
+          message: 'It ignores the app\'s language, and turns "tarih" into "TARIH", not "TARİH".',
+        },
+      ],
     },
   },
   {

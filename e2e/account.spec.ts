@@ -1,18 +1,18 @@
 import { readFile } from "node:fs/promises";
 
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 
-import { getButton, getVisibleText, openTab, signInByEmail } from "./support/actions";
+import {
+  clickButtons,
+  downloadSharedFile,
+  getButton,
+  getVisibleText,
+  openTab,
+  signInByEmail,
+} from "./support/actions";
 import { test } from "./support/fixtures";
+import { readDeviceStorage } from "./support/offline";
 import { createCouple, createEmailAddress, TestUser } from "./support/TestUser";
-
-function readDeviceStorage(page: Page): Promise<string> {
-  return page.evaluate("Object.values(localStorage).join()");
-}
-
-async function clickButtons(page: Page, ...names: string[]) {
-  for (const name of names) await getButton(page, name).click();
-}
 
 test("the first-run disclaimer leads to the region's helplines", async ({ openApp }) => {
   const page = await openApp();
@@ -62,11 +62,9 @@ test("the export holds the user's answers", async ({ openApp }) => {
   const user = await TestUser.create();
   await user.answerSession(await user.startSession("solo"), "ABABABABAB");
   const page = await openApp(user);
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    clickButtons(page, "Settings", "Export my data"),
-  ]);
-  const accountExport = JSON.parse(await readFile(await download.path(), "utf8"));
+  await getButton(page, "Settings").click();
+  const exportPath = await downloadSharedFile(page, "Export my data");
+  const accountExport = JSON.parse(await readFile(exportPath, "utf8"));
   expect(accountExport.account.email).toBe(user.email);
   expect(accountExport.answers).toHaveLength(10);
 });

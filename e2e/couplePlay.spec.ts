@@ -3,27 +3,23 @@ import sharp from "sharp";
 
 import {
   completeFirstRun,
+  downloadSharedFile,
   getButton,
-  openTab,
   getVisibleText,
+  openTab,
   swipeChoices,
   tapChoices,
 } from "./support/actions";
 import { test } from "./support/fixtures";
-import { startTrustQuiz } from "./support/play";
+import { createInvitation, openCodeForm, submitCode } from "./support/linking";
+import { readDeviceStorage } from "./support/offline";
+import { getScoreRing, startTrustQuiz } from "./support/play";
 import { createCouple, createEmailAddress, TestUser } from "./support/TestUser";
 
-const getScore = (page, name) => page.getByRole("img", { name });
-
 async function linkPhones(inviterPage, joinerPage) {
-  await getButton(inviterPage, "Partner: Not linked").click();
-  await getButton(inviterPage, "Create invitation").click();
-  const code = await getVisibleText(inviterPage, /^[A-Z2-9]{3} [A-Z2-9]{3}$/).innerText();
-
-  await getButton(joinerPage, "Partner: Not linked").click();
-  await getButton(joinerPage, "I have a code").click();
-  await joinerPage.getByRole("textbox", { name: "Invitation code" }).fill(code);
-  await getButton(joinerPage, "Continue").click();
+  const code = await createInvitation(inviterPage);
+  await openCodeForm(joinerPage);
+  await submitCode(joinerPage, code);
   await getButton(joinerPage, "Yes, link us").click();
   for (const page of [inviterPage, joinerPage]) await getButton(page, "Start playing").click();
 }
@@ -56,7 +52,7 @@ test("acceptance check 6: two new users link, match on 7 of 10, and both see 70%
   await swipeChoices(denizPage, "AAAAABBAAA");
 
   for (const page of [mayaPage, denizPage]) {
-    await expect(getScore(page, "70% same answers")).toBeVisible();
+    await expect(getScoreRing(page, "70% same answers")).toBeVisible();
     await expect(page.getByTestId("mismatch")).toHaveCount(3);
   }
 });
@@ -70,7 +66,7 @@ test("Send to partner lets the partner go first", async ({ openApp }) => {
   await deniz.answerSession(await deniz.startSession("couple"), "AAAAABBBBB");
   await getButton(page, "Answer the cards").click();
   await swipeChoices(page, "AAAAAAAAAA");
-  await expect(getScore(page, "50% same answers")).toBeVisible();
+  await expect(getScoreRing(page, "50% same answers")).toBeVisible();
 });
 
 test("a note and the talked-over mark reach the partner live", async ({ openApp }) => {
@@ -87,9 +83,8 @@ test("a note and the talked-over mark reach the partner live", async ({ openApp 
 test("a result is shared as a 3:4 image", async ({ openApp }) => {
   const { mayaPage } = await openSharedResult(openApp);
   await getButton(mayaPage, "Share the result").click();
-  const download = mayaPage.waitForEvent("download");
-  await getButton(mayaPage, "Share image").click();
-  const { format, width, height } = await sharp(await (await download).path()).metadata();
+  const imagePath = await downloadSharedFile(mayaPage, "Share image");
+  const { format, width, height } = await sharp(imagePath).metadata();
   expect(format).toBe("png");
   expect(width / height).toBeCloseTo(3 / 4, 1);
 });
@@ -102,7 +97,7 @@ test("Today's three is the same for both and starts a streak", async ({ openApp 
   await getButton(denizPage, /^Today’s three.*Maya has answered/).click();
   await swipeChoices(denizPage, "ABB");
 
-  await expect(getScore(mayaPage, "67% same answers")).toBeVisible();
+  await expect(getScoreRing(mayaPage, "67% same answers")).toBeVisible();
   await getButton(mayaPage, "Close").click();
   await expect(getButton(mayaPage, /^Today’s three. 1-day streak/)).toBeVisible();
 });
@@ -134,9 +129,9 @@ test("two people play on one phone offline, and nothing is saved", async ({ open
   await getButton(page, "I’m ready").click();
   await swipeChoices(page, "AAAAABBBAA");
 
-  await expect(getScore(page, "80% same answers")).toBeVisible();
+  await expect(getScoreRing(page, "80% same answers")).toBeVisible();
   await expect(
     getVisibleText(page, "Played on one phone, so this result isn’t saved."),
   ).toBeVisible();
-  expect(await page.evaluate(() => Object.values(localStorage).join())).not.toContain('"choice"');
+  expect(await readDeviceStorage(page)).not.toContain('"choice"');
 });

@@ -5,6 +5,7 @@ import { getButton, getVisibleText, openTab, tapChoices } from "./support/action
 import { choosePhoto } from "./support/couplePhoto";
 import { getPastDate } from "./support/dates";
 import { test } from "./support/fixtures";
+import { startTrustQuiz } from "./support/play";
 import { createCouple, TestUser } from "./support/TestUser";
 
 async function pickStartDate(page: Page, calendarDate: string) {
@@ -35,9 +36,7 @@ test("acceptance check 7: a perfect guess shows 100% and unlocks Telepathy on bo
   const mayaPage = await openApp(maya);
   const denizPage = await openApp(deniz);
 
-  await getButton(mayaPage, "Trust").click();
-  await mayaPage.getByRole("radio", { name: /^Guess/ }).click();
-  await getButton(mayaPage, "Start guessing").click();
+  await startTrustQuiz(mayaPage, "Guess", "Start guessing");
   await tapChoices(mayaPage, "ABBABAABAB");
   await openTab(denizPage, "Inbox");
   await getButton(denizPage, /^Trust\./).click();

@@ -2,8 +2,16 @@ import { readFile } from "node:fs/promises";
 
 import { expect, type Page } from "@playwright/test";
 
-import { completeFirstRun, getButton, getVisibleText, tapChoices } from "./support/actions";
+import {
+  completeFirstRun,
+  downloadSharedFile,
+  getButton,
+  getVisibleText,
+  tapChoices,
+} from "./support/actions";
 import { test } from "./support/fixtures";
+import { createInvitation, openCodeForm, submitCode } from "./support/linking";
+import { startTrustQuiz } from "./support/play";
 import { createCouple, createEmailAddress, TestUser } from "./support/TestUser";
 
 async function createInviter() {
@@ -14,16 +22,6 @@ async function createInviter() {
 
 function createJoiner() {
   return TestUser.create({ displayName: "Deniz" });
-}
-
-async function openCodeForm(page: Page) {
-  await getButton(page, "Partner: Not linked").click();
-  await getButton(page, "I have a code").click();
-}
-
-async function submitCode(page: Page, text: string) {
-  await page.getByRole("textbox", { name: "Invitation code" }).fill(text);
-  await getButton(page, "Continue").click();
 }
 
 function expectProgress(page: Page, stepCount: number) {
@@ -38,10 +36,8 @@ test("acceptance check 5: the hearts fill in three steps and both partners are l
 }) => {
   const inviterPage = await openApp(await TestUser.create());
   const joinerPage = await openApp(await createJoiner());
-  await getButton(inviterPage, "Partner: Not linked").click();
-  await getButton(inviterPage, "Create invitation").click();
+  const code = await createInvitation(inviterPage);
   await expectProgress(inviterPage, 1);
-  const code = await getVisibleText(inviterPage, /^[A-Z2-9]{3} [A-Z2-9]{3}$/).innerText();
 
   await openCodeForm(joinerPage);
   await joinerPage.getByRole("textbox").pressSequentially(code.toLowerCase());
@@ -61,14 +57,11 @@ test("acceptance check 5: the hearts fill in three steps and both partners are l
 test("the whole shared message is accepted as the code", async ({ openApp }) => {
   const inviterPage = await openApp((await createInviter()).inviter);
   await getButton(inviterPage, "Partner: Waiting").click();
-  const [download] = await Promise.all([
-    inviterPage.waitForEvent("download"),
-    getButton(inviterPage, "Share invitation").click(),
-  ]);
+  const messagePath = await downloadSharedFile(inviterPage, "Share invitation");
 
   const joinerPage = await openApp(await createJoiner());
   await openCodeForm(joinerPage);
-  await submitCode(joinerPage, await readFile(await download.path(), "utf8"));
+  await submitCode(joinerPage, await readFile(messagePath, "utf8"));
   await expect(getVisibleText(joinerPage, "Link with Maya?")).toBeVisible();
 });
 
@@ -135,9 +128,7 @@ test("unlinking closes the partner's shared session and shows a notice", async (
 test("unlinking leaves the partner's solo session open", async ({ openApp }) => {
   const { maya, deniz } = await createCouple();
   const page = await openApp(maya);
-  await getButton(page, "Trust").click();
-  await page.getByRole("radio", { name: /^Solo/ }).click();
-  await getButton(page, "Play solo").click();
+  await startTrustQuiz(page, "Solo", "Play solo");
   await expect(page.getByTestId("current-card")).toBeVisible();
 
   await deniz.sendRequest("DELETE", "/couple");

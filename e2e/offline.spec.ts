@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 import { getButton, getVisibleText, openTab, signInByEmail, swipeChoices } from "./support/actions";
 import { test } from "./support/fixtures";
 import { restartApp, waitUntilHomeIsStored } from "./support/offline";
-import { playSoloQuiz, startTrustQuiz } from "./support/play";
+import { getScoreRing, playSoloQuiz, startTrustQuiz } from "./support/play";
 import { createCouple, TestUser } from "./support/TestUser";
 
 async function expectOneUploadedAttempt(page, user) {
@@ -96,7 +96,7 @@ test("a result that completed while the phone was locked shows on resume", async
   await setAppVisibility(page, "hidden");
   await deniz.answerSession(session, "AAAAAAAAAB");
   await setAppVisibility(page, "visible");
-  await expect(page.getByRole("img", { name: "90% same answers" })).toBeVisible();
+  await expect(getScoreRing(page, "90% same answers")).toBeVisible();
 });
 
 function setAppVisibility(page, visibilityState) {

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import type { ImageSource } from "expo-image";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -65,11 +65,36 @@ export function useCouplePhotoUpload(): CouplePhotoUpload {
   return { pickAndUploadPhoto: mutate, isPending, uploadPercent };
 }
 
+interface CouplePhotoDeletion {
+  confirmAndDeletePhoto: () => Promise<void>;
+  isPending: boolean;
+}
+
 /** Deletes the photo for both partners. It needs no premium. */
-export function useDeleteCouplePhoto(): UseMutationResult<unknown, Error, void> {
-  return useMutation({
-    mutationFn: () => deleteCouplePhoto(),
-    onSuccess: useRefresh("coupleProfile", "home"),
+export function useCouplePhotoDeletion(): CouplePhotoDeletion {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const refreshProfile = useRefresh("coupleProfile", "home");
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      await deleteCouplePhoto();
+      await refreshProfile();
+      showToast(t("settings.photo.removed"));
+    },
     onError: useErrorToast(),
   });
+
+  async function confirmAndDeletePhoto(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: "trash",
+      title: t("coupleProfile.photo.removeTitle"),
+      message: t("coupleProfile.photo.removeMessage"),
+      confirmLabel: t("coupleProfile.photo.removeConfirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) mutate();
+  }
+
+  return { confirmAndDeletePhoto, isPending };
 }

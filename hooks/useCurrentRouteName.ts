@@ -1,14 +1,15 @@
-import { NavigationContainerRefContext } from "@react-navigation/native";
-import { use, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
+
+import { useRootNavigation } from "./useRootNavigation";
 
 /** The focused screen's name, for components that are outside every navigator. */
 export function useCurrentRouteName(): string | undefined {
-  const container = use(NavigationContainerRefContext);
+  const navigation = useRootNavigation();
   const [routeName, setRouteName] = useState<string>();
   useEffect(() => {
-    const updateRouteName = (): void => setRouteName(container?.getCurrentRoute()?.name);
+    const updateRouteName = (): void => setRouteName(navigation.getCurrentRoute()?.name);
     updateRouteName();
-    return container?.addListener("state", updateRouteName);
-  }, [container]);
+    return navigation.addListener("state", updateRouteName);
+  }, [navigation]);
   return routeName;
 }

@@ -13,10 +13,11 @@ import { enqueueUpload, findUpload } from "@/services/uploads/uploadQueue";
 import { useErrorToast } from "./useErrorToast";
 import { useHome } from "./useHome";
 import { useLanguage } from "./useLanguage";
+import { usePersistentMap } from "./usePersistentMap";
 import { useQuestionBank } from "./useQuestionBank";
 import { useServices } from "./useServices";
 import { useToast } from "./useToast";
-import { usePersistentMap, useUserData } from "./useUserData";
+import { useUserData } from "./useUserData";
 
 interface SessionFeedbackState {
   /** In the current language; `undefined` while locked. */

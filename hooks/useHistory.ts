@@ -5,7 +5,8 @@ import type { SessionMode, SessionSummary } from "@/services/api/generated/types
 import { QUERY_KEYS } from "@/services/api/queryKeys";
 import { applyUploadsToHistory } from "@/services/quizSessions/historySessions";
 
-import { usePersistentMap, useUserData } from "./useUserData";
+import { usePersistentMap } from "./usePersistentMap";
+import { useUserData } from "./useUserData";
 
 export type HistoryFilter = SessionMode | "all";
 

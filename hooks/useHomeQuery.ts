@@ -8,7 +8,8 @@ import { applyDayChange, applyPremiumLapse, applyUploadsToHome } from "@/service
 
 import { useIsOnline } from "./useIsOnline";
 import { useIsPast } from "./useIsPast";
-import { usePersistentMap, useUserData } from "./useUserData";
+import { usePersistentMap } from "./usePersistentMap";
+import { useUserData } from "./useUserData";
 
 type HomeQuery = Pick<UseQueryResult<Home>, "data" | "error" | "isPaused" | "refetch">;
 

@@ -4,7 +4,8 @@ import { listInbox } from "@/services/api/generated/sdk.gen";
 import { QUERY_KEYS } from "@/services/api/queryKeys";
 import { groupInboxItems, type InboxSection } from "@/services/quizSessions/inboxSections";
 
-import { usePersistentMap, useUserData } from "./useUserData";
+import { usePersistentMap } from "./usePersistentMap";
+import { useUserData } from "./useUserData";
 
 export function useInbox(): UseInfiniteQueryResult<InboxSection[]> {
   const uploads = usePersistentMap(useUserData().uploadQueue);

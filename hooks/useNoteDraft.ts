@@ -3,7 +3,8 @@ import { randomUUID } from "expo-crypto";
 import type { NoteCreate } from "@/services/api/generated/types.gen";
 import { getNoteDraftKey } from "@/services/quizSessions/localSessions";
 
-import { usePersistentMap, useUserData } from "./useUserData";
+import { usePersistentMap } from "./usePersistentMap";
+import { useUserData } from "./useUserData";
 
 interface NoteDraftState {
   draft: NoteCreate | undefined;

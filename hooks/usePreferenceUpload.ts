@@ -1,10 +1,10 @@
 import { useCalendars } from "expo-localization";
 import { useEffect } from "react";
 
-import { useThemeChoice } from "./useEffectivePalette";
 import { useHome } from "./useHome";
 import { useIsOnline } from "./useIsOnline";
 import { useLanguage } from "./useLanguage";
+import { useThemeChoice } from "./useThemeChoice";
 import { useUpdateMe } from "./useUpdateMe";
 
 /** Copies the device's language, time zone and theme to the account whenever they differ from it. */

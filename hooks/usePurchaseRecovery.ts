@@ -5,8 +5,9 @@ import type { StorePurchase } from "@/services/billing/Billing";
 import { useCheckout } from "./useCheckout";
 import { useHome } from "./useHome";
 import { useIsOnline } from "./useIsOnline";
+import { usePersistentMap } from "./usePersistentMap";
 import { useServices } from "./useServices";
-import { usePersistentMap, useUserData } from "./useUserData";
+import { useUserData } from "./useUserData";
 
 const RETRY_INTERVAL_MS = 30_000;
 

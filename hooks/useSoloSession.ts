@@ -6,7 +6,8 @@ import { saveSessionProgress } from "@/services/quizSessions/localSessions";
 import { createSoloSession, type QuizSession } from "@/services/quizSessions/quizSession";
 
 import { useDrawQuestions } from "./useDrawQuestions";
-import { usePersistentMap, useUserData } from "./useUserData";
+import { usePersistentMap } from "./usePersistentMap";
+import { useUserData } from "./useUserData";
 
 /** The solo sessions that were started on this device and not finished, newest first. */
 export function useUnfinishedSoloSessions(): QuizSession[] {

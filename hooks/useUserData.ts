@@ -1,6 +1,5 @@
-import { createContext, useSyncExternalStore } from "react";
+import { createContext } from "react";
 
-import type { PersistentMap } from "@/services/storage/PersistentMap";
 import type { UserData } from "@/services/userData";
 
 import { useRequiredContext } from "./useRequiredContext";
@@ -9,8 +8,4 @@ export const UserDataContext = createContext<UserData | null>(null);
 
 export function useUserData(): UserData {
   return useRequiredContext(UserDataContext, "UserDataContext");
-}
-
-export function usePersistentMap<Value>(map: PersistentMap<Value>): ReadonlyMap<string, Value> {
-  return useSyncExternalStore(map.subscribe, map.getSnapshot);
 }

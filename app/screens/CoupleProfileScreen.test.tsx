@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { setAccessToken } from "@/services/api/apiClient";
-import { buildBadge } from "@/test/badgeFactory";
 import { buildHome, buildLinkedHome, buildMe } from "@/test/factories";
 import { buildErrorBody, getRequestBodies, mockApi } from "@/test/mockApi";
+import { buildBadge } from "@/test/premiumFactories";
 import { pressButton } from "@/test/pressButton";
 import { flushUpdates, renderScreen } from "@/test/renderScreen";
 

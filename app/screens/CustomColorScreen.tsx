@@ -13,10 +13,9 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { Text } from "@/components/ui/Text";
 import { DEFAULT_CUSTOM_COLOR } from "@/constants/customColors";
-import { useThemeChoice } from "@/hooks/useEffectivePalette";
 import { useHome } from "@/hooks/useHome";
 import { PaletteContext } from "@/hooks/usePalette";
-import { useSelectTheme } from "@/hooks/useSelectTheme";
+import { useSelectTheme, useThemeChoice } from "@/hooks/useThemeChoice";
 import { deriveCustomPalette } from "@/lib/palette";
 
 export function CustomColorScreen({ navigation }: StackScreenProps<"CustomColor">): ReactNode {

@@ -2,19 +2,15 @@ import { onlineManager } from "@tanstack/react-query";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { unavailableBilling } from "@/services/billing/unavailableBilling";
-import { buildEntitlement } from "@/test/buildEntitlement";
 import { buildHome, buildMe } from "@/test/factories";
 import { buildErrorBody, getRequestBodies, mockApi } from "@/test/mockApi";
-import { flushUpdates, renderScreen } from "@/test/renderScreen";
+import { buildEntitlement } from "@/test/premiumFactories";
+import { pressButton } from "@/test/pressButton";
+import { renderScreen } from "@/test/renderScreen";
 
 import { PaywallScreen } from "./PaywallScreen";
 
 const EXPIRED_ENTITLEMENT = buildEntitlement({ isPremium: false, status: "expired" });
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-  await flushUpdates();
-}
 
 function mockVerifiedPurchase() {
   mockApi.onPost("/subscriptions").reply(200, buildEntitlement());

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent } from "react";
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { Paywall } from "@/components/paywall/Paywall";
 import { useHome } from "@/hooks/useHome";
-import { useSelectTheme } from "@/hooks/useSelectTheme";
+import { useSelectTheme } from "@/hooks/useThemeChoice";
 
 export function PaywallScreen({ navigation, route }: StackScreenProps<"Paywall">): ReactNode {
   const { isPremium } = useHome().me;

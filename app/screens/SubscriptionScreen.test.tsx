@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { buildEntitlement } from "@/test/buildEntitlement";
 import { buildLinkedHome } from "@/test/factories";
 import { mockApi } from "@/test/mockApi";
+import { buildEntitlement } from "@/test/premiumFactories";
 import { renderScreen } from "@/test/renderScreen";
 
 import { SubscriptionScreen } from "./SubscriptionScreen";

@@ -5,9 +5,9 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Sheet } from "@/components/ui/Sheet";
 import { QUERY_KEYS } from "@/services/api/queryKeys";
-import { buildBadge } from "@/test/badgeFactory";
 import { buildLinkedHome } from "@/test/factories";
 import { getRequestBodies, mockApi } from "@/test/mockApi";
+import { buildBadge } from "@/test/premiumFactories";
 import { renderScreen } from "@/test/renderScreen";
 
 import { BadgeUnlockPresenter } from "./BadgeUnlockPresenter";

@@ -16,10 +16,10 @@ import type { InvitationDetails } from "@/services/api/generated/types.gen";
 import { InvitationFrame } from "./InvitationFrame";
 
 function formatRemainingTime(seconds: number, t: TFunction): string {
-  if (seconds === 0) return t("invitation.ticket.expired");
+  if (seconds === 0) return t("invitation.codeCard.expired");
   const hours = Math.floor(seconds / 3600);
-  if (hours > 0) return t("invitation.ticket.hoursLeft", { count: hours });
-  return t("invitation.ticket.minutesLeft", { count: Math.ceil(seconds / 60) });
+  if (hours > 0) return t("invitation.codeCard.hoursLeft", { count: hours });
+  return t("invitation.codeCard.minutesLeft", { count: Math.ceil(seconds / 60) });
 }
 
 function RemainingTime({ expiresAt }: { expiresAt: string }): ReactNode {
@@ -39,7 +39,7 @@ export function InvitationCodeCard({ invitation }: { invitation: InvitationDetai
 
   function copyCode(): void {
     setStringAsync(invitation.code).then(
-      () => showToast(t("invitation.ticket.copied")),
+      () => showToast(t("invitation.codeCard.copied")),
       showErrorToast,
     );
   }
@@ -48,13 +48,13 @@ export function InvitationCodeCard({ invitation }: { invitation: InvitationDetai
     <InvitationFrame code={invitation.code}>
       <RemainingTime expiresAt={invitation.expiresAt} />
       <Touchable
-        aria-label={t("invitation.ticket.copyLabel")}
+        aria-label={t("invitation.codeCard.copyLabel")}
         onPress={copyCode}
         style={styles.copyButton}
       >
         <Icon name="copy-outline" size={18} color={BRAND_COLORS.onArtwork} />
         <Text variant="bodyStrong" style={styles.text}>
-          {t("invitation.ticket.copy")}
+          {t("invitation.codeCard.copy")}
         </Text>
       </Touchable>
     </InvitationFrame>

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { FormScrollView } from "@/components/ui/FormScrollView";
+import { Headline } from "@/components/ui/Headline";
 import { Illustration } from "@/components/ui/Illustration";
 import { TextField } from "@/components/ui/TextField";
 import { FONT_FAMILY } from "@/constants/tokens";
@@ -20,8 +21,6 @@ import {
 } from "@/lib/invitationCode";
 import { ApiError, isTransientError } from "@/services/api/ApiError";
 import { describeError } from "@/services/api/describeError";
-
-import { InvitationHeading } from "./InvitationHeading";
 
 function describeRequestError(error: Error, t: TFunction): string {
   const attemptsLeft = error instanceof ApiError && error.details?.attemptsLeft;
@@ -73,7 +72,8 @@ export function InvitationCodeForm({
   return (
     <FormScrollView>
       <Illustration name="linkPartner" />
-      <InvitationHeading
+      <Headline
+        variant="title"
         title={t("invitation.join.title")}
         message={t("invitation.join.message")}
       />

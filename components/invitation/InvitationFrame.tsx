@@ -32,7 +32,7 @@ interface InvitationFrameProps {
   children: ReactNode;
 }
 
-/** The ticket artwork with its code, on screen and in the shared image. */
+/** The invitation's artwork with its code, on screen and in the shared image. */
 export function InvitationFrame({ code, children }: InvitationFrameProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -47,11 +47,11 @@ export function InvitationFrame({ code, children }: InvitationFrameProps): React
           Twosay
         </Text>
         <Text variant="caption" style={styles.text}>
-          {t("invitation.ticket.title")}
+          {t("invitation.codeCard.title")}
         </Text>
       </View>
       <Text
-        aria-label={t("invitation.ticket.codeLabel", { characters: Array.from(code).join(" ") })}
+        aria-label={t("invitation.codeCard.codeLabel", { characters: Array.from(code).join(" ") })}
         align="center"
         // The code is already larger than body text at 200%, and must stay on one line.
         allowFontScaling={false}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Headline } from "@/components/ui/Headline";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { INVITATION_STEPS, type InvitationStage } from "@/constants/invitation";
@@ -9,7 +10,6 @@ import { SPACING } from "@/constants/tokens";
 import { usePartnerName } from "@/hooks/useHome";
 import { usePalette } from "@/hooks/usePalette";
 
-import { InvitationHeading } from "./InvitationHeading";
 import { InvitationProgress } from "./InvitationProgress";
 
 function Step({ label, isComplete }: { label: string; isComplete: boolean }): ReactNode {
@@ -38,7 +38,8 @@ export function InvitationStatus({ stage }: { stage: InvitationStage }): ReactNo
   return (
     <View>
       <InvitationProgress stepCount={stepCount} />
-      <InvitationHeading
+      <Headline
+        variant="title"
         title={t(`invitation.stages.${stage}.title`)}
         message={t(`invitation.stages.${stage}.message`, { name: partnerName })}
       />

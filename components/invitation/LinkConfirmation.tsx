@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { ErrorText } from "@/components/ui/ErrorText";
+import { Headline } from "@/components/ui/Headline";
 import { ScreenFooter } from "@/components/ui/ScreenFooter";
 import { ScreenScrollView } from "@/components/ui/ScreenScrollView";
 import { SPACING } from "@/constants/tokens";
@@ -12,7 +13,6 @@ import { isTransientError } from "@/services/api/ApiError";
 import { describeError } from "@/services/api/describeError";
 import type { InvitationPreview } from "@/services/api/generated/types.gen";
 
-import { InvitationHeading } from "./InvitationHeading";
 import { InvitationProgress } from "./InvitationProgress";
 import { LinkBenefitsCard } from "./LinkBenefitsCard";
 
@@ -28,7 +28,8 @@ export function LinkConfirmation({ preview, onDecline }: LinkConfirmationProps):
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <InvitationProgress stepCount={2} />
-        <InvitationHeading
+        <Headline
+          variant="title"
           title={t("invitation.confirm.title", { name: preview.inviterName })}
           message={t("invitation.confirm.message")}
         />

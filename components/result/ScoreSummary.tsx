@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
+import { Headline } from "@/components/ui/Headline";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/tokens";
 import { getScoreLevel, type Score } from "@/lib/scoring";
 import type { ScoreKind } from "@/services/quizSessions/quizSession";
 
-import { ResultHeadline } from "./ResultHeadline";
 import { ScoreRing } from "./ScoreRing";
 
 function Player({ character, name }: { character: "self" | "partner"; name: string }): ReactNode {
@@ -48,7 +48,7 @@ export function ScoreSummary({ kind, score, ownName, partnerName }: ScoreSummary
         <ScoreRing percent={matchPercent} label={t(`result.${kind}.scoreLabel`)} />
         <Player character="partner" name={partnerName} />
       </View>
-      <ResultHeadline
+      <Headline
         title={t(`result.${kind}.headline.${getScoreLevel(matchPercent)}`)}
         message={sentences.join(" ")}
       />

@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { PosterScene } from "@/components/quiz/PosterScene";
+import { Headline } from "@/components/ui/Headline";
 import { RADIUS } from "@/constants/tokens";
 import { useLanguage } from "@/hooks/useLanguage";
 import { getChoiceLabel, type QuizSession } from "@/services/quizSessions/quizSession";
-
-import { ResultHeadline } from "./ResultHeadline";
 
 export function SoloSummary({ session }: { session: QuizSession }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ export function SoloSummary({ session }: { session: QuizSession }): ReactNode {
   return (
     <>
       <PosterScene quiz={quiz} style={styles.poster} />
-      <ResultHeadline title={getTitle()} message={t("result.solo.privacy")} />
+      <Headline title={getTitle()} message={t("result.solo.privacy")} />
     </>
   );
 }

@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { Headline } from "@/components/ui/Headline";
 import { Illustration } from "@/components/ui/Illustration";
 import { usePartnerName } from "@/hooks/useHome";
+import { usePersistentMap } from "@/hooks/usePersistentMap";
 import { useSendReminder } from "@/hooks/useSessionActions";
-import { usePersistentMap, useUserData } from "@/hooks/useUserData";
+import { useUserData } from "@/hooks/useUserData";
 import type { QuizSession } from "@/services/quizSessions/quizSession";
 import { findUpload } from "@/services/uploads/uploadQueue";
-
-import { ResultHeadline } from "./ResultHeadline";
 
 function getWaitingRole({
   mode,
@@ -29,12 +29,9 @@ export function WaitingSummary({ session }: { session: QuizSession }): ReactNode
     <>
       <Illustration name="waiting" />
       {findUpload(uploads, "answers", session.id) ? (
-        <ResultHeadline
-          title={t("result.uploading.title")}
-          message={t("result.uploading.message")}
-        />
+        <Headline title={t("result.uploading.title")} message={t("result.uploading.message")} />
       ) : (
-        <ResultHeadline
+        <Headline
           title={t("result.waiting.title", { name })}
           message={t(`result.waiting.${getWaitingRole(session)}`, { name })}
         />

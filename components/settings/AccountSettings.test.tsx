@@ -1,17 +1,17 @@
 import { onlineManager } from "@tanstack/react-query";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { saveSessionProgress } from "@/services/quizSessions/localSessions";
-import { buildEntitlement } from "@/test/buildEntitlement";
 import { buildLinkedHome, buildSession } from "@/test/factories";
 import { getRequestBodies, mockApi } from "@/test/mockApi";
-import { flushUpdates, renderScreen } from "@/test/renderScreen";
+import { buildEntitlement } from "@/test/premiumFactories";
+import { pressButton } from "@/test/pressButton";
+import { renderScreen } from "@/test/renderScreen";
 
 import { AccountSettings } from "./AccountSettings";
 
 async function pressButtons(...names) {
-  for (const name of names) await fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
+  for (const name of names) await pressButton(name);
 }
 
 describe("sign-out", () => {

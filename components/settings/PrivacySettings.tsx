@@ -2,11 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useExportAccount } from "@/hooks/useAccount";
-import { useConfirmation } from "@/hooks/useConfirmation";
-import { useDeleteCouplePhoto } from "@/hooks/useCouplePhoto";
+import { useCouplePhotoDeletion } from "@/hooks/useCouplePhoto";
 import { useHome } from "@/hooks/useHome";
 import { useOpenLegalPage } from "@/hooks/useOpenLegalPage";
-import { useToast } from "@/hooks/useToast";
 
 import { SettingsGroup } from "./SettingsGroup";
 import { SettingsRow } from "./SettingsRow";
@@ -15,22 +13,8 @@ export function PrivacySettings(): ReactNode {
   const { t } = useTranslation();
   const { hasCouplePhoto } = useHome();
   const openLegalPage = useOpenLegalPage();
-  const requestConfirmation = useConfirmation();
-  const showToast = useToast();
   const exportAccount = useExportAccount();
-  const deletePhoto = useDeleteCouplePhoto();
-
-  async function confirmPhotoDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      icon: "image",
-      title: t("coupleProfile.photo.removeTitle"),
-      message: t("coupleProfile.photo.removeMessage"),
-      confirmLabel: t("coupleProfile.photo.removeConfirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      deletePhoto.mutate(undefined, { onSuccess: () => showToast(t("settings.photo.removed")) });
-  }
+  const photoDeletion = useCouplePhotoDeletion();
 
   return (
     <SettingsGroup>
@@ -54,8 +38,8 @@ export function PrivacySettings(): ReactNode {
         <SettingsRow
           icon="image-outline"
           label={t("settings.photo.action")}
-          isLoading={deletePhoto.isPending}
-          onPress={() => void confirmPhotoDeletion()}
+          isLoading={photoDeletion.isPending}
+          onPress={photoDeletion.confirmAndDeletePhoto}
         />
       )}
     </SettingsGroup>

@@ -7,7 +7,8 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import type { SignOutScope } from "@/hooks/useAccount";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { usePersistentMap, useUserData } from "@/hooks/useUserData";
+import { usePersistentMap } from "@/hooks/usePersistentMap";
+import { useUserData } from "@/hooks/useUserData";
 
 interface SignOutSheetProps {
   onConfirm: (scope: SignOutScope) => void;

@@ -5,9 +5,8 @@ import { StyleSheet, View } from "react-native";
 
 import { FREE_THEME_ID, PRESET_THEME_IDS, type ThemeId } from "@/constants/themes";
 import { SPACING } from "@/constants/tokens";
-import { useThemeChoice } from "@/hooks/useEffectivePalette";
 import { useHome } from "@/hooks/useHome";
-import { useSelectTheme } from "@/hooks/useSelectTheme";
+import { useSelectTheme, useThemeChoice } from "@/hooks/useThemeChoice";
 
 import { ThemeSwatch } from "./ThemeSwatch";
 

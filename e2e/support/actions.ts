@@ -14,6 +14,19 @@ export function getVisibleText(page: Page, text: string | RegExp) {
     .filter({ visible: true });
 }
 
+export async function clickButtons(page: Page, ...names: string[]) {
+  for (const name of names) await getButton(page, name).click();
+}
+
+/** Clicks a button that opens the share sheet, and returns the path of the file that the preview downloads instead. */
+export async function downloadSharedFile(page: Page, buttonName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    getButton(page, buttonName).click(),
+  ]);
+  return download.path();
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole("tab", { name }).click();
 }

@@ -4,6 +4,10 @@ import { API_URL } from "@/playwright.config";
 
 const API_PATTERN = `${API_URL}/**`;
 
+export function readDeviceStorage(page: Page): Promise<string> {
+  return page.evaluate("Object.entries(localStorage).join()");
+}
+
 export async function waitUntilHomeIsStored(page: Page) {
   await page.waitForFunction(() => {
     const storedValues = Object.values(localStorage).join();

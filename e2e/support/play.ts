@@ -15,3 +15,7 @@ export async function playSoloQuiz(page: Page) {
   await swipeChoices(page, "ABBABBABAB");
   await expect(getButton(page, "Get feedback")).toBeVisible();
 }
+
+export function getScoreRing(page: Page, name: string) {
+  return page.getByRole("img", { name });
+}

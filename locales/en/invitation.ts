@@ -46,7 +46,7 @@ export default {
   enterCode: "I have a code",
   share: "Share invitation",
   shareMessage: "Play Twosay with me! Our code is {{code}}.\nTap to link up: {{url}}",
-  ticket: {
+  codeCard: {
     title: "Ticket for two",
     codeLabel: "Invitation code: {{characters}}",
     hoursLeft_one: "Valid for {{count}} more hour",

@@ -48,7 +48,7 @@ export default {
   enterCode: "Kodum var",
   share: "Daveti paylaş",
   shareMessage: "Benimle Twosay oynar mısın? Kodumuz: {{code}}\nBağlanmak için dokun: {{url}}",
-  ticket: {
+  codeCard: {
     title: "İki kişilik bilet",
     codeLabel: "Davet kodu: {{characters}}",
     hoursLeft_one: "{{count}} saat daha geçerli",

@@ -2,9 +2,9 @@ import { onlineManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
 
 import { unavailableBilling } from "@/services/billing/unavailableBilling";
-import { buildEntitlement } from "@/test/buildEntitlement";
 import { buildHome, buildMe } from "@/test/factories";
 import { getRequestBodies, mockApi } from "@/test/mockApi";
+import { buildEntitlement } from "@/test/premiumFactories";
 import { renderAppHook } from "@/test/renderAppHook";
 
 import { usePurchaseRecovery } from "./usePurchaseRecovery";
