@@ -8,6 +8,7 @@ import { SessionResultView } from "@/components/result/SessionResultView";
 import { ShareSessionButton } from "@/components/result/ShareSessionButton";
 import { YourTurnState } from "@/components/result/YourTurnState";
 import { OfflineBanner } from "@/components/status/OfflineBanner";
+import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
@@ -16,13 +17,22 @@ import { useLanguage } from "@/hooks/useLanguage";
 import { useQuizSession } from "@/hooks/useQuizSession";
 import { useMarkResultSeen } from "@/hooks/useSessionActions";
 
+const CARD_SKELETON = (
+  <Card>
+    <SkeletonBlock width="90%" height={14} />
+    <SkeletonBlock width="55%" height={14} />
+    <SkeletonBlock width="70%" height={30} />
+    <SkeletonBlock width="80%" height={14} />
+  </Card>
+);
+
 const SKELETON = (
   <Skeleton>
     <SkeletonBlock width={160} height={160} borderRadius={RADIUS.pill} alignSelf="center" />
     <SkeletonBlock width={220} height={44} alignSelf="center" />
     <SkeletonBlock height={32} />
-    <SkeletonBlock height={180} />
-    <SkeletonBlock height={180} />
+    {CARD_SKELETON}
+    {CARD_SKELETON}
   </Skeleton>
 );
 

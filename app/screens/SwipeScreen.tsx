@@ -4,19 +4,10 @@ import { type ReactNode, useEffect } from "react";
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { SessionContent } from "@/components/quiz/SessionContent";
 import { SessionDeck } from "@/components/swipe/SessionDeck";
+import { SwipeDeckSkeleton } from "@/components/swipe/SwipeDeckSkeleton";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
-import { RADIUS } from "@/constants/tokens";
 import { useQuizSession } from "@/hooks/useQuizSession";
-
-const SKELETON = (
-  <Skeleton>
-    <SkeletonBlock height={6} />
-    <SkeletonBlock height={480} borderRadius={RADIUS.sheet} />
-    <SkeletonBlock height={64} />
-  </Skeleton>
-);
 
 export function SwipeScreen({ navigation, route }: StackScreenProps<"Swipe">): ReactNode {
   const { sessionId } = route.params;
@@ -39,7 +30,7 @@ export function SwipeScreen({ navigation, route }: StackScreenProps<"Swipe">): R
   return (
     <Screen>
       <ScreenHeader leadingAction="close" onLeave={navigation.popToTop} />
-      <SessionContent query={sessionQuery} skeleton={SKELETON} />
+      <SessionContent query={sessionQuery} skeleton={<SwipeDeckSkeleton />} />
     </Screen>
   );
 }

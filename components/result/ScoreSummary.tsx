@@ -4,23 +4,25 @@ import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Headline } from "@/components/ui/Headline";
-import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/tokens";
+import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 import { getScoreLevel, type Score } from "@/lib/scoring";
 import type { ScoreKind } from "@/services/quizSessions/quizSession";
 
 import { ScoreRing } from "./ScoreRing";
 
 function Player({ character, name }: { character: "self" | "partner"; name: string }): ReactNode {
+  const avatarSize = useIsCompactWindow() ? 46 : 56;
   return (
     <View style={styles.player}>
-      <Avatar character={character} size={56} />
+      <Avatar character={character} size={avatarSize} />
       <Text
         variant="caption"
         color="textSecondary"
         align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       >
         {name}
       </Text>
@@ -33,12 +35,23 @@ interface ScoreSummaryProps {
   score: Score;
   ownName: string;
   partnerName: string;
+  isPartnerGuesser?: boolean;
 }
 
-export function ScoreSummary({ kind, score, ownName, partnerName }: ScoreSummaryProps): ReactNode {
+export function ScoreSummary({
+  kind,
+  score,
+  ownName,
+  partnerName,
+  isPartnerGuesser,
+}: ScoreSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { matchCount, questionCount, matchPercent } = score;
-  const sentences = [t(`result.${kind}.summary`, { matchCount, questionCount })];
+  const sentences = [
+    isPartnerGuesser
+      ? t("result.guess.partnerSummary", { name: partnerName, matchCount, questionCount })
+      : t(`result.${kind}.summary`, { matchCount, questionCount }),
+  ];
   if (matchCount < questionCount)
     sentences.push(t("result.mismatchCount", { count: questionCount - matchCount }));
   return (

@@ -43,6 +43,7 @@ export function SharedResult({ session, result, onMismatchLayout }: SharedResult
         score={result}
         ownName={t("common.you")}
         partnerName={partnerName}
+        isPartnerGuesser={isPartnerGuesser}
       />
       <TallyBar session={session} />
       <AnswerList

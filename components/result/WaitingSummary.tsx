@@ -25,10 +25,11 @@ export function WaitingSummary({ session }: { session: QuizSession }): ReactNode
   const name = usePartnerName();
   const sendReminder = useSendReminder();
   const uploads = usePersistentMap(useUserData().uploadQueue);
+  const isUploadQueued = findUpload(uploads, "answers", session.id) !== undefined;
   return (
     <>
       <Illustration name="waiting" />
-      {findUpload(uploads, "answers", session.id) ? (
+      {isUploadQueued ? (
         <Headline title={t("result.uploading.title")} message={t("result.uploading.message")} />
       ) : (
         <Headline
@@ -36,7 +37,7 @@ export function WaitingSummary({ session }: { session: QuizSession }): ReactNode
           message={t(`result.waiting.${getWaitingRole(session)}`, { name })}
         />
       )}
-      {session.canRemind && (
+      {session.canRemind && !isUploadQueued && (
         <Button
           variant="tinted"
           size="small"

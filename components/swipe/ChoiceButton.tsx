@@ -14,6 +14,8 @@ import type { Choice } from "@/services/api/generated/types.gen";
 
 import { useDragFadeStyle } from "./useDragFadeStyle";
 
+const MAX_LABEL_LENGTH_WITH_ARROW = 18;
+
 interface ChoiceButtonProps {
   choice: Choice;
   label: string;
@@ -31,6 +33,7 @@ export function ChoiceButton({
   const palette = usePalette();
   const isCompact = useIsCompactWindow();
   const isLargeText = useIsLargeText();
+  const hasArrow = !isLargeText && label.length <= MAX_LABEL_LENGTH_WITH_ARROW;
   const fadeStyle = useDragFadeStyle(choice, currentOffsetX);
   const { foreground, background } = TONE_COLORS[choice];
   return (
@@ -41,11 +44,13 @@ export function ChoiceButton({
       style={[styles.button, styles[choice], { backgroundColor: palette[background] }]}
     >
       <Animated.View style={[styles.outline, { borderColor: palette[foreground] }, fadeStyle]} />
-      <Icon
-        name={choice === "A" ? "arrow-back" : "arrow-forward"}
-        size={18}
-        color={palette[foreground]}
-      />
+      {hasArrow && (
+        <Icon
+          name={choice === "A" ? "arrow-back" : "arrow-forward"}
+          size={18}
+          color={palette[foreground]}
+        />
+      )}
       <Text
         variant={isCompact || isLargeText ? "bodyStrong" : "label"}
         color={foreground}
@@ -72,5 +77,5 @@ const styles = StyleSheet.create({
   A: { flexDirection: "row" },
   B: { flexDirection: "row-reverse" },
   outline: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.card, borderWidth: 2 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -14,9 +14,7 @@ import Animated, {
 
 import { PosterScene } from "@/components/quiz/PosterScene";
 import { Chip } from "@/components/ui/Chip";
-import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
 import { RADIUS, SHADOW, SPACING } from "@/constants/tokens";
-import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useLanguage } from "@/hooks/useLanguage";
 import { usePalette } from "@/hooks/usePalette";
@@ -24,6 +22,7 @@ import { EXIT_DURATION_MS, useSwipeGesture } from "@/hooks/useSwipeGesture";
 import type { Choice, QuizSummary } from "@/services/api/generated/types.gen";
 
 import { ChoiceStamp } from "./ChoiceStamp";
+import { QuestionText } from "./QuestionText";
 
 const MAX_TILT_DEGREES = 8;
 const NEXT_CARD_SCALE = 0.95;
@@ -52,7 +51,6 @@ export function SwipeCard({
   const language = useLanguage();
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const isCompact = useIsCompactWindow();
   const { gesture, offsetX } = useSwipeGesture({ isEnabled: isCurrent, choice, onSwipe });
   const isFadingOut = useReducedMotion() && choice !== undefined;
 
@@ -105,14 +103,7 @@ export function SwipeCard({
           contentContainerStyle={styles.body}
         >
           {reminder !== undefined && <Chip label={reminder} />}
-          <Text
-            role="heading"
-            variant={isCompact ? "heading" : "question"}
-            align="center"
-            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-          >
-            {text}
-          </Text>
+          <QuestionText text={text} />
         </ScrollView>
         <ChoiceStamp choice="A" label={quiz.labelA[language]} offsetX={offsetX} />
         <ChoiceStamp choice="B" label={quiz.labelB[language]} offsetX={offsetX} />

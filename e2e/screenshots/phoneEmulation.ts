@@ -59,5 +59,11 @@ export async function emulatePhone(page: Page, { insets, fontScale }: Phone) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.addInitScript(disableClippedViewScrolling);
+  // A phone has its artwork installed, so it loads in Playwright's offline mode too.
+  await page
+    .context()
+    .route("**/assets/**/*.webp", async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
   if (fontScale) await emulateFontScale(page, fontScale);
 }

@@ -49,6 +49,7 @@ export default {
       low: "Full of surprises",
     },
     summary: "{{matchCount}} of {{questionCount}} guesses were right.",
+    partnerSummary: "{{name}} guessed {{matchCount}} of your {{questionCount}} answers.",
     mismatches: "The surprises",
     matches: "Guessed right",
   },

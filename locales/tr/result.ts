@@ -51,6 +51,7 @@ export default {
       low: "Sürprizlerle dolu",
     },
     summary: "{{questionCount}} tahminden {{matchCount}} tanesi doğru.",
+    partnerSummary: "{{name}}, {{questionCount}} cevabından {{matchCount}} tanesini bildi.",
     mismatches: "Sürprizler",
     matches: "Doğru tahminler",
   },
@@ -70,7 +71,7 @@ export default {
     remind: "Hatırlat",
   },
   uploading: {
-    title: "Cevapların gönderiliyor",
+    title: "Cevapların sırada",
     message: "Bu telefonda kayıtlılar, bağlantı kurulur kurulmaz gidecekler.",
   },
   expired: {
