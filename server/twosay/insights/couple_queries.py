@@ -1,8 +1,7 @@
 """Scores of shared sessions. SQL sums them, so the rows returned do not grow with the history."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ARRAY, DateTime, bindparam, func, select
 
@@ -52,7 +51,7 @@ async def load_day_scores(context: Context, couple: Couple, user_id: UUID) -> di
         couple_id=couple.id,
         user_id=user_id,
         start_time=start_time,
-        midnights=[datetime.combine(day, time.min, ZoneInfo(couple.time_zone)) for day in days],
+        midnights=[couple.get_day_start(day) for day in days],
     )
     return {days[day_number - 1]: Score(*totals) for *totals, day_number in rows}
 

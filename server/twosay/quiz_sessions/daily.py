@@ -1,7 +1,6 @@
 import math
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, select
 
@@ -40,9 +39,7 @@ async def get_or_create_daily_session(context: Context, caller: Caller) -> UUID:
 
     quiz_session_id = uuid4()
     quiz_id, question_ids = await _draw_daily_questions(context, couple.id)
-    end_of_tomorrow = datetime.combine(
-        today + timedelta(days=2), time.min, ZoneInfo(couple.time_zone)
-    )
+    end_of_tomorrow = couple.get_day_start(today + timedelta(days=2))
     await insert_session(
         context,
         caller,
