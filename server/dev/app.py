@@ -52,7 +52,7 @@ def build_local_url() -> str:
 
 
 def create_development_app(settings: Settings, inbox: SmtpInbox) -> ASGIApp:
-    app = create_app(settings, Adapters(purchase_verifiers=fake_purchases.FAKE_PURCHASE_VERIFIERS))
+    app = create_app(settings, Adapters(purchase_verifiers=fake_purchases.create_fake_verifiers()))
     app.state.smtp_inbox = inbox
     for router in DEV_ROUTERS:
         app.include_router(router, prefix="/dev", include_in_schema=False)

@@ -6,8 +6,9 @@ A purchase token is `fake:PLAN:PURCHASE_ID:STATE`, such as `fake:monthly:3f2a:ac
 
 import re
 from datetime import datetime, timedelta
+from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 from sqlalchemy import update
 
 from twosay.dependencies import CallerDep, ContextDep
@@ -27,14 +28,21 @@ router = APIRouter()
 
 
 class FakePurchaseVerifier:
-    async def verify_purchase(self, purchase_token: str, now: datetime) -> VerifiedPurchase:
+    """Stands in for the checkout too: a purchase names the account that first sends its id."""
+
+    def __init__(self) -> None:
+        self._purchaser_ids: dict[str, UUID] = {}
+
+    async def verify_purchase(
+        self, purchase_token: str, user_id: UUID, now: datetime
+    ) -> VerifiedPurchase:
         match = TOKEN_PATTERN.fullmatch(purchase_token)
         if match is None:
             raise PurchaseInvalidError(f"purchase_token does not match {TOKEN_PATTERN.pattern}")
         plan, purchase_id, state = match.groups()
         return VerifiedPurchase(
             provider_ref=purchase_id,
-            user_id=None,
+            user_id=self._purchaser_ids.setdefault(purchase_id, user_id),
             plan=Plan(plan),
             status=SubscriptionStatus(state),
             purchased_at=now,
@@ -43,10 +51,11 @@ class FakePurchaseVerifier:
         )
 
 
-FAKE_PURCHASE_VERIFIERS = dict.fromkeys((Store.APP_STORE, Store.PLAY_STORE), FakePurchaseVerifier())
+def create_fake_verifiers() -> dict[Store, FakePurchaseVerifier]:
+    return dict.fromkeys((Store.APP_STORE, Store.PLAY_STORE), FakePurchaseVerifier())
 
 
-@router.post("/lapse-premium", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/lapse-premium", status_code=204)
 async def lapse_premium(context: ContextDep, caller: CallerDep) -> None:
     """Ends the subscriptions of the caller and of the partner."""
     user_ids = caller.couple.user_ids if caller.couple else [caller.user.id]

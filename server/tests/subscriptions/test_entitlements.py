@@ -9,7 +9,7 @@ from tests.support.responses import get_json
 
 @pytest.fixture
 def adapters(adapters):
-    return replace(adapters, purchase_verifiers=fake_purchases.FAKE_PURCHASE_VERIFIERS)
+    return replace(adapters, purchase_verifiers=fake_purchases.create_fake_verifiers())
 
 
 async def test_free_user_has_no_subscription(user):

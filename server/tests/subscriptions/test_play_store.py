@@ -26,11 +26,11 @@ async def token(user, play_store):
 
 @pytest.fixture
 def run_job(runtime):
-    async def run():
+    async def run_job():
         async with open_context(runtime) as context:
             await reverify_play_subscriptions(context)
 
-    return run
+    return run_job
 
 
 @pytest.mark.parametrize(
@@ -57,6 +57,20 @@ async def test_purchase_is_acknowledged(play_store, token):
     state = play_store.purchases[token]["acknowledgementState"]
 
     assert state == "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
+
+
+async def test_purchase_that_names_no_account_is_refused(user, play_store):
+    token = play_store.add_purchase(user, externalAccountIdentifiers={})
+
+    assert get_error(await post_play_purchase(user, token)) == (422, "purchase_invalid")
+
+
+async def test_refused_purchase_is_not_acknowledged(app, user, play_store):
+    token = play_store.add_purchase(user)
+
+    await post_play_purchase(await create_user(app), token)
+
+    assert play_store.purchases[token]["acknowledgementState"] == "ACKNOWLEDGEMENT_STATE_PENDING"
 
 
 async def test_unpaid_purchase_is_pending(user, play_store):

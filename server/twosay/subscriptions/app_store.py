@@ -58,7 +58,9 @@ class AppStoreVerifier:
     bundle_id: str
     is_sandbox_allowed: bool
 
-    async def verify_purchase(self, purchase_token: str, now: datetime) -> VerifiedPurchase:
+    async def verify_purchase(
+        self, purchase_token: str, user_id: UUID, now: datetime
+    ) -> VerifiedPurchase:
         return self._verify_transaction(purchase_token, now)
 
     def verify_notification(self, signed_payload: str, now: datetime) -> VerifiedPurchase | None:

@@ -77,7 +77,9 @@ class PlayStoreVerifier:
         self._access_token = ""
         self._access_token_expires_at: datetime | None = None
 
-    async def verify_purchase(self, purchase_token: str, now: datetime) -> VerifiedPurchase:
+    async def verify_purchase(
+        self, purchase_token: str, user_id: UUID, now: datetime
+    ) -> VerifiedPurchase:
         try:
             async with httpx.AsyncClient(
                 base_url=self._purchases_url,
@@ -86,7 +88,7 @@ class PlayStoreVerifier:
             ) as client:
                 access_token = await self._get_access_token(client, now)
                 client.headers["Authorization"] = f"Bearer {access_token}"
-                return await _fetch_purchase(client, purchase_token, now)
+                return await _fetch_purchase(client, purchase_token, user_id, now)
         except (httpx.HTTPError, ValidationError) as error:
             # The cause is dropped because its message holds the URL, with purchase_token.
             message = f"Play request failed: {_describe_error(error)}"
@@ -118,7 +120,7 @@ class PlayStoreVerifier:
 
 
 async def _fetch_purchase(
-    client: httpx.AsyncClient, purchase_token: str, now: datetime
+    client: httpx.AsyncClient, purchase_token: str, user_id: UUID, now: datetime
 ) -> VerifiedPurchase:
     token_path = f"tokens/{quote(purchase_token, safe='')}"
     response = await client.get(f"subscriptionsv2/{token_path}")
@@ -137,8 +139,10 @@ async def _fetch_purchase(
     plan = get_plan(product_id)
     is_entitled = payload.subscription_state in ENTITLED_STATES
 
-    # Google refunds a purchase that is not acknowledged within three days.
-    if is_entitled and payload.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING":
+    purchaser_id = payload.external_account_identifiers.obfuscated_external_account_id
+    is_unacknowledged = payload.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"
+    # Google refunds an unacknowledged purchase after three days, so a refused one costs nothing.
+    if is_entitled and is_unacknowledged and purchaser_id == user_id:
         response = await client.post(
             f"subscriptions/{product_id}/{token_path}:acknowledge", json={}
         )
@@ -147,7 +151,7 @@ async def _fetch_purchase(
     statuses = ENTITLED_STATES | SUSPENDED_STATES
     return VerifiedPurchase(
         provider_ref=purchase_token,
-        user_id=payload.external_account_identifiers.obfuscated_external_account_id,
+        user_id=purchaser_id,
         plan=plan,
         status=statuses.get(payload.subscription_state, SubscriptionStatus.EXPIRED),
         purchased_at=payload.start_time,

@@ -50,7 +50,9 @@ async def _reverify_subscription(
     context: Context, verifier: PurchaseVerifier, subscription: Subscription
 ) -> None:
     try:
-        purchase = await verifier.verify_purchase(subscription.provider_ref, context.now)
+        purchase = await verifier.verify_purchase(
+            subscription.provider_ref, subscription.user_id, context.now
+        )
     except ApiError as error:
         logger.warning("play_verification_failed", code=error.code, reason=str(error))
         # A wrong package name also reads as an unknown token, so paid time is never cut short.

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
@@ -11,9 +10,6 @@ from twosay.subscriptions.app_store import AppStoreVerifier
 from twosay.subscriptions.entitlements import update_entitlement
 from twosay.subscriptions.verifier import PurchaseInvalidError, VerifiedPurchase
 
-# Account deletion also erases the record of a refund, which an older signature may predate.
-MAX_UNOWNED_PURCHASE_AGE = timedelta(hours=1)
-
 
 async def redeem_purchase(
     context: Context, user_id: UUID, store: Store, purchase_token: str
@@ -21,16 +17,17 @@ async def redeem_purchase(
     verifier = context.runtime.purchase_verifiers.get(store)
     if verifier is None:
         raise ApiError(ErrorCode.STORE_UNAVAILABLE, f"store={store} is not configured")
-    purchase = await verifier.verify_purchase(purchase_token, context.now)
+    purchase = await verifier.verify_purchase(purchase_token, user_id, context.now)
 
     subscription = await _lock_subscription(context, store, purchase.provider_ref)
     owner_id = await _find_owner_id(context, purchase, subscription)
-    if owner_id not in (None, user_id):
+    if owner_id is None and purchase.user_id is None:
+        raise PurchaseInvalidError("The purchase names no account")
+    # This includes the purchase of a deleted account, whose record of a refund is gone.
+    if owner_id != user_id:
         raise ApiError(
             ErrorCode.PURCHASE_OWNED_BY_ANOTHER_ACCOUNT, f"user_id={user_id} is not the purchaser"
         )
-    if owner_id is None and context.now - purchase.verified_at > MAX_UNOWNED_PURCHASE_AGE:
-        raise PurchaseInvalidError(f"Unowned purchase is stale: verified_at={purchase.verified_at}")
     if _is_newer(purchase, subscription):
         await _save_purchase(context, store, purchase, user_id, subscription)
 

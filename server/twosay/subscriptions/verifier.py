@@ -36,8 +36,13 @@ class VerifiedPurchase:
 
 
 class PurchaseVerifier(Protocol):
-    async def verify_purchase(self, purchase_token: str, now: datetime) -> VerifiedPurchase:
-        """Raises `purchase_invalid`, `purchase_pending` or `store_unavailable`."""
+    async def verify_purchase(
+        self, purchase_token: str, user_id: UUID, now: datetime
+    ) -> VerifiedPurchase:
+        """`user_id` claims the purchase; the result names the account that made it.
+
+        Raises `purchase_invalid`, `purchase_pending` or `store_unavailable`.
+        """
 
 
 class StorePayload(BaseModel):
