@@ -3,7 +3,8 @@ from contextlib import asynccontextmanager
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from twosay.config import DatabaseSettings
@@ -16,7 +17,7 @@ def get_driver_url(database_url: str) -> URL:
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         get_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -25,6 +26,14 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         # Bound parameters hold users' text, which must not reach logs through an exception.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "connect", _set_utc_time_zone)
+    return engine
+
+
+def _set_utc_time_zone(connection: DBAPIConnection, connection_record: object) -> None:
+    """Timestamps load in the connection's zone, where a `timedelta` would add wall-clock time."""
+    connection.cursor().execute("SET TIME ZONE 'UTC'")
+    connection.commit()
 
 
 @asynccontextmanager
