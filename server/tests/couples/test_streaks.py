@@ -14,12 +14,12 @@ async def couple(app):
 
 @pytest.fixture
 def play_at(maya, deniz, clock):
-    async def play(*timestamps):
+    async def play_at(*timestamps):
         for timestamp in timestamps:
             clock.now = datetime.fromisoformat(timestamp)
             await play_shared_session(deniz, maya)
 
-    return play
+    return play_at
 
 
 async def get_streak_days(user):
@@ -90,3 +90,19 @@ async def test_late_daily_session_counts_for_its_own_day(maya, deniz, late_daily
     await complete_session(maya, deniz, late_daily_session, 3)
 
     assert await get_streak_days(maya) == 3
+
+
+async def test_playing_today_keeps_a_streak_in_its_grace_period(maya, play_at, clock):
+    await play_at("2027-03-11T12:00+01", "2027-03-12T12:00+01")
+    clock.advance(days=1)
+    await start_daily_session(maya)
+
+    await play_at("2027-03-14T12:00+01")
+
+    assert await get_streak_days(maya) == 2
+
+
+async def test_streak_ends_when_the_late_daily_session_expires(maya, late_daily_session, clock):
+    clock.now = datetime.fromisoformat(late_daily_session["expiresAt"])
+
+    assert await get_streak_days(maya) == 0

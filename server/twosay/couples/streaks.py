@@ -1,6 +1,6 @@
 from datetime import date, timedelta
 
-from sqlalchemy import and_, bindparam, exists, or_, select
+from sqlalchemy import and_, bindparam, exists, func, or_, select
 
 from twosay.context import Context
 from twosay.models.couple import Couple, StreakDay
@@ -16,15 +16,11 @@ _IS_IN_GRACE_PERIOD = and_(
         QuizSession.daily_date == bindparam("yesterday"),
     ),
 )
-_SELECT_STREAK_LENGTH = (
-    select(StreakDay.streak_length)
-    .where(
-        StreakDay.couple_id == bindparam("couple_id"),
-        StreakDay.day >= bindparam("day_before_yesterday"),
-        or_(StreakDay.day >= bindparam("yesterday"), _IS_IN_GRACE_PERIOD),
-    )
-    .order_by(StreakDay.day.desc())
-    .limit(1)
+# The maximum rather than the latest: playing today must not shorten a streak in its grace period.
+_SELECT_STREAK_LENGTH = select(func.max(StreakDay.streak_length)).where(
+    StreakDay.couple_id == bindparam("couple_id"),
+    StreakDay.day >= bindparam("day_before_yesterday"),
+    or_(StreakDay.day >= bindparam("yesterday"), _IS_IN_GRACE_PERIOD),
 )
 _SELECT_STREAK_DAYS = select(StreakDay).where(
     StreakDay.couple_id == bindparam("couple_id"), StreakDay.day >= bindparam("first_day")
