@@ -48,3 +48,11 @@ def test_daily_draws_change_the_quiz_every_day():
 def test_daily_draws_keep_three_questions_of_one_quiz_after_the_bank_is_used_up():
     for slug, question_ids in draw_daily_sessions(50):
         assert len(set(question_ids) & set(POOLS[slug])) == 3
+
+
+def test_daily_draw_skips_a_quiz_with_fewer_than_three_questions():
+    pools = POOLS | {"new": ["new0", "new1"]}
+
+    slug, _ = select_daily_questions(pools, draw_daily_sessions(4), Random(0))
+
+    assert slug != "new"

@@ -45,6 +45,7 @@ async def test_edit_is_served_without_a_restart(user, execute_sql, statement):
         "UPDATE questions SET trait_tag = 'unknown'",
         "UPDATE questions SET high_pole_choice = 'C'",
         "UPDATE questions SET key = key || '.renamed'",
+        "UPDATE questions SET quiz_id = (SELECT id FROM quizzes WHERE slug = 'money')",
         "UPDATE quizzes SET kind = 'unknown'",
         "UPDATE quizzes SET description_tr = NULL",
         "UPDATE quizzes SET heading_a_en = 'English only'",

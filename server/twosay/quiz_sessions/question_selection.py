@@ -46,11 +46,12 @@ def select_daily_questions(
         quiz_id: recency for recency, (quiz_id, _) in enumerate(reversed(previous_draws), start=1)
     }
 
-    def get_sort_key(quiz_id: IdT) -> tuple[bool, int, int]:
+    def get_sort_key(quiz_id: IdT) -> tuple[bool, bool, int, int]:
         recency = recency_by_quiz_id.get(quiz_id, 0)
         is_previous_quiz = recency == len(previous_draws)
         counts = sorted(draw_counts[question_id] for question_id in pools_by_quiz_id[quiz_id])
-        return is_previous_quiz, sum(counts[:QUESTIONS_PER_DAILY_SESSION]), recency
+        is_too_small = len(counts) < QUESTIONS_PER_DAILY_SESSION
+        return is_too_small, is_previous_quiz, sum(counts[:QUESTIONS_PER_DAILY_SESSION]), recency
 
     quiz_id = min(random.sample(list(pools_by_quiz_id), len(pools_by_quiz_id)), key=get_sort_key)
     return quiz_id, select_questions(

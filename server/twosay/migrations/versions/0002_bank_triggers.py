@@ -40,6 +40,11 @@ def upgrade() -> None:
             WHEN (OLD.{key} IS DISTINCT FROM NEW.{key})
             EXECUTE FUNCTION refuse_bank_row_removal('{key}')
         """)
+    # An attempt that was played offline names the quiz that each question had at the time.
+    op.execute("""
+        CREATE TRIGGER refuse_quiz_change BEFORE UPDATE ON questions FOR EACH ROW
+        WHEN (OLD.quiz_id <> NEW.quiz_id) EXECUTE FUNCTION refuse_bank_row_removal('quiz_id')
+    """)
 
 
 def downgrade() -> None:
