@@ -1,4 +1,5 @@
 import re
+import unicodedata
 from dataclasses import dataclass
 
 from pydantic import GetCoreSchemaHandler
@@ -12,6 +13,14 @@ WHITESPACE = (
 ZERO_WIDTH_CHARACTERS = "\u200b\u200c\u200d\u200e\u200f\u2060"
 # C0 and C1 controls except tab and line feed, and unpaired surrogates, which UTF-8 cannot encode.
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f\ud800-\udfff]")
+
+
+def normalize_identifier(text: str) -> str:
+    """Maps full-width characters to ASCII, and drops the invisible ones that a paste can carry."""
+    normalized_text = unicodedata.normalize("NFKC", text)
+    return "".join(
+        character for character in normalized_text if unicodedata.category(character) != "Cf"
+    ).strip()
 
 
 @dataclass(frozen=True)

@@ -51,7 +51,22 @@ async def test_address_is_trimmed_and_case_insensitive(client, inbox, user):
     assert get_json(response)["userId"] == str(user.id)
 
 
-@pytest.mark.parametrize("separator", [" ", "-", "\u00a0"])
+@pytest.mark.parametrize(
+    "typed_email",
+    [
+        pytest.param("İrem@example.com", id="Turkish capital"),
+        pytest.param("\u202airem@example.com\u202c", id="directional marks"),
+        pytest.param("irem\uff20example.com", id="full-width sign"),
+        pytest.param("mailto:irem@example.com", id="copied link"),
+    ],
+)
+async def test_code_is_sent_to_the_normalized_address(client, inbox, typed_email):
+    await request_code(client, typed_email)
+
+    assert list(inbox.last_messages) == ["irem@example.com"]
+
+
+@pytest.mark.parametrize("separator", [" ", "-", "–", ".", "\u00a0", "\u200b"])
 async def test_code_may_contain_a_separator(client, code, separator):
     assert (await verify_code(client, f" {code[:3]}{separator}{code[3:]}\n")).is_success
 

@@ -5,6 +5,7 @@ import pytest
 from tests.support.invitations import create_invitation_code, post_accept, post_open
 from tests.support.responses import get_error, get_home, get_json
 from tests.support.users import create_user
+from twosay.invitations.codes import parse_code
 
 NOT_FOUND = (404, "invitation_not_found")
 
@@ -49,6 +50,10 @@ async def test_open_invitation_ignores_case_and_separators(code, joiner, separat
     response = await post_open(joiner, f"{code[:3]}{separator}{code[3:]}".lower())
 
     assert get_json(response) == {"code": code, "inviterName": "Maya"}
+
+
+def test_parse_code_accepts_full_width_characters():
+    assert parse_code("\uff2b\uff17M4QX") == "K7M4QX"
 
 
 async def test_accept_invitation_links_both_users(code, inviter, joiner):

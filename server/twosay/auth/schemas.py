@@ -7,10 +7,11 @@ from pydantic import BeforeValidator, Field
 from twosay.auth.email_address import EmailAddress
 from twosay.localization import Language
 from twosay.schemas import Schema
+from twosay.user_text import normalize_identifier
 
 
 def _remove_separators(value: object) -> object:
-    return re.sub(r"[\s-]", "", value) if isinstance(value, str) else value
+    return re.sub(r"[\s.–-]", "", normalize_identifier(value)) if isinstance(value, str) else value
 
 
 class SignInCodeRequest(Schema):
