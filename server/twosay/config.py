@@ -3,10 +3,24 @@ from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import BeforeValidator, Field, FilePath, HttpUrl, IPvAnyNetwork, SecretStr
+from pydantic import (
+    BeforeValidator,
+    Field,
+    FilePath,
+    HttpUrl,
+    IPvAnyNetwork,
+    SecretStr,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 ItemT = TypeVar("ItemT")
+
+APP_ID_FIELDS_BY_KEY_FIELD = {
+    "app_store_root_certificate_path": "ios_bundle_id",
+    "play_service_account_path": "android_package_name",
+}
 
 
 def _split_list(value: object) -> object:
@@ -71,3 +85,11 @@ class Settings(DatabaseSettings):
     platform_sign_ins_per_ip_per_hour: int = 300
     wrong_invitation_codes_per_ip_per_hour: int = 50
     partner_texts_per_user_per_hour: int = 120
+
+    @field_validator(*APP_ID_FIELDS_BY_KEY_FIELD)
+    @classmethod
+    def require_app_id(cls, key_path: Path | None, info: ValidationInfo) -> Path | None:
+        app_id_field = APP_ID_FIELDS_BY_KEY_FIELD[str(info.field_name)]
+        if key_path and not info.data.get(app_id_field):
+            raise ValueError(f"requires TWOSAY_{app_id_field.upper()}")
+        return key_path

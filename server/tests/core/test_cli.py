@@ -47,19 +47,35 @@ def test_serve_names_an_invalid_list_setting():
     assert result.stderr.startswith("TWOSAY_TRUSTED_PROXIES: ")
 
 
-def test_serve_refuses_an_unmigrated_database():
+@pytest.mark.parametrize(
+    ("key_variable", "app_id_variable"),
+    [
+        ("TWOSAY_APP_STORE_ROOT_CERTIFICATE_PATH", "TWOSAY_IOS_BUNDLE_ID"),
+        ("TWOSAY_PLAY_SERVICE_ACCOUNT_PATH", "TWOSAY_ANDROID_PACKAGE_NAME"),
+    ],
+)
+def test_serve_names_the_app_id_that_a_store_key_requires(key_variable, app_id_variable):
+    result = run_command("serve", **{key_variable: __file__, app_id_variable: None})
+
+    assert result.exit_code == 2
+    assert app_id_variable in result.stderr
+
+
+@pytest.mark.parametrize("command", ["serve", "import-content", "list-reports"])
+def test_command_refuses_an_unmigrated_database(command):
     with create_temporary_database() as database_url:
-        result = run_command("serve", TWOSAY_DATABASE_URL=database_url)
+        result = run_command(command, TWOSAY_DATABASE_URL=database_url)
 
     assert result.exit_code == 1
     assert "twosay migrate" in result.output
 
 
-def test_serve_names_the_cause_of_a_failed_connection():
+@pytest.mark.parametrize("command", ["serve", "migrate", "import-content"])
+def test_command_names_the_cause_of_a_failed_connection(command):
     with create_temporary_database() as dropped_database_url:
         pass
 
-    result = run_command("serve", TWOSAY_DATABASE_URL=dropped_database_url)
+    result = run_command(command, TWOSAY_DATABASE_URL=dropped_database_url)
 
     assert result.exit_code == 1
     assert "twosay_test_" in result.output

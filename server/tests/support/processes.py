@@ -15,6 +15,13 @@ from tests.support.waiting import CONDITION_TIMEOUT_SECONDS, wait_until
 APPLICATION_NAME = "twosay_server_process"
 
 
+def build_environment(settings, **overrides):
+    """Returns the variables for the explicit fields of `settings` and for `overrides`."""
+    values = settings.model_dump(mode="json", exclude_unset=True, exclude_none=True)
+    values["token_secret"] = settings.token_secret.get_secret_value()
+    return {f"TWOSAY_{name.upper()}": str(value) for name, value in (values | overrides).items()}
+
+
 class ListeningProcess:
     """Runs `build_command()` in a process group of its own, which is killed on exit."""
 
@@ -78,17 +85,12 @@ class RedisProcess(ListeningProcess):
 
 
 class ServerProcess(ListeningProcess):
-    """`twosay serve`, configured with the explicit fields of `settings` and with `overrides`."""
-
     def __init__(self, settings, log_directory, worker_count=1, **overrides):
         super().__init__(log_directory)
         self.url = f"http://127.0.0.1:{self.port}"
         self.worker_count = worker_count
         self.transport = httpx.AsyncHTTPTransport()
-        values = settings.model_dump(mode="json", exclude_unset=True, exclude_none=True)
-        values |= {"token_secret": settings.token_secret.get_secret_value(), "port": self.port}
-        for name, value in (values | overrides).items():
-            self.environment[f"TWOSAY_{name.upper()}"] = str(value)
+        self.environment |= build_environment(settings, port=self.port, **overrides)
         self.environment["PGAPPNAME"] = APPLICATION_NAME
 
     async def __aexit__(self, *exception_info):

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from twosay.account import service
 from twosay.account.schemas import AccountExport
@@ -12,7 +12,7 @@ async def export_account(context: ContextDep, caller: CallerDep) -> AccountExpor
     return await service.export_account(context, caller)
 
 
-@router.delete("/me", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/me", status_code=204)
 async def delete_account(context: ContextDep, caller: CallerDep) -> None:
     """Also unlinks the couple. A store subscription keeps billing until it is cancelled there."""
-    await service.delete_account(context, caller)
+    await service.delete_account(context, caller.user, caller.couple)

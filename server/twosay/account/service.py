@@ -11,6 +11,7 @@ from twosay.context import Context
 from twosay.couple_profile.service import read_photo
 from twosay.couples.service import lock_couple_if_exists, unlink_couple
 from twosay.models.auth import SignInCode
+from twosay.models.couple import Couple
 from twosay.models.user import User
 from twosay.users.service import build_me
 
@@ -27,24 +28,17 @@ async def export_account(context: Context, caller: Caller) -> AccountExport:
     )
 
 
-async def delete_account(context: Context, caller: Caller) -> None:
+async def delete_account(context: Context, user: User, couple: Couple | None) -> None:
     """Every other row of the user cascades from `users` or `couples`."""
-    user = caller.user
-    await _lock_account(context, caller)
-    if caller.couple:
-        await unlink_couple(context, caller.couple)
+    # The writers' lock order is the couple, the user, then the rows that cascade.
+    if couple:
+        await lock_couple_if_exists(context, couple)
+    await context.db_session.execute(select(User.id).where(User.id == user.id).with_for_update())
+    if couple:
+        await unlink_couple(context, couple)
     await revoke_auth_sessions(context, user.id)
     await context.db_session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     await context.db_session.execute(delete(User).where(User.id == user.id))
-
-
-async def _lock_account(context: Context, caller: Caller) -> None:
-    """Follows the writers' lock order: the couple, the user, then the rows that cascade."""
-    if caller.couple:
-        await lock_couple_if_exists(context, caller.couple)
-    await context.db_session.execute(
-        select(User.id).where(User.id == caller.user.id).with_for_update()
-    )
 
 
 async def _load_records(context: Context, caller: Caller, query: Executable) -> list[Record]:

@@ -1,4 +1,5 @@
 from functools import partial
+from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
 
@@ -32,6 +33,11 @@ async def link_users(context: Context, inviter: User, joiner: User, invitation_c
     await send_notification(context, Notification.COUPLE_LINKED, joiner, inviter.id)
     schedule_badge_evaluation(context, couple.id)
     return couple
+
+
+async def find_couple(context: Context, user_id: UUID) -> Couple | None:
+    query = select(Couple).join(CoupleMember).where(CoupleMember.user_id == user_id)
+    return (await context.db_session.scalars(query)).one_or_none()
 
 
 async def lock_couple(context: Context, caller: Caller) -> Couple:

@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from twosay.auth.caller import Caller, load_caller
 from twosay.context import Context
+from twosay.couples.service import find_couple
 from twosay.events import Event
-from twosay.models.couple import Couple, CoupleMember
 from twosay.models.subscription import Store, Subscription, SubscriptionStatus
 from twosay.models.user import User
 from twosay.subscriptions.schemas import Entitlement
@@ -51,10 +51,7 @@ async def reload_entitlement(context: Context, caller: Caller) -> Entitlement:
 async def update_entitlement(context: Context, user_id: UUID) -> None:
     """Call after any change to a subscription of `user_id`."""
     await _update_premium_until(context.db_session, user_id)
-    couple = await context.db_session.scalar(
-        select(Couple).join(CoupleMember).where(CoupleMember.user_id == user_id)
-    )
-    if couple:
+    if couple := await find_couple(context, user_id):
         context.emit_event(Event.COUPLE_UPDATED, couple.user_ids, {"coupleId": couple.id})
 
 
