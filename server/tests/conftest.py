@@ -103,12 +103,12 @@ def deniz(couple):
 def execute_sql(runtime):
     """Commits one statement and returns its rows, if it has any."""
 
-    async def execute(statement, **parameters):
+    async def execute_sql(statement, **parameters):
         async with runtime.engine.begin() as connection:
             result = await connection.execute(text(statement), parameters)
             return result.all() if result.returns_rows else None
 
-    return execute
+    return execute_sql
 
 
 @pytest.fixture
@@ -153,7 +153,7 @@ async def play_store(clock):
 async def connect_socket(server_url):
     sockets = []
 
-    async def connect(user, url=server_url):
+    async def connect_socket(user, url=server_url):
         socket = RecordingSocket()
         sockets.append(socket)
         await socket.connect(
@@ -161,6 +161,6 @@ async def connect_socket(server_url):
         )
         return socket
 
-    yield connect
+    yield connect_socket
     for socket in sockets:
         await socket.disconnect()

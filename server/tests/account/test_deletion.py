@@ -15,7 +15,7 @@ USER_TABLES = set(load_metadata().tables) - CONTENT_TABLES - {"rate_limit_counte
 
 @pytest.fixture
 def find_tables(execute_sql):
-    async def find(pattern):
+    async def find_tables(pattern):
         """Returns the tables that have a row whose text matches the regular expression."""
         return {
             table
@@ -25,7 +25,7 @@ def find_tables(execute_sql):
             )
         }
 
-    return find
+    return find_tables
 
 
 @pytest.mark.usefixtures("couple")

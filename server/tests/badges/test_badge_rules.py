@@ -56,17 +56,17 @@ async def database_url():
 
 @pytest.fixture
 def insert_rows(runtime):
-    async def insert(rows):
+    async def insert_rows(rows):
         async with open_context(runtime) as context:
             context.db_session.add_all(rows)
         return rows
 
-    return insert
+    return insert_rows
 
 
 @pytest.fixture
 def insert_sessions(insert_rows, maya, clock):
-    async def insert(mode, count=1, **columns):
+    async def insert_sessions(mode, count=1, **columns):
         defaults = {
             "quiz_id": get_quiz_id(),
             "couple_id": maya.couple_id,
@@ -81,7 +81,7 @@ def insert_sessions(insert_rows, maya, clock):
             [QuizSession(id=uuid4(), mode=mode, **defaults | columns) for _ in range(count)]
         )
 
-    return insert
+    return insert_sessions
 
 
 def build_quiz(kind):

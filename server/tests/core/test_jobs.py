@@ -7,11 +7,11 @@ from twosay.jobs import JOBS, run_job
 
 @pytest.fixture
 def run_jobs(runtime):
-    async def run():
+    async def run_jobs():
         for job in JOBS:
             await run_job(runtime, job)
 
-    return run
+    return run_jobs
 
 
 async def test_jobs_expire_only_overdue_sessions(maya, deniz, clock, run_jobs, execute_sql):

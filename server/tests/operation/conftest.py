@@ -28,7 +28,7 @@ def clock():
 async def start_server(app, settings, tmp_path):
     async with AsyncExitStack() as stack:
 
-        async def start(**options):
+        async def start_server(**options):
             return await stack.enter_async_context(ServerProcess(settings, tmp_path, **options))
 
-        yield start
+        yield start_server

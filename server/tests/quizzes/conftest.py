@@ -9,10 +9,10 @@ from twosay.quizzes.content_import import import_content
 async def run_import(runtime, execute_sql):
     """Imports content. Afterwards the synthetic bank is restored, so a test may also edit it."""
 
-    async def run(content):
+    async def run_import(content):
         async with open_context(runtime) as context:
             return await import_content(context.db_session, content)
 
-    yield run
+    yield run_import
     await execute_sql("TRUNCATE traits, quizzes CASCADE")
-    await run(build_content())
+    await run_import(build_content())

@@ -68,7 +68,7 @@ def create_caller(app, client, execute_sql):
         statement = "UPDATE users SET premium_until = :end_date WHERE id = :id"
         await execute_sql(statement, id=user.id, end_date=end_date)
 
-    async def create(role, scenario):
+    async def create_caller(role, scenario):
         if role == "signed_out":
             return client
         if role == "stranger":
@@ -81,7 +81,7 @@ def create_caller(app, client, execute_sql):
             await set_premium_end(scenario.partner, "2100-01-01")
         return scenario.partner
 
-    return create
+    return create_caller
 
 
 def test_openapi_file_has_each_route_of_the_app(app):

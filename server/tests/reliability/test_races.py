@@ -15,7 +15,7 @@ from tests.support.responses import get_json
 def run_interleavings(app, runtime, execute_sql):
     """Yields both responses of each interleaving. `build_requests` receives a new scenario."""
 
-    async def run(build_requests):
+    async def run_interleavings(build_requests):
         for step in (1, -1):
             for statement_count in count(1):
                 requests = build_requests(await create_scenario(app))
@@ -27,7 +27,7 @@ def run_interleavings(app, runtime, execute_sql):
                     break
             assert statement_count > 1
 
-    return run
+    return run_interleavings
 
 
 async def test_partners_finishing_at_once_complete_the_session_once(run_interleavings):

@@ -21,11 +21,11 @@ async def transaction(maya, app_store, clock):
 
 @pytest.fixture
 def send_notification(client):
-    async def send(signed_payload):
+    async def send_notification(signed_payload):
         response = await client.post(PATH, json={"signedPayload": signed_payload})
         assert response.status_code == 204, response.text
 
-    return send
+    return send_notification
 
 
 async def test_notification_grants_purchase_that_app_never_sent(maya, app_store, send_notification):
@@ -95,14 +95,14 @@ async def test_failed_renewal_updates_row_without_extending_it(
 
 @pytest.fixture
 def send_refund(app_store, transaction, send_notification, clock):
-    async def send():
+    async def send_refund():
         clock.advance(hours=1)
         refunded_transaction = transaction | {"revocationDate": clock.now}
         await send_notification(
             app_store.sign_notification(refunded_transaction, AppStoreStatus.REVOKED)
         )
 
-    return send
+    return send_refund
 
 
 async def test_refund_ends_premium_for_both_partners(maya, deniz, send_refund):

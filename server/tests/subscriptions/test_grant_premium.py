@@ -12,11 +12,11 @@ def run_command(database_url, clock, monkeypatch):
     monkeypatch.setenv("TWOSAY_DATABASE_URL", database_url)
     monkeypatch.setattr(cli, "get_current_time", clock)
 
-    async def run(email, days):
+    async def run_command(email, days):
         arguments = ["grant-premium", email, "--days", str(days)]
         return await asyncio.to_thread(CliRunner().invoke, cli.app, arguments)
 
-    return run
+    return run_command
 
 
 async def test_grant_normalizes_email(user, run_command, clock):

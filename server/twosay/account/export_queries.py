@@ -18,15 +18,17 @@ from twosay.models.report import Report
 from twosay.models.subscription import Subscription
 
 
-def _localize(en: InstrumentedAttribute[str], tr: InstrumentedAttribute[str]) -> ColumnElement[str]:
+def _localize_column(
+    en: InstrumentedAttribute[str], tr: InstrumentedAttribute[str]
+) -> ColumnElement[str]:
     return case((bindparam("language") == Language.TR.value, tr), else_=en)
 
 
 _user_id = bindparam("user_id", type_=Uuid())
 # Null for an unlinked user, and then equal to no row's value.
 _couple_id = bindparam("couple_id", type_=Uuid())
-_quiz_title = _localize(Quiz.title_en, Quiz.title_tr).label("quiz")
-_question_text = _localize(Question.text_en, Question.text_tr).label("question")
+_quiz_title = _localize_column(Quiz.title_en, Quiz.title_tr).label("quiz")
+_question_text = _localize_column(Question.text_en, Question.text_tr).label("question")
 
 EXPORT_QUERIES: dict[str, Executable] = {
     "devices": select(AuthSession.created_at, AuthSession.expires_at).where(
@@ -50,8 +52,8 @@ EXPORT_QUERIES: dict[str, Executable] = {
             QuizSession.id,
             QuizSession.quiz_id,
             _quiz_title,
-            _localize(Quiz.label_a_en, Quiz.label_a_tr).label("label_a"),
-            _localize(Quiz.label_b_en, Quiz.label_b_tr).label("label_b"),
+            _localize_column(Quiz.label_a_en, Quiz.label_a_tr).label("label_a"),
+            _localize_column(Quiz.label_b_en, Quiz.label_b_tr).label("label_b"),
             QuizSession.mode,
             QuizSession.question_count,
             QuizSession.match_count,
@@ -117,7 +119,9 @@ EXPORT_QUERIES: dict[str, Executable] = {
     ),
     "streak_days": select(StreakDay.day).where(StreakDay.couple_id == _couple_id),
     "badges": (
-        select(_localize(Badge.name_en, Badge.name_tr).label("name"), CoupleBadge.unlocked_at)
+        select(
+            _localize_column(Badge.name_en, Badge.name_tr).label("name"), CoupleBadge.unlocked_at
+        )
         .join_from(CoupleBadge, Badge)
         .where(CoupleBadge.couple_id == _couple_id)
         .order_by(CoupleBadge.unlocked_at)

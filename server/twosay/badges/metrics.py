@@ -9,9 +9,8 @@ from twosay.models.couple import Couple, StreakDay
 from twosay.models.discussion import Mismatch
 from twosay.models.quiz import Quiz, QuizKind
 from twosay.models.quiz_session import QuizSession, SessionMode, SessionState
+from twosay.quiz_sessions.question_selection import QUESTIONS_PER_SESSION
 
-# A shorter quiz would make a high score too easy.
-SCORED_QUESTION_COUNT = 10
 LOW_MATCH_PERCENT = 30
 
 _couple_id = bindparam("couple_id", type_=Couple.id.type)
@@ -19,8 +18,9 @@ _is_couple = QuizSession.mode == SessionMode.COUPLE
 _is_guess = QuizSession.mode == SessionMode.GUESS
 _is_custom = QuizSession.mode == SessionMode.CUSTOM
 _is_daily = QuizSession.mode == SessionMode.DAILY
-_is_scored = QuizSession.question_count == SCORED_QUESTION_COUNT
-_match_percent = QuizSession.match_count * (100 // SCORED_QUESTION_COUNT)
+# A shorter quiz would make a high score too easy.
+_is_scored = QuizSession.question_count == QUESTIONS_PER_SESSION
+_match_percent = QuizSession.match_count * (100 // QUESTIONS_PER_SESSION)
 _is_perfect_guess = and_(_is_guess, _is_scored, _match_percent == 100)
 _is_low_match = and_(_is_couple, _is_scored, _match_percent <= LOW_MATCH_PERCENT)
 _initiator_count = func.count(QuizSession.initiator_id.distinct())

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from twosay.badges import service
 from twosay.badges.schemas import BadgeList, SeenBadges
@@ -13,7 +13,7 @@ async def list_badges(context: ContextDep, caller: CallerDep) -> BadgeList:
     return BadgeList(items=await service.list_badges(context, caller))
 
 
-@router.post("/badges/seen", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/badges/seen", status_code=204)
 async def mark_badges_seen(context: ContextDep, caller: CallerDep, body: SeenBadges) -> None:
     """Removes the badges from the caller's `unseenBadges` on Home, and not from the partner's."""
     caller.require_premium()

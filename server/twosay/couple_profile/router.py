@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response, UploadFile, status
+from fastapi import APIRouter, Response, UploadFile
 
 from twosay.couple_profile import service
 from twosay.couple_profile.photo_encoding import MAX_PHOTO_BYTES
@@ -37,8 +37,7 @@ async def get_couple_photo(context: ContextDep, caller: CallerDep) -> Response:
     content = await service.read_photo(context, couple)
     if content is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"couple_id={couple.id} has no photo")
-    # The app's image cache is cleared on unlink, which an HTTP cache would not be.
-    return Response(content, media_type="image/jpeg", headers={"Cache-Control": "no-store"})
+    return Response(content, media_type="image/jpeg")
 
 
 @router.put("/couple/photo")
@@ -51,7 +50,7 @@ async def upload_couple_photo(
     return service.build_profile(context, couple)
 
 
-@router.delete("/couple/photo", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/couple/photo", status_code=204)
 async def delete_couple_photo(context: ContextDep, caller: CallerDep) -> None:
     """Needs no premium, and succeeds if there is no photo."""
     await service.delete_photo(context, caller)

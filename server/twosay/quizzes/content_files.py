@@ -65,10 +65,12 @@ class Content:
     badges: list[BadgeEntry]
 
 
-def load_content(directory: Path = CONTENT_DIRECTORY) -> Content:
-    quiz_paths = sorted((directory / "quizzes").glob("*.yaml"))
+def load_content() -> Content:
+    quiz_paths = sorted((CONTENT_DIRECTORY / "quizzes").glob("*.yaml"))
     return Content(
-        traits=TypeAdapter(list[TraitEntry]).validate_python(read_yaml(directory / "traits.yaml")),
+        traits=TypeAdapter(list[TraitEntry]).validate_python(
+            read_yaml(CONTENT_DIRECTORY / "traits.yaml")
+        ),
         quizzes=[QuizEntry.model_validate(read_yaml(path)) for path in quiz_paths],
         badges=load_badges(),
     )

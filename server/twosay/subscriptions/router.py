@@ -1,4 +1,4 @@
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from twosay.dependencies import CallerDep, ContextDep
 from twosay.subscriptions import entitlements, service
@@ -21,7 +21,7 @@ async def create_subscription(
     return await entitlements.reload_entitlement(context, caller)
 
 
-@router.post("/subscriptions/app-store-notifications", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/subscriptions/app-store-notifications", status_code=204)
 async def receive_app_store_notification(context: ContextDep, body: AppStoreNotification) -> None:
     """Called by Apple (Server Notifications V2). The payload's signature authenticates it."""
     await service.apply_app_store_notification(context, body.signed_payload)
