@@ -19,11 +19,11 @@ en:
     - heading: What your partner sees
       paragraphs:
         - Your display name, the quizzes and notes you send, your couple profile, and whether your Premium covers them. They see your answers to a shared quiz only after you have both finished.
-        - They never see your e-mail address, solo quizzes, feedback or coach messages.
+        - They never see your e-mail address, solo quizzes, feedback or coach messages. Anyone who enters your invitation code sees your display name.
     - heading: Who else is involved
       paragraphs:
         - Feedback and coach replies are put together on our own server. Nothing you write goes to an outside AI service, and there is no advertising network. Your data is not end-to-end encrypted, so the people who maintain our server can access it.
-        - Our hosting provider runs that server, and our e-mail provider delivers your sign-in codes. Apple and Google handle payments and their own sign-in. Crash reports may go to Sentry. They and our server logs hold technical details, never your answers, notes or coach messages.
+        - Our hosting provider runs that server, and our e-mail provider delivers your sign-in codes. Apple and Google handle payments and their own sign-in, and get your Twosay account number when you buy. Crash reports may go to Sentry. They and our server logs hold technical details, never your answers, notes or coach messages.
     - heading: How long we keep it
       paragraphs:
         - Until you delete it. Deleting a solo result or your coach conversation erases it. Deleting a shared result hides it for you, while your partner still has it.
@@ -50,14 +50,14 @@ tr:
         - Aboneliğinin planı, durumu, tarihleri ve mağaza kayıt numarası. Kart bilgilerini hiç görmeyiz.
         - Şikâyet edilen test ya da notun bir kopyası, kimin yazdığı ve kimin şikâyet ettiği.
         - Art arda denemeleri sınırlayan kısa ömürlü sayaçlar. Bunlarda IP ya da e-posta adresin okunamaz hâlde tutulur.
-    - heading: Partnerin neleri görür?
+    - heading: Sevgilin neleri görür?
       paragraphs:
         - Görünen adını, gönderdiğin testleri ve notları, çift profilinizi ve Premium üyeliğinin onu da kapsayıp kapsamadığını. Ortak bir testteki cevaplarını ancak ikiniz de bitirdikten sonra görür.
-        - E-posta adresini, tek başına çözdüğün testleri, sana yazılan yorumları ve koç mesajlarını hiçbir zaman görmez.
+        - E-posta adresini, tek başına çözdüğün testleri, sana yazılan yorumları ve koç mesajlarını hiçbir zaman görmez. Davet kodunu giren herkes görünen adını görür.
     - heading: Başka kimler işin içinde?
       paragraphs:
         - Yorumlar ve koçun cevapları kendi sunucumuzda hazırlanır. Yazdıkların dışarıdaki bir yapay zekâ hizmetine gitmez; reklam ağı da kullanmayız. Verilerin uçtan uca şifreli değildir, yani sunucumuzun bakımını yapan kişiler bunlara erişebilir.
-        - Sunucuyu barındırma sağlayıcımız çalıştırır, giriş kodlarını e-posta sağlayıcımız iletir. Ödemeleri ve kendi giriş yöntemlerini Apple ile Google yürütür. Çökme raporları Sentry’ye gönderilebilir. Bu raporlarda ve sunucu kayıtlarımızda teknik ayrıntılar bulunur; cevapların, notların ve koç mesajların asla yer almaz.
+        - Sunucuyu barındırma sağlayıcımız çalıştırır, giriş kodlarını e-posta sağlayıcımız iletir. Ödemeleri ve kendi giriş yöntemlerini Apple ile Google yürütür; satın alırken Twosay hesap numaran onlara iletilir. Çökme raporları Sentry’ye gönderilebilir. Bu raporlarda ve sunucu kayıtlarımızda teknik ayrıntılar bulunur; cevapların, notların ve koç mesajların asla yer almaz.
     - heading: Ne kadar süre saklıyoruz?
       paragraphs:
         - Sen silene kadar. Tek başına çözdüğün bir testi ya da koç sohbetini sildiğinde tamamen silinir. Ortak bir sonucu sildiğinde sonuç senden gizlenir, sevgilinde kalır.

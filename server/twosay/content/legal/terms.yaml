@@ -20,7 +20,7 @@ en:
       paragraphs:
         - Premium is a weekly, monthly or yearly subscription sold through the App Store or Google Play, at the price shown before you buy. One subscription covers both of you while you are linked.
         - It renews automatically unless you cancel in your store account at least 24 hours before the period ends. After cancelling you keep Premium until then. Refunds are handled by the store.
-        - Deleting the app or your account does not cancel the subscription. Cancel it in the store first.
+        - Deleting the app or your account does not cancel the subscription, and it can’t be moved to a new account. Cancel it in the store first.
     - heading: Leaving
       paragraphs:
         - Either of you can unlink, which erases what you share for you both. You can export your data or delete your account in Settings whenever you like. Unlinking and deleting cannot be undone.
@@ -49,7 +49,7 @@ tr:
       paragraphs:
         - Premium, App Store ya da Google Play üzerinden, satın almadan önce gösterilen fiyatla sunulan haftalık, aylık veya yıllık bir aboneliktir. Bağlı olduğunuz sürece tek abonelik ikinize de yeter.
         - Dönem bitmeden en az 24 saat önce mağaza hesabından iptal etmezsen abonelik otomatik yenilenir. İptal ettiğinde Premium dönem sonuna kadar sürer. İadeleri mağaza yapar.
-        - Uygulamayı ya da hesabını silmek aboneliği iptal etmez. Önce mağazadan iptal et.
+        - Uygulamayı ya da hesabını silmek aboneliği iptal etmez; abonelik yeni bir hesaba da taşınamaz. Önce mağazadan iptal et.
     - heading: Ayrılmak istersen
       paragraphs:
         - Bağlantıyı ikinizden biri kaldırabilir; bu, ortak verilerinizi ikiniz için de siler. Ayarlar’dan istediğin zaman verilerini dışa aktarabilir ya da hesabını silebilirsin. Bağı kaldırmak ve hesabı silmek geri alınamaz.
