@@ -92,6 +92,7 @@ test("account deletion unlinks the partner and frees the e-mail address", async 
   const { maya, deniz } = await createCouple();
   const page = await openApp(maya);
   await clickButtons(page, "Settings", "Delete account", "Delete my account");
+  await expect(page.getByText("Your account has been deleted.")).toBeVisible();
   await signInByEmail(page, maya.email);
   await expect(page.getByRole("heading", { name: "Before you start" })).toBeVisible();
   expect(await deniz.sendRequest("GET", "/home")).toMatchObject({ couple: null });

@@ -1,6 +1,8 @@
 import { onlineManager, useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useDispatch } from "react-redux";
 
 import { deleteAccount, exportAccount, signOut } from "@/services/api/generated/sdk.gen";
+import { accountDeleted } from "@/store/authSlice";
 
 import { useErrorToast } from "./useErrorToast";
 import { useLocalSignOut } from "./useLocalSignOut";
@@ -28,10 +30,12 @@ export function useSignOut(): UseMutationResult<void, Error, SignOutScope> {
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const signOutLocally = useLocalSignOut();
+  const dispatch = useDispatch();
   return useMutation({
     async mutationFn() {
       await deleteAccount();
       await signOutLocally();
+      dispatch(accountDeleted());
     },
     onError: useErrorToast(),
   });

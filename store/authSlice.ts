@@ -4,6 +4,7 @@ interface AuthState {
   userId: string | null;
   /** Whether the server, rather than the user, ended the last sign-in. */
   wasRevoked: boolean;
+  wasAccountDeleted?: boolean;
 }
 
 const initialState: AuthState = { userId: null, wasRevoked: false };
@@ -18,7 +19,8 @@ export const authSlice = createSlice({
     }),
     signedOut: () => initialState,
     accessRevoked: () => ({ userId: null, wasRevoked: true }),
+    accountDeleted: (state) => ({ ...state, wasAccountDeleted: true }),
   },
 });
 
-export const { signedIn, signedOut, accessRevoked } = authSlice.actions;
+export const { signedIn, signedOut, accessRevoked, accountDeleted } = authSlice.actions;

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { StackScreenProps } from "@/app/navigation/routes";
 import { SessionContent } from "@/components/quiz/SessionContent";
@@ -7,6 +8,7 @@ import { ResultBackground } from "@/components/result/ResultBackground";
 import { SessionResultView } from "@/components/result/SessionResultView";
 import { ShareSessionButton } from "@/components/result/ShareSessionButton";
 import { YourTurnState } from "@/components/result/YourTurnState";
+import { formatSessionTitle } from "@/components/sessionList/sessionText";
 import { OfflineBanner } from "@/components/status/OfflineBanner";
 import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
@@ -38,6 +40,7 @@ const SKELETON = (
 
 export function ResultScreen({ navigation, route }: StackScreenProps<"Result">): ReactNode {
   const { sessionId, questionId } = route.params;
+  const { t } = useTranslation();
   const language = useLanguage();
   const sessionQuery = useQuizSession(sessionId);
   const session = sessionQuery.data;
@@ -59,7 +62,7 @@ export function ResultScreen({ navigation, route }: StackScreenProps<"Result">):
       <ResultBackground />
       <ScreenHeader
         leadingAction="close"
-        title={session?.quiz.title[language]}
+        title={session && formatSessionTitle(session, language, t)}
         titleAlign="left"
         onLeave={handleClose}
       >

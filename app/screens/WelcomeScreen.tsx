@@ -26,14 +26,14 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
   const isCompact = useIsCompactWindow();
   // Any shorter, and the wordmark would lie on the artwork's pale heart.
   const minArtworkHeight = useWindowDimensions().width * (isCompact ? 0.92 : 1.05);
-  const wasRevoked = useAppSelector((state) => state.auth.wasRevoked);
+  const { wasRevoked, wasAccountDeleted } = useAppSelector((state) => state.auth);
   return (
     <Screen isFullBleed>
       <FullBleedScrollView bounces={false} contentContainerStyle={styles.content}>
         <View
           style={[
             styles.artwork,
-            { minHeight: minArtworkHeight, paddingTop: insets.top + (isCompact ? 0 : SPACING.xl) },
+            { minHeight: minArtworkHeight, paddingTop: insets.top + (isCompact ? 0 : SPACING.lg) },
           ]}
         >
           <Image
@@ -69,6 +69,9 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
             </Text>
           )}
           {wasRevoked && <Banner icon="log-out" message={t("errors.codes.unauthenticated")} />}
+          {wasAccountDeleted && (
+            <Banner icon="checkmark-circle" message={t("settings.deletion.done")} />
+          )}
           <LanguageSelector />
           <Button
             icon="mail"

@@ -45,7 +45,7 @@ export function FeatureCard({
             </Text>
           </View>
         )}
-        <Text variant="question" style={styles.text}>
+        <Text variant="question" style={[styles.text, styles.title]}>
           {title}
         </Text>
         <Text variant="caption" style={styles.text}>
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   streak: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   streakLabel: { flexShrink: 1, color: BRAND_COLORS.gold },
   text: { color: BRAND_COLORS.onArtwork },
+  title: { fontSize: 23, lineHeight: 30 },
   action: {
     maxWidth: "100%",
     minHeight: 36,

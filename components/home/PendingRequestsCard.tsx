@@ -11,8 +11,11 @@ export function PendingRequestsCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
-  const { yourTurnCount, yourTurnSessions } = useHome();
-  if (yourTurnCount === 0) return null;
+  const { daily, yourTurnCount, yourTurnSessions } = useHome();
+  // `DailyQuizCard`, just above, already shows the daily session.
+  const isOnlyDaily =
+    yourTurnCount === 1 && yourTurnSessions.some(({ id }) => id === daily?.sessionId);
+  if (yourTurnCount === 0 || isOnlyDaily) return null;
 
   const titles = yourTurnSessions.map((session) =>
     session.mode === "daily" ? t("common.modes.daily") : session.quiz.title[language],

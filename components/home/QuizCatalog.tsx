@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { SCREEN_PADDING, SPACING } from "@/constants/tokens";
@@ -8,10 +8,12 @@ import type { BankQuiz } from "@/services/api/generated/types.gen";
 
 import { PosterCard } from "./PosterCard";
 
-const CAROUSEL_CARD_WIDTH = 156;
+// Leaves part of the third card visible, which shows that the row scrolls.
+const CAROUSEL_CARD_WINDOW_FRACTION = 0.4;
 
 export function QuizCatalog({ quizzes }: { quizzes: BankQuiz[] }): ReactNode {
   const { t } = useTranslation();
+  const carouselCardWidth = useWindowDimensions().width * CAROUSEL_CARD_WINDOW_FRACTION;
   const swipeQuizzes = quizzes.filter((quiz) => quiz.kind === "swipe");
   const categoryQuizzes = quizzes.filter((quiz) => quiz.kind === "category");
   return (
@@ -24,7 +26,7 @@ export function QuizCatalog({ quizzes }: { quizzes: BankQuiz[] }): ReactNode {
         contentContainerStyle={styles.carouselContent}
       >
         {swipeQuizzes.map((quiz) => (
-          <PosterCard key={quiz.id} quiz={quiz} width={CAROUSEL_CARD_WIDTH} />
+          <PosterCard key={quiz.id} quiz={quiz} width={carouselCardWidth} />
         ))}
       </ScrollView>
       <SectionHeader title={t("home.goDeeper")} />

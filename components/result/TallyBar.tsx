@@ -1,16 +1,14 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { TONE_COLORS } from "@/components/ui/Chip";
 import { Text } from "@/components/ui/Text";
-import { RADIUS, SPACING } from "@/constants/tokens";
+import { RADIUS, SPACING, TYPOGRAPHY } from "@/constants/tokens";
 import { useLanguage } from "@/hooks/useLanguage";
 import { usePalette } from "@/hooks/usePalette";
 import { getChoiceLabel, type QuizSession } from "@/services/quizSessions/quizSession";
 
 export function TallyBar({ session }: { session: QuizSession }): ReactNode {
-  const { t } = useTranslation();
   const palette = usePalette();
   const language = useLanguage();
   const counts = { A: session.choiceACount, B: session.choiceBCount };
@@ -29,10 +27,10 @@ export function TallyBar({ session }: { session: QuizSession }): ReactNode {
             color={TONE_COLORS[choice].foreground}
             align={choice === "A" ? "left" : "right"}
           >
-            {t("result.tally", {
-              count: counts[choice],
-              label: getChoiceLabel(session.quiz, choice)[language],
-            })}
+            <Text variant="heading" color={TONE_COLORS[choice].foreground} style={styles.count}>
+              {counts[choice]}{" "}
+            </Text>
+            {getChoiceLabel(session.quiz, choice)[language]}
           </Text>
         </View>
       ))}
@@ -42,6 +40,7 @@ export function TallyBar({ session }: { session: QuizSession }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", gap: 3, borderRadius: RADIUS.field, overflow: "hidden" },
+  count: { fontSize: 17, lineHeight: TYPOGRAPHY.captionStrong.lineHeight, letterSpacing: 1 },
   segment: {
     flexShrink: 1,
     justifyContent: "center",

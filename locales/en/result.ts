@@ -16,7 +16,6 @@ export default {
     action: "Answer the cards",
   },
   playAgain: "Play again",
-  tally: "{{count}} {{label}}",
   choiceByName: "{{name}}: {{label}}",
   yourAnswers: "Your answers",
   yourGuesses: "Your guesses",
@@ -65,7 +64,7 @@ export default {
     guesser: "Your guesses are locked in. You’ll see how you did once {{name}} has answered.",
     guessed: "Your answers stay hidden until {{name}} has finished guessing.",
     author: "Your quiz is delivered. You’ll see the answers once {{name}} has played it.",
-    couple: "The result opens for both of you as soon as you’ve both finished.",
+    couple: "The result opens as soon as you’ve both finished.",
     remind: "Remind",
   },
   uploading: {

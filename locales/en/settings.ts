@@ -94,5 +94,6 @@ export default {
     billing:
       "Deleting your account doesn’t cancel a subscription. The store keeps charging you until you cancel it there.",
     confirm: "Delete my account",
+    done: "Your account has been deleted.",
   },
 };

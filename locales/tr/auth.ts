@@ -2,7 +2,7 @@ import type en from "../en/auth";
 
 export default {
   welcome: {
-    headline: "Kaydır. Karşılaştır.\nBirlikte konuş.",
+    headline: "Kaydır. Karşılaştır.\nSohbeti başlat.",
     message: "On kısa kart, nerede anlaştığınızı ve neyin konuşmaya değer olduğunu gösterir.",
     continueWithEmail: "E-postayla devam et",
     legal:
@@ -50,7 +50,7 @@ export default {
     message: "{{email}} adresiyle giriş yaptın.",
     signOut: "Başka bir adres kullan",
     deletionHint:
-      "Twosay 18 yaş ve üzeri içindir. Yaşın tutmuyorsa ya da vazgeçtiysen hesabı sil, adresini de silelim.",
+      "Twosay, 18 yaş ve üzeri içindir. Yaşın tutmuyorsa ya da vazgeçtiysen hesabı sil, adresini de silelim.",
     deleteAccount: "Bu hesabı sil",
   },
   displayName: {

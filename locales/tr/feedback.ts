@@ -18,7 +18,7 @@ export default {
   },
   promotion: {
     label: "Reklam",
-    title: "Premium ile beklemek yok",
+    title: "Premium’la bekleme yok",
     countdown: "Yoruma {{count}} sn kaldı",
     claim: "Yorumu göster",
   },

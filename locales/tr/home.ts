@@ -13,7 +13,7 @@ export default {
   goDeeper: "Derine in",
   invitation: {
     notLinked: {
-      title: "Tam ikinize göre",
+      title: "İkinize özel",
       message: "Cevaplarınızı karşılaştırın",
       action: "Sevgilini davet et",
     },

@@ -18,7 +18,6 @@ export default {
     action: "Kartları cevapla",
   },
   playAgain: "Yine oyna",
-  tally: "{{count}} {{label}}",
   choiceByName: "{{name}}: {{label}}",
   yourAnswers: "Cevapların",
   yourGuesses: "Tahminlerin",
@@ -67,7 +66,7 @@ export default {
     guesser: "Tahminlerin kaydedildi. {{name}} cevaplayınca kaçını bildiğini göreceksin.",
     guessed: "{{name}} tahminlerini bitirene kadar cevapların gizli kalır.",
     author: "Testin yerine ulaştı. {{name}} oynayınca cevaplarını göreceksin.",
-    couple: "İkiniz de bitirdiğiniz anda sonuç ikinize birden açılır.",
+    couple: "İkiniz de bitirince sonuç açılır.",
     remind: "Hatırlat",
   },
   uploading: {

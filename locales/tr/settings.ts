@@ -95,5 +95,6 @@ export default {
     billing:
       "Hesabını silmek aboneliği iptal etmez. Mağazadan iptal edene kadar ücret alınmaya devam eder.",
     confirm: "Hesabımı sil",
+    done: "Hesabın silindi.",
   },
 } satisfies typeof en;
