@@ -32,11 +32,7 @@ export function Dialog({
     <DialogOverlay onRequestClose={() => onClose(false)}>
       <View collapsable={false} style={styles.scrim} onAccessibilityEscape={() => onClose(false)}>
         <View style={[styles.panel, { backgroundColor: palette.surface }]}>
-          <ScrollView
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-            alwaysBounceVertical={false}
-          >
+          <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
             <View style={[styles.outerCircle, { backgroundColor: applyAlpha(accentColor, 0.14) }]}>
               <View style={[styles.innerCircle, { backgroundColor: accentColor }]}>
                 <Icon name={icon} size={26} color={palette.onPrimary} />
@@ -84,8 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.dialog,
     boxShadow: SHADOW.raised,
   },
-  // In Yoga, a scroll view's default `flexGrow` stretches the panel to its maximum height.
-  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   outerCircle: {
     alignSelf: "center",
