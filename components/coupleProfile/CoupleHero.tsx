@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { PosterBackdrop } from "@/components/quiz/PosterBackdrop";
-import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE, Text } from "@/components/ui/Text";
 import { BRAND_COLORS, RADIUS, SCREEN_PADDING, SPACING } from "@/constants/tokens";
 import { useHome, usePartnerName } from "@/hooks/useHome";
 
@@ -38,6 +38,7 @@ export function CoupleHero({ photoUrl }: { photoUrl: string | null }): ReactNode
         role="heading"
         variant={names.length > MAX_TITLE_SIZE_LENGTH ? "heading" : "title"}
         align="center"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.names}
       >
         {names}

@@ -8,7 +8,7 @@ import { applyAlpha } from "@/lib/palette";
 
 import { Poster, type PosterProps } from "./Poster";
 
-const MIN_HEIGHT_WIDTH_FRACTION = 0.62;
+const MIN_HEIGHT_WIDTH_FRACTION = 0.68;
 
 /**
  * A window-wide poster whose dark title area extends under the next sibling, so a title of any

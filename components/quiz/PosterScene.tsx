@@ -23,7 +23,7 @@ export function PosterScene({ quiz, style }: PosterSceneProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: "hidden" },
+  frame: { overflow: "hidden", pointerEvents: "none" },
   poster: {
     position: "absolute",
     bottom: 0,

@@ -17,7 +17,7 @@ defineFreeUserScreenshots("first run", async ({ t, openApp, captureScreen }) => 
   await captureScreen(page, "email-error");
 
   await getButton(page, t("common.retry")).click();
-  await expect(page.getByRole("textbox")).toHaveCount(6);
+  await expect(page.getByRole("textbox", { name: t("auth.code.label") })).toBeFocused();
   await captureScreen(page, "code");
   const code = await readEmailedCode(email);
   await page.keyboard.type(code === "482913" ? "482914" : "482913");
