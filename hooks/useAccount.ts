@@ -1,6 +1,7 @@
 import { onlineManager, useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useDispatch } from "react-redux";
 
+import { getAccessToken } from "@/services/api/apiClient";
 import { deleteAccount, exportAccount, signOut } from "@/services/api/generated/sdk.gen";
 import { accountDeleted } from "@/store/authSlice";
 
@@ -46,7 +47,10 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
   const { sharing } = useServices();
   return useMutation({
     async mutationFn() {
+      const accessToken = getAccessToken();
       const { data } = await exportAccount();
+      // After a sign-out during the request, the share sheet would offer the data to the next user.
+      if (getAccessToken() !== accessToken) return;
       await sharing.shareJsonFile(EXPORT_FILE_NAME, JSON.stringify(data, null, 2));
     },
     onError: useErrorToast(),

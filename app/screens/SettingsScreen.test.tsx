@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 
+import { getAccessToken, setAccessToken } from "@/services/api/apiClient";
 import { createTestServices } from "@/test/createTestServices";
 import { buildHome, buildLinkedHome, buildMe } from "@/test/factories";
 import { mockApi } from "@/test/mockApi";
+import { pressButton } from "@/test/pressButton";
 import { flushUpdates, renderScreen } from "@/test/renderScreen";
 
 import { SettingsScreen } from "./SettingsScreen";
@@ -67,6 +69,18 @@ it("shares the export as a JSON file", async () => {
       JSON.stringify(accountExport, null, 2),
     ),
   );
+});
+
+it("shares no export that arrives after a sign-out", async () => {
+  setAccessToken("token");
+  mockApi.onGet("/me/export").reply(() => {
+    setAccessToken(null);
+    return [200, {}];
+  });
+  const { services } = await renderScreen(SettingsScreen);
+  await pressButton("Export my data");
+  expect(getAccessToken()).toBeNull();
+  expect(services.sharing.shareJsonFile).not.toHaveBeenCalled();
 });
 
 it("reports a failed export", async () => {
