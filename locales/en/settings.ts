@@ -92,7 +92,7 @@ export default {
     coach: "Your conversation with the coach",
     couple: "Everything you share with {{name}}, for both of you",
     billing:
-      "Deleting your account doesn’t cancel a subscription. The store keeps charging you until you cancel it there.",
+      "Deleting your account doesn’t cancel a subscription, and it can’t be moved to a new account. The store keeps charging you until you cancel it there.",
     confirm: "Delete my account",
     done: "Your account has been deleted.",
   },

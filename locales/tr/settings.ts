@@ -93,7 +93,7 @@ export default {
     coach: "Koçla sohbetin",
     couple: "{{name}} ile paylaştığın her şey (ikiniz için de)",
     billing:
-      "Hesabını silmek aboneliği iptal etmez. Mağazadan iptal edene kadar ücret alınmaya devam eder.",
+      "Hesabını silmek aboneliği iptal etmez; abonelik yeni bir hesaba da taşınamaz. Mağazadan iptal edene kadar ücret alınmaya devam eder.",
     confirm: "Hesabımı sil",
     done: "Hesabın silindi.",
   },
