@@ -49,8 +49,8 @@ export const BRAND_COLORS = {
   rose: "#BC2C5E",
   gold: "#FFD98A",
   onArtwork: "#FFFFFF",
-  scrim: "rgba(28, 10, 26, 0.6)",
-  scrimTransparent: "rgba(28, 10, 26, 0)",
+  scrim: "rgba(12, 5, 22, 0.6)",
+  scrimTransparent: "rgba(12, 5, 22, 0)",
 } as const;
 
 export const SHADOW = {

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { POSTER_ASPECT_RATIO } from "@/constants/posters";
 import { BRAND_COLORS, RADIUS, SPACING } from "@/constants/tokens";
+import { useIsCompactWindow } from "@/hooks/useIsCompactWindow";
 import { useLanguage } from "@/hooks/useLanguage";
 import type { BankQuiz } from "@/services/api/generated/types.gen";
 
@@ -19,6 +20,7 @@ export function PosterCard({
   width: number | `${number}%`;
 }): ReactNode {
   const navigation = useNavigation();
+  const isCompact = useIsCompactWindow();
   const title = quiz.title[useLanguage()];
   return (
     <Touchable
@@ -28,7 +30,11 @@ export function PosterCard({
     >
       <Poster quiz={quiz} style={styles.poster} />
       <PosterScrim />
-      <Text variant="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <Text
+        variant="heading"
+        maxFontSizeMultiplier={1.3}
+        style={[styles.title, isCompact && styles.compactTitle]}
+      >
         {title}
       </Text>
     </Touchable>
@@ -47,4 +53,5 @@ const styles = StyleSheet.create({
     fontSize: 16,
     lineHeight: 20,
   },
+  compactTitle: { bottom: SPACING.sm, fontSize: 14, lineHeight: 17 },
 });

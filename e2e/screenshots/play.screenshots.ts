@@ -19,7 +19,7 @@ defineMainScreenshots("play as a couple", async ({ t, openApp, captureScreen }) 
   await deniz.answerSession(earlierSession, "AAAAAAAAAA");
   await deniz.answerSession(await deniz.sendRequest("POST", "/daily-session"), "ABA");
   const session = await deniz.startSession("couple");
-  await deniz.answerSession(session, "BAAABBBBAA");
+  await deniz.answerSession(session, "BAABABBBAA");
 
   const page = await openApp(maya);
   await captureScreen(page, "home");
@@ -33,9 +33,11 @@ defineMainScreenshots("play as a couple", async ({ t, openApp, captureScreen }) 
   await page.mouse.down();
   await page.mouse.move(240, 380, { steps: 8 });
   await captureScreen(page, "swipe-dragging");
+  await page.mouse.move(315, 380, { steps: 4 });
   await page.mouse.up();
+  await expect(page.getByLabel(t("play.swipe.progress", { number: 5, total: 10 }))).toBeVisible();
 
-  await tapChoices(page, "ABBBBBB");
+  await tapChoices(page, "ABBBBB");
   await expect(page.getByTestId("mismatch")).toHaveCount(3);
   await captureScreen(page, "result");
 
