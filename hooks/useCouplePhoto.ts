@@ -66,7 +66,7 @@ export function useCouplePhotoUpload(): CouplePhotoUpload {
 }
 
 interface CouplePhotoDeletion {
-  confirmAndDeletePhoto: () => Promise<void>;
+  confirmAndDeletePhoto: () => void;
   isPending: boolean;
 }
 
@@ -96,5 +96,5 @@ export function useCouplePhotoDeletion(): CouplePhotoDeletion {
     if (isConfirmed) mutate();
   }
 
-  return { confirmAndDeletePhoto, isPending };
+  return { confirmAndDeletePhoto: () => void confirmAndDeletePhoto(), isPending };
 }

@@ -170,7 +170,7 @@ describe("sending", () => {
   it("accepts 1,000 emoji", async () => {
     await renderCoach();
     await fireEvent.changeText(getComposer(), "😀".repeat(1000));
-    expect(screen.getByText("1000 / 1000")).toBeOnTheScreen();
+    expect(screen.getByText("1000/1000")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Send" })).toBeEnabled();
   });
 
