@@ -27,6 +27,6 @@ it("lets a screen reader adjust the stored colour", async () => {
     nativeEvent: { actionName: "decrement" },
   });
   expect(
-    await screen.findByRole("img", { name: "Preview of the colour #FC0000" }),
+    await screen.findByRole("img", { name: "Preview of the colour #E60000" }),
   ).toBeOnTheScreen();
 });

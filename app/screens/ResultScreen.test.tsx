@@ -63,8 +63,8 @@ it("puts only the title and score on the shared image", async () => {
 });
 
 it("shows the session in new parameters while it is open", async () => {
-  mockApi.onGet("/sessions/other").reply(200, buildCompleteSession({ id: "other" }));
+  mockApi.onGet("/sessions/other").reply(200, buildSession({ id: "other", mode: "couple" }, "AAA"));
   const { navigationRef } = await renderResult(buildSession({}, "ABB"));
   await act(() => navigationRef.navigate("ScreenUnderTest", { sessionId: "other" }));
-  expect(await screen.findByLabelText("67% same answers")).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "Waiting for Deniz" })).toBeOnTheScreen();
 });

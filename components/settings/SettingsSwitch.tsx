@@ -28,6 +28,7 @@ export function SettingsSwitch({
         {label}
       </Text>
       <Switch
+        accessible
         aria-label={label}
         value={isEnabled}
         onValueChange={onChange}
