@@ -153,6 +153,21 @@ async def test_later_purchase_moves_subscription_to_its_account(app, user, sign_
     assert await get_premium_status(user) == (False, None)
 
 
+async def test_moved_purchase_cannot_be_replayed_after_its_new_account_is_deleted(
+    app, user, sign_purchase, clock
+):
+    token = sign_purchase(user)
+    await post_purchase(user, token)
+    clock.advance(days=1)
+    other_user = await create_user(app)
+    await post_purchase(other_user, sign_purchase(other_user))
+    await other_user.delete("/me")
+
+    response = await post_purchase(user, token)
+
+    assert get_error(response) == (409, "purchase_owned_by_another_account")
+
+
 async def test_new_account_cannot_claim_purchase_of_deleted_account(app, user, sign_purchase):
     await post_purchase(user, sign_purchase(user))
     await user.delete("/me")

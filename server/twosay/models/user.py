@@ -29,5 +29,7 @@ class User(Base):
     time_zone: Mapped[str] = mapped_column(default="UTC")
     # The user's own entitlement. `Caller.is_premium` also counts the partner's.
     premium_until: Mapped[datetime | None]
+    # The time of the last purchase whose subscription moved to another account.
+    transferred_purchase_at: Mapped[datetime | None]
     disclaimer_accepted_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

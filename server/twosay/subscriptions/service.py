@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, func, select, update
 
 from twosay.context import Context
 from twosay.errors import ApiError, ErrorCode
@@ -75,7 +75,12 @@ async def _find_owner_id(
         return subscription.user_id
     # Apple keeps the originalTransactionId when an Apple ID subscribes again from another Twosay
     # account, so the account named by the newest purchase overrides the stored one.
-    if await context.db_session.scalar(select(exists().where(User.id == purchase.user_id))):
+    is_named_owner = exists().where(
+        User.id == purchase.user_id,
+        # The moved row, with any refund, is deleted with its new account, so it cannot decide this.
+        (User.transferred_purchase_at >= purchase.purchased_at).is_not(True),
+    )
+    if await context.db_session.scalar(select(is_named_owner)):
         return purchase.user_id
     return subscription.user_id if subscription else None
 
@@ -98,7 +103,14 @@ async def _save_purchase(
     user_id: UUID,
     subscription: Subscription | None,
 ) -> None:
-    affected_user_ids = {user_id, subscription.user_id} if subscription else {user_id}
+    affected_user_ids = {user_id}
+    if subscription and subscription.user_id != user_id:
+        affected_user_ids.add(subscription.user_id)
+        await context.db_session.execute(
+            update(User)
+            .where(User.id == subscription.user_id)
+            .values(transferred_purchase_at=subscription.purchased_at)
+        )
     await context.db_session.merge(
         Subscription(
             store=store,
