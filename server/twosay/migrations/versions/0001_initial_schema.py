@@ -118,6 +118,7 @@ def upgrade() -> None:
         sa.Column("custom_color", sa.Text(), nullable=True),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("premium_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("transferred_purchase_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("disclaimer_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
