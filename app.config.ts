@@ -77,6 +77,8 @@ export function createExpoConfig(rootDirectory: string): ExpoConfig {
           microphonePermission: false,
         },
       ],
+      // Without the system's scrim, the bar shows the theme's background.
+      ["expo-navigation-bar", { enforceContrast: false }],
       ["expo-localization", { supportedLocales: ["en", "tr"] }],
       [
         "expo-notifications",

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
@@ -19,6 +20,7 @@ interface ThemeProviderProps {
 export function ThemeProvider({ palette, children }: ThemeProviderProps): ReactNode {
   const { setColorScheme } = useServices();
   const isDark = isDarkPalette(palette);
+  const systemIconStyle = isDark ? "light" : "dark";
 
   useEffect(() => setColorScheme(isDark ? "dark" : "light"), [isDark, setColorScheme]);
 
@@ -31,7 +33,8 @@ export function ThemeProvider({ palette, children }: ThemeProviderProps): ReactN
 
   return (
     <PaletteContext value={palette}>
-      <StatusBar style={isDark ? "light" : "dark"} />
+      <StatusBar style={systemIconStyle} />
+      <NavigationBar style={systemIconStyle} />
       <ToastProvider>
         <ConfirmationProvider>{children}</ConfirmationProvider>
       </ToastProvider>
