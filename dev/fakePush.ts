@@ -1,7 +1,6 @@
-import { addDays } from "date-fns/addDays";
-
 import { setTimeOfDay } from "@/lib/timeOfDay";
 import type { NotificationHandler, Push, PushNotification } from "@/services/push/Push";
+import { addDays } from "date-fns/addDays";
 
 import { createFakeSetting, updateFakeSetting } from "./fakeSetting";
 

@@ -2,7 +2,6 @@ import { expect } from "@playwright/test";
 
 import { API_URL } from "@/playwright.config";
 
-import { waitUntilHomeIsStored } from "./support/offline";
 import {
   completeFirstRun,
   getButton,
@@ -11,6 +10,7 @@ import {
   signInByEmail,
 } from "./support/actions";
 import { test } from "./support/fixtures";
+import { waitUntilHomeIsStored } from "./support/offline";
 import { createEmailAddress, TestUser } from "./support/TestUser";
 
 test("acceptance check 1: a fresh install shows the quizzes, no link and an empty History", async ({

@@ -1,6 +1,5 @@
-import { captureRef } from "react-native-view-shot";
-
 import type { Sharing } from "@/services/sharing/sharing";
+import { captureRef } from "react-native-view-shot";
 
 function downloadFile(fileName: string, url: string): void {
   const link = document.createElement("a");
