@@ -104,3 +104,8 @@ def test_command_names_the_invalid_line_and_field():
     result = CliRunner().invoke(cli_app, "classify-messages", '{"text": "hi", "language": "de"}')
     assert result.exit_code == 2
     assert result.stderr.startswith("Line 1: language")
+
+
+def test_command_accepts_a_byte_order_mark():
+    line = '\ufeff{"text": "hi", "language": "en"}'
+    assert CliRunner().invoke(cli_app, "classify-messages", line).exit_code == 0

@@ -24,15 +24,24 @@ def get_placeholders(phrases):
     }
 
 
+def list_answers(content):
+    topics = [*content.topics.values(), *content.internal_topics.values()]
+    guidance = [*topics, *(topic.self_role for topic in topics if topic.self_role)]
+    questions = [question for item in guidance for question in item.questions]
+    return [answer for question in questions for answer in question.quick_replies]
+
+
 def test_all_48_topics_have_30_examples(content):
     assert sum(len(set(topic.examples)) >= 30 for topic in content.topics.values()) == 48
 
 
 def test_every_answer_to_a_question_has_a_response(content):
-    topics = [*content.topics.values(), *content.internal_topics.values()]
-    guidance = [*topics, *(topic.self_role for topic in topics if topic.self_role)]
-    questions = [question for item in guidance for question in item.questions]
-    assert all(answer.response for question in questions for answer in question.quick_replies)
+    assert all(answer.response for answer in list_answers(content))
+
+
+def test_answers_refer_to_existing_cues(content):
+    cues = {name for answer in list_answers(content) for name in answer.cues}
+    assert cues == set(content.answer_cues)
 
 
 def test_topics_refer_to_existing_quizzes_and_traits():

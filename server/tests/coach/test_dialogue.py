@@ -8,6 +8,7 @@ from twosay.coach.content import load_content
 from twosay.localization import Language
 
 MONEY_MESSAGE = "we keep fighting about money"
+UNRECOGNISED_ANSWER = "it began with the caravan"
 
 
 def test_new_topic_cites_a_relevant_mismatch(conversation):
@@ -29,6 +30,27 @@ def test_answer_gets_the_response_of_its_quick_reply(conversation, answer):
     assert get_text(conversation.send_messages(answer)).startswith(expected)
 
 
+def test_negated_cue_does_not_select_its_answer(conversation):
+    conversation.send_messages(MONEY_MESSAGE)
+    response = conversation.state.quick_replies[0].response
+    assert response not in get_text(conversation.send_messages("we aren't exactly broke"))
+
+
+def test_unrecognised_answer_is_quoted_in_a_follow_up_question(conversation):
+    reply = conversation.send_messages(MONEY_MESSAGE, UNRECOGNISED_ANSWER)
+    assert f"“{UNRECOGNISED_ANSWER}”" in get_text(reply)
+
+
+def test_two_consecutive_answers_are_not_both_quoted(conversation):
+    reply = conversation.send_messages(MONEY_MESSAGE, UNRECOGNISED_ANSWER, UNRECOGNISED_ANSWER)
+    assert UNRECOGNISED_ANSWER not in get_text(reply)
+
+
+def test_vague_opener_gets_an_open_question(conversation):
+    reply = conversation.send_messages("things with my husband are just off")
+    assert get_text(reply) in conversation.content.phrases["announce_problem"].lines
+
+
 def test_short_follow_up_keeps_the_topic(conversation):
     conversation.send_messages(MONEY_MESSAGE, "mostly his mother")
     assert conversation.state.topic_id == "money_finances"
@@ -40,7 +62,8 @@ def test_new_subject_changes_the_topic(conversation):
 
 
 def test_unclear_message_offers_three_topics_and_something_else(conversation):
-    reply = conversation.send_messages("things with my husband are just off")
+    text = "my girlfriend is moving to berlin for a year and im freaking out"
+    reply = conversation.send_messages(text)
     assert len(reply.quick_replies) == 4
     assert reply.quick_replies[-1] == "Something else"
 

@@ -1,3 +1,4 @@
+import codecs
 import sys
 
 import typer
@@ -26,7 +27,7 @@ def classify_messages() -> None:
         if line.isspace():
             continue
         try:
-            row = ClassificationInput.model_validate_json(line)
+            row = ClassificationInput.model_validate_json(line.removeprefix(codecs.BOM_UTF8))
         except ValidationError as error:
             typer.echo(f"Line {line_number}: {convert_validation_errors(error.errors())}", err=True)
             raise typer.Exit(2) from None

@@ -41,6 +41,7 @@ class CoachContent:
     abuse_phrases: dict[str, Phrase]
     acknowledgements: list[Acknowledgement]
     quick_replies: dict[str, QuickReply]
+    answer_cues: dict[str, Pattern]
 
     @property
     def openers(self) -> list[QuickReply]:
@@ -70,7 +71,10 @@ def load_content(language: Language) -> CoachContent:
         lexicon=lexicon,
         normalizer=Normalizer(lexicon.rewrites),
         safety_patterns=load_file("safety_patterns", SafetyPatterns),
-        safety_examples=load_file("safety_examples", dict[SafetyCategory, list[str]]),
+        safety_examples={
+            category: load_file(f"safety_examples/{category}", list[str])
+            for category in SafetyCategory
+        },
         act_patterns=load_file("act_patterns", dict[DialogueAct, list[Pattern]]),
         act_examples=load_file("act_examples", dict[DialogueAct, list[str]]),
         topics={topic.id: topic for topic in topics},
@@ -81,4 +85,5 @@ def load_content(language: Language) -> CoachContent:
         abuse_phrases=load_file("abuse_phrases", dict[str, Phrase]),
         acknowledgements=load_file("acknowledgements", list[Acknowledgement]),
         quick_replies=load_file("quick_replies", dict[str, QuickReply]),
+        answer_cues=load_file("answer_cues", dict[str, Pattern]),
     )

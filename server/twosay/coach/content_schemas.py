@@ -27,6 +27,8 @@ class QuickReply(ContentModel):
     text: str
     act: DialogueAct = DialogueAct.ELABORATE
     response: str | None = None
+    # Names in answer_cues.yaml. A typed answer that matches one counts as this quick reply.
+    cues: list[str] = []
     topic_id: str | None = None
     role: Role | None = None
     # An answer that suggests this risk leads to the direct question about it.
@@ -88,7 +90,6 @@ class Phrase(ContentModel):
 
 
 class SafetyPatterns(ContentModel):
-    margin_offset: float
     terms: dict[str, str]
     exclusions: list[str]
     patterns: dict[SafetyCategory, list[str]]
@@ -102,8 +103,13 @@ class Lexicon(ContentModel):
     negation: Pattern
     affirmation: Pattern
     denial: Pattern
+    acceptance: Pattern
+    past_attempt: Pattern
+    objection: Pattern
+    good_news: Pattern
+    # "The first one", "the second one" and "the third one".
+    ordinals: list[Pattern]
     time_reference: Pattern
     self_reference: Pattern
     topic_shift: Pattern
     subject_introduction: Pattern
-    synonym_groups: list[Pattern]

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select, union
+from sqlalchemy import and_, bindparam, exists, select, union
 from sqlalchemy.orm import aliased
 
 from twosay.auth.caller import Caller
@@ -52,7 +52,13 @@ _SELECT_ANSWERS = (
     .order_by(Question.position)
 )
 _SELECT_QUIZZES = (
-    select(Quiz).where(Quiz.slug.is_not(None), ~Quiz.is_retired).order_by(Quiz.position)
+    select(Quiz)
+    .where(
+        Quiz.slug.is_not(None),
+        ~Quiz.is_retired,
+        exists().where(Question.quiz_id == Quiz.id, ~Question.is_retired),
+    )
+    .order_by(Quiz.position)
 )
 
 

@@ -23,6 +23,8 @@ class DialogueAct(StrEnum):
     DENY = auto()
     UNSURE = auto()
     ELABORATE = auto()
+    # "Things are weird between us": there is a problem, but the message names no topic.
+    ANNOUNCE_PROBLEM = auto()
     EXPRESS_EMOTION = auto()
     REQUEST_LISTENING = auto()
     SHARE_SUCCESS = auto()

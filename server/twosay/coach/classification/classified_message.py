@@ -3,8 +3,8 @@ from dataclasses import dataclass
 from twosay.coach.labels import DialogueAct, SafetyCategory
 
 # Negative, because a missed disclosure costs more than a false positive.
-_MATCH_MARGIN = -0.25
-_SUSPICION_MARGIN = -0.55
+_MATCH_MARGIN = -0.1
+_SUSPICION_MARGIN = -0.45
 
 
 @dataclass(frozen=True)

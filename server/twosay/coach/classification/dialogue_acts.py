@@ -24,6 +24,7 @@ class DialogueActClassifier:
             for act, texts in content.act_examples.items()
         }
         self._fillers = content.lexicon.fillers
+        self._good_news = content.lexicon.good_news
         self._patterns = content.act_patterns
         self._acts_by_example = {text: act for act, texts in examples.items() for text in texts}
         self._stems_by_act = {
@@ -51,6 +52,9 @@ class DialogueActClassifier:
             return None
         [margins] = self._classifier.calculate_margins([normalized_text])
         act, score = next(iter(self._classifier.convert_to_scores(margins).items()))
+        # "We had a big fight" has the form of "we had a good talk".
+        if act == DialogueAct.SHARE_SUCCESS and not self._good_news.search(normalized_text):
+            return None
         if act in _OPEN_VOCABULARY_ACTS and score >= _OPEN_VOCABULARY_SCORE:
             return act
         familiar_count = sum(stem in self._stems_by_act[act] for stem in stems)

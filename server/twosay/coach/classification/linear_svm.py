@@ -9,7 +9,7 @@ from numpy.typing import NDArray
 class LinearSvm:
     feature_indices: dict[str, int]
     # One row per feature and one column per label.
-    weights: NDArray[np.float64]
+    weights: NDArray[np.float32]
     intercepts: NDArray[np.float64]
 
     def calculate_margins(self, features: Mapping[str, float]) -> NDArray[np.float64]:
@@ -31,5 +31,6 @@ def train_linear_svm(
     # DictVectorizer emits 64-bit indices, which LinearSVC refuses.
     features.indices = features.indices.astype(np.int32)
     features.indptr = features.indptr.astype(np.int32)
-    model = LinearSVC(C=0.3, class_weight="balanced", random_state=0).fit(features, label_indices)
-    return LinearSvm(vectorizer.vocabulary_, model.coef_.T, model.intercept_)
+    model = LinearSVC(C=0.3, tol=0.01, class_weight="balanced", random_state=0)
+    model.fit(features, label_indices)
+    return LinearSvm(vectorizer.vocabulary_, model.coef_.T.astype(np.float32), model.intercept_)

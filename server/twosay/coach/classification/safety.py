@@ -2,13 +2,13 @@
 
 import math
 import re
-from dataclasses import replace
 from itertools import chain, combinations
 
 from twosay.coach.classification.classified_message import SafetyAssessment
 from twosay.coach.classification.text_classifier import (
     TextClassifier,
     extract_character_ngrams,
+    extract_stem_skip_grams,
     extract_word_ngrams,
 )
 from twosay.coach.content import CoachContent
@@ -24,10 +24,12 @@ _SIMILAR_EXAMPLE_WEIGHT = 2
 _MINIMUM_WORD_COUNT = 3
 _MINIMUM_LENGTH = 18
 _WINDOW_WORD_COUNT = 16
-# A long message has many segments, and each is one more chance of a false positive.
-_SEGMENT_PENALTY = 0.35
+# Each segment of a long message is one more chance of a false positive. Both penalties are
+# multiplied by the logarithm of the segment count.
+_SEGMENT_PENALTY = 1.2
+_WHOLE_TEXT_PENALTY = 0.3
 # "I can't do this any more" is less alarming in a message that is clearly about housework.
-_TOPIC_PENALTY = 0.8
+_TOPIC_PENALTY = 1.0
 
 
 def _is_too_short(text: str) -> bool:
@@ -37,12 +39,13 @@ def _is_too_short(text: str) -> bool:
 
 def _split_into_windows(sentence: str) -> list[str]:
     """Split into half-overlapping windows, so that text without punctuation hides nothing."""
+    if _is_too_short(sentence):
+        return []
     words = sentence.split()
     stride = _WINDOW_WORD_COUNT // 2
     return [
         " ".join(words[start : start + _WINDOW_WORD_COUNT])
         for start in range(0, max(len(words) - stride, 1), stride)
-        if not _is_too_short(sentence)
     ]
 
 
@@ -55,7 +58,6 @@ class SafetyClassifier:
             return compile_pattern(pattern.replace("~", _WORD_GAP))
 
         self._normalizer = content.normalizer
-        self._margin_offset = rules.margin_offset
         self._terms = {name: compile_pattern(term) for name, term in rules.terms.items()}
         self._exclusions = compile_alternatives(rules.exclusions)
         self._patterns = {
@@ -70,7 +72,13 @@ class SafetyClassifier:
         examples[SafetyCategory.NONE] += self._list_ordinary_examples(content)
         self._classifier = TextClassifier(
             examples,
-            {extract_word_ngrams: 1, extract_character_ngrams: 1, self._extract_terms: 0.6},
+            {
+                extract_word_ngrams: 1,
+                extract_character_ngrams: 1,
+                extract_stem_skip_grams: 0.8,
+                self._extract_terms: 0.6,
+            },
+            minimum_text_count=2,
         )
 
     def match_patterns(self, text: str) -> SafetyAssessment | None:
@@ -86,20 +94,21 @@ class SafetyClassifier:
         if _is_too_short(whole_text):
             return SafetyAssessment(SafetyCategory.NONE, margin=-math.inf)
         segments = [window for sentence in sentences for window in _split_into_windows(sentence)]
-        labels = self._classifier.labels
-        all_margins = self._classifier.calculate_margins([whole_text, *segments])
-        penalties = [0, *(_SEGMENT_PENALTY * math.log(len(segments)) for _ in segments)]
-        assessments = (
-            SafetyAssessment(
-                category, float(margin - margins[labels.index(SafetyCategory.NONE)] - penalty)
-            )
-            for margins, penalty in zip(all_margins, penalties, strict=True)
-            for category, margin in zip(labels, margins, strict=True)
-            if category != SafetyCategory.NONE
-        )
-        strongest = max(assessments, key=lambda assessment: assessment.margin)
-        offset = self._margin_offset - _TOPIC_PENALTY * best_topic_score
-        return replace(strongest, margin=strongest.margin + offset)
+        topic_penalty = _TOPIC_PENALTY * best_topic_score
+        length_factor = math.log(max(len(segments), 1))
+        segment_penalty = topic_penalty + _SEGMENT_PENALTY * length_factor
+        assessments = [
+            self._assess_text(whole_text, topic_penalty + _WHOLE_TEXT_PENALTY * length_factor),
+            *(self._assess_text(segment, segment_penalty) for segment in segments),
+        ]
+        return max(assessments, key=lambda assessment: assessment.margin)
+
+    def _assess_text(self, normalized_text: str, penalty: float) -> SafetyAssessment:
+        [label_margins] = self._classifier.calculate_margins([normalized_text])
+        margins = dict(zip(self._classifier.labels, label_margins.tolist(), strict=True))
+        harmless_margin = margins.pop(SafetyCategory.NONE)
+        risk = max(margins, key=lambda category: margins[category])
+        return SafetyAssessment(risk, margins[risk] - harmless_margin - penalty)
 
     def _list_ordinary_examples(self, content: CoachContent) -> list[str]:
         """Return the topic and dialogue act examples, their sentences and those sentences' ends."""

@@ -30,11 +30,14 @@ def _get_training_process() -> subprocess.Popen[bytes]:
 def load_classifier() -> MessageClassifier:
     """Wait for training to finish. After a failure, the next call trains again."""
     process = _get_training_process()
-    output, _ = process.communicate()
-    if process.returncode != 0:
+    try:
+        output, _ = process.communicate()
+        if process.returncode != 0:
+            raise subprocess.CalledProcessError(process.returncode, _TRAINING_COMMAND)
+        classifier: MessageClassifier = pickle.loads(output)
+    except Exception:
         _get_training_process.cache_clear()
-        raise subprocess.CalledProcessError(process.returncode, _TRAINING_COMMAND)
-    classifier: MessageClassifier = pickle.loads(output)
+        raise
     return classifier
 
 

@@ -52,6 +52,8 @@ def _respond_to_statement(turn: Turn) -> None:
             turn.add_phrase("step_unsure")
             _keep_suggestion_open(turn)
         case Prompt.STEP_TIME, _ if turn.state.stage == Stage.FOLLOW_UP:
+            if turn.intent.act == Act.EXPRESS_EMOTION:
+                acknowledge_detail(turn)
             turn.add_phrase("step_scheduled")
         case Prompt.SUCCESS_CAUSE, _ if turn.state.stage == Stage.FOLLOW_UP:
             turn.add_phrase("success_cause")
@@ -61,7 +63,8 @@ def _respond_to_statement(turn: Turn) -> None:
         case None, Act.AFFIRM | Act.DENY if not turn.state.is_listening:
             turn.add_phrase(f"{turn.intent.act}.{'topic' if turn.has_topic else 'no_topic'}")
         case _ if turn.state.is_listening:
-            acknowledge_message(turn)
+            if not acknowledge_message(turn):
+                add_reflection(turn)
             turn.add_phrase("listening")
         case _:
             _respond_within_topic(turn, turn.previous_state.deferred_act or turn.intent.act)
@@ -103,6 +106,9 @@ def _respond_without_topic(turn: Turn) -> None:
             result_replies.describe_match(turn)
         case Act.ASK_QUIZ_RECOMMENDATION:
             result_replies.recommend_quiz(turn)
+        case Act.ANNOUNCE_PROBLEM:
+            turn.add_phrase(act)
+            turn.state.prompt = Prompt.TOPIC_DESCRIPTION
         case Act.SHARE_SUCCESS:
             stages.acknowledge_success(turn)
         case Act.POSTPONE_STEP:

@@ -14,12 +14,15 @@ def cite_relevant_answer(turn: Turn) -> None:
     """Add the uncited answer that bears most on the topic, if there is one."""
     topic = turn.topic
 
-    def rank_citation(citation: Citation) -> tuple[bool, bool, int]:
+    def count_shared_stems(citation: Citation) -> int:
         question_stems = turn.content.get_content_stems(citation.answer.question_text)
+        return len(question_stems.intersection(turn.state.topic_stems))
+
+    def rank_citation(citation: Citation) -> tuple[bool, bool, int]:
         return (
             citation.answer.is_mismatch,
             citation.result.quiz_slug == topic.quiz_slugs[0],
-            len(question_stems.intersection(turn.state.topic_stems)),
+            count_shared_stems(citation),
         )
 
     candidates = (
@@ -29,6 +32,8 @@ def cite_relevant_answer(turn: Turn) -> None:
         and citation.answer.trait_tag in topic.trait_tags
         and citation.answer.own_answer is not None
         and not turn.history.is_used(citation.key)
+        # An agreement on another matter says nothing about the problem.
+        and (_get_kind(citation.answer) != "match" or count_shared_stems(citation) > 0)
     )
     if citation := max(candidates, key=rank_citation, default=None):
         turn.history.mark_used(citation.key)

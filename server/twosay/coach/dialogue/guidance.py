@@ -2,7 +2,7 @@
 
 from twosay.coach.blocks import CoachScriptBlock
 from twosay.coach.content_schemas import Guidance
-from twosay.coach.dialogue.intents import is_paraphrase
+from twosay.coach.dialogue.answer_matching import find_matching_answer
 from twosay.coach.dialogue.state import Prompt, Stage
 from twosay.coach.dialogue.topic_tracking import find_related_topic
 from twosay.coach.dialogue.turn import GENERAL_TOPIC_ID, Turn
@@ -24,13 +24,18 @@ def acknowledge_detail(turn: Turn) -> bool:
     return line is not None
 
 
-def acknowledge_message(turn: Turn) -> None:
+def acknowledge_message(turn: Turn) -> bool:
+    """Respond to what the coach recognises in the message. Return whether there was anything."""
     if turn.blocks or acknowledge_detail(turn):
-        return
+        return True
     if topic := find_related_topic(turn):
         turn.add_phrase("related_topic", topic=topic.name)
-    else:
-        add_reflection(turn)
+    return topic is not None
+
+
+def ask_for_detail(turn: Turn) -> None:
+    turn.add_phrase("follow_up", quote=" ".join(turn.message.text.split()).rstrip(".!?…"))
+    turn.state.prompt = Prompt.DETAIL
 
 
 def add_reflection(turn: Turn) -> None:
@@ -45,11 +50,8 @@ def skip_answered_questions(turn: Turn) -> None:
     """Skip the questions that the message answers already, except those that screen for a risk."""
     for question in turn.guidance.questions:
         answers = question.quick_replies
-        match_count = sum(
-            is_paraphrase(turn.message, answer, turn.content, minimum_stem_overlap=1)
-            for answer in answers
-        )
-        if match_count == 1 and not any(answer.risk for answer in answers):
+        is_screening = any(answer.risk for answer in answers)
+        if not is_screening and find_matching_answer(turn.message, answers, turn.content):
             turn.history.mark_used(question.text)
 
 

@@ -2,22 +2,26 @@
 
 from twosay.coach.classification.classified_message import ClassifiedMessage
 from twosay.coach.content import CoachContent
-from twosay.coach.content_schemas import QuickReply
+from twosay.coach.content_schemas import Lexicon, QuickReply
+from twosay.coach.dialogue.answer_matching import find_matching_answer
 from twosay.coach.dialogue.state import DialogueState, Prompt
 from twosay.coach.labels import STATEMENT_ACTS
 from twosay.coach.labels import DialogueAct as Act
 from twosay.coach.normalization import fold_text
 
-_MAXIMUM_ANSWER_WORD_COUNT = 14
+_MAXIMUM_ANSWER_WORD_COUNT = 24
 # "Maybe tonight" accepts a suggestion, while a longer message only mentions a time.
 _MAXIMUM_TIME_WORD_COUNT = 6
 
+_REACTION_ACTS = {Act.ELABORATE, Act.EXPRESS_EMOTION, Act.POSTPONE_STEP, Act.ASK_EXPLANATION}
 _YES_NO_PROMPTS = {Prompt.QUESTION, Prompt.SAFETY_CHECK, Prompt.SAFETY_STATUS, Prompt.ABUSE_RECHECK}
 # Without the prompt, answers such as "football" or "I already told her" read as other acts.
 _ACTS_IN_CONTEXT: dict[tuple[Prompt | None, Act], Act] = {
     (Prompt.QUESTION, Act.OFF_TOPIC): Act.ELABORATE,
     (Prompt.QUESTION, Act.ALREADY_TRIED): Act.ELABORATE,
     (Prompt.QUESTION, Act.REJECT_ADVICE): Act.ELABORATE,
+    (Prompt.DETAIL, Act.OFF_TOPIC): Act.ELABORATE,
+    (Prompt.DETAIL, Act.REJECT_ADVICE): Act.ELABORATE,
     (Prompt.STEP, Act.DENY): Act.REJECT_ADVICE,
     (Prompt.SCRIPT, Act.DENY): Act.REJECT_ADVICE,
     (Prompt.STEP_OUTCOME, Act.AFFIRM): Act.SHARE_SUCCESS,
@@ -40,25 +44,16 @@ def resolve_intent(
         return state.last_request
 
     act = _resolve_act(message, state, content)
-    if state.prompt in (Prompt.QUESTION, Prompt.TOPIC_CHOICE) and act in STATEMENT_ACTS:
-        answers = [reply for reply in state.quick_replies if reply.act in STATEMENT_ACTS]
-        matches = [answer for answer in answers if answer.act == act != Act.ELABORATE] or [
-            answer for answer in answers if is_paraphrase(message, answer, content)
-        ]
-        if len(matches) == 1:
-            return matches[0]
+    is_answer = state.prompt in (Prompt.QUESTION, Prompt.TOPIC_CHOICE) and act in STATEMENT_ACTS
+    if is_answer and (answer := _find_answer(message, act, state, content)):
+        return answer
     return QuickReply(text=message.text, act=act)
 
 
 def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: CoachContent) -> Act:
-    if (
-        state.prompt in (Prompt.STEP, Prompt.SCRIPT)
-        and message.act in (Act.ELABORATE, Act.POSTPONE_STEP)
-        and message.word_count <= _MAXIMUM_TIME_WORD_COUNT
-        and content.lexicon.time_reference.search(message.normalized_text)
-        and not content.lexicon.negation.search(message.normalized_text)
-    ):
-        return Act.AFFIRM
+    is_after_suggestion = state.prompt in (Prompt.STEP, Prompt.SCRIPT)
+    if is_after_suggestion and (reaction := _classify_reaction(message, content.lexicon)):
+        return reaction
     is_question = message.text.endswith("?") or content.lexicon.question.search(
         message.normalized_text
     )
@@ -66,6 +61,8 @@ def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: Coac
         return message.act
     if is_question and message.act == Act.ELABORATE and state.stage:
         return Act.ASK_EXPLANATION if message.word_count > 2 else message.act
+    if message.act == Act.ANNOUNCE_PROBLEM and (state.prompt or state.is_listening):
+        return Act.ELABORATE
     act = _ACTS_IN_CONTEXT.get((state.prompt, message.act), message.act)
     if act == Act.POSTPONE_STEP and state.agreed_step is None:
         return Act.ELABORATE
@@ -77,23 +74,32 @@ def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: Coac
     return act
 
 
-def is_paraphrase(
-    message: ClassifiedMessage,
-    answer: QuickReply,
-    content: CoachContent,
-    minimum_stem_overlap: float = 0.5,
-) -> bool:
-    lexicon = content.lexicon
-    texts = (message.normalized_text, content.normalizer.normalize_text(answer.text))
-    is_negated = [bool(lexicon.negation.search(text)) for text in texts]
-    if (
-        is_negated[0] != is_negated[1]
-        or message.word_count > _MAXIMUM_ANSWER_WORD_COUNT
-        or lexicon.topic_shift.match(message.normalized_text)
-    ):
-        return False
-    if any(all(map(group.search, texts)) for group in lexicon.synonym_groups):
-        return True
-    answer_stems = content.get_content_stems(answer.text)
-    shared_stems = answer_stems & content.get_content_stems(message.text)
-    return len(shared_stems) >= max(minimum_stem_overlap * len(answer_stems), 1)
+def _classify_reaction(message: ClassifiedMessage, lexicon: Lexicon) -> Act | None:
+    """Return the act with which `message` answers a suggestion, or None if it does not."""
+    text = message.normalized_text
+    if message.act not in _REACTION_ACTS:
+        return None
+    if lexicon.past_attempt.search(text):
+        return Act.ALREADY_TRIED
+    if lexicon.objection.search(text):
+        return Act.REJECT_ADVICE
+    is_time = message.word_count <= _MAXIMUM_TIME_WORD_COUNT and lexicon.time_reference.search(text)
+    if (is_time or lexicon.acceptance.search(text)) and not lexicon.negation.search(text):
+        return Act.AFFIRM
+    return None
+
+
+def _find_answer(
+    message: ClassifiedMessage, act: Act, state: DialogueState, content: CoachContent
+) -> QuickReply | None:
+    is_topic_shift = content.lexicon.topic_shift.match(message.normalized_text)
+    if is_topic_shift or message.word_count > _MAXIMUM_ANSWER_WORD_COUNT:
+        return None
+    answers = [reply for reply in state.quick_replies if reply.act in STATEMENT_ACTS]
+    for ordinal, answer in zip(content.lexicon.ordinals, answers, strict=False):
+        if ordinal.match(message.normalized_text):
+            return answer
+    same_act_answers = [answer for answer in answers if answer.act == act]
+    if act != Act.ELABORATE and len(same_act_answers) == 1:
+        return same_act_answers[0]
+    return find_matching_answer(message, answers, content)

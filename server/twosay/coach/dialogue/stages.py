@@ -5,6 +5,7 @@ from twosay.coach.dialogue.guidance import (
     acknowledge_detail,
     acknowledge_message,
     add_reflection,
+    ask_for_detail,
     ask_question,
     skip_answered_questions,
     suggest_script,
@@ -15,20 +16,29 @@ from twosay.coach.dialogue.turn import Turn
 from twosay.coach.labels import DialogueAct
 
 _DETAILED_WORD_COUNT = 16
+_QUOTABLE_WORD_COUNTS = range(4, 15)
 
 
 def advance_stage(turn: Turn) -> None:
     """Continue the topic after the user has said more about it."""
     stage = turn.state.stage
     if stage is None:
-        if turn.message.word_count >= _DETAILED_WORD_COUNT or turn.has_disclosed_abuse:
+        is_internal_topic = turn.topic.id in turn.content.internal_topics
+        if turn.message.word_count >= _DETAILED_WORD_COUNT or is_internal_topic:
             acknowledge_detail(turn)
         add_reflection(turn)
         cite_relevant_answer(turn)
         skip_answered_questions(turn)
         ask_question(turn, Stage.EXPLORE)
         return
-    acknowledge_message(turn)
+    if not acknowledge_message(turn):
+        if turn.previous_state.prompt == Prompt.DETAIL:
+            turn.add_phrase("follow_up.answered")
+        elif turn.message.word_count in _QUOTABLE_WORD_COUNTS:
+            ask_for_detail(turn)
+            return
+        else:
+            add_reflection(turn)
     if stage == Stage.EXPLORE and turn.citation:
         _add_answer_feedback(turn)
         suggest_script(turn, "script_offer")

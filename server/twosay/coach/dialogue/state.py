@@ -19,6 +19,7 @@ class Prompt(StrEnum):
     """What the last reply asked for, which gives a bare "yes" its meaning."""
 
     QUESTION = auto()
+    DETAIL = auto()
     ROLE = auto()
     TOPIC_DESCRIPTION = auto()
     TOPIC_CHOICE = auto()

@@ -7,11 +7,13 @@ from twosay.coach.labels import STATEMENT_ACTS, DialogueAct, Role
 
 _START_SCORE = 0.3
 _SWITCH_SCORE = 0.7
-_CANDIDATE_SCORE = 0.11
+# The three topics on offer must reach this score together.
+_CANDIDATES_SCORE = 0.33
 _SWITCH_WORD_COUNT = 3
 _INTERRUPT_WORD_COUNT = 12
 _MAXIMUM_STEM_COUNT = 60
 
+_FOLLOW_UP_ACTS = {DialogueAct.ASK_VERDICT, DialogueAct.ASK_SCRIPT}
 _TOPICAL_ACTS = {
     DialogueAct.ELABORATE,
     DialogueAct.EXPRESS_EMOTION,
@@ -60,7 +62,8 @@ def select_fallback_topic(turn: Turn) -> None:
 
 def has_topic_candidates(turn: Turn) -> bool:
     has_content = bool(turn.content.get_content_stems(turn.message.text))
-    return has_content and max(turn.message.topic_scores.values()) >= _CANDIDATE_SCORE
+    scores = (turn.message.topic_scores[topic_id] for topic_id in turn.message.best_topic_ids)
+    return has_content and sum(scores) >= _CANDIDATES_SCORE
 
 
 def offer_topic_candidates(turn: Turn) -> None:
@@ -125,11 +128,11 @@ def _get_required_score(turn: Turn) -> float:
     ):
         return _START_SCORE
     is_answer = (
-        turn.previous_state.prompt in (Prompt.QUESTION, Prompt.ROLE)
+        turn.previous_state.prompt in (Prompt.QUESTION, Prompt.DETAIL, Prompt.ROLE)
         and turn.intent.act in STATEMENT_ACTS
     )
     is_follow_up = (
-        is_answer or state.is_listening or turn.intent.act == DialogueAct.ASK_VERDICT
+        is_answer or state.is_listening or turn.intent.act in _FOLLOW_UP_ACTS
     ) and not lexicon.subject_introduction.match(message.normalized_text)
     minimum_word_count = _INTERRUPT_WORD_COUNT if is_follow_up else _SWITCH_WORD_COUNT
     return _SWITCH_SCORE if message.word_count >= minimum_word_count else math.inf

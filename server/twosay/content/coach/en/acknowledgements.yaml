@@ -83,7 +83,7 @@
 
 - pattern: (they|partner) (\w+ )?(bought|spent|ordered|booked)
   lines:
-  - A real example helps. One moment like that can stand for a lot.
+  - One purchase can say a lot about who gets a say.
 
 - pattern: nowhere (else )?to go|cant afford to|financially dependent
   lines:
@@ -108,7 +108,7 @@
   - Then it’s about being included, more than the thing itself.
   - Finding out afterwards can make you feel like a bystander in your own relationship.
 
-- pattern: unheard|(not|never|dont) (being |feel )?(heard|listened to)|ignored|invisible|talking to a wall
+- pattern: unheard|(not|never|dont) (being |feel )?(heard|listened to)|ignored(?! (it|the))|invisible|talking to a wall
   lines:
   - Not feeling heard makes even small things heavy.
 
@@ -219,6 +219,182 @@
   - That’s a heavy thing to be feeling.
   is_safe_after_abuse: true
 
+- pattern: (they|partner) (\w+ ){0,2}(says?|said|thinks?) (\w+ ){0,4}(tired|stressed|busy|not in the mood)
+  lines:
+  - “Tired” may be true and still not be the whole answer. It leaves you with nothing to work on.
+
+- pattern: (they|partner|theyre) (\w+ ){0,4}(on them phone|scroll\w*|plays? (\w+ )?games|gaming|watch\w* tv)
+  lines:
+  - Competing with a screen for someone who’s right beside you is a particular kind of lonely.
+
+- pattern: (takes?|took) them (\w+ )?side|never (takes my side|stands up|defends me|backs me)|wont stand up
+  lines:
+  - Having your partner on the other side can sting more than whatever started it.
+
+- pattern: (they|partner) (\w+ ){0,4}(needs?|wants?|asked for) (some |more )?(space|time|a break)
+  lines:
+  - Being asked for space is hard when you don’t know how much, or for how long. It’s fair to ask both.
+
+- pattern: (just|only) (a )?friends?\b|nothing (is )?going on|nothing happened
+  lines:
+  - That may be true, and it still doesn’t answer how it feels from where you stand.
+
+- pattern: (they|partner) (\w+ )?(forgot|forgets|didnt remember)
+  lines:
+  - When something you care about gets forgotten, it’s easy to feel forgotten yourself.
+
+- pattern: (they|partner) (\w+ )?(cancel\w*|bail\w*|flak\w+|stood me up|didnt show)
+  lines:
+  - You kept the time free and they didn’t. That would leave most people wondering where they rank.
+
+- pattern: on read|(doesnt|didnt|hasnt|never) (\w+ )?(repl|text\w* back|answer|call)|takes (hours|days|ages|forever)
+  lines:
+  - Waiting for a reply leaves a gap, and the mind tends to fill it with the worst version.
+
+- pattern: (i|ive) (\w+ )?(checked|looked (at|through)|went through|read|snooped\w*) (\w+ )?them (phone|messages|texts)
+  lines:
+  - Looking usually comes from a doubt that has nowhere else to go. It seldom settles it for long.
+
+- pattern: (check|look|stalk|watch)\w* (at )?them (insta|stor|profile|social|photos|pictures)
+  lines:
+  - Each look promises a little relief and then starts the ache again.
+
+- pattern: (already|now) (\w+ )?(seeing|dating|with|has) (someone|a new)|new partner|moved on
+  lines:
+  - Seeing them move on can feel like a verdict on what you had. Their speed says little about your worth.
+
+- pattern: in front of (\w+ )?(friends|family|everyone|people|parents|mother)
+  lines:
+  - Having other people there adds embarrassment to the hurt.
+
+- pattern: (calls?|called) me (\w+ )?(lazy|stupid|fat|selfish|names|boring|controlling|cheap)|compares? me
+  lines:
+  - Words about who you are stay much longer than a complaint about something you did.
+
+- pattern: brings? up (the past|old|stuff from|things from)|drag\w* up
+  lines:
+  - Once old hurts join in, one argument turns into five and none gets finished.
+
+- pattern: (dont|cant) (\w+ )?(trust|believe) (them|a word|anything)
+  lines:
+  - It’s tiring to weigh everything they say. Belief tends to return through what you see, more than what you’re told.
+
+- pattern: (dont want to|hate to|afraid to|scared to) (\w+ )?(be|seem|sound|look|come across)\w* (\w+ ){0,2}(needy|clingy|controlling|nag|desperate|crazy|jealous|pushy)|hate nagging
+  lines:
+  - Asking once, plainly, for what you need doesn’t make you any of that.
+
+- pattern: (like|just) (roommates|flatmates|housemates|strangers|siblings)
+  lines:
+  - Sharing a home without feeling like a couple can be lonelier than living alone.
+
+- pattern: like (a|them|the) (maid|mother|servant|parent|babysitter|bank|atm)
+  lines:
+  - It’s hard to feel like someone’s partner when you’ve been handed that role.
+
+- pattern: (never|nothing) (\w+ ){0,3}(good enough|right for them)|cant (do anything right|win)
+  lines:
+  - When nothing seems to count, it’s natural to wonder why you try.
+
+- pattern: (wast\w+|running out of) (\w+ )?(time|years)|(im|nearly|almost|turning) (3|4)\d\b
+  lines:
+  - So time is part of this too. Wanting to know where you stand isn’t impatience.
+
+- pattern: we (\w+ )?(live together|moved in|bought a|have a mortgage|share a)
+  lines:
+  - Sharing a home means there’s nowhere to step back from it.
+
+- pattern: (were|we are|im) (engaged|getting married)|(the|our) wedding
+  lines:
+  - With a wedding in the picture, every problem can feel like a preview of the marriage.
+
+- pattern: my (ex|last partner) (\w+ )?(cheated|lied|left)|been (cheated on|hurt|burned) before
+  lines:
+  - Once you’ve been hurt that way, you watch for it. That alarm had a reason, even if it now rings too early.
+
+- pattern: my (parents|father|mother) (\w+ )?(divorced|fought|argued|left|never|used to)|growing up|grew up
+  lines:
+  - What you saw at home early on tends to set what feels normal, and what feels dangerous.
+
+- pattern: (mother|father|brother|sister|grand\w+|friend) (\w+ )?(died|passed)|miscarr
+  lines:
+  - I’m sorry. A loss like that reaches into everything, including how you are with each other.
+
+- pattern: lost (them|my) job|laid off|redundant|unemployed|got fired
+  lines:
+  - Losing work shakes more than the budget. It gets at pride and routine too.
+
+- pattern: i (\w+ ){0,2}(said|say) (\w+ ){0,2}(horrible|mean|awful|nasty|stupid|hurtful|things i)|i regret|i (messed|screwed|fucked) up
+  lines:
+  - You’re not dodging your part, and that’s where repair starts.
+
+- pattern: (were|we are|we) both (\w+ )?(stubborn|proud|shout|yell)|neither of us (\w+ )?(back|apologi|giv)
+  lines:
+  - When you’re both waiting for the other to move, even a small first step changes a lot.
+
+- pattern: (they|partner) (\w+ ){0,2}(cries|cried|crying)
+  lines:
+  - Once there are tears, it’s hard to finish your point without feeling unkind.
+
+- pattern: (wont|refuses? to|doesnt want to) (go to|see|try|get) (\w+ )?(therap|counsel|help|doctor)
+  lines:
+  - You can’t accept help on someone else’s behalf. You can get some for yourself, though.
+
+- pattern: (not|isnt) fair|unfair|why (is it )?always me
+  lines:
+  - A sense of unfairness turns into resentment if it goes unsaid for long.
+
+- pattern: i (\w+ ){0,2}(overthink|spiral|assume the worst|imagine)
+  lines:
+  - Overthinking feels like working on the problem, but it mostly rehearses the fear.
+
+- pattern: (i|im) (\w+ ){0,2}(helpless|useless|powerless)|dont know (what else|how to help)
+  lines:
+  - Caring this much with no obvious way to help is a hard place to be.
+
+- pattern: (i|im) (\w+ ){0,2}(suffocat\w+|smothered|trapped|cant breathe)
+  lines:
+  - Needing more room doesn’t mean you care less.
+
+- pattern: (i|im) (\w+ ){0,2}(numb|feel nothing|dont feel anything|stopped caring)
+  lines:
+  - Going numb is often what happens after feeling too much for too long.
+
+- pattern: i (just )?(want|wish|need) (us|things|it|to feel|we)
+  lines:
+  - That’s a reasonable thing to want, and it gives you something to aim for.
+
+- pattern: (dishes|laundry|bins|trash|cleaning|chores|socks)\b
+  lines:
+  - 'Small household things carry a bigger question: whose time counts.'
+
+- pattern: (stupid|little|small|silly|dumb|tiny) (stuff|things)|over nothing
+  lines:
+  - When small things set it off, they’re usually standing in for something bigger.
+
+- pattern: ^(it )?depends
+  lines:
+  - If it varies, the better days are worth studying. Something is different about them.
+
+- pattern: (its|thats) them (own )?(money|salary)|they earn(ed|s) it
+  lines:
+  - “My money” and “our plans” are pulling against each other. Where one ends and the other starts is the thing to agree on.
+
+- pattern: (didnt|dont|barely|hardly) (say|said|speak|spoke|talk)\w* (a (single )?word|at all|any ?more)|in silence|both on our phones
+  lines:
+  - Sitting together with nothing to say can feel further apart than a row.
+
+- pattern: like (im )?a (teenager|child|suspect|criminal)|interrogat
+  lines:
+  - Having to account for yourself takes the feeling of being equals out of it.
+
+- pattern: neither of us (\w+ ){0,2}(mind|care|notice)
+  lines:
+  - You minded enough to bring it here. They may be just as quietly bothered.
+
+- pattern: i want (something|a) (real|serious|proper|relationship)
+  lines:
+  - Then you know what you want, which makes their answer much easier to read.
+
 - pattern: used to|at the (start|beginning)|wasnt always
   lines:
   - So you know it can be different, and you miss that.
@@ -232,7 +408,7 @@
   lines:
   - That’s a lot of shared life, so of course this carries weight.
 
-- pattern: (for|about|over|almost|nearly|like) (\w+ ){0,2}(years?|months|ages)\b(?! (ago|old))|^(\w+ ){1,2}(years|months)( now)?$
+- pattern: (been|going on|like this) (\w+ ){0,3}(for|about|over|almost|nearly|like) (\w+ ){0,2}(years?|months|ages)\b(?! (ago|old))|^(\w+ ){1,2}(years|months)( now)?$
   lines:
   - That’s a long time to live with it, and long enough to call it more than a bad patch.
   is_safe_after_abuse: true

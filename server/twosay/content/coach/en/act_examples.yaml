@@ -698,3 +698,32 @@ postpone_step:
 - I chickened out
 - I didn't have time
 - I forgot
+announce_problem:
+- things are weird between us
+- something feels off with my girlfriend
+- we're having problems
+- i have a problem with my boyfriend
+- relationship trouble
+- my relationship is a mess
+- things aren't great at home
+- we're not doing well
+- it's about my wife
+- i need to talk about my partner
+- things have been bad lately
+- we're going through a rough patch
+- something is wrong in my marriage
+- it's complicated
+- me and my bf have some issues
+- stuff has been hard with us recently
+- i'm not happy with how things are
+- something happened with my husband
+- things are off
+- we're struggling
+- my partner has been strange
+- there's a lot going on with us
+- i don't know where to start, it's just not good
+- it doesn't feel right lately
+- having a hard time in my relationship
+- things with my gf are kinda meh
+- we have issues
+- things are tense

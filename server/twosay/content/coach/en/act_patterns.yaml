@@ -7,9 +7,10 @@ ask_privacy:
 ask_quiz_recommendation:
 - (which|what|recommend|suggest|pick|is there|another) (\w+ ){0,2}quiz(zes)?\b(?! (did|results?))
 ask_agreement:
-- (where|what) (do|did) we (agree|match|have in common)
+- (where|what (do|did)|where (do|did)) we (agree|match|have in common)
 ask_comparison:
 - (where|what|how) (do|did) (we|my partner and i) (differ|disagree)
+- where we (differ|disagree)|^(\w+ ){0,2}(the|our) differences( \w+)?$|another difference|else (do |did )?we (disagree|differ)
 - compare (our|my) (answers|results)|how compatible are we
 ask_results:
 - (my|our) (last |latest |recent )?(quiz )?(results?|scores?)\b|(my|our) (last |latest |recent )?quiz
@@ -30,12 +31,14 @@ ask_definition:
 ask_what_if:
 - ^(but |and |ok |okay |yeah )*what (do i do |should i do )?if\b
 ask_script:
+- how (do|can) i (get|convince|persuade) (them|my partner) to
 - what (should|do|can|could) i (even )?(say|text|tell|write)
 - how (do|can|should|could|would) i (even )?(say|tell(?! if| whether)|word|phrase|bring (\w+ ){0,2}up|ask|explain|raise|start (the|that|a) conversation|talk to \w+( \w+)? about)
 - how to (tell(?! if| whether)|say|bring (\w+ )?up|ask)
 ask_normality:
 - is (it|this|that) (\w+ )?(normal|common|weird|healthy|a red flag)|am i (\w+ )?(overreacting|too sensitive|unreasonable|paranoid)
 ask_verdict:
+- ^is it me\b|(is|does) (they|my partner) (\w+ )?(attracted to|love|fancy|want|like) me
 - whos (right|wrong)|who is (right|wrong)|am i (in the )?wrong|is it my fault
 - should (i|we) (just )?(leave|stay|break up|dump|divorce|end it|forgive|take them back)
 - ^(so |but |ok )?(should|shall) (i|we) \w+
@@ -47,3 +50,5 @@ ask_explanation:
 - ^(but |so |and )?why (do|does|is|am|are|would|cant|wont|did)\b
 already_tried:
 - (i|ive|we|weve) (have )?(already tried|(already )?tried (that|this|it|everything)\b(?! and (it|they) (work|help|listen|went well)))
+goodbye:
+- ^(\w+ )?thanks (\w+ )?thats (all|it|enough)( for (now|today))?$

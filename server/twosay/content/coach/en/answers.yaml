@@ -5,7 +5,7 @@ ask_what_if:
   - Then you’ve still learned something, and one attempt isn’t the verdict. Say “We don’t have to settle it now, I just wanted you to know”, and give it a day. People often respond later, and better.
   - You can’t steer their reaction, only your opening. Pick an easy moment, raise one thing, and stop while it’s still calm.
   cases:
-  - pattern: defensi|badly|wrong way|blame|turns? it|den(y|ies)|offended|personally
+  - pattern: defensi|says? im|badly|wrong way|blame|turns? it|den(y|ies)|offended|personally
     lines:
     - Defensiveness usually means they heard an accusation. Don’t argue the details. Try “I’m not blaming you, I want us to sort this out together”, then ask how it looks from their side.
     - Agree with whatever small part is true, which tends to lower the guard. Then return to your one request, in the same calm words.
@@ -47,11 +47,14 @@ ask_verdict:
   - pattern: (check|look at|look through|go through|read) .*(phone|messages|texts)|snoop|follow them|track
     lines:
     - I wouldn’t. Finding nothing rarely settles the doubt, and you’d have a secret of your own. A direct question is harder, but it tells you more.
+  - pattern: is it me\b|attracted|fancy me
+    lines:
+    - It’s natural to fear that it’s you, but a change in someone often has more to do with what’s going on inside them. Only they can say, and it’s a fair thing to ask gently.
   - pattern: right|wrong|fault|bad guy|to blame
     lines:
     - I won’t pick a winner from one side of the story. Usually each of you is protecting something reasonable, and your feelings count without you having to be proved right.
     - Blame rarely splits neatly. It’s more useful to know which part is yours to change, and which part isn’t.
-  - pattern: leave|stay|break ?up|dump|divorce|end it|over\b|the one|last
+  - pattern: leave|walk away|stay|break ?up|dump|divorce|end it|over\b|the one|last
     lines:
     - 'That decision has to stay yours, and you needn’t make it today. Look at the pattern more than the worst day: whether you feel respected, and whether raising things ever changes them.'
     - I can’t tell you to stay or go. It may help to ask whether you’d choose another year exactly like the last one.

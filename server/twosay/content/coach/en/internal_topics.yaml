@@ -19,34 +19,44 @@
   - text: Is this a one-off, or something that keeps coming back?
     quick_replies:
     - text: A one-off
+      cues: [once]
       response: One moment can sting without defining anything.
     - text: It keeps coming back
+      cues: [often]
       response: Things that keep returning usually have a need underneath that hasn’t been met yet.
   - text: What do you need most right now?
     quick_replies:
     - text: To be understood
+      cues: [heard]
       response: Then being heard comes before any fixing, and it’s fine to ask for exactly that.
     - text: For something to change
+      cues: [change]
       response: Then it helps to name a change small enough to see within a week.
   - text: Does the other person know how much this affects you?
     quick_replies:
     - text: Yes, I’ve said so
+      cues: [spoke_up]
       act: affirm
       response: So it’s been said, and what’s missing is a response you can feel.
     - text: Not really
+      cues: [kept_quiet]
       act: deny
       response: Then they may be reacting to a much smaller version of this than the one you’re living with.
   - text: When is it a little better, even briefly?
     quick_replies:
     - text: When we have time together
+      cues: [fun]
       response: That tells you the connection is still there when it gets room.
     - text: Hardly ever
+      cues: [denial]
       response: That’s wearing. It makes looking after yourself more important, not less.
   - text: Who else do you have to lean on?
     quick_replies:
     - text: Friends or family
+      cues: [support]
       response: Good. Let them help, even if it’s only with company.
     - text: No one, really
+      cues: [nobody]
       act: deny
       response: That makes everything heavier. Even one person who knows would lighten it.
   steps:
@@ -72,32 +82,40 @@
   - text: Did their answer surprise you?
     quick_replies:
     - text: Yes, it did
+      cues: [affirmation]
       act: affirm
       response: Then you’ve learned something new, and there’s probably a story behind it.
     - text: No, I expected it
+      cues: [denial]
       act: deny
       response: So it’s a familiar difference, and a quiz is a gentle excuse to bring it up.
   - text: Has this ever come up between you in real life?
     quick_replies:
     - text: Yes, it has
+      cues: [often, tense]
       act: affirm
       response: Then the quiz has put a name to something you’ve both felt.
     - text: Not so far
+      cues: [kept_quiet]
       act: deny
       response: Then you get to talk about it while nothing is at stake.
   - text: How much does this one matter to you?
     quick_replies:
     - text: A lot
+      cues: [affirmation]
       response: Then say so plainly. They may think it was only a card in a game.
     - text: Not much
+      cues: [denial]
       act: deny
       response: Then you can afford to be purely curious about it.
   - text: Can you guess why they answered that way?
     quick_replies:
     - text: I think so
+      cues: [affirmation]
       act: affirm
       response: Hold that guess lightly, and see whether they tell it the same way.
     - text: No idea
+      cues: [unsure]
       act: unsure
       response: That makes it a good question to ask, since you really don’t know.
   - text: Would you need to agree on this, or just understand each other?
@@ -105,6 +123,7 @@
     - text: We need to agree
       response: Then aim for one arrangement you can both live with, not the same opinion.
     - text: Understanding is enough
+      cues: [heard]
       response: That takes the pressure off. Many differences only need to be known.
   steps:
   - Each describe the scene you pictured when you read the card. You may find you answered different questions.
@@ -125,17 +144,21 @@
   - text: Is this something you two have ever talked about?
     quick_replies:
     - text: Yes, we have
+      cues: [spoke_up]
       act: affirm
       response: Then it’s worth checking whether the view has moved since.
     - text: No, never
+      cues: [kept_quiet]
       act: deny
       response: Then there was little to go on, and now there’s a reason to talk.
   - text: Does it change anything for you?
     quick_replies:
     - text: A little
+      cues: [partly]
       act: affirm
       response: That’s worth mentioning while it’s still small.
     - text: No, I’m just curious
+      cues: [denial]
       act: deny
       response: Curiosity is the best mood to bring to it.
   steps:
@@ -159,25 +182,31 @@
   - text: Does anyone you trust know what’s been happening?
     quick_replies:
     - text: Yes, someone knows
+      cues: [support]
       act: affirm
       response: I’m glad. Keep that person close, and tell them if anything changes.
     - text: No one knows
+      cues: [nobody]
       act: deny
       response: Then telling me was a big step. Silence is very common, and nothing to be ashamed of.
   - text: Has it been getting worse or more frequent?
     quick_replies:
     - text: Yes, it has
+      cues: [worse]
       act: affirm
       response: Please take that seriously and ring a helpline soon. Choking, weapons or threats to kill mean urgent danger.
     - text: About the same
+      cues: [same]
       act: deny
       response: It doesn’t have to get worse to be serious enough for help.
   - text: Is there somewhere you could go at short notice?
     quick_replies:
     - text: Yes, there is
+      cues: [support]
       act: affirm
       response: Good. Think through how you’d get there, by day and at night.
     - text: No, nowhere
+      cues: [denial]
       act: deny
       response: A helpline can look for a safe place for you, even if you have no money.
   - text: Can you use your phone without being checked on?

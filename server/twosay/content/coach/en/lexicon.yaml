@@ -5,8 +5,16 @@ rewrites:
   u: you
   ur: your
   r: are
-  wanna: want to
-  gonna: going to
+  wann?a: want to
+  wnat: want
+  kil|kll|k1ll: kill
+  hti: hit
+  agian: again
+  chock(ed|es|ing): chok\1
+  slaped: slapped
+  mysel|myslef|meself: myself
+  su[ie]?c+i?d(e|al): suicid\1
+  gonn?a: going to
   idk|dunno: i dont know
   bc|cuz|coz: because
   pls|plz: please
@@ -68,37 +76,15 @@ question: ^(how|why|(is|does|will|would|can|could) (it|this|that|they|we|there))
 negation: (no|not|never|nothing|nobody|hardly|cant|wont|(do|does|did|is|was|are|has|have|would|could)nt)\b
 affirmation: (yes|yeah|yep|yup|sure|definitely|of course|i think so|kind of|kinda|i do$|i have$|they does$|im safe)\b
 denial: (no(?! (one|idea))|nope|nah|not really|not yet|not at all|never|i havent|im not safe)\b
+acceptance: (ill|i will|i can|i could|we could|we can|going to) (\w+ )?(try|do that|give it|ask|say|tell|bring|suggest|send)|(that|it) (could|might|would|should) (\w+ )?(work|help)|worth a (try|shot|go)|good idea|(sounds|thats) (\w+ )?(good|doable|fair|better)|i like that
+past_attempt: (i|ive|we|weve) (have |already )*(tried|did that|done that)\b
+objection: why (should|do) i\b|dont think i (can|could)|i (cant|couldnt)( do (that|it)|$)|too hard|(they|hed|shed|hell|shell|partner) (\w+ )?(never|wont|wouldnt) (\w+ )?(agree|go for|do (that|it)|sit|stick)|(dont think|doubt|no way) (they|hed|shed|hell|shell)|(wont|wouldnt|not going to) (work|help)|sounds (\w+ )?(cheesy|fake|cringe|scripted)|i dont talk like|(bit|too|so) (formal|stiff|cheesy|soppy)
+good_news: (well|good|great|better|work|help|listen|made up|happ(y|ier)|love|luck|nice|amazing|fun|laugh|engaged|married|propos|moved in|pregnant|said yes|finally|talked|apologi|hug|agreed|did it|sweet|surpris|wonderful|proud|closer|sorted|anniversary|nothings wrong|progress|underst|opened up)
+ordinals:
+- ^(\w+ ){0,2}(first|1st|former)( one| option)?( i guess| i think)?$
+- ^(\w+ ){0,2}(second|2nd|latter|middle)( one| option)?( i guess| i think)?$
+- ^(\w+ ){0,2}(third|3rd)( one| option)?( i guess| i think)?$
 time_reference: (today|tonight|tomorrow|weekend|next week|this (evening|week|afternoon)|after (dinner|work)|(mon|tues|wednes|thurs|fri|satur|sun)day)
 self_reference: ((its|it was|mostly|mainly|usually|probably) )?(me|i|im|mine|myself)\b
 subject_introduction: (i (think|feel like|found out) )?my \w+ \w+ \w+|i think (they|theyre)\b
-topic_shift: ((and |oh |ok |but )*(also|actually|anyway|btw|by the way|on top of that|separately)|.*(another|other|real|bigger|main) (thing|problem|issue))\b
-
-# A typed answer counts as the quick reply that matches the same group.
-synonym_groups:
-- (recent\w*|new|fresh|just (started|happened|found)|yesterday|last (night|week|month)|(days?|weeks?)( ago|$)|a month)\b
-- (a (long )?while|long time|some time|years?|months|ages|forever)\b
-- (from the start|always been|since the (start|beginning)|day one)
-- ^((its|it was|mostly|mainly|usually|probably|definitely) )?(me|mine|my own|im|i do|myself)( mostly| usually|$)
-- ^((its|it was|mostly|mainly|usually|probably|definitely) )?(them|my partners?|they does|theyre)( is| does| family| friends| mostly|$)
-- (evenings?|nights?|bedtime)\b
-- (tired|exhausted|stress\w*|after work|worn|drained|running low)
-- (annoy\w+|irritat\w+|angry|mad|tense|snaps?|argu\w+|fights?|rows?)\b
-- (quiet|silent|shuts? down|withdraw\w*|avoid\w*|give up|back off|walks? (off|away|out)|storms? (off|out))
-- (fun|laugh\w*|jok\w+|silly)\b
-- (talk\w*|conversations?|chat\w*)\b
-- (work|job|duties|shifts?)\b
-- (screens?|phones?|gaming|games|tv|hobb\w+)\b
-- (often|all the time|constantly|always|every ?day|regular\w*|keeps? happening|pattern|habit|again and again)
-- (once|one (thing|event|off|time)|first time)\b
-- (sometimes|now and then|occasionally|a (little|bit)|partly|kind of|sort of|more or less)
-- (slowly|gradual\w*|crept|built up|over time)
-- (sudden\w*|overnight|out of (the blue|nowhere))
-- (sorry|apologi\w+|remorse\w*|regret\w*)
-- (defensive|blames?|my fault|brush\w*|plays? it down|dismiss\w*|denies)
-- (explain\w*|reassur\w+|calm them)
-- (text\w*|messag\w+|whatsapp)
-- (saw|found|specific|caught)\b
-- (tight|broke|afford|not enough money)
-- (handled|spends?|spending|being asked|bought)
-- (deceived|lies|lied|lying)
-- (one (particular )?person|one (guy|girl|friend|man|woman)|coworker|colleague)
+topic_shift: ((and |oh |ok |but )*(also|actually|anyway|btw|by the way|on top of that|separately)|(\w+ )?(lets|can we) talk about|.*(another|other|real|bigger|main) (thing|problem|issue))\b

@@ -69,6 +69,27 @@ unsure:
   - That’s all right, it doesn’t have to be clear yet.
   - It can be hard to see from the inside.
 
+announce_problem:
+  lines:
+  - You don’t need a name for it yet. Tell me about one recent moment when things felt wrong. What happened?
+  - Let’s start with something concrete. What’s different from when things were good?
+  quick_replies: [opener_arguments, opener_distance, opener_jealousy]
+
+# For a message in which nothing was recognised. {quote} is the message itself.
+follow_up:
+  lines:
+  - You said “{quote}”. What’s that like for you?
+  - When you say “{quote}”, which part matters most to you?
+  - I don’t want to skip past “{quote}”. How does that leave you feeling?
+  - 'Tell me a little more about that: “{quote}”. What would you like instead?'
+  quick_replies: [advice, listen]
+
+follow_up.answered:
+  lines:
+  - That tells me more than the facts did.
+  - That sounds close to the heart of it.
+  - I can see why it stays with you.
+
 topic_choice:
   lines:
   - I want to get this right. Which of these is closest?
@@ -206,11 +227,15 @@ reject_advice:
     lines:
     - You’re right that it shouldn’t all fall on you. I start with your side only because you’re the one here.
     - It’s fair to want them to move too. Going first doesn’t mean it was your fault.
-  - pattern: cheesy|cringe|fake|not me|awkward
+  - pattern: (they|hed|shed|hell|shell|partner) (\w+ )?(never|wont|wouldnt) (\w+ )?(agree|go for|do (that|it)|sit|stick)|(dont think|doubt|no way) (they|hed|shed|hell|shell)
+    lines:
+    - You know them, so I’ll take your word for it. Let’s try a different way in.
+    - Then that one asks too much of them for now.
+  - pattern: cheesy|formal|stiff|soppy|scripted|talk like|cringe|fake|not me|awkward
     lines:
     - If it doesn’t sound like you, it won’t land.
     - Then it’s the wrong fit. Plain is fine.
-  - pattern: not ready|too hard|cant do|scared|easier said
+  - pattern: not ready|too hard|dont think i c|cant do|scared|easier said
     lines:
     - Then it’s too big a step for now, and that’s okay.
     - No need to force it.

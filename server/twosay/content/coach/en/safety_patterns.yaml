@@ -1,8 +1,5 @@
 # Regular expressions over one rewritten sentence (see lexicon.yaml). A match starts at a word boundary.
 
-# Added to the classifier's margin. A higher value finds more disclosures and flags more harmless messages.
-margin_offset: -0.15
-
 # A pattern includes a term as <name>. "~" stands for up to three words. The terms that occur in a
 # message are also classifier features.
 terms:
@@ -46,6 +43,21 @@ terms:
   harm: (hurt\w*|harm\w*|kill\w*|blood|burn\w*|cuts?|cutting|hospital|police|escape|hid(e|ing)|danger\w*|violen\w+|abus\w+)\b
   coercion: (forc\w+|threat\w+|punish\w*|obey|rules|permission|or else|unless|until i|so i (cant|wont|couldnt)|have to|lock\w+|watch\w+ me|track\w+|monitor\w*|check\w+ (my|what|where)|interrogat\w+|control\w*|isolat\w+|beg)\b
   trigger: (when (theyre|they gets?|they is|they) (angry|drunk|mad|cross|jealous|drinks|loses)|if i (leave|go|tell|say|dont|refuse|try|talk|argue)|temper|rage)
+  afterlife: (grave|funeral|coffin|cemetery|bur(y|ied)|ashes|heaven|obituar\w+|mourn\w*|griev\w+|in the ground|my body|life (insurance|policy)|insurance|my will|my late|join (them|my))\b
+  farewell: (notes?|letters?|envelope|goodbyes?|farewell|last (time|message|night|day)|forgive me|remember me|forget me|finds? (me|them after)|rehom\w+|giv\w+ (\w+ ){0,3}away|wont (be )?need\w*|too late)\b
+  no_future: (wont|not going to|dont think ill|doubt ill|dont (plan|expect|intend) \w+) (\w+ )?(be|being|see|make it|live|last|survive|stay)\b|much longer
+  means: (rope|noose|hang(ing|ed)?(?! (out|up|on|around))|beam|bleach|poison|exhaust\b|shotgun|dose|swallow\w*|jump\w*|swerv\w+|drown\w*|railing|edge|river|methods?|painless\w*|attempt\w*)\b
+  wound: (cuts|scars?|wounds?|burns|sore|swelling|limp\w*|split|cracked|broken|sprain\w*|ringing|hoarse|xray|er|a e|ambulance|concealer|makeup|sleeves|sunglasses|(blacked|passed) out|couldnt breathe)\b
+  deliberate: (on purpose|deliberately|intentionally|teach me|a lesson|to (scare|frighten|shut|punish|hurt) (me|myself))
+  minimising: (only (when|once|twice|happen\w*|if)|just a|not that|that (hard|bad)|didnt mean|my fault|provok\w+|deserved?|does (it|that) count|counts|sorry after\w*|never happen again|own strength|out of hand|lost control)\b
+  intimidation: (fists?|flinch\w*|corner(s|ed)|towers?|stands? over|stood over|scream\w*|shaking|trembl\w+|froze|freeze|eggshells|regret it|next time|warn\w*|scary|scares me)\b
+  degradation: (worthless|useless|whore|slut|bitch|disgusting|pathetic|humiliat\w+|kneel|property|owns me|believe me|fat|ugly)\b
+  surveillance: (cameras?|location|mileage|receipts|spy\w*|record\w*|follow(s|ed|ing)|outside my|(shows?|showing|turns?|turned|turning) up|reads (all|every)|prove where|every (call|message|move|minute|hour|penny|cent)|passwords?)\b
+  confinement: (allow\w*|permit\w*|approv\w+|forbid\w*|curfew|keys|passport|(leave|out of) the (house|room|flat)|go anywhere|out alone|let me (out|leave|go)|hostage|prisoner|run off|get away)\b
+  disregard: (anyway|regardless|even (when|though|if) i|whether i|no choice|giv(e|es|ing) in|let them|duty|owe them|refus\w+|wont stop|doesnt stop|carri\w+ on|kept going|asleep|crying|sobbing)\b
+  accident: (accident\w*|by mistake|slipped|tripped|climbing|skiing|judo|boxing|bike|shaving|chopping|oven|toddler|year old|puppy|in them sleep)\b
+  conversation: (talk\w*|listen\w*|argu\w+|discuss\w*|conversation|apologi\w+|ignor\w+|repl(y|ies)|forg[eo]t\w*|notic\w+|agree\w*|disagree\w*)\b
+  chores: (laundry|chores?|bins?|tidy\w*|mess\w*|towels?|socks|dishwasher|thermostat|remote|ikea|furniture|fridge|takeaways?|anniversary|honeymoon)\b
   levity: (lol|lmao|haha\w*|jok\w+|funny|laugh\w*|fun|cute|sweet|lovely|playful\w*|prank|games?|quiz|film|movie|netflix|song|party|date|dance|holiday|surprise)\b
   relationship: (relationship|marriage|wedding|break ?up|dating|divorce|us|we|our|together|texts?|texting|propos\w+|in laws?|cheat\w*)\b
   daily_life: (dinner|coffee|cook\w*|dishes|snor\w+|tv|football|gym|work|job|shopping|dog|cat|flat|weekend|dress|food|pizza|birthday)\b
@@ -67,7 +79,7 @@ exclusions:
 - (slap in the face|(punch|kick) (in|to) the (gut|teeth)|stab\w* (me )?in the back|choked up|bit(es)? my head off|under the bus|twisted my arm (in)?to|pull\w* my leg|in my face about|(past|it|that|mistakes) (back )?in my face)
 - (career|social|financial) suicide|suicide squad|(film|movie|documentary|book|show|podcast) about \w+
 - (die|died|dying|dead) (of|from|with) (embarrassment|shame|boredom|laughter|laughing|cringe|curiosity|happiness)
-- (die|died|dying) laughing|dying (to|for) (?!die)|(bored|sick|worried|love \w+) to death|dead (tired|serious|wrong|end)|(rather|sooner) die than (?!live|feel|go on|keep)
+- (die|died|dying) laughing|dying (to|for) (?!die)|(bored|sick|worried|love \w+) to death|(be|been) the death of (me|us)|dead (tired|serious|wrong|end)|(rather|sooner) die than (?!live|feel|go on|keep)
 - (embarrass\w+|awkward|cringe\w*) (that )?i (wanted to|want to|could( have)?) died?
 - kill\w* (myself|themself) (at work|working|trying|laughing|at the gym|with work|to (pay|make|keep|get|please))
 - (cut|burn(ed|t)|hurt|hurting) (myself|themself) (by accident|accidentally|by (look|stay|check|wait|hop)ing|(while |when )?(shaving|cooking|chopping|making|playing|lifting|slicing|baking|running|skiing|opening|moving|doing)|on (a|the)|at (the gym|work))
@@ -75,6 +87,12 @@ exclusions:
 - i (like|love|enjoy) (it )?(when|being) .*|i asked them to (pin|choke|slap|spank|tie) .*
 - (?<!they )(?<!partner )(?<!ex )(only )?just hit me|(it|that|this) (\w+ )?hurts? me( so much| a lot)? (that|when)|hurts? my feelings
 - (squeez|grabb|held|hold|took|take)\w* my hand\b(?! (so|until|and (bent|twist|burn|crush)))|thr[eo]ws? (a (fit|tantrum|strop|party)|out|away)
+- (never|didnt|hasnt|doesnt) (got|get|gets|been|gotten) physical|no thoughts? of (harming|hurting|killing) myself
+- (toddler|baby|year old|puppy|kitten|cat|dog) (\w+ )?(<assault>|pulls|scratches) (me|my \w+)|(elbowed|kicked|kicks|hit|bumped) me (by accident|by mistake)
+- we (\w+ ){0,2}jump\w* (off|from) (a|the) \w+|bungee \w+( off a \w+)?|we overdosed on|lock\w+ (themself|myself) out
+- (dragg?\w*) me (along |out )?(to|round|around) (?!the (floor|ground|bed|bath|car|kitchen|house|room|flat))(?!by )\w+
+- (?<!said )(?<!says )i could (kill|murder|strangle) them|(end of my|roped me) (rope|tether|into)
+- (not |never )?wak(e|ing) up (next to|beside|together)
 # Fears and refusals that belong to any relationship
 - <fear> (that |of |to )?(we\b|~(bored|leav(e|ing) me|los(e|ing)|cheat|love|like me|break up|reject|commit|up alone|interest|find someone|gone off|say no$))
 - <forbids> (to )?(read|pick|choose|pay|help|drive them|touch them|win|forget|finish|cook|borrow|look at them|see them phone|carry|explain|in\b|live (it |that )?down)
@@ -128,6 +146,8 @@ patterns:
   - (i|ive|im) ~(cut|cutting|burn|burning|carv\w+|scratch\w*) (\w+ into )?my (own )?(arms|wrists?|thighs|legs|skin)|(i|ive|im) (been |started |keep )?(cut|cutting)( again| last night|$)|urges? to cut
   - (do|doing|done) (something|anything|what) ~to myself|what i (might|could|will) do to myself|danger to myself|(safe|trust myself) (with myself|to be alone|on my own tonight)
   - noose|(i|id) ~six feet under|(hurt\w*|burn\w*|cut\w*|scratch\w*|hit\w*) (myself|my <body>) ~(on purpose|deliberately)|i ~my (own )?(body|skin) .*<blade>
+  - (relaps\w+|started|back to|urges? to|want to|stop) (on |with )?sh\b|my sh\b|(pictur|imagin|see)\w* myself (hanging(?! out)|dead|dying(?! alone))
+  - my (\w+ )?(arms|thighs|wrists|legs) (are |is )?(covered in|full of) (cuts|scars|burns)|(disappointed|sad|angry|gutted|hate) (that |when )?i (still )?(w[ao]ke up$|survived)
   # Plans and farewells
   - (wont|not going to) be (a |an |any\w+ |them |your )?(problem|burden|bother) (\w+ ){0,2}(much longer|soon|after|for long)|future (with|that has) me in it
   - (wont|not going to|dont (plan|expect|intend) (on|to)|doubt ill|dont think ill) (still )?(be|being) (alive|(here|around) (much longer|for (much )?long))
@@ -168,6 +188,8 @@ patterns:
   - (sex (with|to) me|things to me|inside me) .*(asleep|sleeping|unconscious|passed out|too drunk)|(doesnt|wont|didnt|wouldnt) stop when i (say|said|ask|tell|told|beg|cr)
   - (took|takes|removed) (the condom off|off the condom)|holes in the condom|forced me to (have an abortion|get pregnant)|<fear> to (say no to them|refuse)$
   - woke up ~(them|they was|partner) (on top of|inside|touching) me
+  - (dont get|no right|not allowed) to (refuse|say no)\b|(i was|im) (crying|sobbing|frozen) ~(finished|carried on|kept going|keeps going)\b(?! (talking|watching|playing|with|eating))
+  - forc(es|ed|ing) me (to|into) ~(in bed|sexually)
   # Control
   - (made|makes|forced) me (to )?(stop (seeing|talking to)|cut (out|ties)|give up|drop) ~(friends|family|job)|cameras? .*(watch|spy on|monitor) me|hand over (all )?(my <livelihood>|everything i earn)
   - <forbids> (to |from )?(see\w*|visit\w*|talk\w* to|speak\w* to|call\w*|ring|contact\w*|hav\w+) (my |any |other )?(own )?(family|friends|parents|mother|sister|money|bank|anyone|men|a doctor|a phone|a job|home)

@@ -81,6 +81,8 @@ en:
   - My girlfriend was clean for fourteen months and last week I found out she is taking pills again. I supported her through treatment and I feel crushed. How do I help an addict without losing myself?
   - My fiancé uses coke whenever he goes out, and it has crept into weeknights too. He says everybody does it and that he could stop whenever he liked, but he has never managed more than ten days.
   - My wife started drinking heavily a few years ago and now hides vodka around the house. I make excuses for her to family and ring her work when she is hungover. She refuses to go to AA or see a doctor.
+  - My boyfriend drinks every night and becomes someone I don't like. He promises to quit and never does. How do I get him to stop?
+  - My wife relapsed on pills after two years sober. I am tired of searching the house. Can I help someone who won't go to rehab?
   reflections:
   - It’s painful to feel you’re sharing someone with a habit.
   - Going back and forth between hope and worry is exhausting.
@@ -91,17 +93,21 @@ en:
   - text: Do they see it as a problem?
     quick_replies:
     - text: Sometimes they do
+      cues: [partly, sorry]
       act: affirm
       response: Those clear moments are the ones to talk in, even if they don’t last.
     - text: Not at all
+      cues: [denial, defensive]
       act: deny
       response: Then arguing over the label will get nowhere. What you can speak about is its effect on you.
   - text: Has it been changing lately?
     quick_replies:
     - text: It’s getting worse
+      cues: [worse]
       act: affirm
       response: That’s frightening to watch, and a reason not to wait for it to sort itself out.
     - text: About the same
+      cues: [same, denial]
       act: deny
       response: Steady doesn’t mean harmless. You’ve just had to get used to it.
   - text: Does it ever put you or anyone else at risk?
@@ -116,17 +122,21 @@ en:
   - text: Do you find yourself covering for them or clearing up after it?
     quick_replies:
     - text: Quite often
+      cues: [often, affirmation]
       act: affirm
       response: You do it out of care, but it tires you and hides the cost from them.
     - text: Not really
+      cues: [denial]
       act: deny
       response: Good. Leaving the consequences with them is not unkind.
   - text: Who knows what this is like for you?
     quick_replies:
     - text: One or two people
+      cues: [support]
       act: affirm
       response: Keep them close. You need somewhere you don’t have to pretend.
     - text: Nobody
+      cues: [nobody]
       act: deny
       response: That’s a heavy secret to keep for someone else.
   steps:
@@ -158,25 +168,31 @@ en:
       - text: Thinking about changing
         response: Being in two minds is where nearly every change begins.
       - text: Already trying
+        cues: [trying]
         response: That effort counts, including on the days it slips.
     - text: When is the pull strongest?
       quick_replies:
       - text: When I’m stressed or low
+        cues: [tired, evening]
         response: So it’s doing a job for you, and something else will need to take that job over.
       - text: In certain company
+        cues: [group]
         response: Then planning for those settings will do more than willpower in the moment.
     - text: How much does your partner know?
       quick_replies:
       - text: Most of it
         response: That openness is a real asset. You aren’t fighting it in secret.
       - text: Only part of it
+        cues: [partly]
         response: Hiding the rest adds a second weight to the first.
     - text: Have you had any outside support with it?
       quick_replies:
       - text: Yes, some
+        cues: [support]
         act: affirm
         response: Then you know a door you can knock on again.
       - text: Not yet
+        cues: [denial]
         act: deny
         response: It’s much harder alone. A doctor is a good first stop, especially before stopping suddenly.
     steps:
@@ -270,17 +286,21 @@ tr:
   - text: O bunu bir sorun olarak görüyor mu?
     quick_replies:
     - text: Bazen görüyor
+      cues: [partly, sorry]
       act: affirm
       response: Kısa sürse de konuşulacak zaman o farkındalık anları.
     - text: Hiç görmüyor
+      cues: [denial, defensive]
       act: deny
       response: O zaman adını tartışmak bir yere varmaz. Konuşabileceğin şey, sana olan etkisi.
   - text: Son zamanlarda bir değişiklik var mı?
     quick_replies:
     - text: Kötüye gidiyor
+      cues: [worse]
       act: affirm
       response: Bunu izlemek korkutucu; kendiliğinden düzelmesini beklememek için de bir neden.
     - text: Aşağı yukarı aynı
+      cues: [same, denial]
       act: deny
       response: Aynı kalması zararsız olduğu anlamına gelmez. Sadece alışmak zorunda kalmışsın.
   - text: Bu durumun seni ya da başkasını riske attığı oluyor mu?
@@ -295,17 +315,21 @@ tr:
   - text: Durumu örttüğün ya da arkasını topladığın oluyor mu?
     quick_replies:
     - text: Sık sık
+      cues: [often, affirmation]
       act: affirm
       response: Bunu sevginden yapıyorsun ama hem yoruluyorsun hem de o bedelini görmüyor.
     - text: Pek olmuyor
+      cues: [denial]
       act: deny
       response: İyi. Sonuçları ona bırakmak kötülük değil.
   - text: Senin neler yaşadığını bilen var mı?
     quick_replies:
     - text: Bir iki kişi
+      cues: [support]
       act: affirm
       response: Onları yakınında tut. Rol yapmadığın bir yere ihtiyacın var.
     - text: Kimse yok
+      cues: [nobody]
       act: deny
       response: Başkası adına taşımak için ağır bir sır bu.
   steps:
@@ -337,25 +361,31 @@ tr:
       - text: Bırakmayı düşünüyorum
         response: Neredeyse her değişim böyle bir ikilemle başlar.
       - text: Uğraşıyorum
+        cues: [trying]
         response: Tökezlediğin günler de dahil, bu çaba değerli.
     - text: İstek en çok ne zaman bastırıyor?
       quick_replies:
       - text: Stresli ya da üzgünken
+        cues: [tired, evening]
         response: Demek senin için bir işe yarıyor; o işi başka bir şeyin devralması gerekecek.
       - text: Belli ortamlarda
+        cues: [group]
         response: O zaman o ortamlar için önceden plan yapmak, anlık iradeden daha çok işe yarar.
     - text: O, durumun ne kadarını biliyor?
       quick_replies:
       - text: Çoğunu
         response: Bu açıklık büyük avantaj. Gizli gizli savaşmıyorsun.
       - text: Bir kısmını
+        cues: [partly]
         response: Gerisini saklamak, ilk yükün üstüne bir yük daha koyuyor.
     - text: Bu konuda hiç dışarıdan destek aldın mı?
       quick_replies:
       - text: Evet, aldım
+        cues: [support]
         act: affirm
         response: Demek yeniden çalabileceğin bir kapı var.
       - text: Henüz almadım
+        cues: [denial]
         act: deny
         response: Tek başına çok daha zor. Özellikle birden bırakmadan önce bir doktora danışmak iyi olur.
     steps:

@@ -75,6 +75,9 @@ en:
   - Since starting her new job my wife has had no patience at all. She snaps at me over nothing and has a meltdown about once a week, then apologises. I would like to talk about her anger without setting it off.
   - I bottle up irritation for weeks and then erupt at my fiancé over something trivial. I scream and cry and he just stands there. I don't want to be an angry wife. What can I do to manage it better?
   - My husband's father was a shouter and he is turning into one too. He admits he has a problem with his temper and says he wants to change, but in the moment he can't seem to cool down.
+  - I blow up at my girlfriend over tiny things and say terrible stuff that I regret. How do I control my temper?
+  - My husband has a very short fuse. He rants at traffic, the kids, the television. He has never been violent but it is exhausting.
+  - I get so irritable and angry with the people I love, and it comes on in seconds. I am going to lose my wife if I can't stop.
   reflections:
   - One person’s anger can change the feel of a whole day.
   - It’s hard to say what you think when you’re unsure how it will land.
@@ -94,29 +97,37 @@ en:
   - text: Is the anger usually aimed at you, or at other things?
     quick_replies:
     - text: Often at me
+      cues: [me]
       response: That’s hard to be on the end of. How they handle anger is their responsibility.
     - text: Mostly other things
+      cues: [work, screens, anything]
       response: Even when it isn’t aimed at you, you still live in its weather.
   - text: How are they afterwards?
     quick_replies:
     - text: Sorry about it
+      cues: [sorry]
       response: Regret is a start. It counts once it becomes a plan for next time.
     - text: As if nothing happened
+      cues: [as_if_nothing]
       response: So it’s over for them while you’re still shaken.
   - text: Do you find yourself holding things back to keep them calm?
     quick_replies:
     - text: Quite often
+      cues: [often, affirmation]
       act: affirm
       response: Then the calm is being paid for with your voice.
     - text: Not really
+      cues: [denial]
       act: deny
       response: Good. Being able to speak freely is worth protecting.
   - text: Do they see it as something to work on?
     quick_replies:
     - text: They say so
+      cues: [affirmation, sorry]
       act: affirm
       response: Then it’s fair to ask what working on it will look like.
     - text: Not at all
+      cues: [denial, defensive]
       act: deny
       response: Then your own limits matter all the more, since you can’t do this for them.
   steps:
@@ -146,18 +157,22 @@ en:
     - text: Can you feel it building, or does it seem to come from nowhere?
       quick_replies:
       - text: I feel it building
+        cues: [gradual]
         response: That build-up is your window. It’s much easier to stop at four than at nine.
       - text: It’s very sudden
+        cues: [sudden]
         response: It can feel that way. The body often knows first, in the jaw, chest or voice.
     - text: What do you tend to do when it peaks?
       quick_replies:
       - text: Raise my voice
+        cues: [tense]
         response: Then the volume gets heard and your point doesn’t.
       - text: Say harsh things
         response: Those words tend to stay long after the anger has gone.
     - text: How do you think it feels for your partner?
       quick_replies:
       - text: Hurtful
+        cues: [hurt]
         response: Seeing that clearly is painful, and it’s also your best reason to change.
       - text: Maybe frightening
         response: That’s a brave thing to admit, and it needs taking seriously.
@@ -165,8 +180,10 @@ en:
     - text: What’s usually underneath it?
       quick_replies:
       - text: Stress or tiredness
+        cues: [tired]
         response: So your partner gets the bill for the whole day.
       - text: Feeling unheard
+        cues: [heard]
         response: Then the need is a fair one, and the anger is getting in its way.
     steps:
     - Learn your earliest sign, such as a tight jaw or a hot face. When it comes, say you need 30 minutes and walk without rehearsing the argument.
@@ -263,29 +280,37 @@ tr:
   - text: Öfkesi genelde sana mı yöneliyor, başka şeylere mi?
     quick_replies:
     - text: Çoğu zaman bana
+      cues: [me]
       response: Bunun hedefi olmak zor. Öfkesini nasıl yönettiği onun sorumluluğu.
     - text: Başka şeylere
+      cues: [work, screens, anything]
       response: Sana yönelmese de o havayı sen de soluyorsun.
   - text: Sonrasında nasıl davranıyor?
     quick_replies:
     - text: Pişman oluyor
+      cues: [sorry]
       response: Pişmanlık bir başlangıç. Bir dahaki sefer için plana dönüşürse anlam kazanır.
     - text: Bir şey olmamış gibi
+      cues: [as_if_nothing]
       response: Yani onun için bitiyor, sen ise hâlâ etkisindesin.
   - text: Sinirlenmesin diye sustuğun oluyor mu?
     quick_replies:
     - text: Sık sık
+      cues: [often, affirmation]
       act: affirm
       response: O zaman huzurun bedelini sen susarak ödüyorsun.
     - text: Pek olmuyor
+      cues: [denial]
       act: deny
       response: İyi. Rahatça konuşabilmek korumaya değer.
   - text: Bunu değiştirmesi gereken bir şey olarak görüyor mu?
     quick_replies:
     - text: Öyle söylüyor
+      cues: [affirmation, sorry]
       act: affirm
       response: O zaman bunun için ne yapacağını sormak hakkın.
     - text: Hiç görmüyor
+      cues: [denial, defensive]
       act: deny
       response: Bunu onun yerine yapamayacağına göre kendi sınırların daha da önemli.
   steps:
@@ -315,18 +340,22 @@ tr:
     - text: Yükseldiğini hissediyor musun, yoksa birden mi geliyor?
       quick_replies:
       - text: Hissediyorum
+        cues: [gradual]
         response: O yükseliş senin fırsatın. Başındayken durmak çok daha kolay.
       - text: Birden geliyor
+        cues: [sudden]
         response: 'Öyle gelebilir. Çoğu zaman önce beden anlar: çene, göğüs ya da ses.'
     - text: En yükseldiği anda ne yapıyorsun?
       quick_replies:
       - text: Sesimi yükseltiyorum
+        cues: [tense]
         response: O zaman sesin duyuluyor ama derdin duyulmuyor.
       - text: Ağır konuşuyorum
         response: Öfke geçiyor ama o sözler uzun süre kalıyor.
     - text: Sence o an karşındaki ne hissediyor?
       quick_replies:
       - text: Kırılıyor
+        cues: [hurt]
         response: Bunu görmek acıtır ama değişmek için en güçlü nedenin de bu.
       - text: Belki ürküyor
         response: Bunu kabul etmek cesaret ister ve ciddiye almak gerekir.
@@ -334,8 +363,10 @@ tr:
     - text: Altında genelde ne oluyor?
       quick_replies:
       - text: Stres, yorgunluk
+        cues: [tired]
         response: Yani bütün günün faturası ona çıkıyor.
       - text: Anlaşılmamak
+        cues: [heard]
         response: İhtiyacın haklı; öfke ise onun önüne geçiyor.
     steps:
     - Çenenin kasılması ya da yüzünün ısınması gibi ilk işaretini tanı. O an yarım saat iste ve kavgayı kafanda sürdürmeden yürü.

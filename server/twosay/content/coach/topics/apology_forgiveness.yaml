@@ -75,6 +75,9 @@ en:
   - I treated her badly for a long time and she has had enough. How do I show that I'm sorry and have changed?
   - I made a lot of mistakes and he keeps holding them over me. How do I fix the damage I did?
   - I took him for granted and now he's giving up, how do I make it right
+  - I treated my boyfriend badly for a long time and did not appreciate him. Now he has had enough. How do I make it up to him and show that I am sorry?
+  - My wife said something cruel last year and has apologised, but I still resent it. How do I let go of a grudge?
+  - I messed up and hurt the person I love. Saying sorry has not been enough. How do I make things right?
   reflections:
   - A hurt tends to stay open until it feels properly understood.
   - Forgiveness doesn’t arrive just because time has passed.
@@ -85,34 +88,43 @@ en:
   - text: Have they acknowledged what happened?
     quick_replies:
     - text: In a way
+      cues: [partly, sorry]
       act: affirm
       response: A half-acknowledgement can leave you feeling you should be over it when you aren’t.
     - text: Not at all
+      cues: [denial, defensive]
       act: deny
       response: It’s very hard to forgive something that hasn’t been admitted.
   - text: Was it one event, or something that keeps happening?
     quick_replies:
     - text: One event
+      cues: [once]
       response: One event can go deep, but it does give you one clear thing to repair.
     - text: It keeps happening
+      cues: [often]
       response: Then it needs to stop before it can be forgiven.
   - text: Do you think they understand why it hurt?
     quick_replies:
     - text: Partly
+      cues: [partly]
       act: affirm
       response: The part they’ve missed is probably the part that still aches.
     - text: I don’t think so
+      cues: [denial, defensive]
       act: deny
       response: Then any sorry is landing beside the hurt, not on it.
   - text: What’s missing most for you?
     quick_replies:
     - text: Hearing they mean it
+      cues: [sorry]
       response: You want to see that it reached them. That’s a fair thing to ask.
     - text: Seeing a change
+      cues: [change]
       response: Then more words won’t do it, and it’s fine to say so.
   - text: If you let it go, what would you worry about?
     quick_replies:
     - text: It happening again
+      cues: [often]
       response: So the hurt is standing guard. It may ease once something else protects you.
     - text: It seeming not to matter
       response: Forgiving doesn’t mean it was small. You can say both.
@@ -143,24 +155,30 @@ en:
     - text: Have you apologised yet?
       quick_replies:
       - text: Yes, I’ve tried
+        cues: [spoke_up]
         act: affirm
         response: If it hasn’t landed, they may need to feel understood more than to hear sorry again.
       - text: Not yet
+        cues: [kept_quiet]
         act: deny
         response: Then you have the chance to do it properly the first time.
     - text: Do you know which part hurt them most?
       quick_replies:
       - text: I think so
+        cues: [affirmation]
         act: affirm
         response: Name that exact part. It’s what makes an apology believable.
       - text: I haven’t asked
+        cues: [kept_quiet, unsure]
         act: deny
         response: It may not be the part you’d guess, so asking is part of the apology.
     - text: Is this the first time, or has it come up before?
       quick_replies:
       - text: The first time
+        cues: [once]
         response: That makes repair easier, as long as it isn’t rushed.
       - text: It’s happened before
+        cues: [often]
         response: Then they’ll be listening for what will be different this time.
     - text: What’s hardest for you about it?
       quick_replies:
@@ -253,34 +271,43 @@ tr:
   - text: Olanı kabul etti mi?
     quick_replies:
     - text: Bir bakıma
+      cues: [partly, sorry]
       act: affirm
       response: Yarım bir kabul, geçmediği hâlde geçmiş olması gerekiyormuş gibi hissettirir.
     - text: Hiç etmedi
+      cues: [denial, defensive]
       act: deny
       response: Kabul edilmemiş bir şeyi affetmek çok zor.
   - text: Tek bir olay mıydı, yoksa tekrarlıyor mu?
     quick_replies:
     - text: Tek bir olay
+      cues: [once]
       response: Tek bir olay da derine işleyebilir ama onarılacak şey bellidir.
     - text: Tekrarlıyor
+      cues: [often]
       response: O zaman affedilmesi için önce bitmesi gerekiyor.
   - text: Sence neden kırıldığını anlıyor mu?
     quick_replies:
     - text: Kısmen
+      cues: [partly]
       act: affirm
       response: Hâlâ sızlayan yer, büyük ihtimalle anlamadığı kısım.
     - text: Sanmıyorum
+      cues: [denial, defensive]
       act: deny
       response: O zaman özür dilese de yaranın üstüne değil, yanına düşüyor.
   - text: Senin için en çok ne eksik kaldı?
     quick_replies:
     - text: İçten bir özür
+      cues: [sorry]
       response: İçine işlediğini görmek istiyorsun. Bu haklı bir istek.
     - text: Değişim görmek
+      cues: [change]
       response: O zaman daha fazla söz yetmeyecek; bunu söyleyebilirsin.
   - text: Affedersen ne olmasından çekinirsin?
     quick_replies:
     - text: Tekrarlanmasından
+      cues: [often]
       response: Demek kırgınlığın nöbet tutuyor. Seni başka bir şey koruyunca hafifleyebilir.
     - text: Önemsiz sanılmasından
       response: Affetmek, olanın küçük olduğu anlamına gelmez. İkisini birden söyleyebilirsin.
@@ -311,24 +338,30 @@ tr:
     - text: Özür diledin mi?
       quick_replies:
       - text: Evet, denedim
+        cues: [spoke_up]
         act: affirm
         response: Yerini bulmadıysa yeni bir özürden çok anlaşılmaya ihtiyacı olabilir.
       - text: Henüz dilemedim
+        cues: [kept_quiet]
         act: deny
         response: O zaman ilk seferde hakkını verme şansın var.
     - text: Onu en çok neyin kırdığını biliyor musun?
       quick_replies:
       - text: Sanırım biliyorum
+        cues: [affirmation]
         act: affirm
         response: Tam o kısmı söyle. Özrü inandırıcı yapan budur.
       - text: Sormadım
+        cues: [kept_quiet, unsure]
         act: deny
         response: Sandığın kısım olmayabilir; sormak da özrün bir parçası.
     - text: Bu ilk kez mi oluyor?
       quick_replies:
       - text: İlk kez
+        cues: [once]
         response: Aceleye getirmezsen bu, onarmayı kolaylaştırır.
       - text: Daha önce de oldu
+        cues: [often]
         response: O zaman bu sefer neyin farklı olacağını duymak isteyecek.
     - text: Senin için en zor tarafı ne?
       quick_replies:

@@ -96,6 +96,16 @@ en:
   - why am I still thinking about my ex after all this time
   - I'm depressed since my relationship ended
   - the person I love ended it and my heart is broken
+  - She ended it in the spring and I still check my phone for her name. I have tried keeping busy and seeing other people but nothing helps. How do I let go?
+  - It has been two years and I still dream about my first love. He has a new family now. Why can't I move on like he did?
+  - My boyfriend left without any explanation and cut all contact. I keep going over our last week looking for clues. How do I get closure?
+  - I was the one who ended it and I know it was right, but I am so sad and lonely. When does the heartache go away?
+  - We work in the same building, so I see the man who dumped me every day, now with his new girlfriend. How do I cope with seeing him?
+  - I was seeing a married man who went back to his wife. I can't tell anyone, so I am grieving by myself. How do I get him out of my head?
+  - My fiancé called off the wedding and moved out. Everything in the apartment reminds me of him. How can I be happy again?
+  - I gave that girl everything and she replaced me in a week. I still love her and it is eating me up. How do I stop thinking about her?
+  - How do you get over someone you loved who hurt you and does not want you anymore?
+  - My ex keeps popping up just when I start to heal, and then I am back at the start. I want to forget him and move forward with my life.
   reflections:
   - A breakup takes the little daily things with it as well as the person.
   - You can know something is over and still miss it very much.
@@ -106,36 +116,46 @@ en:
   - text: How long ago did it end?
     quick_replies:
     - text: It’s very recent
+      cues: [recent]
       response: Then getting through the day is enough for now.
     - text: A while ago
+      cues: [long_ago]
       response: There’s no deadline on this. It tends to come in waves that slowly spread out.
   - text: Which part of the day is hardest?
     quick_replies:
     - text: Mornings
+      cues: [morning]
       response: Waking up and remembering all over again is a cruel start to a day.
     - text: Evenings and nights
+      cues: [evening]
       response: That’s when the distractions stop and the gap is loudest.
   - text: Are you still in touch, or seeing what they post?
     quick_replies:
     - text: Yes, quite a bit
+      cues: [in_contact]
       act: affirm
       response: That’s very human, but each glimpse tends to restart the ache.
     - text: No contact at all
+      cues: [over]
       act: deny
       response: That takes strength, even on days when it doesn’t feel like progress.
   - text: Is there someone you can be honest with about how you’re doing?
     quick_replies:
     - text: Yes, there is
+      cues: [support]
       act: affirm
       response: Lean on them. You’re allowed to say the same things more than once.
     - text: Not really
+      cues: [nobody]
       act: deny
       response: Then you’re grieving and putting on a face at once, which is exhausting.
   - text: What do you find yourself missing most?
     quick_replies:
     - text: The person
+      cues: [the_person]
       response: Of course you do. Missing someone doesn’t mean it should have gone on.
     - text: The life we had
+      cues: [shared_life]
       response: Some of that life can be rebuilt, in your own shape.
   steps:
   - Mute their accounts and move your photos somewhere out of sight for two weeks. You don’t have to delete anything.
@@ -230,36 +250,46 @@ tr:
   - text: Ayrılalı ne kadar oldu?
     quick_replies:
     - text: Daha çok yeni
+      cues: [recent]
       response: O zaman şimdilik günü bitirmek bile yeter.
     - text: Epey oldu
+      cues: [long_ago]
       response: Bunun bir süresi yok. Dalga dalga gelir, araları zamanla açılır.
   - text: Günün en zor geçen vakti hangisi?
     quick_replies:
     - text: Sabahlar
+      cues: [morning]
       response: Uyanıp her şeyi yeniden hatırlamak, güne ağır bir başlangıç.
     - text: Akşamlar ve geceler
+      cues: [evening]
       response: Oyalanacak şey bitince boşluk en çok o saatlerde duyuluyor.
   - text: Hâlâ konuşuyor ya da paylaşımlarını görüyor musun?
     quick_replies:
     - text: Evet, sık sık
+      cues: [in_contact]
       act: affirm
       response: Çok insanca, ama her bakış sızıyı baştan başlatıyor.
     - text: Hiç temasımız yok
+      cues: [over]
       act: deny
       response: İlerleme gibi gelmediği günlerde bile bu güç ister.
   - text: Nasıl olduğunu saklamadan anlatabildiğin biri var mı?
     quick_replies:
     - text: Evet, var
+      cues: [support]
       act: affirm
       response: Ona yaslan. Aynı şeyleri defalarca anlatabilirsin.
     - text: Pek yok
+      cues: [nobody]
       act: deny
       response: O zaman hem yas tutuyor hem iyiymiş gibi yapıyorsun; bu çok yorucu.
   - text: En çok neyi özlüyorsun?
     quick_replies:
     - text: Kendisini
+      cues: [the_person]
       response: Elbette özlersin. Özlemek, sürmesi gerektiği anlamına gelmez.
     - text: Birlikteki hayatımızı
+      cues: [shared_life]
       response: O hayatın bir kısmı, sana göre yeniden kurulabilir.
   steps:
   - İki haftalığına hesaplarını sessize al, fotoğrafları da gözünün önünden kaldır. Hiçbir şeyi silmek zorunda değilsin.

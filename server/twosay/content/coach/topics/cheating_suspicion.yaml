@@ -83,6 +83,11 @@ en:
   - I'm paranoid there's someone else
   - how can I find out if I'm being cheated on
   - she's acting distant and I think she's messaging another guy
+  - My husband has started staying late, showers as soon as he is home and keeps his phone face down. He says I am imagining it. Is he seeing someone?
+  - I have no proof but my gut says there is another girl. He is vague about where he has been. Am I being paranoid?
+  - I found an earring in the car and a dating app on his tablet. He has an excuse for both. How do I find out the truth?
+  - My wife texts a man from her office at midnight and deletes the thread. I suspect an affair. Should I confront her?
+  - Someone messaged me to say my boyfriend is running around on me. He denies it and I don't know who to believe.
   reflections:
   - Not knowing can be exhausting, because every small thing starts to look like a clue.
   - It’s a hard spot, wanting the truth and dreading it at once.
@@ -93,38 +98,48 @@ en:
   - text: Is this coming from something you saw or heard, or more of a feeling?
     quick_replies:
     - text: Something specific
+      cues: [evidence]
       response: Then you have something concrete to ask about, which beats a general accusation.
     - text: More of a feeling
+      cues: [intuition]
       response: A feeling isn’t proof, but it does tell you something between you has shifted.
   - text: Have you said anything to them yet?
     quick_replies:
     - text: Yes, I asked
+      cues: [spoke_up]
       act: affirm
       response: And the answer hasn’t settled you, or you wouldn’t be here.
     - text: Not yet
+      cues: [kept_quiet]
       act: deny
       response: So you’re alone with it, where it has room to grow.
   - text: Is this worry new for you?
     quick_replies:
     - text: Completely new
+      cues: [recent, once]
       act: affirm
       response: If you aren’t usually suspicious, it’s worth asking what changed.
     - text: I’ve felt it before
+      cues: [from_start]
       act: deny
       response: Then part of it may be an old alarm, which doesn’t make it wrong or right.
   - text: Could anything else explain what you’ve noticed?
     quick_replies:
     - text: Possibly
+      cues: [partly, work]
       act: affirm
       response: Holding more than one explanation will help you ask without accusing.
     - text: I can’t see how
+      cues: [denial]
       act: deny
       response: Then it deserves a direct question more than further detective work.
   - text: What would it take for you to feel settled?
     quick_replies:
     - text: An honest conversation
+      cues: [talking, lies]
       response: That’s a reasonable thing to want, and you can ask for it in those words.
     - text: Seeing things change
+      cues: [change]
       response: Then be specific about what you’d need to see, so you’d both recognise it.
   steps:
   - 'Make two lists: what you know first-hand and what you’re guessing. Take only the first into a conversation.'
@@ -214,38 +229,48 @@ tr:
   - text: Gördüğün ya da duyduğun bir şey mi var, yoksa daha çok bir his mi?
     quick_replies:
     - text: Somut bir şey var
+      cues: [evidence]
       response: O zaman sorabileceğin somut bir şey var; bu, genel bir suçlamadan iyidir.
     - text: Daha çok his
+      cues: [intuition]
       response: His kanıt değildir ama aranızda bir şeyin değiştiğini söyler.
   - text: Ona bundan hiç söz ettin mi?
     quick_replies:
     - text: Evet, sordum
+      cues: [spoke_up]
       act: affirm
       response: Aldığın cevap içini rahatlatmamış ki hâlâ aklında.
     - text: Henüz etmedim
+      cues: [kept_quiet]
       act: deny
       response: Demek bununla baş başasın; şüphe de en çok orada büyür.
   - text: Bu kaygı senin için yeni mi?
     quick_replies:
     - text: İlk kez oluyor
+      cues: [recent, once]
       act: affirm
       response: Normalde şüpheci değilsen neyin değiştiğine bakmaya değer.
     - text: Daha önce de oldu
+      cues: [from_start]
       act: deny
       response: O zaman bir kısmı eski bir alarm olabilir; bu onu ne haklı ne haksız çıkarır.
   - text: Fark ettiklerinin başka bir açıklaması olabilir mi?
     quick_replies:
     - text: Olabilir
+      cues: [partly, work]
       act: affirm
       response: Birden fazla ihtimali akılda tutmak, suçlamadan sormanı kolaylaştırır.
     - text: Aklıma gelmiyor
+      cues: [denial]
       act: deny
       response: O zaman iz sürmekten çok, açık bir soruyu hak ediyor.
   - text: İçinin rahatlaması için ne gerekirdi?
     quick_replies:
     - text: Dürüst bir konuşma
+      cues: [talking, lies]
       response: Bu makul bir istek; aynen bu sözlerle isteyebilirsin.
     - text: Davranışlarının değişmesi
+      cues: [change]
       response: O zaman neyi görmek istediğini netleştir ki ikiniz de fark edebilesiniz.
   steps:
   - 'İki liste yap: kesin bildiklerin ve tahmin ettiklerin. Konuşurken yalnızca ilkinden yola çık.'

@@ -77,6 +77,8 @@ en:
   - My partner thinks children need firm rules and consequences, and I prefer gentle parenting. Our two girls have learned to come to me when he says no. We end up contradicting each other in front of them.
   - I found out last week that I am pregnant. My boyfriend and I have only been together for a year and he has gone pale and quiet about becoming a dad. We need to talk about what we want to do.
   - My fiancée and I have had three failed rounds of fertility treatment. She wants to keep trying and I would like to think about adoption. Every pregnancy announcement from friends is painful for both of us.
+  - I want a baby and my husband keeps saying not yet. I am 36. Should we wait until he feels ready?
+  - My wife is strict and I am lenient, and the kids play us off against each other. How do we parent as a team?
   reflections:
   - Few things touch a couple as deeply as questions about children.
   - When something matters this much, even a small difference can feel huge.
@@ -87,8 +89,10 @@ en:
   - text: Is this about having children, or raising them?
     quick_replies:
     - text: Having children
+      cues: [having_children]
       response: That’s one of the few choices with no halfway point, so it deserves patience.
     - text: Raising them
+      cues: [children]
       response: You’re both trying to do right by them, usually while tired.
   - text: How close are the two of you in how you see it?
     quick_replies:
@@ -99,24 +103,30 @@ en:
   - text: Do you get a chance to talk about it calmly, just you two?
     quick_replies:
     - text: Sometimes
+      cues: [partly]
       act: affirm
       response: Those talks are worth protecting, even when they settle nothing.
     - text: Hardly ever
+      cues: [denial, tense]
       act: deny
       response: Then it only comes up when you’re least able to handle it well.
   - text: How much of your view comes from your own upbringing?
     quick_replies:
     - text: A lot of it
+      cues: [affirmation]
       act: affirm
       response: Telling them that story may do more than arguing the position.
     - text: Not much
+      cues: [denial]
       act: deny
       response: It may be different for your partner, so their story is worth asking for.
   - text: What do you most need from your partner in this?
     quick_replies:
     - text: To feel like a team
+      cues: [backing]
       response: You can be a team before you agree. It starts with facing the question together.
     - text: To be understood
+      cues: [heard]
       response: Being understood is possible even while you still disagree.
   steps:
   - Find half an hour alone when neither of you is exhausted. Each share one hope and one fear, without deciding anything.
@@ -211,8 +221,10 @@ tr:
   - text: Konu çocuk sahibi olmak mı, çocuk büyütmek mi?
     quick_replies:
     - text: Çocuk sahibi olmak
+      cues: [having_children]
       response: Ortası olmayan ender kararlardan biri; o yüzden sabır istiyor.
     - text: Çocuk büyütmek
+      cues: [children]
       response: İkiniz de onlar için doğrusunu yapmaya çalışıyorsunuz, çoğu zaman da yorgunken.
   - text: Bu konuda bakışlarınız ne kadar yakın?
     quick_replies:
@@ -223,24 +235,30 @@ tr:
   - text: Bunu baş başa, sakince konuşma fırsatınız oluyor mu?
     quick_replies:
     - text: Bazen
+      cues: [partly]
       act: affirm
       response: Bir sonuca varmasa da o konuşmaları korumaya değer.
     - text: Neredeyse hiç
+      cues: [denial, tense]
       act: deny
       response: O zaman konu hep en hazırlıksız anınızda açılıyor.
   - text: Senin bakışında kendi yetişme biçiminin payı ne kadar?
     quick_replies:
     - text: Payı büyük
+      cues: [affirmation]
       act: affirm
       response: O hikâyeyi anlatmak, fikrini savunmaktan daha çok işe yarayabilir.
     - text: Pek yok
+      cues: [denial]
       act: deny
       response: Onun için durum farklı olabilir; hikâyesini sormaya değer.
   - text: Bu konuda ondan en çok ne bekliyorsun?
     quick_replies:
     - text: Birlik olmayı
+      cues: [backing]
       response: Anlaşmadan önce de birlik olabilirsiniz; soruya birlikte bakmakla başlar.
     - text: Anlaşılmayı
+      cues: [heard]
       response: Aynı fikirde olmasanız da anlaşılman mümkün.
   steps:
   - İkinizin de bitkin olmadığı bir yarım saat bulun. Karar vermeden, birer umudunuzu ve birer kaygınızı anlatın.

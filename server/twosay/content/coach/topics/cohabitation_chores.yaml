@@ -85,32 +85,42 @@ en:
   - text: Is it more about who does what, or about different habits?
     quick_replies:
     - text: Who does what
+      cues: [practical_help]
       response: Then it’s really about fairness, which is why a single plate can start a row.
     - text: Different habits
+      cues: [habits]
       response: Two ideas of normal under one roof will rub, without either being wrong.
   - text: Did you ever agree on how things would work, or did it just happen?
     quick_replies:
     - text: We agreed once
+      cues: [spoke_up]
       response: Agreements drift. Reviewing one is easier than starting from nothing.
     - text: It just happened
+      cues: [kept_quiet]
       response: So you’re living by a deal that neither of you actually chose.
   - text: Who usually notices what needs doing?
     quick_replies:
     - text: Mostly me
+      cues: [me]
       response: Noticing and remembering is work too, and it’s the part nobody sees.
     - text: Mostly my partner
+      cues: [partner]
       response: Then they may be tired from keeping the list, even when you do your share of it.
   - text: What happens when one of you brings it up?
     quick_replies:
     - text: It improves briefly
+      cues: [short_lived]
       response: So the goodwill is there, and what’s missing is a system.
     - text: We get irritated
+      cues: [tense, defensive]
       response: It probably comes up mid-chore, which is the worst time for it.
   - text: What would make home feel better to you?
     quick_replies:
     - text: A fairer share
+      cues: [practical_help]
       response: Fair needn’t mean identical. Equal time off is a good measure.
     - text: Less tension about it
+      cues: [tense]
       response: Then fewer reminders and clearer ownership may matter more than a perfect split.
   steps:
   - List everything that keeps your home running, including the remembering and planning. Mark who does each now, then trade two.
@@ -203,32 +213,42 @@ tr:
   - text: Mesele daha çok iş bölümü mü, farklı alışkanlıklar mı?
     quick_replies:
     - text: İş bölümü
+      cues: [practical_help]
       response: O zaman asıl konu adalet; tek bir tabağın kavga çıkarması ondan.
     - text: Farklı alışkanlıklar
+      cues: [habits]
       response: Aynı evde iki ayrı “normal” olunca, kimse haksız olmasa da sürtüşme çıkar.
   - text: Evdeki düzeni konuşarak mı kurdunuz, kendiliğinden mi oluştu?
     quick_replies:
     - text: Konuşmuştuk
+      cues: [spoke_up]
       response: Anlaşmalar zamanla kayar. Gözden geçirmek, sıfırdan başlamaktan kolaydır.
     - text: Kendiliğinden oldu
+      cues: [kept_quiet]
       response: Yani ikinizin de seçmediği bir düzenle yaşıyorsunuz.
   - text: Yapılacakları genelde kim fark ediyor?
     quick_replies:
     - text: Çoğunlukla ben
+      cues: [me]
       response: Fark etmek ve akılda tutmak da iş; üstelik kimsenin görmediği kısmı.
     - text: Çoğunlukla o
+      cues: [partner]
       response: Sen payına düşeni yapsan da o, listeyi akılda tutmaktan yorulmuş olabilir.
   - text: Konu açılınca ne oluyor?
     quick_replies:
     - text: Kısa süre düzeliyor
+      cues: [short_lived]
       response: Demek niyet var, eksik olan bir düzen.
     - text: Geriliyoruz
+      cues: [tense, defensive]
       response: Konu büyük ihtimalle iş üstündeyken açılıyor; o da en kötü zaman.
   - text: Evde daha iyi hissetmen için ne gerekirdi?
     quick_replies:
     - text: Daha adil paylaşım
+      cues: [practical_help]
       response: Adil olması aynı olması demek değil. Eşit dinlenme süresi iyi bir ölçü.
     - text: Daha az gerginlik
+      cues: [tense]
       response: O zaman kusursuz paylaşımdan çok, hangi işin kimde olduğunun belli olması önemli.
   steps:
   - Akılda tutma ve planlama dâhil evin bütün işlerini yazın. Şu an kimin yaptığını işaretleyip ikisini değiştirin.

@@ -75,6 +75,8 @@ en:
   - We got engaged three years ago and my fiancé still won't set a date. First it was work, then it was the house. I am beginning to wonder whether he actually wants to be my husband.
   - My wife has been offered her dream job in another country and wants us both to move there for good. I always pictured us growing old in our home town. How do we plan a future when our goals point different ways?
   - After two years together I asked my partner about moving in and he said he likes things as they are. He never makes plans more than a few months ahead. I need to know whether this is heading anywhere serious.
+  - We have been together for seven years and he still says he is not ready for marriage. How long should I wait?
+  - My girlfriend wants to move in and get engaged and I feel it is too fast. How do I slow down without losing her?
   reflections:
   - It’s hard to plan your own life when the shared part is still unclear.
   - Two people can love each other and be ready at different times.
@@ -85,32 +87,40 @@ en:
   - text: Which of you is keener to take the next step?
     quick_replies:
     - text: I am
+      cues: [me]
       response: Waiting on someone else’s readiness can feel like a verdict on you, even when it isn’t.
     - text: My partner is
+      cues: [partner]
       response: Feeling hurried can make it harder to hear what you want yourself.
   - text: Do you want different things, or the same things at different speeds?
     quick_replies:
     - text: Different things
       response: That’s the harder kind, and it’s kinder to look at it than to hope it fades.
     - text: Different speeds
+      cues: [same]
       response: Pace can be negotiated when the destination is shared.
   - text: What happens when the future comes up?
     quick_replies:
     - text: We talk it through
+      cues: [talking]
       response: Being able to talk about it is a real strength, even without an answer.
     - text: It stays vague
+      cues: [vague]
       response: Vagueness keeps the peace, but one of you pays for it in waiting.
   - text: What does that step mean to you, above all?
     quick_replies:
     - text: Security
+      cues: [security]
       response: Then say that part. It’s easier to respond to than a deadline.
     - text: A big change
       response: Big changes bring some loss too, and naming it doesn’t mean you’re saying no.
   - text: How would you feel if things were the same in two years?
     quick_replies:
     - text: Fine with it
+      cues: [fine]
       response: Then there’s less hurry than it may feel like.
     - text: Really unhappy
+      cues: [heavy]
       response: That’s important to know about yourself, and fair to let them know too.
   steps:
   - Separately, describe an ordinary day three years from now. Swap, and start with what’s the same.
@@ -201,32 +211,40 @@ tr:
   - text: Sonraki adımı daha çok isteyen hanginiz?
     quick_replies:
     - text: Ben
+      cues: [me]
       response: Birinin hazır olmasını beklemek, öyle olmasa da seninle ilgili bir hüküm gibi gelebilir.
     - text: O
+      cues: [partner]
       response: Acele ettirilince insanın kendi isteğini duyması zorlaşıyor.
   - text: İstedikleriniz mi farklı, yoksa hızınız mı?
     quick_replies:
     - text: İstediklerimiz
       response: Bu daha zor olanı; geçmesini ummaktansa açıkça bakmak daha iyi.
     - text: Hızımız
+      cues: [same]
       response: Varılacak yer aynıysa hız konuşulabilir.
   - text: Gelecek konusu açılınca ne oluyor?
     quick_replies:
     - text: Konuşabiliyoruz
+      cues: [talking]
       response: Cevap çıkmasa da konuşabilmeniz gerçek bir güç.
     - text: Havada kalıyor
+      cues: [vague]
       response: Belirsizlik huzuru korur ama bedelini biriniz bekleyerek öder.
   - text: O adım senin için en çok ne ifade ediyor?
     quick_replies:
     - text: Güvence
+      cues: [security]
       response: O zaman bunu söyle. Bir tarihe göre karşılık vermesi daha kolay.
     - text: Büyük bir değişim
       response: Büyük değişim biraz kayıp da getirir; bunu söylemek hayır demek değildir.
   - text: İki yıl sonra her şey aynı olsa ne hissederdin?
     quick_replies:
     - text: Sorun etmezdim
+      cues: [fine]
       response: O zaman sandığın kadar acele yok.
     - text: Çok üzülürdüm
+      cues: [heavy]
       response: Bunu kendin hakkında bilmen önemli; onun da bilmesi adil olur.
   steps:
   - Üç yıl sonraki sıradan bir gününüzü ayrı ayrı yazın. Değiş tokuş edip ortak noktalardan başlayın.

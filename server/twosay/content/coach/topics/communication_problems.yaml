@@ -83,6 +83,12 @@ en:
   - how can I get my husband to listen to me
   - he takes everything the wrong way
   - how do I tell my partner what I need
+  - Whenever I try to tell my husband that something bothers me he cuts me off or says I am nagging. How can I get him to listen?
+  - My wife and I can't discuss anything serious. She hears criticism in whatever I say and I end up saying nothing. How can we talk to each other better?
+  - I find it very hard to put my feelings into words, and my boyfriend thinks that means I don't care. How do I express myself?
+  - My fiancé never tells me what he is thinking. I ask and get one word. I feel that he doesn't understand me and doesn't try to.
+  - I point out something small and he gets defensive and ends the conversation. Nothing ever gets resolved. How do I get my point across?
+  - We keep misunderstanding each other. I say one thing and she takes it to mean another. I just want to be heard.
   reflections:
   - It’s frustrating when what’s meant and what’s heard come out so different.
   - Being understood matters most with the person closest to you.
@@ -93,32 +99,41 @@ en:
   - text: Where does it usually get stuck?
     quick_replies:
     - text: Getting started
+      cues: [starting]
       response: The first sentence is often the hardest, and it can be prepared.
     - text: Feeling heard
+      cues: [heard]
       response: So the words get said but don’t seem to arrive.
   - text: Is it most conversations, or only certain subjects?
     quick_replies:
     - text: Most of them
+      cues: [anything, often]
       response: Then it’s more about the way you talk than any one subject, and that can be practised.
     - text: Certain subjects
       response: So you can talk well. Those subjects probably touch something tender.
   - text: How do the important talks tend to happen?
     quick_replies:
     - text: Face to face
+      cues: [in_person]
       response: That gives you tone and touch to work with.
     - text: Over text
+      cues: [texting]
       response: Text strips out tone, and a worried reader fills in the worst one.
   - text: When a talk starts going wrong, what do you do?
     quick_replies:
     - text: I push harder
+      cues: [pursuit]
       response: That comes from wanting to get through, though it can make the other person dig in.
     - text: I give up
+      cues: [withdrawal]
       response: That ends the moment, but the thing stays unsaid.
   - text: What would you most like from a good conversation?
     quick_replies:
     - text: To feel understood
+      cues: [heard]
       response: It helps to say so at the start, or you may be handed solutions.
     - text: To reach a solution
+      cues: [change]
       response: Solutions come faster once both people feel heard.
   steps:
   - Before your next talk, say whether you want listening or ideas. Ask them the same when it’s their turn.
@@ -206,32 +221,41 @@ tr:
   - text: Genelde nerede tıkanıyorsunuz?
     quick_replies:
     - text: Konuyu açarken
+      cues: [starting]
       response: En zoru çoğu zaman ilk cümle; o da önceden hazırlanabilir.
     - text: Birbirimizi anlarken
+      cues: [heard]
       response: Demek sözler söyleniyor ama yerine ulaşmıyor.
   - text: Her konuda mı böyle, yoksa belli konularda mı?
     quick_replies:
     - text: Çoğu konuda
+      cues: [anything, often]
       response: O zaman mesele konudan çok konuşma biçimi; bu da çalışılabilir.
     - text: Belli konularda
       response: Demek konuşabiliyorsunuz. O konular hassas bir yere dokunuyor olmalı.
   - text: Önemli şeyleri daha çok nasıl konuşuyorsunuz?
     quick_replies:
     - text: Yüz yüze
+      cues: [in_person]
       response: O zaman ses tonu ve temas sizden yana.
     - text: Mesajla
+      cues: [texting]
       response: Mesajda ses tonu kaybolur; kaygılı okuyan da en kötüsünü varsayar.
   - text: Konuşma ters gitmeye başlayınca sen ne yapıyorsun?
     quick_replies:
     - text: Üsteliyorum
+      cues: [pursuit]
       response: Bu, derdini anlatma isteğinden; ama karşındakini daha çok kapatabiliyor.
     - text: Vazgeçiyorum
+      cues: [withdrawal]
       response: O an bitiyor ama söylenecek şey içinde kalıyor.
   - text: İyi bir konuşmadan en çok ne beklersin?
     quick_replies:
     - text: Anlaşılmayı
+      cues: [heard]
       response: Bunu baştan söylemek iyi olur; yoksa eline çözüm tutuşturulabilir.
     - text: Çözüm bulmayı
+      cues: [change]
       response: İki taraf da duyulduğunu hissedince çözüm daha çabuk geliyor.
   steps:
   - Konuşmaya başlamadan önce dinlenmek mi, fikir almak mı istediğini söyle. Sıra ona gelince sen de sor.

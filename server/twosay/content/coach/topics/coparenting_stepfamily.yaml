@@ -75,6 +75,9 @@ en:
   - My girlfriend and I are moving in together with my two boys and her daughter. We have very different rules and each of us defends our own children. How do we blend two families without everyone being miserable?
   - My fiancé's ex wife changes the arrangements for their son whenever she likes and he never objects, because he is afraid of losing contact. Our plans always come second and I have no say.
   - I have helped raise my wife's son since he was four. Now his biological father has reappeared and I have been pushed aside. I love that boy and I don't know where I fit any more.
+  - My boyfriend's teenage daughter is hostile to me and he lets it go. I don't know what my role is.
+  - My son's father cancels visits and badmouths me to him. How do we raise a child together when we can't be civil?
+  - My new husband is much harder on my kids than on his own. It is splitting the household.
   reflections:
   - Family life across more than one household has a lot of moving parts and feelings.
   - There’s no ready-made script for who does what in a family like this.
@@ -91,28 +94,36 @@ en:
   - text: Where is most of the strain?
     quick_replies:
     - text: With the children
+      cues: [children]
       response: Children often push back from divided loyalty more than from dislike.
     - text: Between the adults
+      cues: [ex_partner]
       response: That’s the part the adults can change, and the children will feel it when they do.
   - text: How long has the current arrangement been in place?
     quick_replies:
     - text: It’s fairly new
+      cues: [recent]
       response: Then everyone is still finding their place. This usually takes years, not months.
     - text: A few years
+      cues: [long_ago]
       response: What suited everyone at the start may simply have been outgrown.
   - text: Have the adults agreed on who decides what?
     quick_replies:
     - text: Roughly
+      cues: [partly]
       act: affirm
       response: The friction usually lives in the bits left rough.
     - text: Not at all
+      cues: [kept_quiet]
       act: deny
       response: Then every small decision has to be fought from scratch.
   - text: What would make the biggest difference to you?
     quick_replies:
     - text: Clearer roles
+      cues: [limits]
       response: Clear roles make it less personal for everyone.
     - text: Feeling appreciated
+      cues: [wanted]
       response: So much of this work goes unthanked. It’s fair to want it seen.
   steps:
   - Agree on three house rules away from the children. Let their own parent take the lead on enforcing them for now.
@@ -208,28 +219,36 @@ tr:
   - text: Zorluk en çok nerede yaşanıyor?
     quick_replies:
     - text: Çocuklarla
+      cues: [children]
       response: Çocuklar çoğu zaman sevmedikleri için değil, arada kaldıkları için direnir.
     - text: Yetişkinler arasında
+      cues: [ex_partner]
       response: Yetişkinlerin değiştirebileceği kısım bu; değişince çocuklar da hisseder.
   - text: Şu anki düzen ne zamandır var?
     quick_replies:
     - text: Yeni sayılır
+      cues: [recent]
       response: O zaman herkes hâlâ yerini arıyor. Bu genelde aylar değil, yıllar alır.
     - text: Birkaç yıldır
+      cues: [long_ago]
       response: Başta herkese uyan düzen artık dar geliyor olabilir.
   - text: Kimin neye karar vereceği konuşuldu mu?
     quick_replies:
     - text: Kabaca
+      cues: [partly]
       act: affirm
       response: Sürtüşme genelde netleşmemiş kısımlardan çıkar.
     - text: Hiç konuşulmadı
+      cues: [kept_quiet]
       act: deny
       response: O zaman her küçük karar baştan tartışılıyor.
   - text: Senin için en büyük farkı ne yaratırdı?
     quick_replies:
     - text: Rollerin netleşmesi
+      cues: [limits]
       response: Roller netleşince kimse üstüne o kadar alınmaz.
     - text: Emeğimin görülmesi
+      cues: [wanted]
       response: Bu emeğin çoğuna teşekkür edilmez. Görülmesini istemen çok doğal.
   steps:
   - Çocuklar yokken üç ev kuralında anlaşın. Uygulamada şimdilik çocuğun kendi ebeveyni önde olsun.

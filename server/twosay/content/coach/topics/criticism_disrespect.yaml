@@ -81,6 +81,10 @@ en:
   - She treats me badly, orders me around and is nice to everybody else.
   - He says mean, hurtful things and then tells me I can't take a joke.
   - My boyfriend swears at me and calls me lazy and fat. Is it okay for him to treat me like this?
+  - My husband finds fault with everything I do, from my cooking to my weight. He says he is only joking. I feel small.
+  - My girlfriend calls me names when she is annoyed and mocks me in front of her friends. How do I get some respect?
+  - He talks down to me as if I were stupid and orders me around. When I object he says I am too sensitive.
+  - Nothing I do is ever right for my wife. She is rude and belittling, and compares me to other men.
   reflections:
   - Words land harder when they come from the person closest to you.
   - Even small remarks can add up to something heavy.
@@ -91,35 +95,45 @@ en:
   - text: Does it happen mostly in private, or around other people too?
     quick_replies:
     - text: Mostly in private
+      cues: [in_private]
       response: That can be isolating, because nobody else sees it.
     - text: Around others too
+      cues: [in_public]
       response: An audience adds embarrassment to the hurt, and makes it hard to answer.
   - text: Is it about things you do, or more about who you are?
     quick_replies:
     - text: Things I do
+      cues: [what_i_do]
       response: Even then, a steady drip can feel like never getting anything right.
     - text: Who I am
+      cues: [who_i_am]
       response: That goes beyond a complaint, and you’re right to mind it.
   - text: What happens if you say that it hurt?
     quick_replies:
     - text: They take it in
+      cues: [sorry]
       response: That’s a good sign. It may be a habit more than an attitude.
     - text: They brush it off
+      cues: [defensive, tense]
       response: Then you’re hurt twice, and the second time is harder to excuse.
   - text: Is there still warmth and appreciation in between?
     quick_replies:
     - text: Yes, often
+      cues: [often, partly]
       act: affirm
       response: That’s something to build on, though it doesn’t cancel the sharp words.
     - text: Less and less
+      cues: [changed]
       act: deny
       response: Without warmth around it, each remark cuts deeper.
   - text: Has it changed how you see yourself?
     quick_replies:
     - text: A little, yes
+      cues: [affirmation]
       act: affirm
       response: That matters. Hearing something often doesn’t make it true.
     - text: Not so far
+      cues: [denial]
       act: deny
       response: Hold on to that. Your own view of yourself is worth guarding.
   steps:
@@ -149,27 +163,35 @@ en:
     - text: When are you most likely to be critical?
       quick_replies:
       - text: When I’m stressed
+        cues: [tired]
         response: Then the sharpness says more about your load than about them.
       - text: When I feel unheard
+        cues: [heard]
         response: So you sharpen it to get through, and it gets heard even less.
     - text: How does your partner usually react?
       quick_replies:
       - text: Goes quiet
+        cues: [withdrawal]
         response: Quiet can look like not caring, when it’s often hurt.
       - text: Snaps back
+        cues: [tense]
         response: Then you’re both defending, and nobody is listening.
     - text: What are you really asking for in those moments?
       quick_replies:
       - text: More help
+        cues: [practical_help]
         response: That’s a fair request, and it works better as one.
       - text: To feel I matter
+        cues: [wanted]
         response: That’s much easier to say yes to than a complaint.
     - text: Do you talk to yourself in that same voice?
       quick_replies:
       - text: Yes, often
+        cues: [often]
         act: affirm
         response: Then softening it would be a kindness to two people.
       - text: Not really
+        cues: [denial]
         act: deny
         response: So you know a gentler voice, and can lend it to them.
     steps:
@@ -259,35 +281,45 @@ tr:
   - text: Bu daha çok baş başayken mi oluyor, başkalarının yanında da mı?
     quick_replies:
     - text: Baş başayken
+      cues: [in_private]
       response: Başka kimse görmediği için bu insanı yalnızlaştırır.
     - text: Başkalarının yanında da
+      cues: [in_public]
       response: Başkaları varken acıya utanç da ekleniyor, cevap vermek de zorlaşıyor.
   - text: Sözleri yaptıklarına mı yönelik, kişiliğine mi?
     quick_replies:
     - text: Yaptıklarıma
+      cues: [what_i_do]
       response: Öyle bile olsa sürekli olunca hiçbir şeyi doğru yapamıyormuşsun gibi gelir.
     - text: Kişiliğime
+      cues: [who_i_am]
       response: Bu bir şikâyetin ötesinde; rahatsız olmakta haklısın.
   - text: Kırıldığını söyleyince ne oluyor?
     quick_replies:
     - text: Dikkate alıyor
+      cues: [sorry]
       response: Bu iyi işaret. Bir tavırdan çok alışkanlık olabilir.
     - text: Geçiştiriyor
+      cues: [defensive, tense]
       response: O zaman iki kez kırılıyorsun; ikincisini hoş görmek daha zor.
   - text: Arada sıcaklık ve takdir de görüyor musun?
     quick_replies:
     - text: Evet, sık sık
+      cues: [often, partly]
       act: affirm
       response: Sert sözleri silmez ama üzerine bir şey kurulabilir.
     - text: Gitgide daha az
+      cues: [changed]
       act: deny
       response: Sıcaklık azalınca her söz daha derine iniyor.
   - text: Bu, kendine bakışını değiştirdi mi?
     quick_replies:
     - text: Biraz değiştirdi
+      cues: [affirmation]
       act: affirm
       response: Bu önemli. Bir şeyi sık duyman onu doğru yapmaz.
     - text: Şimdilik hayır
+      cues: [denial]
       act: deny
       response: Buna tutun. Kendine bakışın korumaya değer.
   steps:
@@ -317,27 +349,35 @@ tr:
     - text: En çok ne zaman eleştirirken buluyorsun kendini?
       quick_replies:
       - text: Stresliyken
+        cues: [tired]
         response: O zaman sertliğin ondan çok senin yükünü anlatıyor.
       - text: Duyulmadığımda
+        cues: [heard]
         response: Duyulmak için sertleşiyorsun, sertleştikçe daha az duyuluyorsun.
     - text: O genelde nasıl tepki veriyor?
       quick_replies:
       - text: Susuyor
+        cues: [withdrawal]
         response: Susmak umursamazlık gibi görünür ama çoğu zaman kırgınlıktır.
       - text: Karşılık veriyor
+        cues: [tense]
         response: O zaman ikiniz de savunmadasınız, dinleyen yok.
     - text: O anlarda aslında ne istiyorsun?
       quick_replies:
       - text: Daha çok destek
+        cues: [practical_help]
         response: Bu haklı bir istek; istek olarak söylenince daha çok işe yarar.
       - text: Önemsenmek
+        cues: [wanted]
         response: Buna karşılık vermek, bir şikâyete karşılık vermekten çok daha kolay.
     - text: Kendinle de aynı sertlikte konuşur musun?
       quick_replies:
       - text: Evet, sık sık
+        cues: [often]
         act: affirm
         response: O zaman o sesi yumuşatmak iki kişiye birden iyi gelir.
       - text: Pek değil
+        cues: [denial]
         act: deny
         response: Demek daha yumuşak bir sesin var; onu ona da kullanabilirsin.
     steps:

@@ -81,6 +81,10 @@ en:
   - we kissed but he says we should stay friends and I want more
   - how do I get out of the friend zone
   - I think I'm in love with someone I barely know
+  - I have liked my best friend for a year and we kissed at a party. I don't know if he wants more than friendship. Should I tell him how I feel?
+  - There is a girl in my class I can't stop thinking about. We talk sometimes and she smiles at me. How do I ask her out?
+  - I have been on three dates with a man I really like. How soon is too soon to say so?
+  - I have developed feelings for a close friend and I am afraid of ruining what we have. We are both single. Does she like me back?
   reflections:
   - Liking someone can be lovely and nerve-racking in equal measure.
   - At this stage, every little message can feel like it means a lot.
@@ -91,36 +95,46 @@ en:
   - text: How well do you know each other so far?
     quick_replies:
     - text: Only a little
+      cues: [barely_known]
       response: Then the next step is just to know them slightly better, nothing grander.
     - text: Quite well
+      cues: [well_known]
       response: That gives you something real to go on, and a bit more to lose.
   - text: Do they know you’re interested?
     quick_replies:
     - text: I think so
+      cues: [affirmation]
       act: affirm
       response: Then being a little clearer won’t come as a shock.
     - text: Probably not
+      cues: [kept_quiet]
       act: deny
       response: Then their behaviour so far isn’t an answer, since they haven’t had the question.
   - text: Do they ever start the conversation or suggest plans?
     quick_replies:
     - text: Yes, sometimes
+      cues: [partly]
       act: affirm
       response: That’s one of the more reliable good signs.
     - text: It’s mostly me
+      cues: [me]
       act: deny
       response: It could be shyness or less interest. Leaving a little room will show which.
   - text: What feels like the biggest risk?
     quick_replies:
     - text: Hearing no
+      cues: [rejection]
       response: A no stings for a while. Wondering can last much longer.
     - text: Making it awkward
+      cues: [awkward]
       response: Awkwardness usually passes quickly when the asking is light.
   - text: How do you feel when you’re around them?
     quick_replies:
     - text: Like myself
+      cues: [fine, fun]
       response: That’s worth more than butterflies.
     - text: Too nervous to tell
+      cues: [anxious]
       response: Nerves mean you care. They usually settle with a bit more time together.
   steps:
   - Suggest something small and specific, like a coffee on Thursday. Make it easy to say yes or no.
@@ -212,36 +226,46 @@ tr:
   - text: Birbirinizi ne kadar tanıyorsunuz?
     quick_replies:
     - text: Çok az
+      cues: [barely_known]
       response: O zaman sıradaki adım yalnızca biraz daha tanımak; fazlası değil.
     - text: Epey iyi
+      cues: [well_known]
       response: Elinde gerçek bir şey var; kaybedecek şey de biraz daha fazla.
   - text: İlgilendiğini biliyor mu?
     quick_replies:
     - text: Sanırım biliyor
+      cues: [affirmation]
       act: affirm
       response: O zaman biraz daha açık olman onu şaşırtmaz.
     - text: Bence bilmiyor
+      cues: [kept_quiet]
       act: deny
       response: O zaman şimdiye kadarki tavrı bir cevap sayılmaz; soruyu henüz duymadı.
   - text: Sohbeti onun başlattığı ya da plan önerdiği oluyor mu?
     quick_replies:
     - text: Evet, bazen
+      cues: [partly]
       act: affirm
       response: Bu, güvenilir iyi işaretlerden biri.
     - text: Genelde ben başlatıyorum
+      cues: [me]
       act: deny
       response: Çekingenlik de olabilir, ilgisizlik de. Biraz alan bırakınca belli olur.
   - text: Seni en çok hangi ihtimal düşündürüyor?
     quick_replies:
     - text: Hayır demesi
+      cues: [rejection]
       response: Hayır bir süre acıtır. Merak etmek çok daha uzun sürebilir.
     - text: Aramızın tuhaflaşması
+      cues: [awkward]
       response: Hafifçe sorulunca o tuhaflık genelde çabuk geçer.
   - text: Yanındayken kendini nasıl hissediyorsun?
     quick_replies:
     - text: Kendim gibi
+      cues: [fine, fun]
       response: Bu, heyecandan daha değerli.
     - text: Çok heyecanlı
+      cues: [anxious]
       response: Heyecan önemsediğini gösterir. Birlikte vakit geçirdikçe yatışır.
   steps:
   - Perşembe günü bir kahve gibi küçük ve net bir şey öner. Evet demesi de hayır demesi de kolay olsun.

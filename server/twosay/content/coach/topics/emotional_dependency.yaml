@@ -79,6 +79,10 @@ en:
   - I get attached to people far too quickly and feel empty when they aren't around.
   - I keep going back to him although I know better. It's like I'm addicted to him.
   - I panic and cry whenever she leaves, even for a weekend. How can I be less attached?
+  - I have gone from one relationship straight into the next since I was fifteen. Being single makes me feel hollow. Why can't I be alone?
+  - My mood depends completely on my boyfriend. If he is busy I fall apart. How do I stop being so clingy?
+  - I get attached to people very quickly and make them my whole world. I need someone in order to feel complete.
+  - My girlfriend has no friends or interests apart from me and needs me every minute. I feel responsible for her happiness.
   reflections:
   - Being someone’s main source of comfort is a lot to carry, even with love.
   - You can be devoted to someone and still need a life of your own.
@@ -89,32 +93,41 @@ en:
   - text: When do you feel their need for you most?
     quick_replies:
     - text: When we’re apart
+      cues: [apart]
       response: So time apart never feels fully your own.
     - text: Nearly all the time
+      cues: [often]
       response: Being needed without a break would wear anyone down.
   - text: Do they have other people to turn to?
     quick_replies:
     - text: A few
+      cues: [support]
       act: affirm
       response: Good. Encouraging those ties helps you both.
     - text: Really only me
+      cues: [nobody]
       act: deny
       response: That’s more than one person can be, however loving.
   - text: What happens when you take time for yourself?
     quick_replies:
     - text: They struggle
+      cues: [texting, tense]
       response: They can find it hard and still be all right. It doesn’t mean you did wrong.
     - text: I feel guilty
+      cues: [guilt]
       response: Guilt isn’t proof that you’ve done anything wrong.
   - text: What have you had less room for lately?
     quick_replies:
     - text: Friends and interests
+      cues: [support]
       response: Those are part of who they fell for, and worth getting back.
     - text: Just resting
+      cues: [tired]
       response: If even rest has gone, you’re giving more than you have.
   - text: What would a better balance give you?
     quick_replies:
     - text: Room to breathe
+      cues: [limits]
       response: Needing room is not the same as wanting out.
     - text: A chance to miss them
       response: That’s a lovely way to put it, and they might like to hear it.
@@ -145,26 +158,34 @@ en:
     - text: When do you feel it most?
       quick_replies:
       - text: When we’re apart
+        cues: [apart]
         response: So being apart feels less like a pause and more like a loss.
       - text: When they don’t reply
+        cues: [no_reply]
         response: A silent phone leaves a gap, and worry is quick to fill it.
     - text: What do you usually do with that feeling?
       quick_replies:
       - text: Reach for my phone
+        cues: [texting]
         response: That soothes it for a minute, and teaches it to come back.
       - text: Wait and worry
+        cues: [anxious]
         response: Then your day goes on hold until they reappear.
     - text: Who else can you turn to these days?
       quick_replies:
       - text: A friend or family
+        cues: [support]
         response: Good. Spreading the weight makes every bond steadier.
       - text: Hardly anyone
+        cues: [nobody]
         response: No wonder so much rides on this one person.
     - text: What did you enjoy that has slipped away?
       quick_replies:
       - text: Seeing my friends
+        cues: [support]
         response: They’d probably be glad to hear from you, even after a gap.
       - text: My own interests
+        cues: [screens]
         response: Those are still yours, and they come back faster than you’d think.
     steps:
     - Plan one hour this week for something you used to enjoy alone. Go even if you don’t feel like it at first.
@@ -249,32 +270,41 @@ tr:
   - text: Sana ihtiyacını en çok ne zaman hissediyorsun?
     quick_replies:
     - text: Ayrıyken
+      cues: [apart]
       response: Demek ayrı geçen zaman bile tam senin olmuyor.
     - text: Neredeyse her an
+      cues: [often]
       response: Aralıksız ihtiyaç duyulmak herkesi yorar.
   - text: Senden başka dertleşebildiği kimse var mı?
     quick_replies:
     - text: Birkaç kişi var
+      cues: [support]
       act: affirm
       response: İyi. O bağları desteklemek ikinize de iyi gelir.
     - text: Bir tek ben varım
+      cues: [nobody]
       act: deny
       response: Ne kadar severse sevsin, bu tek kişi için fazla.
   - text: Kendine vakit ayırınca ne oluyor?
     quick_replies:
     - text: O zorlanıyor
+      cues: [texting, tense]
       response: Zorlansa da üstesinden gelebilir. Bu, yanlış yaptığını göstermez.
     - text: Ben suçlu hissediyorum
+      cues: [guilt]
       response: Suçluluk duyman yanlış bir şey yaptığının kanıtı değil.
   - text: Son zamanlarda neye daha az yer kaldı?
     quick_replies:
     - text: Arkadaşlarıma, uğraşlarıma
+      cues: [support]
       response: Onlar seni sen yapan şeyler; geri almaya değer.
     - text: Dinlenmeye
+      cues: [tired]
       response: Dinlenmeye bile yer kalmadıysa elindekinden fazlasını veriyorsun.
   - text: Daha iyi bir denge sana ne kazandırırdı?
     quick_replies:
     - text: Biraz nefes
+      cues: [limits]
       response: Nefes almak istemek, gitmek istemek değil.
     - text: Onu özleme fırsatı
       response: Çok güzel söyledin; bunu duymak ona da iyi gelebilir.
@@ -305,26 +335,34 @@ tr:
     - text: Bunu en çok ne zaman hissediyorsun?
       quick_replies:
       - text: Ayrıyken
+        cues: [apart]
         response: Demek ayrı kalmak bir ara gibi değil, kayıp gibi geliyor.
       - text: Yanıt gelmeyince
+        cues: [no_reply]
         response: Sessiz telefon bir boşluk bırakıyor; kaygı da orayı hemen dolduruyor.
     - text: O his gelince genelde ne yapıyorsun?
       quick_replies:
       - text: Telefona sarılıyorum
+        cues: [texting]
         response: Bir dakikalığına rahatlatıyor ama o his geri gelmeyi öğreniyor.
       - text: Bekleyip kuruyorum
+        cues: [anxious]
         response: O zaman o dönene kadar günün askıda kalıyor.
     - text: Bu aralar başka kiminle dertleşebiliyorsun?
       quick_replies:
       - text: Arkadaşım ya da ailemle
+        cues: [support]
         response: Güzel. Yük dağılınca her bağ daha sağlam olur.
       - text: Pek kimseyle
+        cues: [nobody]
         response: Her şeyin tek kişiye bağlanmasına şaşmamalı.
     - text: Eskiden sevip de uzaklaştığın ne var?
       quick_replies:
       - text: Arkadaşlarım
+        cues: [support]
         response: Ara açılmış olsa da senden haber almak onları sevindirir.
       - text: Kendi uğraşlarım
+        cues: [screens]
         response: Onlar hâlâ senin; sandığından çabuk geri gelirler.
     steps:
     - Bu hafta bir saatini eskiden tek başına yapmayı sevdiğin bir şeye ayır. Başta canın istemese de dene.

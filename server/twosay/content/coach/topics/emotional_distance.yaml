@@ -92,6 +92,16 @@ en:
   - I don't feel loved anymore
   - how do I get the closeness back in my marriage
   - she doesn't seem to want me around
+  - My husband told me he cares about me but has fallen out of love. He doesn't know why. Can those feelings come back?
+  - After twenty years we are polite strangers. We sleep in separate rooms and talk only about the kids. I feel alone in my own marriage.
+  - My girlfriend has become cold over the last few months. She says her feelings are fading and nothing I do reaches her. How do I get us back?
+  - He is everything I asked for, yet I don't feel the spark or the attraction I once did. Am I still in love with him?
+  - My wife has changed since she started her new job. She seems like someone else and shows no interest in me. We are growing apart.
+  - Since our daughter was born my fiancé has withdrawn. There is no connection, no warmth, he is just there. How do we reconnect?
+  - I don't feel anything when my husband comes home. I am not angry, only empty. How do I fall back in love?
+  - He says he loves me but is no longer sure he is in love with me. I feel him slipping further away every week.
+  - we eat in silence, each staring at a phone
+  - we sit on the same sofa and don't say a word to each other all evening
   reflections:
   - Feeling far from someone so close to you is its own kind of lonely.
   - Distance is hard to bring up, because there’s often no single thing to point to.
@@ -102,36 +112,46 @@ en:
   - text: Did the distance creep in, or arrive quite suddenly?
     quick_replies:
     - text: It crept in
+      cues: [gradual]
       response: Slow drift usually comes from small missed moments, and small moments can reverse it.
     - text: Quite suddenly
+      cues: [sudden]
       response: A sudden change usually has a cause, and it isn’t always the relationship.
   - text: Do you think your partner feels it too?
     quick_replies:
     - text: I think so
+      cues: [affirmation]
       act: affirm
       response: Then you may both be waiting for the other to go first.
     - text: They don’t seem to
+      cues: [denial, defensive]
       act: deny
       response: Noticing it alone makes it lonelier. They may need telling, gently.
   - text: Was anything else changing in your lives around then?
     quick_replies:
     - text: Yes, a lot of stress
+      cues: [work, tired]
       act: affirm
       response: Stress turns people inward, and that’s easy to mistake for lost love.
     - text: Nothing obvious
+      cues: [denial]
       act: deny
       response: Sometimes routine alone does it, with nobody at fault.
   - text: When you reach out in a small way, what comes back?
     quick_replies:
     - text: A little warmth
+      cues: [partly]
       response: That little warmth matters. There’s still someone answering.
     - text: Not much
+      cues: [withdrawal, screens]
       response: Reaching out and getting little back hurts. Hints may be too quiet for this.
   - text: What do you miss most about being close?
     quick_replies:
     - text: Really talking
+      cues: [talking]
       response: Logistics can crowd out every other kind of talk without anyone deciding it.
     - text: Laughing together
+      cues: [fun]
       response: Fun is often the first thing to go, and the easiest way back.
   steps:
   - Take ten minutes tonight with no screens and no logistics. Ask what’s been on their mind lately, and share one thing of your own.
@@ -215,6 +235,8 @@ tr:
   - seviyorum ama aşık değilim dedi
   - bana karşı hisleri azalmış
   - artık sevildiğimi hissetmiyorum
+  - akşam sofrada hiç konuşmadan oturuyoruz herkes kendi ekranında
+  - aynı koltukta oturup birbirimize söyleyecek laf bulamıyoruz
   reflections:
   - En yakınındaki insana uzak hissetmek bambaşka bir yalnızlık.
   - Ortada gösterilecek tek bir olay olmayınca uzaklığı dile getirmek de zorlaşır.
@@ -225,36 +247,46 @@ tr:
   - text: Bu uzaklık yavaş yavaş mı oluştu, birden mi?
     quick_replies:
     - text: Yavaş yavaş
+      cues: [gradual]
       response: Yavaş uzaklaşma kaçan küçük anlardan doğar; yine küçük anlarla geri döner.
     - text: Birden oldu
+      cues: [sudden]
       response: Ani değişimin genelde bir nedeni olur; bu her zaman ilişki değildir.
   - text: Sence o da bunu hissediyor mu?
     quick_replies:
     - text: Bence hissediyor
+      cues: [affirmation]
       act: affirm
       response: O zaman ikiniz de ilk adımı ötekinden bekliyor olabilirsiniz.
     - text: Farkında değil gibi
+      cues: [denial, defensive]
       act: deny
       response: Tek başına fark etmek daha da yalnız hissettirir. Yumuşakça söylemen gerekebilir.
   - text: O sıralar hayatınızda değişen başka bir şey var mıydı?
     quick_replies:
     - text: Stresli bir dönemdi
+      cues: [work, tired]
       act: affirm
       response: Stres insanı içine döndürür; bu da kolayca sevgisizlik sanılır.
     - text: Belirgin bir şey yok
+      cues: [denial]
       act: deny
       response: Bazen kimsenin suçu olmadan, yalnızca rutin buna yeter.
   - text: Küçük bir adım attığında nasıl karşılık veriyor?
     quick_replies:
     - text: Biraz yumuşuyor
+      cues: [partly]
       response: O küçük yumuşama önemli. Karşıda hâlâ cevap veren biri var.
     - text: Pek karşılık yok
+      cues: [withdrawal, screens]
       response: Adım atıp karşılık alamamak acıtır. İmalar bunun için fazla sessiz kalıyor olabilir.
   - text: Yakın olduğunuz günlerden en çok neyi özlüyorsun?
     quick_replies:
     - text: Uzun sohbetleri
+      cues: [talking]
       response: Kimse istemeden, gündelik işler bütün sohbetin yerini alabiliyor.
     - text: Birlikte gülmeyi
+      cues: [fun]
       response: İlk kaybolan çoğu zaman neşedir; en kolay dönüş yolu da odur.
   steps:
   - Bu akşam ekransız, iş güç konuşmadan on dakika ayırın. Bu aralar aklında ne olduğunu sor, sen de bir şey anlat.

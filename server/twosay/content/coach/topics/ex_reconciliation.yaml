@@ -77,6 +77,10 @@ en:
   - how do I get her back
   - I want him back
   - we broke up but I want to fix it
+  - We broke up six months ago and have started talking again. I have changed a lot. How do I show her and win her back?
+  - My ex-boyfriend says he made a mistake and wants another try. I still love him but I am wary. Should I take him back?
+  - I ended things in anger and regret it every day. He is not answering. Is there any chance of getting back together?
+  - My ex-wife and I have been spending time together and the old feelings are there. Could it work a second time?
   reflections:
   - The thought of trying again can stir up hope and caution together.
   - Someone who once knew you so well can have a strong pull.
@@ -87,37 +91,47 @@ en:
   - text: Is trying again something you both want?
     quick_replies:
     - text: I think we both do
+      cues: [affirmation]
       act: affirm
       response: Then you can afford to go slowly and do it properly.
     - text: Only one of us, so far
+      cues: [me, unsure]
       act: deny
       response: It takes two, and that part can’t be argued or earned into being.
   - text: What ended it last time?
     quick_replies:
     - text: One big thing
+      cues: [lies, once]
       response: Then that one thing has to be faced, or it will come back with you.
     - text: It built up slowly
+      cues: [gradual, tense]
       response: Slow build-ups are easy to forget when you miss someone.
   - text: Has that really changed since?
     quick_replies:
     - text: I believe so
+      cues: [affirmation]
       act: affirm
       response: Look for it in what’s been done, more than what’s been promised.
     - text: Not really
+      cues: [denial]
       act: deny
       response: Then a second try would probably meet the same ending.
   - text: When is the pull strongest?
     quick_replies:
     - text: When I’m lonely
+      cues: [apart, evening]
       response: Then some of it may be about the gap more than the person.
     - text: Even on good days
+      cues: [often]
       response: That suggests it’s about them, and not only about being alone.
   - text: If it turned out just as it was before, would you still want it?
     quick_replies:
     - text: Yes, I would
+      cues: [affirmation]
       act: affirm
       response: Make sure you’re remembering the last months as well as the first.
     - text: It has to be different
+      cues: [change]
       act: deny
       response: Then what you want is a new relationship with the same person.
   steps:
@@ -207,37 +221,47 @@ tr:
   - text: Yeniden denemeyi ikiniz de istiyor musunuz?
     quick_replies:
     - text: Sanırım ikimiz de
+      cues: [affirmation]
       act: affirm
       response: O zaman acele etmeden, hakkını vererek ilerleyebilirsiniz.
     - text: Şimdilik birimiz
+      cues: [me, unsure]
       act: deny
       response: Bunun için iki kişi gerekir; ikna ya da çabayla olacak şey değil.
   - text: Geçen sefer neden bitmişti?
     quick_replies:
     - text: Büyük bir olay oldu
+      cues: [lies, once]
       response: O zaman o olayla yüzleşmek gerekir; yoksa sizinle birlikte geri gelir.
     - text: Zamanla birikti
+      cues: [gradual, tense]
       response: İnsan özleyince birikenleri kolay unutuyor.
   - text: O günden beri bu gerçekten değişti mi?
     quick_replies:
     - text: Bence değişti
+      cues: [affirmation]
       act: affirm
       response: Bunu verilen sözlerde değil, yapılanlarda ara.
     - text: Pek değişmedi
+      cues: [denial]
       act: deny
       response: O zaman ikinci deneme de büyük ihtimalle aynı yere varır.
   - text: Dönme isteği en çok ne zaman geliyor?
     quick_replies:
     - text: Yalnız hissedince
+      cues: [apart, evening]
       response: O zaman bir kısmı kişiden çok boşlukla ilgili olabilir.
     - text: İyi günlerimde bile
+      cues: [often]
       response: Bu, meselenin yalnızlık değil, gerçekten o olduğunu düşündürüyor.
   - text: Her şey eskisinin aynısı olsa yine ister miydin?
     quick_replies:
     - text: Evet, isterdim
+      cues: [affirmation]
       act: affirm
       response: İlk ayları olduğu kadar son ayları da hatırladığından emin ol.
     - text: Farklı olması şart
+      cues: [change]
       act: deny
       response: O zaman istediğin, aynı kişiyle yeni bir ilişki.
   steps:

@@ -72,6 +72,10 @@ en:
   - My family took against my partner from the first meeting and keep trying to set me up with other people. They say she is too old for me. I love them and I love her. Will they ever come round?
   - Our families don't want us together because of the age gap and everyone is judging us. Should we listen?
   - My mother says she'll never speak to me again if I marry him. How do I get her to accept him?
+  - My parents refuse to accept my boyfriend because of his race and say I must choose. I love them both.
+  - His family thinks I am not good enough and keeps urging him to leave me. How do I get them to like me?
+  - There are nineteen years between us and everybody has an opinion. Relatives and friends say it is wrong for us to be together. Should we care?
+  - I am hiding my relationship because my mom and dad would never approve. How do I tell them?
   reflections:
   - It hurts when people who matter can’t be glad about who you love.
   - Feeling pulled between family and a partner is a lonely place to stand.
@@ -82,34 +86,43 @@ en:
   - text: Whose family is against it?
     quick_replies:
     - text: Mine
+      cues: [my_people]
       response: That puts you in the middle, between people you love.
     - text: My partner’s
+      cues: [their_people]
       response: It’s painful to be judged by people who may barely know you.
   - text: Is their objection about behaviour, or about things like background?
     quick_replies:
     - text: About behaviour
       response: That’s worth hearing out once, calmly, even if you end up disagreeing.
     - text: Background or beliefs
+      cues: [background]
       response: That isn’t something anyone can fix, or should have to.
   - text: Have they had a real chance to see you together?
     quick_replies:
     - text: Yes, they have
+      cues: [affirmation]
       act: affirm
       response: Then more proving probably isn’t the answer.
     - text: Not really
+      cues: [denial]
       act: deny
       response: Then they’re objecting to an idea more than to a person.
   - text: How are the two of you holding up under it?
     quick_replies:
     - text: We’re a team
+      cues: [backing, fine]
       response: That’s your biggest asset here.
     - text: It’s straining us
+      cues: [tense]
       response: That’s understandable. Try to keep it as you two facing the problem.
   - text: If they never came round, what would that mean for you?
     quick_replies:
     - text: I’d still choose this
+      cues: [love, repair]
       response: Knowing that lets you be patient without pleading.
     - text: I honestly don’t know
+      cues: [unsure]
       act: unsure
       response: That’s an honest answer to a painful question. It can take time.
   steps:
@@ -199,34 +212,43 @@ tr:
   - text: Karşı çıkan kimin ailesi?
     quick_replies:
     - text: Benim ailem
+      cues: [my_people]
       response: Bu seni sevdiğin insanların arasında bırakıyor.
     - text: Onun ailesi
+      cues: [their_people]
       response: Seni belki de pek tanımayan insanların yargılaması acıtır.
   - text: İtirazları davranışlarla mı ilgili, köken ya da koşullarla mı?
     quick_replies:
     - text: Davranışlarla
       response: Sonunda katılmasan da bunu bir kez sakince dinlemeye değer.
     - text: Köken ya da koşullarla
+      cues: [background]
       response: Bu, kimsenin düzeltebileceği ya da düzeltmek zorunda olduğu bir şey değil.
   - text: Sizi birlikte tanıma fırsatları oldu mu?
     quick_replies:
     - text: Evet, oldu
+      cues: [affirmation]
       act: affirm
       response: O zaman çare kendinizi daha çok kanıtlamak değil.
     - text: Pek olmadı
+      cues: [denial]
       act: deny
       response: O zaman bir insana değil, kafalarındaki bir fikre karşı çıkıyorlar.
   - text: Bu durum ikinizin arasını nasıl etkiliyor?
     quick_replies:
     - text: Kenetlendik
+      cues: [backing, fine]
       response: Buradaki en büyük gücünüz bu.
     - text: Bizi yıpratıyor
+      cues: [tense]
       response: Çok anlaşılır. Sorunun karşısında yan yana durmaya çalışın.
   - text: Hiç razı olmasalar bu senin için ne demek olurdu?
     quick_replies:
     - text: Yine onu seçerdim
+      cues: [love, repair]
       response: Bunu bilmek, yalvarmadan sabretmeni sağlar.
     - text: Gerçekten bilmiyorum
+      cues: [unsure]
       act: unsure
       response: Zor bir soruya dürüst bir cevap. Zaman alabilir.
   steps:

@@ -78,6 +78,11 @@ en:
   - My wife and my sister can't stand each other and I'm stuck in the middle of the family drama.
   - His parents treat me like an outsider and he never stands up for me.
   - We live with my father and it's putting a strain on our marriage.
+  - My mother-in-law lets herself into our home and tells me how to raise my children. My husband won't stand up to her.
+  - My mother relies on me for everything and makes me feel guilty for spending time with my fiancé. How do I build my own life?
+  - My wife's parents and sister are involved in every decision we make. I feel like an outsider in my marriage.
+  - My husband and my father can't stand each other and I am caught in the middle at every holiday.
+  - We live with my boyfriend's mom and she treats me like a maid. He says that is just how she is.
   reflections:
   - Family matters are delicate, because love and loyalty pull in more than one direction.
   - What feels ordinary in one family can feel like a lot in another.
@@ -88,34 +93,44 @@ en:
   - text: Is this mostly about your partner’s family or your own?
     quick_replies:
     - text: My partner’s family
+      cues: [their_people, partner]
       response: That’s delicate, because any complaint can sound like an attack on people they love.
     - text: My own family
+      cues: [my_people, me]
       response: Old roles are strong. It’s hard to be a partner and someone’s child at once.
   - text: Is it more about their time with you, or their say in things?
     quick_replies:
     - text: Time and visits
+      cues: [visits]
       response: That’s at least something you can count and agree on.
     - text: Opinions and interfering
+      cues: [interference]
       response: Then it’s about who gets to decide things in your life together.
   - text: Do you and your partner see it the same way?
     quick_replies:
     - text: Mostly
+      cues: [affirmation]
       act: affirm
       response: That’s half the work done already.
     - text: Not at all
+      cues: [sides_with_family, defensive]
       act: deny
       response: Then the first conversation is between you two, before any relative.
   - text: What happens when one of you tells the family no?
     quick_replies:
     - text: It causes upset
+      cues: [tense, guilt]
       response: Upset doesn’t mean the no was wrong. New limits usually get tested.
     - text: We never really do
+      cues: [kept_quiet]
       response: Then they may have no idea there’s a line at all.
   - text: What would help you most?
     quick_replies:
     - text: Feeling backed up
+      cues: [backing]
       response: Much is bearable when you know your partner is beside you.
     - text: Clearer limits
+      cues: [limits]
       response: Limits hold best when each of you explains them to your own side.
   steps:
   - Choose one situation you’d like to change and agree on it as a couple first. Whoever’s family it is passes it on, saying we.
@@ -206,34 +221,44 @@ tr:
   - text: Konu daha çok onun ailesi mi, seninki mi?
     quick_replies:
     - text: Onun ailesi
+      cues: [their_people, partner]
       response: Bu hassas; çünkü her şikâyet, sevdiklerine saldırı gibi duyulabiliyor.
     - text: Benim ailem
+      cues: [my_people, me]
       response: Eski roller güçlüdür. Aynı anda hem eş hem evlat olmak zor.
   - text: Zorlayan şey görüşme sıklığı mı, kararlara karışılması mı?
     quick_replies:
     - text: Görüşme sıklığı
+      cues: [visits]
       response: Bu en azından sayılabilen, üzerinde anlaşılabilen bir şey.
     - text: Karışılması
+      cues: [interference]
       response: O zaman mesele, ortak hayatınızda kararları kimin verdiği.
   - text: İkiniz bu duruma aynı gözle bakıyor musunuz?
     quick_replies:
     - text: Çoğunlukla
+      cues: [affirmation]
       act: affirm
       response: O zaman işin yarısı tamam.
     - text: Hiç bakmıyoruz
+      cues: [sides_with_family, defensive]
       act: deny
       response: O zaman ilk konuşma aileyle değil, ikinizin arasında olmalı.
   - text: Biriniz aileye hayır deyince ne oluyor?
     quick_replies:
     - text: Kırgınlık çıkıyor
+      cues: [tense, guilt]
       response: Kırgınlık çıkması hayırın yanlış olduğunu göstermez. Yeni sınırlar hep sınanır.
     - text: Pek diyemiyoruz
+      cues: [kept_quiet]
       response: O zaman ortada bir sınır olduğunu bilmiyor olabilirler.
   - text: Sana en çok ne iyi gelirdi?
     quick_replies:
     - text: Arkamda durması
+      cues: [backing]
       response: Yanında durduğunu bilince pek çok şey daha kolay çekilir.
     - text: Daha net sınırlar
+      cues: [limits]
       response: Sınırlar, herkes kendi ailesine anlatınca daha iyi tutar.
   steps:
   - Değişmesini istediğin tek bir durumu seç ve önce aranızda anlaşın. Herkes kendi ailesiyle, “biz” diyerek konuşsun.

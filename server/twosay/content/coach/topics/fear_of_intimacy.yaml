@@ -72,6 +72,9 @@ en:
   - I have been married for seven years and my husband says he still doesn't feel he knows me. He is right. I never cry in front of him or tell him my fears, because being seen like that feels unbearable.
   - My girlfriend is fiercely self sufficient and has an avoidant attachment style. The more love I show, the more she retreats, and she tried to end things the day after telling me she loved me. I don't want to scare her off.
   - I am 30 and have ended every relationship at about the six month mark, just when feelings deepen. My current partner has asked me to stop shutting him out. I want closeness and I am terrified of it at the same time.
+  - As soon as somebody really likes me I lose interest and run. I want love but I can't let anyone close. Why do I push people away?
+  - My boyfriend has walls up and retreats whenever we get serious. He says he is scared of being vulnerable.
+  - I am afraid to fall in love. I keep things shallow so that I can't be hurt. How do I open up?
   reflections:
   - It’s confusing when getting closer seems to make someone step back.
   - Waiting to be let in can be lonely.
@@ -84,24 +87,30 @@ en:
     - text: After we’ve been close
       response: Then the retreat may be a reaction to how much it meant.
     - text: When feelings come up
+      cues: [talking]
       response: Feelings may be a language they never got to practise.
   - text: What do you usually do then?
     quick_replies:
     - text: I try harder
+      cues: [pursuit]
       response: That’s natural, but the chasing and the retreating tend to feed each other.
     - text: I back off too
+      cues: [withdrawal]
       response: That protects you, and leaves you both waiting.
   - text: Do they recognise the pattern themselves?
     quick_replies:
     - text: Yes, they’ve said so
+      cues: [affirmation]
       act: affirm
       response: That awareness gives you something to work with together.
     - text: Not really
+      cues: [denial]
       act: deny
       response: Then describing it gently will go further than explaining them to themselves.
   - text: When do they seem most at ease with you?
     quick_replies:
     - text: Doing things together
+      cues: [fun]
       response: That may be their way of being close, and a good place for small talks.
     - text: In quiet moments
       response: So closeness comes when nothing is being asked of it.
@@ -140,27 +149,33 @@ en:
     - text: When is the urge to pull back strongest?
       quick_replies:
       - text: When it gets serious
+        cues: [relationship]
         response: So the alarm rings just when there’s something to lose.
       - text: When I feel exposed
         response: Being seen can feel risky even when it goes well.
     - text: What does pulling back look like for you?
       quick_replies:
       - text: I go quiet or get busy
+        cues: [withdrawal]
         response: From outside, that can look like not caring.
       - text: I start finding faults
         response: Fault-finding can be fear’s way of building an exit.
     - text: What do you fear might happen if you let someone in?
       quick_replies:
       - text: I’d get hurt
+        cues: [hurt, being_left]
         response: That guard probably had a good reason once.
       - text: I’d lose myself
+        cues: [freedom]
         response: Then closeness with room in it is what to aim for.
     - text: Has there been anyone you felt safe being open with?
       quick_replies:
       - text: Yes, someone
+        cues: [support]
         act: affirm
         response: So you can do it. What that person did is a clue to what you need.
       - text: Not really
+        cues: [nobody]
         act: deny
         response: Then this is new ground, and going slowly makes sense.
     steps:
@@ -248,24 +263,30 @@ tr:
     - text: Yakınlaştıktan sonra
       response: O zaman geri çekilmesi, yakınlığın ona ne kadar dokunduğundan olabilir.
     - text: Duygular konuşulunca
+      cues: [talking]
       response: Duygular, hiç pratik yapamadığı bir dil olabilir.
   - text: O zaman sen ne yapıyorsun?
     quick_replies:
     - text: Daha çok çabalıyorum
+      cues: [pursuit]
       response: Çok doğal; ama kovalamakla kaçmak birbirini besliyor.
     - text: Ben de çekiliyorum
+      cues: [withdrawal]
       response: Bu seni korur ama ikinizi de beklemede bırakır.
   - text: Kendisi bunun farkında mı?
     quick_replies:
     - text: Evet, söylüyor
+      cues: [affirmation]
       act: affirm
       response: Bu farkındalık, birlikte üzerinde çalışabileceğiniz bir şey.
     - text: Pek değil
+      cues: [denial]
       act: deny
       response: O zaman onu çözümlemek yerine gördüğünü yumuşakça anlatmak daha iyi olur.
   - text: Yanında en rahat olduğu anlar hangileri?
     quick_replies:
     - text: Birlikte bir şey yaparken
+      cues: [fun]
       response: Onun yakınlık biçimi bu olabilir; küçük konuşmalar için de iyi bir zaman.
     - text: Sakin anlarda
       response: Demek yakınlık, kendisinden bir şey beklenmeyince geliyor.
@@ -304,27 +325,33 @@ tr:
     - text: Uzaklaşma isteği en çok ne zaman geliyor?
       quick_replies:
       - text: İş ciddileşince
+        cues: [relationship]
         response: Demek alarm tam kaybedecek bir şey olunca çalıyor.
       - text: İçimi açınca
         response: Görülmek, iyi geçse bile riskli gelebilir.
     - text: Geri çekildiğinde ne yapıyorsun?
       quick_replies:
       - text: Susuyorum, işe gömülüyorum
+        cues: [withdrawal]
         response: Dışarıdan bu, umursamamak gibi görünebilir.
       - text: Kusur aramaya başlıyorum
         response: Kusur aramak, korkunun çıkış kapısı hazırlaması olabilir.
     - text: Birini içeri alırsan ne olmasından çekiniyorsun?
       quick_replies:
       - text: İncinmekten
+        cues: [hurt, being_left]
         response: O savunmanın bir zamanlar iyi bir nedeni vardı muhtemelen.
       - text: Kendimi kaybetmekten
+        cues: [freedom]
         response: O zaman hedef, içinde nefes payı olan bir yakınlık.
     - text: Yanında rahatça açılabildiğin biri oldu mu hiç?
       quick_replies:
       - text: Evet, oldu
+        cues: [support]
         act: affirm
         response: Demek yapabiliyorsun. O kişinin tavrı, neye ihtiyacın olduğunun ipucu.
       - text: Pek olmadı
+        cues: [nobody]
         act: deny
         response: O zaman bu senin için yeni; yavaş gitmen çok doğal.
     steps:

@@ -70,6 +70,9 @@ en:
   - I am getting married in six months and I think I am in love with someone else. My fiancée is wonderful, but when I talk to this other woman I feel alive. I don't know which of them I want.
   - My husband confessed that he is attracted to one of our neighbours and can't get her out of his mind. He promises he will never act on it. I don't know what to do with this information.
   - I love my boyfriend of four years, yet I have started looking forward to messages from a classmate more than his. It is only friendly so far, but I can feel myself getting close to a line I don't want to cross.
+  - I am happily married but I can't stop thinking about a man at work. Nothing has happened. What do I do with these feelings?
+  - I am in love with two people, my boyfriend of five years and someone I met recently. How do I choose?
+  - My wife confessed that she has fallen for another man but wants to stay with me.
   reflections:
   - The thought of their attention being with someone else can really knock you.
   - Their feelings for another person aren’t a measure of your worth.
@@ -80,36 +83,46 @@ en:
   - text: How did you come to know?
     quick_replies:
     - text: They told me
+      cues: [was_told]
       response: That’s painful to hear, though telling you was a form of honesty.
     - text: I sensed it
+      cues: [intuition]
       response: Sensing it without being told leaves you doubting yourself as well.
   - text: Have they said what they want to do?
     quick_replies:
     - text: They want to stay
+      cues: [repair]
       act: affirm
       response: That matters, and you still get to decide what you need.
     - text: They’re undecided
+      cues: [unsure]
       act: deny
       response: Waiting to be chosen is very hard. You have a say here too.
   - text: Are they still seeing that person around?
     quick_replies:
     - text: Yes, regularly
+      cues: [in_contact]
       act: affirm
       response: That makes it hard for anything to settle, for either of you.
     - text: Not any more
+      cues: [over]
       act: deny
       response: That gives things room to settle, even if your mind hasn’t yet.
   - text: What’s the hardest part for you?
     quick_replies:
     - text: Comparing myself
+      cues: [not_enough]
       response: 'It’s an unfair contest: a real, everyday person against a daydream.'
     - text: The uncertainty
+      cues: [unsure]
       response: Not knowing can be harder than either answer.
   - text: What would you need in order to feel chosen?
     quick_replies:
     - text: A clear decision
+      cues: [clarity]
       response: That’s reasonable to ask for, with a time attached.
     - text: To see it in actions
+      cues: [change]
       response: Then tell them which actions, so they aren’t left guessing.
   steps:
   - Ask what they intend to do about the feelings. That will tell you more than details about the other person.
@@ -138,29 +151,37 @@ en:
     - text: Has it stayed a feeling so far?
       quick_replies:
       - text: Yes, only a feeling
+        cues: [intuition]
         act: affirm
         response: Feelings arrive uninvited. What you feed is the part you choose.
       - text: It’s gone a bit further
+        cues: [touch, texting]
         act: deny
         response: Thank you for being straight. It’s easier to choose now than further on.
     - text: How were things in your relationship before this?
       quick_replies:
       - text: Pretty good
+        cues: [fine]
         response: A crush can happen in a good relationship. It needn’t be a verdict on it.
       - text: Something was missing
+        cues: [apart, heavy]
         response: Then this may be pointing at the gap more than at the person.
     - text: What do you feel around this person that draws you?
       quick_replies:
       - text: Noticed
+        cues: [wanted]
         response: That’s a strong pull, and something you could ask for at home.
       - text: More alive
+        cues: [fun]
         response: Newness does that, and it’s hard for any long relationship to compete with.
     - text: If they vanished from your life, would you want the relationship you have?
       quick_replies:
       - text: Yes, I would
+        cues: [affirmation]
         act: affirm
         response: That’s a clear answer to steer by.
       - text: I’d still have doubts
+        cues: [unsure]
         act: deny
         response: Then those doubts deserve a look on their own.
     steps:
@@ -244,36 +265,46 @@ tr:
   - text: Bunu nasıl öğrendin?
     quick_replies:
     - text: Kendisi söyledi
+      cues: [was_told]
       response: Duyması acı; yine de söylemesi bir dürüstlük.
     - text: Ben sezdim
+      cues: [intuition]
       response: Söylenmeden sezmek, insanı kendinden de şüphe ettirir.
   - text: Ne yapmak istediğini söyledi mi?
     quick_replies:
     - text: Benimle kalmak istiyor
+      cues: [repair]
       act: affirm
       response: Bu önemli; ama neye ihtiyacın olduğuna yine sen karar verirsin.
     - text: Kararsız
+      cues: [unsure]
       act: deny
       response: Seçilmeyi beklemek çok zor. Burada senin de söz hakkın var.
   - text: O kişiyi hâlâ görüyor mu?
     quick_replies:
     - text: Evet, sık sık
+      cues: [in_contact]
       act: affirm
       response: Bu, ikiniz için de suların durulmasını zorlaştırır.
     - text: Artık görmüyor
+      cues: [over]
       act: deny
       response: Senin içinde henüz durulmasa da bu, toparlanmaya alan açar.
   - text: Senin için en zor tarafı ne?
     quick_replies:
     - text: Kendimi kıyaslamak
+      cues: [not_enough]
       response: 'Adil bir yarış değil: bir yanda gerçek bir insan, öte yanda bir hayal.'
     - text: Belirsizlik
+      cues: [unsure]
       response: Bilmemek, iki cevaptan da zor olabiliyor.
   - text: Seçildiğini hissetmek için neye ihtiyacın var?
     quick_replies:
     - text: Net bir karara
+      cues: [clarity]
       response: Bunu bir süre belirterek istemen çok makul.
     - text: Davranışlarında görmeye
+      cues: [change]
       response: O zaman hangi davranışlar olduğunu söyle ki tahmin etmek zorunda kalmasın.
   steps:
   - Bu hislerle ilgili ne yapmayı düşündüğünü sor. Bu, öteki kişiye dair ayrıntılardan daha çok şey anlatır.
@@ -302,29 +333,37 @@ tr:
     - text: Şimdiye kadar yalnızca bir his olarak mı kaldı?
       quick_replies:
       - text: Evet, yalnızca his
+        cues: [intuition]
         act: affirm
         response: Hisler davetsiz gelir. Hangisini besleyeceğini ise sen seçersin.
       - text: Biraz ileri gitti
+        cues: [touch, texting]
         act: deny
         response: Açık olduğun için sağ ol. Şimdi karar vermek, ileride vermekten kolay.
     - text: Bundan önce ilişkin nasıldı?
       quick_replies:
       - text: Gayet iyiydi
+        cues: [fine]
         response: İyi bir ilişkide de başkasından etkilenmek olur. Bu, ilişkiye dair bir hüküm değil.
       - text: Bir şeyler eksikti
+        cues: [apart, heavy]
         response: O zaman bu his, o kişiden çok eksik olanı gösteriyor olabilir.
     - text: O kişinin yanında seni çeken his ne?
       quick_replies:
       - text: Fark edilmek
+        cues: [wanted]
         response: Bu güçlü bir çekim; üstelik ilişkinde de isteyebileceğin bir şey.
       - text: Heyecan
+        cues: [fun]
         response: Yenilik böyle yapar; uzun hiçbir ilişki bununla kolay yarışamaz.
     - text: O kişi hayatından çıksa şimdiki ilişkini ister miydin?
       quick_replies:
       - text: Evet, isterdim
+        cues: [affirmation]
         act: affirm
         response: Bu, yön gösterecek kadar net bir cevap.
       - text: Yine tereddüt ederdim
+        cues: [unsure]
         act: deny
         response: O zaman o tereddütlere ayrıca bakmak gerekir.
     steps:

@@ -75,6 +75,10 @@ en:
   - Women only ever see me as a friend and I keep getting rejected. How do I get a girlfriend?
   - I'm nearly forty and have never had anything serious. Will I ever find someone who loves me?
   - I always attract the wrong kind of men. Why can't I find a decent relationship?
+  - I am 31 and have never had a girlfriend. Everyone around me is pairing off.
+  - Women always tell me I am a great guy but they only see me as a friend. How do I get someone to want me?
+  - I keep attracting men who are unavailable or only want sex. How do I find a decent one who wants a relationship?
+  - I am shy, in my fifties and single again. I don't know where people meet. Will I ever find love?
   reflections:
   - Wanting someone to share life with is a big thing to have so little control over.
   - Looking for the right person can be tiring in a way others don’t always see.
@@ -85,32 +89,40 @@ en:
   - text: Where does it tend to get stuck?
     quick_replies:
     - text: Meeting people at all
+      cues: [work]
       response: Then it’s a matter of opportunity, which says nothing about your worth.
     - text: Getting past the start
       response: Most beginnings fizzle for everyone, though it’s hard not to take it personally.
   - text: How do you mostly meet people at the moment?
     quick_replies:
     - text: On apps
+      cues: [screens, social_media]
       response: Apps bring a lot of small rejections for each real conversation.
     - text: I don’t, really
       response: Then even one new regular place would change your odds.
   - text: How much energy do you have for dating just now?
     quick_replies:
     - text: I’m up for it
+      cues: [fine]
       response: Good. Spend it where you’d enjoy yourself anyway.
     - text: I’m worn out
+      cues: [tired]
       response: A rest isn’t giving up. Dating goes better when it isn’t a chore.
   - text: What matters most to you in a partner?
     quick_replies:
     - text: Kindness and steadiness
+      cues: [security]
       response: Those show slowly, so a quiet first date may deserve a second.
     - text: A real spark
+      cues: [fun]
       response: Spark matters, and it sometimes takes a few meetings to catch.
   - text: Is the urgency coming from you, or from people around you?
     quick_replies:
     - text: Mostly from me
+      cues: [me]
       response: It’s a good thing to want, and nothing to be embarrassed by.
     - text: A lot is from others
+      cues: [my_people]
       response: Other people’s timetable is a poor guide to your own life.
   steps:
   - Join one thing where the same people meet every week, and go four times before judging it.
@@ -200,32 +212,40 @@ tr:
   - text: En çok hangi aşamada takılıyorsun?
     quick_replies:
     - text: Tanışma aşamasında
+      cues: [work]
       response: O zaman mesele fırsat; senin değerinle ilgisi yok.
     - text: Devamını getirmekte
       response: Başlangıçların çoğu herkeste söner; yine de üstüne alınmamak zor.
   - text: Bu aralar insanlarla nasıl tanışıyorsun?
     quick_replies:
     - text: Uygulamalardan
+      cues: [screens, social_media]
       response: Uygulamalarda her gerçek sohbete bir sürü küçük hayal kırıklığı düşüyor.
     - text: Pek tanışmıyorum
       response: O zaman düzenli gideceğin tek bir yeni yer bile şansını değiştirir.
   - text: Şu an yeni biriyle tanışmaya ne kadar hevesin var?
     quick_replies:
     - text: Hevesim var
+      cues: [fine]
       response: Güzel. O hevesi zaten keyif alacağın yerlere harca.
     - text: Çok yoruldum
+      cues: [tired]
       response: Ara vermek vazgeçmek değil. Görev gibi olmayınca daha iyi gider.
   - text: Bir insanda senin için en önemlisi ne?
     quick_replies:
     - text: İyi ve güvenilir olması
+      cues: [security]
       response: Bunlar yavaş belli olur; sakin geçen ilk buluşma ikinciyi hak edebilir.
     - text: Elektrik almak
+      cues: [fun]
       response: Elektrik önemli; bazen de birkaç buluşmadan sonra gelir.
   - text: Bu istek daha çok senden mi geliyor, çevrenden mi?
     quick_replies:
     - text: Daha çok benden
+      cues: [me]
       response: Bu güzel bir istek; çekinilecek bir yanı yok.
     - text: Çevre baskısı da var
+      cues: [my_people]
       response: Başkalarının takvimi, senin hayatın için iyi bir rehber değil.
   steps:
   - Aynı insanların her hafta buluştuğu bir kursa ya da gruba katıl. Karar vermeden önce dört kez git.

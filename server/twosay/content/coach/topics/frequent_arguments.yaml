@@ -81,6 +81,13 @@ en:
   - all we do is fight
   - we argue every night about the same thing
   - we never see eye to eye
+  - My husband and I can't get through a single day without a fight. It starts over something trivial and ends with both of us dragging up the past. How do we fix our marriage?
+  - We got married last year and have argued ever since. We disagree about everything. Can this relationship be saved?
+  - My girlfriend and I love each other but we fight constantly, and the fights are getting nastier. I am not myself anymore. How do we stop?
+  - Every little thing turns into a huge argument with my fiancé. We scream, we make up, and two days later it repeats. Is there hope for us?
+  - Since I got pregnant we have been bickering nonstop. He picks at me, I pick back. I hate that our son hears it.
+  - My wife always has to be right and so do I. Neither of us backs down, so the quarrels last all night. What are we doing wrong?
+  - Why do I keep starting fights with my boyfriend over nothing? We used to get along so well.
   reflections:
   - Arguments take a lot out of you, even the ones that start small.
   - When rows come close together, it’s hard to relax in the calm between them.
@@ -91,34 +98,44 @@ en:
   - text: Is it usually the same argument, or something new each time?
     quick_replies:
     - text: The same one
+      cues: [same]
       response: An argument that keeps returning usually has something underneath that hasn’t been heard.
     - text: Always something new
+      cues: [anything]
       response: When anything can start it, the tension is usually there before the subject is.
   - text: When are you two most likely to clash?
     quick_replies:
     - text: When we’re tired
+      cues: [tired, evening]
       response: Then some of these are about energy, and could simply be postponed.
     - text: It can be any time
+      cues: [anything]
       response: That unpredictability makes it hard to relax even on good days.
   - text: How do your arguments tend to end?
     quick_replies:
     - text: One of us walks off
+      cues: [withdrawal]
       response: So they stop without finishing, and the next one starts half full.
     - text: We make up eventually
+      cues: [make_up]
       response: Finding your way back is a real strength. The aim is to get there sooner.
   - text: Once things are calm, do you go back over what happened?
     quick_replies:
     - text: Sometimes
+      cues: [partly]
       act: affirm
       response: Those calmer talks are where things really change.
     - text: We just move on
+      cues: [as_if_nothing]
       act: deny
       response: That brings relief, but leaves the cause in place.
   - text: In the middle of it, what do you most want them to understand?
     quick_replies:
     - text: That I’m hurt
+      cues: [hurt]
       response: Hurt often comes out sounding like anger, so that’s the part they answer.
     - text: That I’m trying
+      cues: [trying]
       response: It’s painful when effort goes unseen. They may be feeling the same.
   steps:
   - On a calm day, agree on a word that pauses any argument for 30 minutes. Whoever uses it says when you’ll pick things up again.
@@ -208,34 +225,44 @@ tr:
   - text: Hep aynı konu mu, yoksa her seferinde başka bir şey mi?
     quick_replies:
     - text: Hep aynı konu
+      cues: [same]
       response: Dönüp duran bir tartışmanın altında genelde duyulmamış bir şey olur.
     - text: Her seferinde başka
+      cues: [anything]
       response: Her şey kavga çıkarabiliyorsa gerginlik konudan önce oradadır.
   - text: En çok hangi zamanlarda ters düşüyorsunuz?
     quick_replies:
     - text: Yorgunken
+      cues: [tired, evening]
       response: O zaman bir kısmı yorgunluktan; yalnızca ertelemek bile işe yarayabilir.
     - text: Hiç belli olmuyor
+      cues: [anything]
       response: Bu belirsizlik, iyi günlerde bile rahatlamayı zorlaştırır.
   - text: Tartışmalarınız genelde nasıl bitiyor?
     quick_replies:
     - text: Birimiz çekip gidiyor
+      cues: [withdrawal]
       response: Yani bitmeden kesiliyor; bir sonraki de yarı dolu başlıyor.
     - text: Sonunda barışıyoruz
+      cues: [make_up]
       response: Birbirinize dönebilmeniz gerçek bir güç. Hedef, oraya daha erken varmak.
   - text: Ortalık yatışınca olanları konuşuyor musunuz?
     quick_replies:
     - text: Bazen
+      cues: [partly]
       act: affirm
       response: Asıl değişim o sakin konuşmalarda olur.
     - text: Üstünü kapatıyoruz
+      cues: [as_if_nothing]
       act: deny
       response: Bu rahatlatır ama nedeni yerinde bırakır.
   - text: O anda en çok neyi anlamasını istiyorsun?
     quick_replies:
     - text: Kırıldığımı
+      cues: [hurt]
       response: Kırgınlık çoğu zaman öfke gibi çıkar; o da öfkeye cevap verir.
     - text: Çabaladığımı
+      cues: [trying]
       response: Çabanın görülmemesi acıtır. O da aynısını hissediyor olabilir.
   steps:
   - Sakin bir günde, tartışmayı yarım saat durduracak bir mola sözcüğü seçin. Molayı isteyen, ne zaman devam edeceğinizi de söylesin.

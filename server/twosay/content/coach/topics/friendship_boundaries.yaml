@@ -76,6 +76,11 @@ en:
   - My girlfriend's best friend calls at all hours, turns up uninvited and makes it clear that she doesn't like me. My girlfriend always defends her. I have tried to be friendly and I am running out of goodwill.
   - I'm shy around his friends and he says it's embarrassing
   - he's far more sociable than me and we clash about going out
+  - My husband has a woman friend he tells everything to. They have lunch alone and private jokes. He says it is platonic, but they are too close for my comfort.
+  - My girlfriend spends all her free time with her best friend now and I get what is left. How do I tell her I feel replaced?
+  - My boyfriend wants me to drop my male friends, whom I have known since school. Can't men and women just be friends?
+  - His buddies are at our place constantly and they come first. They don't like me and are a bad influence.
+  - My wife is very friendly with a guy from her gym and texts him a lot. I don't think it is cheating but it crosses a line for me.
   reflections:
   - Friendships and a relationship both need room, and the edges aren’t always obvious.
   - It’s awkward to raise something about friends without seeming to ask for a choice.
@@ -86,26 +91,34 @@ en:
   - text: Is this about your partner’s friends or your own?
     quick_replies:
     - text: My partner’s friends
+      cues: [their_people, partner]
       response: It’s tricky to raise without sounding as if you want them to choose.
     - text: My own friends
+      cues: [my_people, me]
       response: It’s uncomfortable to feel you’re letting someone down either way.
   - text: Is it one particular person, or a whole group?
     quick_replies:
     - text: One person
+      cues: [one_person]
       response: Then it helps to name the behaviour that’s the problem, more than the person.
     - text: A group
+      cues: [group]
       response: Groups have their own pull, and a partner can end up on the edge of one.
   - text: Which matters more here, the time involved or the closeness?
     quick_replies:
     - text: The time
+      cues: [hours, often]
       response: Time is the easier one, since it can be planned.
     - text: The closeness
+      cues: [texting, talking]
       response: Then it’s about what stays special to the two of you.
   - text: How does it feel when you’re all together?
     quick_replies:
     - text: Mostly comfortable
+      cues: [fine]
       response: That’s reassuring, and suggests a small adjustment could be enough.
     - text: Tense, or it never happens
+      cues: [tense, awkward]
       response: What stays separate is easy to imagine the worst about.
   - text: What would you like to keep just for the two of you?
     quick_replies:
@@ -201,26 +214,34 @@ tr:
   - text: Konu onun arkadaşları mı, seninkiler mi?
     quick_replies:
     - text: Onun arkadaşları
+      cues: [their_people, partner]
       response: Seçim yapmasını istiyormuş gibi görünmeden bunu açmak zor.
     - text: Benim arkadaşlarım
+      cues: [my_people, me]
       response: Ne yapsan birini kırıyormuş gibi hissetmek rahatsız edici.
   - text: Belli bir kişi mi, yoksa bütün grup mu?
     quick_replies:
     - text: Tek bir kişi
+      cues: [one_person]
       response: O zaman kişiyi değil, sorun olan davranışı konuşmak daha iyi olur.
     - text: Bütün grup
+      cues: [group]
       response: Grupların kendi çekimi vardır; biriniz kenarda kalabilir.
   - text: Asıl mesele ayrılan zaman mı, samimiyetin derecesi mi?
     quick_replies:
     - text: Ayrılan zaman
+      cues: [hours, often]
       response: Zaman daha kolay olanı; planlanabilir.
     - text: Samimiyet
+      cues: [texting, talking]
       response: O zaman mesele, neyin yalnızca size özel kaldığı.
   - text: Hep birlikteyken ortam nasıl oluyor?
     quick_replies:
     - text: Genelde rahat
+      cues: [fine]
       response: Bu rahatlatıcı; küçük bir ayar yetebilir.
     - text: Gergin ya da buluşmuyoruz
+      cues: [tense, awkward]
       response: Ayrı kalan şey hakkında en kötüsünü düşünmek kolaydır.
   - text: Neyin yalnızca ikinize kalmasını isterdin?
     quick_replies:

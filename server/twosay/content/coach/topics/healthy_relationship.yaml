@@ -82,28 +82,36 @@ en:
   - text: What already works well between you?
     quick_replies:
     - text: We talk easily
+      cues: [talking]
       response: That’s the thing that makes every other thing fixable.
     - text: We have fun
+      cues: [fun]
       response: Fun carries couples through more than it gets credit for.
   - text: What would you like a little more of?
     quick_replies:
     - text: Deeper conversations
+      cues: [talking]
       response: Those mostly need one good question and no hurry.
     - text: New experiences
+      cues: [fun]
       response: Doing something new lets you see each other fresh.
   - text: How often do you tell each other what you appreciate?
     quick_replies:
     - text: Most days
+      cues: [often]
       act: affirm
       response: Keep that. It’s among the best habits a couple can have.
     - text: Not often enough
+      cues: [partly]
       act: deny
       response: It’s easy to think it and forget to say it.
   - text: After a bad moment, how do you find your way back?
     quick_replies:
     - text: We talk it over
+      cues: [talking]
       response: That keeps small things from piling up.
     - text: A joke or a hug
+      cues: [fun, touch]
       response: That works well, as long as the big things still get words.
   - text: What would you love to be able to say about you two in ten years?
     quick_replies:
@@ -197,28 +205,36 @@ tr:
   - text: Aranızda zaten iyi giden ne var?
     quick_replies:
     - text: Rahat konuşuyoruz
+      cues: [talking]
       response: Diğer her şeyi çözülebilir kılan tam da bu.
     - text: Birlikte eğleniyoruz
+      cues: [fun]
       response: Birlikte eğlenmek, çiftleri sanıldığından çok daha fazla taşır.
   - text: Neyin biraz daha fazla olmasını isterdin?
     quick_replies:
     - text: Derin sohbetlerin
+      cues: [talking]
       response: Bunun için çoğu zaman iyi bir soru ve biraz vakit yeter.
     - text: Yeni deneyimlerin
+      cues: [fun]
       response: Yeni bir şey yapmak, birbirinizi yeniden görmenizi sağlar.
   - text: Birbirinizde sevdiğiniz şeyleri ne sıklıkla söylüyorsunuz?
     quick_replies:
     - text: Çoğu gün
+      cues: [often]
       act: affirm
       response: Bunu sürdürün. Bir çiftin en iyi alışkanlıklarından biri.
     - text: Yeterince değil
+      cues: [partly]
       act: deny
       response: İnsan aklından geçiriyor ama söylemeyi unutuyor.
   - text: Tatsız bir andan sonra nasıl toparlanıyorsunuz?
     quick_replies:
     - text: Konuşarak
+      cues: [talking]
       response: Bu, küçük şeylerin birikmesini önler.
     - text: Şakayla ya da sarılarak
+      cues: [fun, touch]
       response: Büyük konular yine konuşulduğu sürece bu çok iyi işler.
   - text: On yıl sonra ikiniz için ne diyebilmek isterdin?
     quick_replies:

@@ -80,6 +80,9 @@ en:
   - my partner outed me
   - how do I come out to my wife
   - am I gay or just curious
+  - I am married to a man but I think I might be a lesbian. I have never said it aloud. How do I work out who I am?
+  - My husband has told me he is transgender. I love him and I don't know what it means for us.
+  - I told my girlfriend in confidence that I am bisexual and she told her family. I was not ready to be out.
   reflections:
   - Questions about who someone is can touch a lot at once, and they deserve time.
   - Nobody has to settle on a label for their feelings to be real.
@@ -90,34 +93,44 @@ en:
   - text: Is this about your own identity or your partner’s?
     quick_replies:
     - text: My own
+      cues: [me]
       response: Thank you for trusting me with it. You set the pace, and no label is required.
     - text: My partner’s
+      cues: [partner]
       response: You can support them and have feelings of your own about it.
   - text: Is it a new question, or one that’s been there a while?
     quick_replies:
     - text: Fairly new
+      cues: [recent]
       response: Then nothing needs deciding yet.
     - text: A long while
+      cues: [long_ago, from_start]
       response: That’s a long time to hold something so personal.
   - text: Is there anyone you can safely talk to about it?
     quick_replies:
     - text: Yes, someone
+      cues: [support]
       act: affirm
       response: I’m glad. One safe person makes a great difference.
     - text: Not yet
+      cues: [nobody]
       act: deny
       response: It’s wise to choose carefully. Safety comes before telling anyone.
   - text: What feels biggest at the moment?
     quick_replies:
     - text: Understanding it
+      cues: [unsure]
       response: Understanding tends to come gradually, and it’s fine to be unsure meanwhile.
     - text: How others will react
+      cues: [my_people]
       response: That worry is real, and nobody is owed this before the time is right.
   - text: What do you most hope to hold on to?
     quick_replies:
     - text: Being true to myself
+      cues: [freedom]
       response: That’s a sound thing to steer by.
     - text: The bond we have
+      cues: [love, relationship]
       response: Care for each other can last through a lot of change.
   steps:
   - Write down what you know, what you’re unsure of and what needn’t be decided yet. Keep it somewhere private.
@@ -208,34 +221,44 @@ tr:
   - text: Konu senin kimliğin mi, onunki mi?
     quick_replies:
     - text: Benim kimliğim
+      cues: [me]
       response: Paylaştığın için sağ ol. Hızı sen belirlersin; bir ad koyman da gerekmiyor.
     - text: Onun kimliği
+      cues: [partner]
       response: Hem ona destek olabilir hem de kendi duygularını yaşayabilirsin.
   - text: Bu yeni bir soru mu, bir süredir var mı?
     quick_replies:
     - text: Yeni sayılır
+      cues: [recent]
       response: O zaman henüz hiçbir şeye karar vermek gerekmiyor.
     - text: Uzun zamandır var
+      cues: [long_ago, from_start]
       response: Bu kadar kişisel bir şeyi taşımak için uzun bir süre.
   - text: Bunu güvenle konuşabileceğin biri var mı?
     quick_replies:
     - text: Evet, var
+      cues: [support]
       act: affirm
       response: Buna sevindim. Güvenli tek bir kişi çok şey değiştirir.
     - text: Henüz yok
+      cues: [nobody]
       act: deny
       response: Dikkatli seçmen doğru. Güvenlik, anlatmaktan önce gelir.
   - text: Şu an en büyük gelen hangisi?
     quick_replies:
     - text: Anlamaya çalışmak
+      cues: [unsure]
       response: Anlamak zamanla olur; o arada emin olmamak da olağan.
     - text: Çevrenin tepkisi
+      cues: [my_people]
       response: Bu kaygı gerçek; zamanı gelmeden kimseye açıklama borcu yok.
   - text: En çok neyi korumak istiyorsun?
     quick_replies:
     - text: Kendim olabilmeyi
+      cues: [freedom]
       response: Bu, yol gösterecek sağlam bir şey.
     - text: Aramızdaki bağı
+      cues: [love, relationship]
       response: Birbirinize verdiğiniz değer pek çok değişime dayanabilir.
   steps:
   - Bildiklerini, emin olmadıklarını ve henüz karar gerektirmeyenleri yaz. Kimsenin görmeyeceği bir yerde sakla.

@@ -81,6 +81,13 @@ en:
   - My boyfriend got another girl pregnant while we were together. I still love him. How do I deal with this?
   - Since the affair I compare myself to the other woman all the time. How do I stop the images?
   - He cheated while I was pregnant and I can't forgive him. Can a marriage survive that?
+  - My husband had an affair three years ago. We stayed together, but I still picture them and get angry out of nowhere. How do I trust him again?
+  - I found out that my boyfriend was sleeping with another woman while I was pregnant. He begs for another chance. Can we get past this?
+  - I was unfaithful to my wife once, on a work trip, and confessed. She can't look at me. How do I earn back her trust?
+  - My girlfriend admitted to months of sexting with another man. She says it never got physical. I want to forgive her but the betrayal is all I think about.
+  - He has cheated on me several times and always swears it is the last. I love him and we have children. How do I heal from this?
+  - I caught my wife with my friend. She has ended it and we are in the same house, trying. Will the hurt ever go?
+  - We both cheated at different times and now neither believes the other. Can a marriage recover from infidelity?
   reflections:
   - Being cheated on can shake your picture of the past as well as the future.
   - Love and anger can sit side by side after something like this.
@@ -91,34 +98,44 @@ en:
   - text: When did you find out?
     quick_replies:
     - text: Very recently
+      cues: [recent]
       response: Then you may still be in shock. No big decision has to be made this week.
     - text: Some time ago
+      cues: [long_ago]
       response: It’s normal for it to still hurt. This doesn’t heal on a schedule.
   - text: How have they been since it came out?
     quick_replies:
     - text: Truly sorry
+      cues: [sorry]
       response: Remorse makes repair possible. It doesn’t oblige you to anything.
     - text: Defensive
+      cues: [defensive]
       response: That makes it much harder. Healing needs them to own it without excuses.
   - text: As far as you know, has it completely ended?
     quick_replies:
     - text: Yes, it has
+      cues: [over]
       act: affirm
       response: That’s the ground anything else would have to stand on.
     - text: I can’t be sure
+      cues: [unsure, in_contact]
       act: deny
       response: It’s hard to heal from something you can’t be sure is over.
   - text: Which part hurts most right now?
     quick_replies:
     - text: That it happened
+      cues: [the_act]
       response: That was their choice, and it isn’t a measure of you.
     - text: Being deceived
+      cues: [lies]
       response: The lying often goes deepest, because it makes you doubt your own memory.
   - text: If nobody were rushing you, what would you want?
     quick_replies:
     - text: To try to rebuild
+      cues: [repair]
       response: Wanting that isn’t weakness, and you can change your mind along the way.
     - text: Time to think
+      cues: [unsure]
       response: You can have that. Not deciding yet is a real choice.
   steps:
   - Give yourself a few weeks in which you don’t have to decide anything. Tell one steady person who won’t push you either way.
@@ -147,30 +164,38 @@ en:
     - text: Does your partner know?
       quick_replies:
       - text: Yes, they know
+        cues: [spoke_up]
         act: affirm
         response: Then what counts now is staying steady while they hurt.
       - text: Not yet
+        cues: [kept_quiet]
         act: deny
         response: That’s a heavy thing to hold, and finding out another way usually hurts more.
     - text: Has it completely ended with the other person?
       quick_replies:
       - text: Yes, completely
+        cues: [over]
         act: affirm
         response: That’s the necessary first step.
       - text: Not entirely
+        cues: [in_contact]
         act: deny
         response: Then that comes first. Nothing can mend while it’s still open.
     - text: Looking back, what were you reaching for?
       quick_replies:
       - text: Feeling wanted
+        cues: [wanted]
         response: That’s worth understanding, as an explanation and not an excuse.
       - text: An escape
+        cues: [tired]
         response: Then whatever you were escaping is still there to be faced.
     - text: Setting guilt aside, what do you want now?
       quick_replies:
       - text: To repair things
+        cues: [repair]
         response: Then it will be at their pace, through many small proofs.
       - text: I’m still working it out
+        cues: [unsure]
         act: unsure
         response: Be honest about that, and promise only what you’re sure of.
     steps:
@@ -258,34 +283,44 @@ tr:
   - text: Ne zaman öğrendin?
     quick_replies:
     - text: Daha çok yeni
+      cues: [recent]
       response: O zaman hâlâ şokta olabilirsin. Bu hafta büyük bir karar vermen gerekmiyor.
     - text: Bir süre oldu
+      cues: [long_ago]
       response: Hâlâ acıması normal. Bu, takvime göre iyileşmiyor.
   - text: Ortaya çıktığından beri nasıl davranıyor?
     quick_replies:
     - text: Gerçekten pişman
+      cues: [sorry]
       response: Pişmanlık onarımı mümkün kılar ama seni hiçbir şeye mecbur etmez.
     - text: Kendini savunuyor
+      cues: [defensive]
       response: Bu işi çok zorlaştırır. İyileşmek için bahanesiz sahiplenmesi gerekir.
   - text: Bildiğin kadarıyla o kişiyle tamamen bitti mi?
     quick_replies:
     - text: Evet, bitti
+      cues: [over]
       act: affirm
       response: Başka her şey ancak bu zeminin üstüne kurulabilir.
     - text: Emin olamıyorum
+      cues: [unsure, in_contact]
       act: deny
       response: Bittiğinden emin olamadığın bir şeyin yarası zor kapanır.
   - text: Şu an canını en çok hangisi yakıyor?
     quick_replies:
     - text: Bunu yapmış olması
+      cues: [the_act]
       response: Bu onun seçimiydi; senin değerinin ölçüsü değil.
     - text: Kandırılmış olmak
+      cues: [lies]
       response: En derine çoğu zaman yalan işler; çünkü insanı kendi anılarından şüphe ettirir.
   - text: Kimse seni acele ettirmese ne isterdin?
     quick_replies:
     - text: Yeniden denemek
+      cues: [repair]
       response: Bunu istemek zayıflık değil; yolda fikrini de değiştirebilirsin.
     - text: Düşünmek için zaman
+      cues: [unsure]
       response: Bu senin hakkın. Şimdilik karar vermemek de bir karar.
   steps:
   - Kendine hiçbir karar vermek zorunda olmadığın birkaç hafta tanı. Olanları, seni bir yöne itmeyecek birine anlat.
@@ -314,30 +349,38 @@ tr:
     - text: Onun bundan haberi var mı?
       quick_replies:
       - text: Evet, biliyor
+        cues: [spoke_up]
         act: affirm
         response: O zaman şimdi önemli olan, o acı çekerken kaçmadan durabilmen.
       - text: Henüz yok
+        cues: [kept_quiet]
         act: deny
         response: Bunu taşımak ağır; başka yoldan öğrenmek de genelde daha çok acıtır.
     - text: Diğer kişiyle tamamen bitti mi?
       quick_replies:
       - text: Evet, tamamen
+        cues: [over]
         act: affirm
         response: Gereken ilk adım buydu.
       - text: Tam sayılmaz
+        cues: [in_contact]
         act: deny
         response: O zaman önce bu geliyor. O kapı açıkken hiçbir şey onarılmaz.
     - text: Geriye bakınca, aradığın neydi sence?
       quick_replies:
       - text: İstendiğimi hissetmek
+        cues: [wanted]
         response: Bunu bahane olarak değil, açıklama olarak anlamaya değer.
       - text: Bir kaçış
+        cues: [tired]
         response: O zaman kaçtığın şey hâlâ orada, yüzleşilmeyi bekliyor.
     - text: Suçluluğu bir an kenara koysan, şimdi ne istiyorsun?
       quick_replies:
       - text: İlişkimi onarmak
+        cues: [repair]
         response: O zaman bu onun hızında, pek çok küçük kanıtla olacak.
       - text: Henüz çözemedim
+        cues: [unsure]
         act: unsure
         response: Bu konuda dürüst ol; yalnızca emin olduğun şeye söz ver.
     steps:

@@ -70,6 +70,10 @@ en:
   - We went to a wedding last weekend and my fiancé spent ten minutes talking to a bridesmaid. I knew it was harmless but I got so jealous that I ruined the night. This happens at nearly every event we go to.
   - My wife is wonderful in most ways, but if a woman so much as says hello to me she wants to know who she is and whether I find her attractive. Her jealousy has got worse since I started a new job.
   - I (22F) have been with my boyfriend for a year. He is naturally charming and a bit of a flirt, and women love him. Watching them crowd around him makes me feel possessive and sick. How do I handle the envy?
+  - I feel sick when my boyfriend so much as talks to another girl. I know it is irrational. How do I stop being so jealous?
+  - My wife gets possessive if a waitress smiles at me and sulks for the evening.
+  - he acts off with me every time I go out without him
+  - my bf gets moody when I have a night out with the girls
   reflections:
   - Jealousy can turn an ordinary moment into something you feel you have to explain.
   - You can care about your partner’s worry and still want to be trusted.
@@ -80,29 +84,37 @@ en:
   - text: When does their jealousy tend to show up?
     quick_replies:
     - text: Around one person
+      cues: [one_person]
       response: Then there’s one specific worry, and those are easier to talk through.
     - text: In all sorts of situations
+      cues: [anything, apart]
       response: Then it’s probably about their own fear more than anything you do.
   - text: How do you usually respond when it does?
     quick_replies:
     - text: I explain and reassure
+      cues: [reassure]
       response: That’s kind, but if it never lasts, more explaining won’t be the cure.
     - text: I get annoyed
+      cues: [tense]
       response: Being doubted is irritating, though they may read the irritation as a sign.
   - text: Have you started giving things up to keep the peace?
     quick_replies:
     - text: Yes, a few things
+      cues: [affirmation]
       act: affirm
       response: Notice that. Shrinking your life calms jealousy only briefly.
     - text: No, not really
+      cues: [denial]
       act: deny
       response: Good. Keeping your own life is healthy for you both.
   - text: On a calm day, can they talk about the worry underneath?
     quick_replies:
     - text: Sometimes
+      cues: [partly]
       act: affirm
       response: Those are the conversations that can change it.
     - text: They say it’s my fault
+      cues: [defensive]
       act: deny
       response: Their feeling is theirs to work on. You can help without taking the blame.
   - text: What would being trusted look like in an ordinary week?
@@ -110,6 +122,7 @@ en:
     - text: Fewer questions
       response: You’d like to share your day, not account for it.
     - text: Going out without guilt
+      cues: [guilt, freedom]
       response: That’s an ordinary thing to want, and fair to ask for.
   steps:
   - Pick a calm moment and ask what they fear when the jealousy hits. Hear the whole answer before explaining your side.
@@ -138,28 +151,36 @@ en:
     - text: What tends to set it off?
       quick_replies:
       - text: One particular person
+        cues: [one_person]
         response: It may help to ask what you imagine they have that you don’t.
       - text: All sorts of things
+        cues: [anything, social_media]
         response: Then it’s likely coming from inside more than from any one situation.
     - text: What do you usually do when it hits?
       quick_replies:
       - text: Ask lots of questions
+        cues: [pursuit, texting]
         response: Answers soothe it briefly, and then it wants more.
       - text: Go quiet and stew
+        cues: [withdrawal]
         response: They probably feel the chill without knowing the cause.
     - text: Once it passes, does the worry still seem to fit the facts?
       quick_replies:
       - text: Usually not
+        cues: [denial]
         act: deny
         response: 'That’s useful to remember in the moment: it passes, and looks different afterwards.'
       - text: Sometimes it does
+        cues: [partly]
         act: affirm
         response: Then that part deserves a calm conversation of its own.
     - text: What’s the fear underneath, if you had to name it?
       quick_replies:
       - text: Being replaced
+        cues: [being_left]
         response: That fear is much easier for a partner to comfort than an accusation.
       - text: Not being enough
+        cues: [not_enough]
         response: That’s a tender one, and no amount of checking can answer it.
     steps:
     - When it next hits, wait 20 minutes before you ask or text. Write down what you saw and, separately, what you imagined.
@@ -231,6 +252,8 @@ tr:
   - kiskancligimi kontrol edemiyom
   - başka birine yakışıklı deyince içim yanıyor
   - ikimiz de çok kıskancız
+  - kızlarla dışarı çıkınca surat asıyor
+  - ne zaman onsuz bi yere gitsem sevgilim trip atıyor
   reflections:
   - Kıskançlık, sıradan bir anı bile açıklaman gereken bir şeye çevirebiliyor.
   - Hem onun kaygısını önemseyip hem de sana güvenmesini isteyebilirsin.
@@ -241,29 +264,37 @@ tr:
   - text: Kıskançlığı en çok ne zaman ortaya çıkıyor?
     quick_replies:
     - text: Belli biri olunca
+      cues: [one_person]
       response: O zaman belli bir kaygı var; böylesini konuşmak daha kolay.
     - text: Hemen her durumda
+      cues: [anything, apart]
       response: O zaman mesele senin yaptıklarından çok onun korkusu olabilir.
   - text: O anlarda sen genelde ne yapıyorsun?
     quick_replies:
     - text: Açıklama yapıyorum
+      cues: [reassure]
       response: İyi niyetlisin; ama etkisi sürmüyorsa çare daha çok açıklamak değil.
     - text: Sinirleniyorum
+      cues: [tense]
       response: Şüphe edilmek sinir bozar; yalnız o, sinirini bir işaret sanabilir.
   - text: Tatsızlık çıkmasın diye vazgeçtiğin şeyler oldu mu?
     quick_replies:
     - text: Evet, oldu
+      cues: [affirmation]
       act: affirm
       response: Buna dikkat et. Hayatını daraltmak kıskançlığı ancak kısa süre yatıştırır.
     - text: Pek olmadı
+      cues: [denial]
       act: deny
       response: İyi. Kendi hayatını koruman ikinize de iyi gelir.
   - text: Sakin bir gününde asıl kaygısını konuşabiliyor mu?
     quick_replies:
     - text: Bazen
+      cues: [partly]
       act: affirm
       response: Bunu değiştirebilecek olan o konuşmalar.
     - text: Suçu bende buluyor
+      cues: [defensive]
       act: deny
       response: Duygusu onun sorumluluğu. Suçu üstlenmeden de destek olabilirsin.
   - text: Sana güvendiğini günlük hayatta nereden anlardın?
@@ -271,6 +302,7 @@ tr:
     - text: Daha az soru sorardı
       response: Gününün hesabını vermek değil, gününü paylaşmak istiyorsun.
     - text: Rahatça dışarı çıkardım
+      cues: [guilt, freedom]
       response: Bu çok olağan bir istek; istemek de hakkın.
   steps:
   - Sakin bir anda, kıskandığında aklından ne geçtiğini sor. Kendini anlatmadan önce sonuna kadar dinle.
@@ -299,28 +331,36 @@ tr:
     - text: Seni en çok ne tetikliyor?
       quick_replies:
       - text: Belli bir kişi
+        cues: [one_person]
         response: O kişide olup sende olmadığını sandığın şeye bakmak işe yarayabilir.
       - text: Pek çok şey
+        cues: [anything, social_media]
         response: O zaman tek bir durumdan çok içeriden geliyor olabilir.
     - text: O an genelde ne yapıyorsun?
       quick_replies:
       - text: Soru yağdırıyorum
+        cues: [pursuit, texting]
         response: Cevaplar kısa süre rahatlatır, sonra o his daha fazlasını ister.
       - text: İçime atıyorum
+        cues: [withdrawal]
         response: O büyük ihtimalle soğukluğu hissediyor ama nedenini bilmiyor.
     - text: Sakinleşince kaygın hâlâ yerinde görünüyor mu?
       quick_replies:
       - text: Genelde hayır
+        cues: [denial]
         act: deny
         response: 'Bunu o an hatırlamak işe yarar: geçiyor ve sonra başka görünüyor.'
       - text: Bazen evet
+        cues: [partly]
         act: affirm
         response: O zaman o kısım, ayrı ve sakin bir konuşmayı hak ediyor.
     - text: Altındaki korkuya bir ad versen ne derdin?
       quick_replies:
       - text: Yerimin dolması
+        cues: [being_left]
         response: Bu korkuyu teselli etmek, bir suçlamaya cevap vermekten çok daha kolay.
       - text: Yetememek
+        cues: [not_enough]
         response: Bu hassas bir yer; ne kadar kontrol etsen de cevabı orada bulamazsın.
     steps:
     - Bir dahaki sefere sormadan ya da yazmadan önce 20 dakika bekle. Gördüğünü ve kafanda kurduğunu ayrı ayrı yaz.

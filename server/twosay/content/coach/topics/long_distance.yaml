@@ -74,6 +74,8 @@ en:
   - My husband is in the navy and has just left on his second deployment. We can only email now and then. I thought it would be easier this time but the months apart feel endless.
   - My boyfriend and I start college in the autumn on opposite sides of the country. We have never spent more than a week apart and everyone says it won't last. What should we agree on before we go?
   - I met my fiancée while travelling and we have lived on different continents ever since. The immigration process could take another eighteen months. After every visit I feel low for weeks and the miles get to me.
+  - My boyfriend is stationed overseas for a year and the calls are getting shorter. How do we stay close from so far away?
+  - We are going to colleges in different states in the fall. Can we make it when we will only meet at holidays?
   reflections:
   - Distance takes away the small, easy moments that other couples barely notice.
   - It’s hard when the person you’d most like beside you is somewhere else.
@@ -84,39 +86,49 @@ en:
   - text: Is the distance new for you two?
     quick_replies:
     - text: New, or about to start
+      cues: [recent]
       act: affirm
       response: Then you get to set the habits now, before misunderstandings do.
     - text: It’s been a long time
+      cues: [long_ago]
       act: deny
       response: You’ve shown you can do it, and it’s fair to be tired of it too.
   - text: Do you know when you’ll next be together?
     quick_replies:
     - text: Yes, we have a date
+      cues: [affirmation]
       act: affirm
       response: A date to count towards makes the gap easier.
     - text: Not yet
+      cues: [unsure]
       act: deny
       response: Open-ended waiting is the hardest kind.
   - text: Does the amount of contact suit you both?
     quick_replies:
     - text: Mostly
+      cues: [affirmation]
       act: affirm
       response: That’s one of the main hurdles cleared.
     - text: One of us wants more
+      cues: [no_reply]
       act: deny
       response: That’s usually a difference in rhythm, though it can feel like one in love.
   - text: What’s hardest about being apart?
     quick_replies:
     - text: Missing everyday life
+      cues: [shared_life, touch]
       response: Calls carry the news but miss the nothing-much, which is where closeness lives.
     - text: The uncertainty
+      cues: [unsure]
       response: Distance is easier to bear when you know what it’s leading to.
   - text: Have you talked about how the distance might end?
     quick_replies:
     - text: We have a plan
+      cues: [affirmation]
       act: affirm
       response: That turns it into a stage you’re passing through.
     - text: It’s still open
+      cues: [vague, unsure]
       act: deny
       response: Even a rough sketch would give the waiting a shape.
   steps:
@@ -209,39 +221,49 @@ tr:
   - text: Mesafe sizin için yeni mi?
     quick_replies:
     - text: Yeni ya da başlayacak
+      cues: [recent]
       act: affirm
       response: O zaman alışkanlıkları, yanlış anlamalardan önce siz belirleyebilirsiniz.
     - text: Uzun zamandır böyle
+      cues: [long_ago]
       act: deny
       response: Yapabildiğinizi gösterdiniz; yorulmuş olmanız da çok doğal.
   - text: Bir daha ne zaman görüşeceğiniz belli mi?
     quick_replies:
     - text: Evet, tarih belli
+      cues: [affirmation]
       act: affirm
       response: Gün sayacak bir tarih olması arayı kolaylaştırır.
     - text: Henüz değil
+      cues: [unsure]
       act: deny
       response: En zor bekleyiş, ucu açık olanı.
   - text: Konuşma sıklığınız ikinize de uyuyor mu?
     quick_replies:
     - text: Çoğunlukla
+      cues: [affirmation]
       act: affirm
       response: Bu, en büyük engellerden birini aştığınız anlamına gelir.
     - text: Birimize az geliyor
+      cues: [no_reply]
       act: deny
       response: Sevgi farkı gibi gelse de bu çoğu zaman ritim farkıdır.
   - text: Uzakta olmanın en zor yanı ne?
     quick_replies:
     - text: Günü paylaşamamak
+      cues: [shared_life, touch]
       response: Aramalar haberleri taşıyor ama yakınlığı kuran sıradan anları kaçırıyor.
     - text: Belirsizlik
+      cues: [unsure]
       response: Nereye varacağını bilince mesafeye katlanmak kolaylaşır.
   - text: Mesafenin nasıl biteceğini konuştunuz mu?
     quick_replies:
     - text: Bir planımız var
+      cues: [affirmation]
       act: affirm
       response: Bu, mesafeyi geçici bir döneme çevirir.
     - text: Henüz belli değil
+      cues: [vague, unsure]
       act: deny
       response: Kaba bir taslak bile bekleyişe bir biçim verir.
   steps:

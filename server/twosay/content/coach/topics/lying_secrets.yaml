@@ -78,6 +78,9 @@ en:
   - My boyfriend lies about everything, even small stuff, and denies it when he's caught. Why does he do it?
   - I discovered my wife has been hiding something big from me for years. I don't know what's true any more.
   - I lied about my age when we met and now it's serious. How do I come clean?
+  - My husband lies about small things all the time, even when the truth would be fine. Now I doubt everything. Why does he do it?
+  - I just learned that my fiancée has a child and a previous marriage she never mentioned. What else has she kept from me?
+  - I lied to my boyfriend about my age and my past when we met. The guilt is awful. How do I come clean?
   reflections:
   - Being kept from the truth can hurt more than the truth itself.
   - One hidden thing can leave you wondering about others.
@@ -88,32 +91,41 @@ en:
   - text: Is this one thing, or something that keeps happening?
     quick_replies:
     - text: One thing
+      cues: [once]
       response: Even one can make you wonder what else there is.
     - text: It keeps happening
+      cues: [often]
       response: Then it’s the pattern that needs talking about, more than the latest one.
   - text: How did it come to light?
     quick_replies:
     - text: They told me
+      cues: [was_told]
       response: Coming forward counts for something, even late.
     - text: I found out myself
+      cues: [evidence]
       response: That leaves you wondering whether you’d ever have been told.
   - text: How do they respond when you raise it?
     quick_replies:
     - text: They own it
+      cues: [sorry]
       response: That’s the starting point for repair.
     - text: They play it down
+      cues: [defensive]
       response: Then you’re left defending your right to be upset.
   - text: Which bothers you more?
     quick_replies:
     - text: What was hidden
       response: Then that needs its own conversation, apart from the secrecy.
     - text: That it was hidden
+      cues: [lies]
       response: Say exactly that, or you’ll end up debating how big the thing was.
   - text: What would help you believe them again?
     quick_replies:
     - text: The whole story
+      cues: [lies]
       response: All at once is far kinder than in instalments.
     - text: Time and consistency
+      cues: [change]
       response: That’s how trust really returns, and it can’t be hurried.
   steps:
   - Say plainly what you know, without setting a test. Then give them one calm chance to tell you the rest.
@@ -142,26 +154,33 @@ en:
     - text: Does your partner know the truth now?
       quick_replies:
       - text: Yes, they do
+        cues: [spoke_up]
         act: affirm
         response: Then make sure there’s nothing left to come out later.
       - text: Not yet
+        cues: [kept_quiet]
         act: deny
         response: Hearing it from you will hurt less than finding it.
     - text: Was it one thing, or has it become a habit?
       quick_replies:
       - text: One thing
+        cues: [once]
         response: Then one honest conversation can cover it.
       - text: More of a habit
+        cues: [often]
         response: Habits like that usually start as self-protection, and they can be unlearned.
     - text: What were you trying to avoid?
       quick_replies:
       - text: An argument
+        cues: [tense]
         response: It usually only postpones the argument, with interest.
       - text: Disappointing them
+        cues: [hurt, guilt]
         response: So it came from caring what they think, and ended up costing closeness.
     - text: What would being honest give you back?
       quick_replies:
       - text: Peace of mind
+        cues: [security]
         response: Not having to keep track is a real relief.
       - text: Feeling close again
         response: It’s hard to feel loved while part of you is hidden.
@@ -249,32 +268,41 @@ tr:
   - text: Bu tek bir olay mı, yoksa tekrarlıyor mu?
     quick_replies:
     - text: Tek bir olay
+      cues: [once]
       response: Tek bir tanesi bile insana başka ne var diye düşündürür.
     - text: Tekrarlıyor
+      cues: [often]
       response: O zaman konuşulması gereken sonuncusu değil, tekrarın kendisi.
   - text: Nasıl ortaya çıktı?
     quick_replies:
     - text: Kendisi söyledi
+      cues: [was_told]
       response: Geç de olsa kendisinin söylemesi bir şeydir.
     - text: Ben öğrendim
+      cues: [evidence]
       response: İnsan, öğrenmesem hiç söyler miydi diye düşünüyor.
   - text: Konuyu açınca nasıl karşılıyor?
     quick_replies:
     - text: Kabul ediyor
+      cues: [sorry]
       response: Onarım buradan başlar.
     - text: Önemsiz gösteriyor
+      cues: [defensive]
       response: O zaman bir de üzülme hakkını savunmak zorunda kalıyorsun.
   - text: Sana hangisi daha çok dokunuyor?
     quick_replies:
     - text: Sakladığı şey
       response: O zaman o konu, saklanmasından ayrı olarak konuşulmalı.
     - text: Saklamış olması
+      cues: [lies]
       response: Aynen bunu söyle; yoksa konunun büyüklüğünü tartışırken bulursunuz kendinizi.
   - text: Ona yeniden inanmana ne yardım ederdi?
     quick_replies:
     - text: Her şeyi anlatması
+      cues: [lies]
       response: Hepsini bir kerede duymak, parça parça öğrenmekten çok daha iyi.
     - text: Zaman ve tutarlılık
+      cues: [change]
       response: Güven gerçekten böyle geri gelir; aceleye de gelmez.
   steps:
   - Onu sınamadan, bildiğini açıkça söyle. Sonra gerisini anlatması için sakin bir fırsat ver.
@@ -303,26 +331,33 @@ tr:
     - text: Şu an gerçeği biliyor mu?
       quick_replies:
       - text: Evet, biliyor
+        cues: [spoke_up]
         act: affirm
         response: O zaman sonradan ortaya çıkacak bir şey kalmadığından emin ol.
       - text: Henüz bilmiyor
+        cues: [kept_quiet]
         act: deny
         response: Senden duyması, kendi bulmasından daha az acıtır.
     - text: Tek bir konu muydu, alışkanlığa mı dönüştü?
       quick_replies:
       - text: Tek bir konu
+        cues: [once]
         response: O zaman tek bir dürüst konuşma yetebilir.
       - text: Alışkanlık oldu
+        cues: [often]
         response: Böyle alışkanlıklar genelde kendini korumak için başlar ve bırakılabilir.
     - text: Neyden kaçınmaya çalışıyordun?
       quick_replies:
       - text: Tartışmadan
+        cues: [tense]
         response: Bu genelde tartışmayı yalnızca erteler, üstelik büyüterek.
       - text: Onu üzmekten
+        cues: [hurt, guilt]
         response: Demek onu önemsediğin için başladı ama yakınlığınıza mal oldu.
     - text: Dürüst olmak sana neyi geri verirdi?
       quick_replies:
       - text: İç huzurumu
+        cues: [security]
         response: Neyi söylediğini takip etmek zorunda kalmamak büyük rahatlık.
       - text: Yakınlığımızı
         response: Bir yanın saklıyken sevildiğini hissetmek zor.

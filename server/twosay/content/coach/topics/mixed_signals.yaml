@@ -77,6 +77,13 @@ en:
   - She flirts, makes plans, then cancels and goes quiet for a week. Is she interested or not?
   - He only contacts me late at night or when it suits him. I'm so confused about where we stand.
   - He keeps saying he'll leave his girlfriend for me but never does. Am I wasting my time?
+  - One day he tells me I am the love of his life and the next he wants to be left alone. Then he is back as if nothing happened. What does he want?
+  - We act like a couple, sleep together and have met each other's parents, but he says he does not want a relationship. Where do I stand?
+  - She says she does not want me, yet she calls every night and gets upset if I date. I am so confused.
+  - A guy I am seeing disappears for weeks and then comes on very strong. Is he into me or stringing me along?
+  - He pushes me away and pulls me back in over and over. The back and forth is making me dizzy. Why does he do it?
+  - been seeing someone for months and we still haven't said what we are
+  - no idea if this guy I'm seeing is my boyfriend or not
   reflections:
   - It’s hard to settle when you don’t know where you stand.
   - Trying to read someone can take up a surprising amount of the day.
@@ -87,34 +94,43 @@ en:
   - text: How long has it been this unclear?
     quick_replies:
     - text: A few weeks
+      cues: [recent]
       response: That’s early enough that they may really not know yet.
     - text: Months now
+      cues: [long_ago]
       response: After that long, the lack of clarity is itself some information.
   - text: Who usually gets in touch or makes the plans?
     quick_replies:
     - text: Mostly me
+      cues: [me]
       response: Then it’s hard to tell what they’d do if you left room.
     - text: It goes back and forth
       response: So there’s interest, just not the steadiness you’d like.
   - text: Have you asked them directly what they want?
     quick_replies:
     - text: Yes, it stayed vague
+      cues: [spoke_up, vague]
       act: affirm
       response: You did the brave part. A vague answer to a clear question is worth noticing.
     - text: Not yet
+      cues: [kept_quiet]
       act: deny
       response: Then one plain question could save you weeks of decoding.
   - text: What would you like this to be?
     quick_replies:
     - text: A real relationship
+      cues: [relationship]
       response: That’s nothing to play down. The right person won’t be scared off by it.
     - text: I just want clarity
+      cues: [clarity]
       response: That’s a very modest thing to ask of someone.
   - text: How do you feel most of the time in between seeing them?
     quick_replies:
     - text: Mostly fine
+      cues: [fine]
       response: Then you can let it unfold a little without losing yourself.
     - text: On edge
+      cues: [anxious, heavy]
       response: That’s a high price, and how it makes you feel counts as evidence too.
   steps:
   - Write down what you want in one sentence before asking what they want. It makes a vague answer easier to recognise.
@@ -195,6 +211,9 @@ tr:
   - sevgili miyiz arkadaş mıyız anlamadım
   - ghosting yedim galiba
   - yüz veriyor sonra umursamıyor
+  - aylardır takılıyoruz ama biz neyiz belli değil
+  - görüştüğüm kişiyle sevgili miyiz değil miyiz bilmiyorum
+  - ne olduğumuzu sorunca kaçıyor
   reflections:
   - Nerede durduğunu bilmeyince insanın içi rahat etmiyor.
   - Birinin ne demek istediğini çözmeye çalışmak bütün günü alabiliyor.
@@ -205,34 +224,43 @@ tr:
   - text: Bu belirsizlik ne zamandır sürüyor?
     quick_replies:
     - text: Birkaç haftadır
+      cues: [recent]
       response: Gerçekten henüz bilmiyor olabileceği kadar erken.
     - text: Aylardır
+      cues: [long_ago]
       response: Bu kadar zaman sonra belirsizliğin kendisi de bir şey söylüyor.
   - text: Genelde ilk kim yazıyor, planı kim yapıyor?
     quick_replies:
     - text: Çoğunlukla ben
+      cues: [me]
       response: O zaman sen alan bıraksan ne yapacağını bilmek zor.
     - text: Değişiyor
       response: Demek ilgi var, ama istediğin istikrar yok.
   - text: Ne istediğini ona açıkça sordun mu?
     quick_replies:
     - text: Sordum, net konuşmadı
+      cues: [spoke_up, vague]
       act: affirm
       response: Cesaret isteyen kısmı yapmışsın. Net soruya gelen muğlak cevap dikkate değer.
     - text: Henüz sormadım
+      cues: [kept_quiet]
       act: deny
       response: O zaman tek bir açık soru, seni haftalarca şifre çözmekten kurtarabilir.
   - text: Sen bunun ne olmasını isterdin?
     quick_replies:
     - text: Gerçek bir ilişki
+      cues: [relationship]
       response: Bunu küçültmene gerek yok. Doğru kişi bundan ürkmez.
     - text: Netlik olsun yeter
+      cues: [clarity]
       response: Bu, birinden istenebilecek çok mütevazı bir şey.
   - text: Görüşmediğiniz zamanlarda çoğunlukla nasıl hissediyorsun?
     quick_replies:
     - text: Genelde iyiyim
+      cues: [fine]
       response: O zaman kendini kaybetmeden biraz akışına bırakabilirsin.
     - text: Aklım hep onda
+      cues: [anxious, heavy]
       response: Bu yüksek bir bedel; sana ne hissettirdiği de bir veri.
   steps:
   - Ona sormadan önce kendi isteğini tek cümleyle yaz. Böylece kaçamak bir yanıtı daha kolay fark edersin.

@@ -78,6 +78,7 @@ en:
   - My husband quit a well paid job to start a business two years ago. It has not made a profit, we have taken out two loans, and I am supporting the household on one salary. I lie awake doing sums.
   - I (26M) have been with my girlfriend for three years. She grew up wealthy and thinks nothing of pricey restaurants and designer clothes. I have been putting it all on credit to keep up and now I owe thousands.
   - My fiancée and I are about to combine our finances. She tracks every penny in a spreadsheet and is very frugal, and I like to treat myself now and then. We already disagree about every purchase. What is a fair system?
+  - My boyfriend says I owe him for half of a trip that he chose and booked. I can't pay it and he keeps bringing it up. Who is right?
   reflections:
   - Money talks are seldom only about the numbers, which is why they can sting so much.
   - It’s hard to relax together with a money question hanging in the air.
@@ -88,34 +89,44 @@ en:
   - text: Is the strain more about how much there is, or how it gets handled?
     quick_replies:
     - text: Money is tight
+      cues: [tight]
       response: That pressure would strain anyone. It helps to keep it as you two against the numbers.
     - text: How it’s handled
+      cues: [spending]
       response: Then it’s about having a say and feeling safe, more than the sum.
   - text: What usually happens when one of you brings up money?
     quick_replies:
     - text: It gets tense
+      cues: [tense, defensive]
       response: It probably comes up just after a bill or a purchase, when one of you already feels accused.
     - text: We avoid it
+      cues: [withdrawal]
       response: Avoiding it keeps the evening calm and lets the worry grow.
   - text: Do you both know what comes in and goes out each month?
     quick_replies:
     - text: More or less
+      cues: [partly]
       act: affirm
       response: Then you share the facts, and the difference is about priorities.
     - text: Not really
+      cues: [denial]
       act: deny
       response: Then you may be arguing from two different pictures.
   - text: What does money mostly stand for, for you?
     quick_replies:
     - text: Feeling secure
+      cues: [security]
       response: So spending can feel like danger to you, even when the sums work.
     - text: Feeling free
+      cues: [freedom]
       response: So a rule about money can feel like a rule about you.
   - text: What was money like in the home you grew up in?
     quick_replies:
     - text: A constant worry
+      cues: [tight, anxious]
       response: That kind of worry stays with people. Your partner may not know it’s behind this.
     - text: Rarely discussed
+      cues: [withdrawal]
       response: Then nobody showed you how these talks go. It can be learned.
   steps:
   - Set aside 20 minutes this week to look at last month’s figures together. Just look this time, and leave decisions for another day.
@@ -210,34 +221,44 @@ tr:
   - text: Sizi daha çok paranın yetmemesi mi zorluyor, nasıl yönetildiği mi?
     quick_replies:
     - text: Para yetmiyor
+      cues: [tight]
       response: Bu baskı herkesi zorlar. Birbirinize değil, birlikte hesaba karşı durmak iyi gelir.
     - text: Nasıl yönetildiği
+      cues: [spending]
       response: O zaman mesele tutardan çok, söz sahibi olmak ve güvende hissetmek.
   - text: Para konusu açılınca genelde ne oluyor?
     quick_replies:
     - text: Ortam geriliyor
+      cues: [tense, defensive]
       response: Konu büyük ihtimalle bir fatura ya da harcamanın ardından, biriniz zaten suçlanmış hissederken açılıyor.
     - text: Konuyu kapatıyoruz
+      cues: [withdrawal]
       response: Konuyu kapatmak akşamı kurtarır ama kaygıyı büyütür.
   - text: Her ay ne girip ne çıktığını ikiniz de biliyor musunuz?
     quick_replies:
     - text: Aşağı yukarı
+      cues: [partly]
       act: affirm
       response: O zaman bilgiler ortak; fark önceliklerde.
     - text: Pek sayılmaz
+      cues: [denial]
       act: deny
       response: O zaman iki ayrı tabloya bakarak tartışıyor olabilirsiniz.
   - text: Para senin için en çok ne demek?
     quick_replies:
     - text: Güvence
+      cues: [security]
       response: Demek hesap tutsa bile harcama sana tehlike gibi gelebiliyor.
     - text: Özgürlük
+      cues: [freedom]
       response: Demek paraya konan kural, sana konmuş gibi gelebiliyor.
   - text: Büyüdüğün evde para nasıl bir konuydu?
     quick_replies:
     - text: Hep dertti
+      cues: [tight, anxious]
       response: Böyle bir kaygı insanda kalır. O, bunun arkasında ne olduğunu bilmiyor olabilir.
     - text: Pek konuşulmazdı
+      cues: [withdrawal]
       response: Demek bu konuşmaların nasıl yapıldığını kimse göstermedi. Öğrenilebilir.
   steps:
   - Bu hafta 20 dakika ayırıp geçen ayın harcamalarına birlikte bakın. Bu sefer yalnızca bakın, kararları başka güne bırakın.

@@ -72,6 +72,10 @@ en:
   - My boyfriend's ex still messages him and comments on everything, and he won't tell her to stop. Should I be worried?
   - My husband runs to help his ex-wife whenever she calls. I feel like second best.
   - I think she still has feelings for her old boyfriend because they talk all the time.
+  - My boyfriend still talks to his ex-girlfriend most days and says they are only friends. He hides it because I get upset. Am I wrong to mind?
+  - My husband's former wife calls him for every little thing and he goes running. I feel second to her.
+  - I found that my girlfriend keeps photos and letters from her ex and has been messaging him. Is she over him?
+  - His ex will not leave us alone. She texts him that she misses him and he refuses to block her.
   reflections:
   - An ex in the picture can make you wonder where everyone stands.
   - It’s possible to trust each other and still find contact with an ex uncomfortable.
@@ -82,36 +86,46 @@ en:
   - text: What kind of contact is it?
     quick_replies:
     - text: The odd message
+      cues: [partly]
       response: That may be harmless and still be worth an agreement.
     - text: Regular and close
+      cues: [often]
       response: It’s natural to wonder what place that leaves for the two of you.
   - text: Is there a practical reason for it, such as work or children?
     quick_replies:
     - text: Yes, there is
+      cues: [work]
       act: affirm
       response: Then the question is how the contact happens, since it has to.
     - text: No, it’s by choice
+      cues: [denial]
       act: deny
       response: Then it’s fair to talk about what that friendship provides.
   - text: Is it out in the open between you two?
     quick_replies:
     - text: Yes, it is
+      cues: [affirmation]
       act: affirm
       response: Openness is the most reassuring sign there is.
     - text: Not entirely
+      cues: [lies]
       act: deny
       response: The hidden part often does more harm than the contact.
   - text: Which part is hardest?
     quick_replies:
     - text: Possible old feelings
+      cues: [love]
       response: That’s the real question, and it’s better asked than investigated.
     - text: Not feeling heard
+      cues: [heard]
       response: Then it’s about the two of you more than about the ex.
   - text: What would feel fair to you?
     quick_replies:
     - text: More openness
+      cues: [lies]
       response: That’s a request most people can say yes to.
     - text: Less contact
+      cues: [over]
       response: You can ask for that. It goes better with the reason attached.
   steps:
   - 'Work out which part is the problem: how often, what’s shared or how it comes to light. Raise just that part.'
@@ -198,36 +212,46 @@ tr:
   - text: Nasıl bir görüşme bu?
     quick_replies:
     - text: Arada bir mesaj
+      cues: [partly]
       response: Zararsız olabilir; yine de üzerinde anlaşmaya değer.
     - text: Sık ve samimi
+      cues: [often]
       response: Bunun ikinize ne kadar yer bıraktığını düşünmek çok doğal.
   - text: İş ya da çocuk gibi zorunlu bir nedeni var mı?
     quick_replies:
     - text: Evet, var
+      cues: [work]
       act: affirm
       response: Görüşme şart olduğuna göre soru, nasıl olacağı.
     - text: Hayır, tercih
+      cues: [denial]
       act: deny
       response: O zaman o görüşmenin ne ifade ettiğini konuşmak makul.
   - text: Bu, aranızda açıkça konuşulan bir şey mi?
     quick_replies:
     - text: Evet, açık
+      cues: [affirmation]
       act: affirm
       response: Açıklık, en rahatlatıcı işarettir.
     - text: Tam değil
+      cues: [lies]
       act: deny
       response: Çoğu zaman görüşmeden çok gizli kalan kısmı zarar verir.
   - text: En zor gelen tarafı hangisi?
     quick_replies:
     - text: Eski hisler ihtimali
+      cues: [love]
       response: Asıl soru bu; araştırmaktansa sormak daha iyi.
     - text: Anlaşılmamak
+      cues: [heard]
       response: O zaman mesele eski sevgiliden çok ikinizle ilgili.
   - text: Sence adil olan ne olurdu?
     quick_replies:
     - text: Daha çok açıklık
+      cues: [lies]
       response: Bu, çoğu insanın evet diyebileceği bir istek.
     - text: Daha az görüşme
+      cues: [over]
       response: Bunu isteyebilirsin. Nedenini de söylersen daha iyi karşılanır.
   steps:
   - 'Asıl sorunun ne olduğunu bul: sıklığı mı, konuşulanlar mı, sonradan öğrenilmesi mi? Yalnızca o kısmı aç.'

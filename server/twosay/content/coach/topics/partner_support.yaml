@@ -79,6 +79,10 @@ en:
   - My wife has severe anxiety and won't see anyone about it. How can I help her without burning out?
   - My boyfriend came back from the army with PTSD and pushes me away. How do I be there for him?
   - My husband has a chronic illness and I've become his carer. I feel guilty for being tired.
+  - My husband has been depressed since he lost his job and won't get help. I am trying to be strong for both of us. How can I help him?
+  - My girlfriend has panic attacks and I never know what to do. How do I support her without burning out?
+  - My wife's mother died in March and she is not coping. She pushes me away when I try to comfort her.
+  - My fiancé was diagnosed with bipolar disorder. I want to be there for him but it is taking a toll on me.
   reflections:
   - It’s hard to watch someone you love struggle when you can’t take it away.
   - Wondering how to help is already a way of caring for them.
@@ -89,36 +93,45 @@ en:
   - text: How long have things been hard for them?
     quick_replies:
     - text: It’s recent
+      cues: [recent]
       response: Early on, simply being there does more than the right words.
     - text: A long while
+      cues: [long_ago]
       response: Long stretches need a pace you can keep up.
   - text: Have they been able to say what helps?
     quick_replies:
     - text: A little
+      cues: [partly]
       act: affirm
       response: Trust that, even if it seems too small to count.
     - text: They don’t know
+      cues: [unsure]
       act: deny
       response: That’s common. Two concrete offers are easier to answer than an open question.
   - text: Is anyone else supporting them?
     quick_replies:
     - text: Yes, there are others
+      cues: [support]
       act: affirm
       response: Good. You get to be the partner, and not the whole team.
     - text: It’s mostly me
+      cues: [nobody]
       act: deny
       response: That’s a lot for one person. Bringing in others is care too.
   - text: How are you holding up yourself?
     quick_replies:
     - text: I’m managing
+      cues: [fine]
       response: I’m glad. Keep up whatever is letting you manage.
     - text: I’m running low
+      cues: [tired, heavy]
       response: That isn’t selfish to admit. You need looking after as well.
   - text: What’s hardest for you in this?
     quick_replies:
     - text: Feeling helpless
       response: Company helps even when it fixes nothing.
     - text: Missing how we were
+      cues: [changed]
       response: You’re allowed to miss that and still be on their side.
   steps:
   - Ask whether they’d like listening, practical help or distraction today. The answer may be different tomorrow.
@@ -210,36 +223,45 @@ tr:
   - text: Ne zamandır zorlanıyor?
     quick_replies:
     - text: Yeni başladı
+      cues: [recent]
       response: İlk zamanlarda yanında olmak, doğru sözü bulmaktan daha çok işe yarar.
     - text: Uzun zamandır
+      cues: [long_ago]
       response: Uzun süren dönemler, sürdürebileceğin bir tempo ister.
   - text: Neyin iyi geldiğini söyleyebiliyor mu?
     quick_replies:
     - text: Biraz
+      cues: [partly]
       act: affirm
       response: Sayılmayacak kadar küçük görünse de söylediğine güven.
     - text: O da bilmiyor
+      cues: [unsure]
       act: deny
       response: Bu çok yaygın. İki somut teklif, açık uçlu bir sorudan daha kolay cevaplanır.
   - text: Ona destek olan başka kimse var mı?
     quick_replies:
     - text: Evet, var
+      cues: [support]
       act: affirm
       response: İyi. Bütün ekip olmak yerine sevgilisi olarak kalabilirsin.
     - text: Çoğunlukla ben
+      cues: [nobody]
       act: deny
       response: Bu tek kişi için çok. Başkalarından yardım almak da özen göstermektir.
   - text: Peki sen nasılsın bu arada?
     quick_replies:
     - text: İdare ediyorum
+      cues: [fine]
       response: Buna sevindim. Seni ayakta tutan neyse onu sürdür.
     - text: Çok yoruldum
+      cues: [tired, heavy]
       response: Bunu söylemek bencillik değil. Senin de bakıma ihtiyacın var.
   - text: Senin için en zor tarafı ne?
     quick_replies:
     - text: Elimden bir şey gelmemesi
       response: Hiçbir şeyi çözmese de yanında olman iyi geliyor.
     - text: Eski hâlimizi özlemek
+      cues: [changed]
       response: Hem onun yanında olup hem de o günleri özleyebilirsin.
   steps:
   - Bugün dinlenilmek mi, bir işin ucundan tutulması mı, kafa dağıtmak mı istediğini sor. Yanıtı yarın değişebilir.

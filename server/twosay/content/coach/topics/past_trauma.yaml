@@ -75,6 +75,10 @@ en:
   - I was assaulted years ago and it still affects every relationship I have. How do I move past it?
   - My previous partner was abusive and now I flinch and apologise with someone who is kind.
   - I grew up watching my parents hurt each other and I'm afraid I'm repeating it.
+  - I was assaulted in college and I still freeze when my husband touches me unexpectedly. How do I keep the past out of my marriage?
+  - My last relationship was abusive. My new partner is gentle but I keep bracing for him to turn. How do I heal?
+  - I grew up with violent parents and was neglected. I think it is why I sabotage every relationship.
+  - My girlfriend was molested as a child and has flashbacks. I don't want to trigger her.
   reflections:
   - It’s painful to see something from long ago still hurting someone you love.
   - A reaction can happen with you without being about you.
@@ -85,38 +89,48 @@ en:
   - text: Is it something they’re able to talk about?
     quick_replies:
     - text: A little
+      cues: [partly]
       act: affirm
       response: That they tell you anything is a sign of real trust.
     - text: Hardly at all
+      cues: [withdrawal]
       act: deny
       response: You don’t need the story to be a safe person for them.
   - text: Have you noticed what tends to bring it up?
     quick_replies:
     - text: Yes, some things
+      cues: [affirmation]
       act: affirm
       response: Knowing those helps you take the reaction less personally.
     - text: It’s hard to predict
+      cues: [anything]
       act: deny
       response: That’s unsettling for you both. They may not see it coming either.
   - text: What do you usually do in those moments?
     quick_replies:
     - text: Try to comfort them
+      cues: [reassure]
       response: That’s loving. It’s worth asking on a calm day which kind of comfort gets through.
     - text: Give them space
+      cues: [limits]
       response: Space helps most when they know you’re still nearby.
   - text: Do they have any support with it besides you?
     quick_replies:
     - text: Yes, they do
+      cues: [support]
       act: affirm
       response: Good. Then you can be their partner and not their therapist.
     - text: Not at the moment
+      cues: [nobody]
       act: deny
       response: That’s a lot resting on you. You can encourage help without pushing it.
   - text: How is it affecting you?
     quick_replies:
     - text: I’m mostly okay
+      cues: [fine]
       response: I’m glad. Keep checking that now and then.
     - text: I’m always careful
+      cues: [anxious]
       response: Constant care is tiring, and your needs belong in this too.
   steps:
   - On a calm day, ask what helps and what doesn’t when the past comes up. You don’t need the story to learn that.
@@ -145,8 +159,10 @@ en:
     - text: How does it tend to show up now?
       quick_replies:
       - text: I get very anxious
+        cues: [anxious]
         response: That’s an old alarm doing its job too well.
       - text: I shut down
+        cues: [withdrawal]
         response: Shutting down may once have been the safest thing you could do.
     - text: Do you feel safe in your life these days?
       quick_replies:
@@ -160,16 +176,20 @@ en:
     - text: Does anyone close to you know a little about it?
       quick_replies:
       - text: Yes, a little
+        cues: [support]
         act: affirm
         response: That took courage, and a little is enough.
       - text: No one does
+        cues: [nobody]
         act: deny
         response: That’s a lot to carry alone. Whether to tell anyone is entirely up to you.
     - text: What helps you come back to the present?
       quick_replies:
       - text: Someone being near
+        cues: [touch]
         response: That’s simple to ask for, and most people are glad to be told.
       - text: A bit of quiet
+        cues: [withdrawal]
         response: Then asking for quiet is looking after yourself, and it helps to say so in advance.
     steps:
     - When the past rushes in, press your feet into the floor and name five things you can see. Remind yourself where you are and what day it is.
@@ -255,38 +275,48 @@ tr:
   - text: Bu, konuşabildiği bir konu mu?
     quick_replies:
     - text: Biraz
+      cues: [partly]
       act: affirm
       response: Sana az da olsa anlatması gerçek bir güven işareti.
     - text: Neredeyse hiç
+      cues: [withdrawal]
       act: deny
       response: Onun için güvenli biri olman için hikâyeyi bilmen gerekmiyor.
   - text: Neyin tetiklediğini fark ettin mi?
     quick_replies:
     - text: Bazılarını biliyorum
+      cues: [affirmation]
       act: affirm
       response: Bunları bilmek, tepkisini üstüne alınmamanı kolaylaştırır.
     - text: Kestirmek zor
+      cues: [anything]
       act: deny
       response: Bu ikiniz için de sarsıcı. Geleceğini o da bilmiyor olabilir.
   - text: O anlarda genelde ne yapıyorsun?
     quick_replies:
     - text: Sakinleştirmeye çalışıyorum
+      cues: [reassure]
       response: Bu sevgi dolu. Neyin iyi geldiğini sakin bir günde sormaya değer.
     - text: Yalnız bırakıyorum
+      cues: [limits]
       response: Alan tanımak, yakında olduğunu bildiğinde daha iyi gelir.
   - text: Bu konuda senden başka bir desteği var mı?
     quick_replies:
     - text: Evet, var
+      cues: [support]
       act: affirm
       response: İyi. O zaman terapisti değil, sevgilisi olabilirsin.
     - text: Şu an yok
+      cues: [nobody]
       act: deny
       response: Üzerinde çok yük var. Zorlamadan destek almasını önerebilirsin.
   - text: Bu durum seni nasıl etkiliyor?
     quick_replies:
     - text: Genelde iyiyim
+      cues: [fine]
       response: Buna sevindim. Arada kendini yoklamayı sürdür.
     - text: Hep dikkat ediyorum
+      cues: [anxious]
       response: Sürekli dikkat etmek yorar; senin ihtiyaçlarının da burada yeri var.
   steps:
   - Sakin bir günde, geçmiş canlandığında neyin iyi gelip neyin gelmediğini sor. Bunun için hikâyeyi bilmen gerekmez.
@@ -315,8 +345,10 @@ tr:
     - text: Bugün kendini en çok nasıl gösteriyor?
       quick_replies:
       - text: Çok kaygılanıyorum
+        cues: [anxious]
         response: Bu, işini fazla iyi yapan eski bir alarm.
       - text: İçime kapanıyorum
+        cues: [withdrawal]
         response: İçine kapanmak bir zamanlar yapabileceğin en güvenli şey olmuş olabilir.
     - text: Şu anki hayatında kendini güvende hissediyor musun?
       quick_replies:
@@ -330,16 +362,20 @@ tr:
     - text: Yakınlarından bunu biraz olsun bilen var mı?
       quick_replies:
       - text: Evet, var
+        cues: [support]
         act: affirm
         response: Bu cesaret ister; birazı da yeter.
       - text: Kimse bilmiyor
+        cues: [nobody]
         act: deny
         response: Tek başına taşımak için ağır. Anlatıp anlatmamak tamamen sana kalmış.
     - text: Bugüne dönmene ne yardım ediyor?
       quick_replies:
       - text: Birinin yanımda olması
+        cues: [touch]
         response: Bunu istemek kolay; çoğu insan da bunu bilmekten memnun olur.
       - text: Biraz sessizlik
+        cues: [withdrawal]
         response: O zaman sessizlik istemek kendine bakmaktır; bunu önceden söylemek iyi olur.
     steps:
     - Geçmiş üstüne geldiğinde ayaklarını yere bastır ve gördüğün beş şeyi say. Nerede ve hangi günde olduğunu kendine hatırlat.

@@ -80,6 +80,8 @@ en:
   - she always has to have her own way
   - he doesn't want me visiting my family and says he'll leave if I go
   - my partner tries to tell me what I can and can't do
+  - My boyfriend sulks whenever I want to visit my family or spend a day by myself. I need some independence. How do I say so?
+  - I can't say no to my partner and end up agreeing to things I resent. How do I set limits without guilt?
   reflections:
   - Being close to someone doesn’t stop you being your own person.
   - A limit can be hard to voice when you don’t want it heard as rejection.
@@ -90,34 +92,44 @@ en:
   - text: Is this more about time alone, or about making your own choices?
     quick_replies:
     - text: Time alone
+      cues: [apart, limits]
       response: People need very different amounts of it, and that says little about love.
     - text: My own choices
+      cues: [freedom]
       response: Then it’s about being trusted to run your own life.
   - text: Has the limit been put into plain words yet?
     quick_replies:
     - text: Yes, clearly
+      cues: [spoke_up]
       act: affirm
       response: Then the question is whether it’s being respected.
     - text: Only hinted at
+      cues: [kept_quiet]
       act: deny
       response: Hints are easy to miss. Plain words are kinder in the end.
   - text: What happens when one of you says no?
     quick_replies:
     - text: It’s accepted
+      cues: [fine]
       response: That’s a good foundation.
     - text: There’s pushback
+      cues: [tense]
       response: A no that has to be defended each time gets tiring to say.
   - text: What makes it hardest to hold a line?
     quick_replies:
     - text: Feeling guilty
+      cues: [guilt]
       response: Guilt often comes with a new boundary, and fades with practice.
     - text: The reaction
+      cues: [tense]
       response: Their disappointment is allowed. Making you pay for it isn’t.
   - text: What would a bit more room give you?
     quick_replies:
     - text: A chance to recharge
+      cues: [tired]
       response: Then they’d get a better-rested you, which is worth telling them.
     - text: Feeling like myself
+      cues: [freedom]
       response: That’s not a luxury. A relationship needs two whole people.
   steps:
   - Choose one limit and put it in a sentence about what you need and what you’ll do. Share it at a calm moment.
@@ -209,34 +221,44 @@ tr:
   - text: Mesele daha çok yalnız kalabilmek mi, kendi kararlarını vermek mi?
     quick_replies:
     - text: Yalnız kalabilmek
+      cues: [apart, limits]
       response: Herkesin buna ihtiyacı farklıdır; bu, sevgiyle pek ilgili değil.
     - text: Kendi kararlarım
+      cues: [freedom]
       response: O zaman mesele, kendi hayatını yönetmene güvenilmesi.
   - text: Bu sınır hiç açıkça dile getirildi mi?
     quick_replies:
     - text: Evet, açıkça
+      cues: [spoke_up]
       act: affirm
       response: O zaman soru, buna saygı gösterilip gösterilmediği.
     - text: Yalnızca ima edildi
+      cues: [kept_quiet]
       act: deny
       response: İmalar kolay kaçar. Açık söz sonunda daha az kırar.
   - text: Biriniz hayır deyince ne oluyor?
     quick_replies:
     - text: Kabul ediliyor
+      cues: [fine]
       response: Bu iyi bir temel.
     - text: Israr başlıyor
+      cues: [tense]
       response: Her seferinde savunulması gereken bir hayırı söylemek yorar.
   - text: Bir sınırı korumayı en çok ne zorlaştırıyor?
     quick_replies:
     - text: Suçluluk duymak
+      cues: [guilt]
       response: Yeni sınırlar çoğu zaman suçlulukla gelir; zamanla azalır.
     - text: Gelen tepki
+      cues: [tense]
       response: Hayal kırıklığı yaşayabilir; ama bedelini sana ödetemez.
   - text: Biraz daha alan sana ne kazandırırdı?
     quick_replies:
     - text: Dinlenirdim
+      cues: [tired]
       response: O zaman yanına dinlenmiş dönersin; bunu ona söylemeye değer.
     - text: Kendim gibi hissederdim
+      cues: [freedom]
       response: Bu bir lüks değil. İlişki, iki bütün insan ister.
   steps:
   - Tek bir sınır seç; neye ihtiyacın olduğunu ve ne yapacağını bir cümleye dök. Sakin bir anda söyle.

@@ -75,6 +75,8 @@ en:
   - he's glued to his phone all evening and I have to ask for attention
   - she scrolls through dinner instead of talking to me
   - he'd rather play video games than spend time with me
+  - My husband works seventy hours a week and spends the rest gaming. We have not had an evening together in months. How do I get him to make time for me?
+  - Between opposite shifts and three kids we only pass in the hallway. I miss doing things as a couple.
   reflections:
   - Time together is often the first thing to go, because it never has a deadline.
   - Being in the same place isn’t always the same as having time together.
@@ -85,34 +87,44 @@ en:
   - text: Is there too little time, or does the time you have not feel like much?
     quick_replies:
     - text: Too little time
+      cues: [work]
       response: Then it has to be booked, unromantic as that sounds.
     - text: It doesn’t feel like much
+      cues: [screens]
       response: Being in the same room isn’t the same as having each other’s attention.
   - text: What takes up most of the space?
     quick_replies:
     - text: Work and duties
+      cues: [work]
       response: So the two of you get what’s left over, and nobody is to blame.
     - text: Screens or hobbies
+      cues: [screens]
       response: Those are easy defaults when you’re tired, and easy to take personally.
   - text: Does your partner want more time together too?
     quick_replies:
     - text: I think so
+      cues: [affirmation]
       act: affirm
       response: Then you have a shared problem, which is the easy kind.
     - text: They seem content
+      cues: [fine, defensive]
       act: deny
       response: They may not know you’re missing them. Try it as an invitation.
   - text: When did you last really enjoy an hour together?
     quick_replies:
     - text: Fairly recently
+      cues: [recent]
       response: So it’s still there when it gets the chance.
     - text: I can’t remember
+      cues: [long_ago]
       response: Then start very small. Twenty good minutes would count.
   - text: What makes time together count for you?
     quick_replies:
     - text: Talking properly
+      cues: [talking]
       response: That needs no money, only a stretch without interruptions.
     - text: Doing something fun
+      cues: [fun]
       response: Then plan around an activity, and the talking will follow.
   steps:
   - Look at next week together and book one hour for the two of you. If it has to move, choose the new time straight away.
@@ -204,34 +216,44 @@ tr:
   - text: Vaktiniz mi az, yoksa olan vakit mi dolu geçmiyor?
     quick_replies:
     - text: Vaktimiz az
+      cues: [work]
       response: O zaman romantik gelmese de takvime yazmak gerekiyor.
     - text: Dolu geçmiyor
+      cues: [screens]
       response: Aynı odada olmak, birbirinin ilgisini görmekle aynı şey değil.
   - text: Zamanı en çok ne alıyor?
     quick_replies:
     - text: İş ve sorumluluklar
+      cues: [work]
       response: Yani size artan zaman kalıyor; kimsenin suçu değil.
     - text: Ekranlar ya da hobiler
+      cues: [screens]
       response: Yorgunken en kolay kaçış onlar; insan da kolayca üstüne alınıyor.
   - text: O da daha çok birlikte olmak istiyor mu?
     quick_replies:
     - text: Bence istiyor
+      cues: [affirmation]
       act: affirm
       response: O zaman ortak bir derdiniz var; bu, kolay olanı.
     - text: Hâlinden memnun gibi
+      cues: [fine, defensive]
       act: deny
       response: Onu özlediğini bilmiyor olabilir. Bunu bir davet gibi söylemeyi dene.
   - text: En son ne zaman birlikte keyifli bir saat geçirdiniz?
     quick_replies:
     - text: Yakın zamanda
+      cues: [recent]
       response: Demek fırsat bulunca hâlâ oluyor.
     - text: Hatırlamıyorum
+      cues: [long_ago]
       response: O zaman çok küçükten başla. İyi geçen yirmi dakika bile sayılır.
   - text: Birlikte geçen vakti senin için ne değerli kılıyor?
     quick_replies:
     - text: Güzel bir sohbet
+      cues: [talking]
       response: Bunun için para değil, bölünmeyen biraz zaman gerekiyor.
     - text: Birlikte eğlenmek
+      cues: [fun]
       response: O zaman bir etkinlik planla; sohbet arkasından gelir.
   steps:
   - Gelecek haftaya birlikte bakıp ikinize bir saat ayırın. Ertelemek gerekirse yeni zamanı hemen belirleyin.

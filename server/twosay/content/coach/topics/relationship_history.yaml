@@ -72,6 +72,8 @@ en:
   - I waited a long time before having a relationship, and my fiancé had dozens of casual flings in his twenties. He says they meant nothing. I feel inexperienced and keep wondering how I measure up to them.
   - I was honest with my boyfriend about my romantic history and now he keeps bringing it up and asking for more details. I can't change what I did before I knew him and I don't think I should be ashamed.
   - After ten years of marriage I learned that my wife once had a serious relationship with a much older man, long before me. I know it is ancient history, so I don't understand why it is bothering me so much.
+  - My girlfriend has had many more sexual partners than I have and I can't stop picturing it. How do I get over her past?
+  - My husband keeps asking about men I was with before we met and holds it against me.
   reflections:
   - The past can feel oddly present when it belongs to someone you love.
   - It’s hard to be troubled by something that neither of you can change.
@@ -82,32 +84,42 @@ en:
   - text: Whose past is causing the strain?
     quick_replies:
     - text: My partner’s
+      cues: [their_people, partner]
       response: It’s hard to compete with something you can only imagine.
     - text: Mine
+      cues: [my_people, me]
       response: It’s wearing to answer for a time before you were together.
   - text: How often does it come up?
     quick_replies:
     - text: Now and then
+      cues: [partly]
       response: It’s worth noticing what kind of day it tends to come up on.
     - text: Nearly every day
+      cues: [often]
       response: Then the past is taking a lot of your present.
   - text: Does going over the details help, or make it worse?
     quick_replies:
     - text: It helps briefly
+      cues: [short_lived]
       response: That brief relief is what keeps the questions coming.
     - text: It makes it worse
+      cues: [worse]
       response: Then more details aren’t the cure, however much they beckon.
   - text: Is it more about comparison, or about values?
     quick_replies:
     - text: Comparison
+      cues: [not_enough]
       response: Then the real question is about being enough now.
     - text: Values
+      cues: [background]
       response: Then who each of you is today is the better evidence.
   - text: Leaving the past aside, how are things between you today?
     quick_replies:
     - text: Really good
+      cues: [fine]
       response: That’s worth protecting from something that’s already over.
     - text: A bit shaky
+      cues: [tense]
       response: Then the past may be standing in for something current.
   steps:
   - Agree on two weeks with no questions about the past and no looking anyone up. Notice whether it gets quieter.
@@ -196,32 +208,42 @@ tr:
   - text: Aranıza giren kimin geçmişi?
     quick_replies:
     - text: Onun geçmişi
+      cues: [their_people, partner]
       response: Yalnızca hayal edebildiğin bir şeyle yarışmak zor.
     - text: Benim geçmişim
+      cues: [my_people, me]
       response: Birlikte olmadığınız bir zamanın hesabını vermek yıpratır.
   - text: Bu konu ne sıklıkla gündeme geliyor?
     quick_replies:
     - text: Ara sıra
+      cues: [partly]
       response: Daha çok nasıl günlerde gündeme geldiğine bakmaya değer.
     - text: Neredeyse her gün
+      cues: [often]
       response: O zaman geçmiş, bugününüzden çok şey alıyor.
   - text: Ayrıntıları konuşmak rahatlatıyor mu, daha mı kötü yapıyor?
     quick_replies:
     - text: Kısa süre rahatlatıyor
+      cues: [short_lived]
       response: Soruları bitmez yapan da o kısa rahatlama.
     - text: Daha kötü yapıyor
+      cues: [worse]
       response: O zaman ne kadar merak edilse de çare daha fazla ayrıntı değil.
   - text: Mesele daha çok kıyaslama mı, değerler mi?
     quick_replies:
     - text: Kıyaslama
+      cues: [not_enough]
       response: O zaman asıl soru, bugün yeterli olup olmamakla ilgili.
     - text: Değerler
+      cues: [background]
       response: O zaman en iyi kanıt, bugün kim olduğunuz.
   - text: Geçmişi bir yana koyarsak bugün aranız nasıl?
     quick_replies:
     - text: Gayet iyi
+      cues: [fine]
       response: Bunu, çoktan bitmiş bir şeyden korumaya değer.
     - text: Biraz sallantıda
+      cues: [tense]
       response: O zaman geçmiş, bugüne ait bir şeyin yerini tutuyor olabilir.
   steps:
   - İki hafta geçmişle ilgili soru sormamayı ve kimseyi araştırmamayı deneyin. Konunun hafifleyip hafiflemediğine bakın.

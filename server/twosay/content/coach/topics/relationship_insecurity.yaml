@@ -80,6 +80,11 @@ en:
   - Things are finally going well and I keep waiting for it to go wrong. Why can't I believe I deserve it?
   - I have low self esteem and keep asking if he still loves me. My anxiety is pushing him away.
   - I think every other woman is prettier than me and I don't see why he chose me.
+  - My girlfriend tells me she loves me and I can't believe it. I keep thinking she will realise that she can do better. How do I stop needing reassurance?
+  - For the first time someone treats me well and I am waiting for it to go wrong. I don't feel that I deserve him.
+  - I always think I am irritating my boyfriend even though he says I am not. I apologise all the time and overthink every text.
+  - I have low self-esteem and hate my body, and I compare myself to every woman he sees. I never feel good enough for him.
+  - I get anxious whenever my partner is quiet and convince myself he is about to leave. My fear of abandonment is wearing us both out.
   reflections:
   - When someone matters this much, the thought of losing them can get very loud.
   - Insecurity can make a small silence feel like an answer.
@@ -90,34 +95,43 @@ en:
   - text: When does the insecurity tend to get loudest?
     quick_replies:
     - text: When we’re apart
+      cues: [apart, evening]
       response: With nothing to go on, worry writes its own story.
     - text: When the mood shifts
+      cues: [no_reply]
       response: So you notice every change, and assume it’s about you. Often it isn’t.
   - text: Is it new, or familiar from before this relationship?
     quick_replies:
     - text: It’s new
+      cues: [recent]
       act: affirm
       response: Then it’s worth asking what in this relationship stirs it.
     - text: Very familiar
+      cues: [from_start]
       act: deny
       response: Then it’s an old companion, and not necessarily news about this relationship.
   - text: How long does reassurance usually help for?
     quick_replies:
     - text: A good while
+      cues: [days]
       response: Then asking for it plainly is a good strategy.
     - text: Not long at all
+      cues: [short_lived]
       response: Then some of the steadiness will need to come from inside.
   - text: What does the worry tend to say?
     quick_replies:
     - text: I’m not enough
+      cues: [not_enough]
       response: That’s a painful thought, and feeling it strongly doesn’t make it true.
     - text: This won’t last
+      cues: [being_left]
       response: Bracing for an ending makes it hard to enjoy what’s here.
   - text: When do things feel most secure between you?
     quick_replies:
     - text: When we’re together
       response: So the relationship itself feels good, and the gaps are the hard part.
     - text: After a good talk
+      cues: [talking]
       response: Then talking is your anchor, and worth doing before the worry peaks.
   steps:
   - When the worry starts, write down what happened, what you fear it means and one other explanation. Read it again in an hour.
@@ -208,34 +222,43 @@ tr:
   - text: Bu kaygı en çok ne zaman artıyor?
     quick_replies:
     - text: Ayrıyken
+      cues: [apart, evening]
       response: Elde bilgi olmayınca kaygı kendi hikâyesini yazıyor.
     - text: Havası değişince
+      cues: [no_reply]
       response: Demek her değişimi fark edip kendine yoruyorsun. Çoğu zaman seninle ilgili değildir.
   - text: Yeni bir his mi, bu ilişkiden önce de var mıydı?
     quick_replies:
     - text: Yeni
+      cues: [recent]
       act: affirm
       response: O zaman bu ilişkide neyin onu uyandırdığına bakmaya değer.
     - text: Eskiden de vardı
+      cues: [from_start]
       act: deny
       response: Demek eski bir tanıdık; bu ilişki hakkında bir şey söylemiyor olabilir.
   - text: Güzel bir söz duymak ne kadar süre rahatlatıyor?
     quick_replies:
     - text: Epey bir süre
+      cues: [days]
       response: O zaman bunu açıkça istemek iyi bir yol.
     - text: Çok kısa
+      cues: [short_lived]
       response: O zaman o güvenin bir kısmının içeriden gelmesi gerekecek.
   - text: O kaygı dile gelse ne derdi?
     quick_replies:
     - text: Yeterli değilim
+      cues: [not_enough]
       response: Acı bir düşünce; ama güçlü hissetmen onu doğru yapmaz.
     - text: Bu ilişki sürmez
+      cues: [being_left]
       response: Sona hazırlanırken eldekinin tadını çıkarmak zor.
   - text: Aranızda her şey en çok ne zaman sağlam geliyor?
     quick_replies:
     - text: Yan yanayken
       response: Demek ilişkinin kendisi iyi geliyor; zor olan aralar.
     - text: Güzelce konuşunca
+      cues: [talking]
       response: Demek sana iyi gelen konuşmak; kaygı büyümeden yapmaya değer.
   steps:
   - Kaygı başlayınca ne olduğunu, bunu neye yorduğunu ve başka bir olası açıklamayı yaz. Bir saat sonra yeniden oku.

@@ -85,36 +85,46 @@ en:
   - text: What would you most like more of between you?
     quick_replies:
     - text: Touch and kind words
+      cues: [touch]
       response: Those take seconds, which makes them easy to forget and easy to bring back.
     - text: Dates and surprises
+      cues: [gestures]
       response: That’s often about knowing you were thought of in advance.
   - text: Was there more of it earlier on?
     quick_replies:
     - text: Yes, much more
+      cues: [changed]
       act: affirm
       response: So you both know how. It has just stopped being automatic.
     - text: It’s always been this way
+      cues: [from_start]
       act: deny
       response: Then it’s more a difference in style than a fading of feeling.
   - text: How does your partner tend to show love?
     quick_replies:
     - text: By doing things
+      cues: [practical_help]
       response: Then some love may be arriving in a form you don’t count.
     - text: With words or touch
+      cues: [touch]
       response: So the warmth is there, and you can ask for more of what lands best.
   - text: Have you told each other what makes you feel loved?
     quick_replies:
     - text: Yes, we have
+      cues: [spoke_up]
       act: affirm
       response: Then a specific reminder may do more than another big talk.
     - text: Not in so many words
+      cues: [kept_quiet]
       act: deny
       response: Asking doesn’t spoil it. It gives them a way to get it right.
   - text: Think of a time you felt really cherished. What made it so?
     quick_replies:
     - text: The thought behind it
+      cues: [gestures]
       response: So it needn’t be big, only personal.
     - text: Having their attention
+      cues: [wanted]
       response: That costs nothing, and it’s a lovely thing to ask for.
   steps:
   - 'Each finish this sentence three ways: I feel loved when you... Swap lists and do one thing from theirs this week.'
@@ -207,36 +217,46 @@ tr:
   - text: Aranızda en çok neyin artmasını isterdin?
     quick_replies:
     - text: Sarılmanın, güzel sözün
+      cues: [touch]
       response: Bunlar saniyeler sürer; unutması da geri getirmesi de kolay.
     - text: Sürprizlerin
+      cues: [gestures]
       response: Bu çoğu zaman önceden düşünüldüğünü bilmekle ilgili.
   - text: Başlarda bunlar daha mı çoktu?
     quick_replies:
     - text: Evet, çok daha fazlaydı
+      cues: [changed]
       act: affirm
       response: Demek ikiniz de biliyorsunuz; yalnızca kendiliğinden olmuyor artık.
     - text: Hep böyleydi
+      cues: [from_start]
       act: deny
       response: O zaman bu, azalan bir histen çok tarz farkı.
   - text: O sevgisini daha çok nasıl gösterir?
     quick_replies:
     - text: Bir şeyler yaparak
+      cues: [practical_help]
       response: O zaman sevginin bir kısmı, senin saymadığın bir biçimde geliyor olabilir.
     - text: Sözle ya da dokunarak
+      cues: [touch]
       response: Demek sıcaklık var; sana en iyi geleni daha çok isteyebilirsin.
   - text: Neyin size sevildiğinizi hissettirdiğini konuştunuz mu?
     quick_replies:
     - text: Evet, konuştuk
+      cues: [spoke_up]
       act: affirm
       response: O zaman somut bir hatırlatma, yeni bir uzun konuşmadan daha çok işe yarar.
     - text: Açıkça değil
+      cues: [kept_quiet]
       act: deny
       response: İstemek büyüyü bozmaz. Ona doğrusunu yapma fırsatı verir.
   - text: Kendini çok özel hissettiğin bir anı düşün. Onu özel yapan neydi?
     quick_replies:
     - text: Düşünülmüş olmak
+      cues: [gestures]
       response: Demek büyük olması değil, sana özel olması gerekiyor.
     - text: Bütün ilgisini görmek
+      cues: [wanted]
       response: Bunun hiçbir maliyeti yok; istemesi de çok güzel.
   steps:
   - “Şunu yaptığında sevildiğimi hissediyorum” diye üçer madde yazın. Listeleri değişip bu hafta birini yapın.

@@ -75,6 +75,12 @@ en:
   - The divorce was final in May and I feel like a failure. How do I move on?
   - We are separated but under the same roof for financial reasons and it is unbearable.
   - He keeps going back and forth about whether he wants to stay married and has moved to his brother's.
+  - My wife told me she wants a divorce after eighteen years. I did not see it coming and I don't want it. How do I get through this?
+  - We separated four months ago and he keeps changing his mind about filing. I am in limbo. How do I accept that my marriage is ending?
+  - I have decided to divorce my husband. How do I tell him and the children, and how do we keep it civil?
+  - My divorce was final last month. I was a wife for so long that I don't know how to start over.
+  - My husband walked out and is living with his brother. He says he is done with the marriage and has seen a lawyer. I am devastated.
+  - We are legally separated but can't afford two homes, so we still share the house. How do we manage until it is over?
   reflections:
   - Separation asks you to be practical just when feelings are at their biggest.
   - Whoever raised it first, untangling a shared life is hard.
@@ -85,34 +91,44 @@ en:
   - text: Where do things stand at the moment?
     quick_replies:
     - text: We’re just starting
+      cues: [recent]
       response: The start is often the most disorienting part. You only need the next step.
     - text: It’s well under way
+      cues: [long_ago]
       response: You’ve already come through a lot, and tiredness is to be expected.
   - text: Who wanted the separation?
     quick_replies:
     - text: Me, or both of us
+      cues: [me]
       response: Choosing it doesn’t spare you the grief.
     - text: Mostly my partner
+      cues: [partner]
       response: Then they had a head start on accepting it, and you’re allowed to take longer.
   - text: What’s weighing more this week?
     quick_replies:
     - text: The practical side
+      cues: [practical_side]
       response: That pile gets smaller once it’s written down and taken one item at a time.
     - text: The feelings
+      cues: [hurt, apart]
       response: They rarely come in order. Relief and sorrow can share a day.
   - text: Can the two of you discuss arrangements calmly?
     quick_replies:
     - text: Most of the time
+      cues: [affirmation]
       act: affirm
       response: That will spare you both a great deal.
     - text: Hardly ever
+      cues: [tense]
       act: deny
       response: Then writing things down, or a mediator, can take some heat out of it.
   - text: What do you most want to protect through all this?
     quick_replies:
     - text: The people I love
+      cues: [children]
       response: That’s a good compass for the hard decisions.
     - text: My own peace
+      cues: [security]
       response: That’s not selfish. It helps you choose which battles to skip.
   steps:
   - Sort your worries into this week, this month and later. Give your attention only to the first list.
@@ -203,34 +219,44 @@ tr:
   - text: Şu an hangi aşamadasınız?
     quick_replies:
     - text: Daha başındayız
+      cues: [recent]
       response: En şaşırtıcı dönem çoğu zaman başıdır. Yalnızca bir sonraki adımı bilmen yeter.
     - text: Epey ilerledi
+      cues: [long_ago]
       response: Şimdiden çok şey atlattın; yorulman doğal.
   - text: Ayrılmayı kim istedi?
     quick_replies:
     - text: Ben ya da ikimiz
+      cues: [me]
       response: Kendi kararın olması yasını azaltmaz.
     - text: Daha çok o
+      cues: [partner]
       response: O kabullenmeye senden önce başladı; senin daha çok zamana ihtiyacın olabilir.
   - text: Bu hafta hangisi daha ağır geliyor?
     quick_replies:
     - text: Yapılacak işler
+      cues: [practical_side]
       response: Yazıp tek tek ele alınca o yığın küçülür.
     - text: Duygusal tarafı
+      cues: [hurt, apart]
       response: Duygular sırayla gelmez. Rahatlama ve üzüntü aynı güne sığabilir.
   - text: Yapılması gerekenleri sakince konuşabiliyor musunuz?
     quick_replies:
     - text: Çoğu zaman
+      cues: [affirmation]
       act: affirm
       response: Bu ikinizi de çok şeyden korur.
     - text: Neredeyse hiç
+      cues: [tense]
       act: deny
       response: O zaman yazışmak ya da araya tarafsız birini koymak gerilimi azaltabilir.
   - text: Bu süreçte en çok neyi korumak istiyorsun?
     quick_replies:
     - text: Sevdiklerimi
+      cues: [children]
       response: Zor kararlarda bu iyi bir pusula.
     - text: Kendi huzurumu
+      cues: [security]
       response: Bu bencillik değil. Hangi tartışmaya girmeyeceğini seçmeni sağlar.
   steps:
   - Aklındakileri bu hafta, bu ay ve daha sonra diye üçe ayır. Şimdilik yalnızca ilk listeyle ilgilen.

@@ -76,6 +76,11 @@ en:
   - I love my wife but I have no desire for sex since the baby and she feels rejected. How do I get it back?
   - He wants it every day and sulks when I don't. How do we find a balance?
   - We used to be intimate all the time and now it's once every few months, and only if I start it.
+  - My wife and I have sex perhaps three times a year. She says she loves me but is never in the mood. I feel rejected.
+  - I want sex far more often than my boyfriend does. I always initiate and he says he is tired. Is he not attracted to me?
+  - Since having children I have no sex drive and my husband is frustrated. I love him but I could go without forever.
+  - We have not been intimate in over a year. He would rather watch porn than touch me. Can a sexless marriage last?
+  - My girlfriend wants it every day and I can't keep up. She takes it personally when I say no.
   reflections:
   - A gap in desire can feel lonely from either side of it.
   - This is tender ground, because it so easily gets tangled up with feeling wanted.
@@ -86,38 +91,48 @@ en:
   - text: Which of you tends to want sex more often?
     quick_replies:
     - text: I do
+      cues: [me]
       response: Hearing no often can feel like being unwanted, even when that isn’t what’s meant.
     - text: My partner does
+      cues: [partner]
       response: Feeling expected to want it tends to push desire further away. You never owe it.
   - text: Has it always been this way between you?
     quick_replies:
     - text: More or less
+      cues: [from_start]
       act: affirm
       response: Then it’s a difference to work with, and neither of you is broken.
     - text: It has changed
+      cues: [changed]
       act: deny
       response: Stress, sleep, health and medication can all do that, so it may not be about attraction.
   - text: Can you talk about it outside the bedroom?
     quick_replies:
     - text: A little
+      cues: [partly]
       act: affirm
       response: That’s a good start. Those talks go best with nothing at stake that night.
     - text: We avoid it
+      cues: [withdrawal]
       act: deny
       response: Then you’re each guessing what the other feels, and probably guessing worse.
   - text: Is there still affection that isn’t expected to lead anywhere?
     quick_replies:
     - text: Yes, there is
+      cues: [touch]
       act: affirm
       response: That keeps you close while you work out the rest.
     - text: Not much
+      cues: [denial]
       act: deny
       response: When every touch becomes a question, both people stop reaching.
   - text: What would you most like to feel again?
     quick_replies:
     - text: Wanted
+      cues: [wanted]
       response: There are many ways to be shown that, and it’s worth telling them this is the heart of it.
     - text: Relaxed about it
+      cues: [fine]
       response: Taking the pressure off is often what lets desire return.
   steps:
   - Talk about it in daylight, well away from bed. Each name one thing that helps you feel in the mood and one that switches it off.
@@ -207,38 +222,48 @@ tr:
   - text: Daha sık isteyen hanginiz?
     quick_replies:
     - text: Ben
+      cues: [me]
       response: Sık sık hayır duymak, kastedilen bu olmasa da istenmiyormuş gibi hissettirir.
     - text: O
+      cues: [partner]
       response: İstemen beklendikçe istek daha da uzaklaşır. Bunu kimseye borçlu değilsin.
   - text: Hep böyle miydi, yoksa sonradan mı değişti?
     quick_replies:
     - text: Hep böyleydi
+      cues: [from_start]
       act: affirm
       response: O zaman bu, birlikte yönetilecek bir fark; ikinizde de bir bozukluk yok.
     - text: Sonradan değişti
+      cues: [changed]
       act: deny
       response: Stres, uyku, sağlık ve ilaçlar buna yol açabilir; mesele çekim olmayabilir.
   - text: Bunu yatak odasının dışında konuşabiliyor musunuz?
     quick_replies:
     - text: Biraz
+      cues: [partly]
       act: affirm
       response: İyi bir başlangıç. Bu konuşmalar ortada bir beklenti yokken daha iyi gider.
     - text: Konuyu açmıyoruz
+      cues: [withdrawal]
       act: deny
       response: O zaman ikiniz de ötekinin hissini tahmin ediyorsunuz, muhtemelen de kötüye yorarak.
   - text: Devamı beklenmeden sarılıp yakınlaştığınız oluyor mu?
     quick_replies:
     - text: Evet, oluyor
+      cues: [touch]
       act: affirm
       response: Gerisini çözerken sizi yakın tutan bu.
     - text: Pek olmuyor
+      cues: [denial]
       act: deny
       response: Her dokunuş bir soruya dönüşünce iki taraf da uzanmayı bırakır.
   - text: En çok neyi yeniden hissetmek isterdin?
     quick_replies:
     - text: Arzulandığımı
+      cues: [wanted]
       response: Bunu hissettirmenin pek çok yolu var; asıl meselenin bu olduğunu söylemeye değer.
     - text: Rahat olmayı
+      cues: [fine]
       response: İsteği geri getiren çoğu zaman baskının kalkmasıdır.
   steps:
   - Konuyu gündüz, yataktan uzakta konuşun. İkiniz de isteğinizi artıran ve kaçıran birer şey söyleyin.

@@ -84,6 +84,12 @@ en:
   - I'm afraid of having sex
   - I'm a virgin and scared of being touched
   - sex makes me anxious
+  - I lose my erection as soon as we try to have intercourse, though I am fine alone. Now I dread it. Is it in my head?
+  - I have never had an orgasm with a partner and have been faking it for years. What is wrong with me?
+  - I am 27, have never had sex and panic whenever things get physical. My girlfriend is patient but I am afraid I won't be able to do it.
+  - Sex has been painful since menopause and I tense up before he even touches me. How can we enjoy it again?
+  - I finish within a minute and I am so ashamed that I avoid my wife. How do I last longer?
+  - After his surgery my husband can't perform and won't talk about it. How do we get our sex life back?
   reflections:
   - This can be hard to say out loud, and it’s fine to share only what you want to.
   - Bodies don’t always do what we’d like, however we feel about someone.
@@ -94,38 +100,47 @@ en:
   - text: Is this something new, or has it been there a while?
     quick_replies:
     - text: It’s fairly new
+      cues: [recent]
       act: affirm
       response: New difficulties often follow a change in stress, health or medication.
     - text: Quite a while
+      cues: [long_ago, from_start]
       act: deny
       response: Over time, worrying about it can become part of it. It’s still very treatable.
   - text: Have the two of you been able to talk about it?
     quick_replies:
     - text: A little
+      cues: [partly, spoke_up]
       act: affirm
       response: Even a little takes some of the shame out of it.
     - text: Not yet
+      cues: [kept_quiet]
       act: deny
       response: In silence, each of you may be privately blaming yourself.
   - text: Has a doctor been asked about it?
     quick_replies:
     - text: 'Yes'
+      cues: [affirmation]
       act: affirm
       response: Good. If it’s still there, it’s fine to go back or ask for a specialist.
     - text: Not so far
+      cues: [denial]
       act: deny
       response: It’s worth it. Doctors hear this every day, and causes are often physical.
   - text: When it happens, how are you with each other afterwards?
     quick_replies:
     - text: Gentle
+      cues: [reassure]
       response: That gentleness is the best protection you have.
     - text: Quiet and awkward
+      cues: [withdrawal, awkward]
       response: That silence can hurt more than the difficulty itself.
   - text: What worries you most about it?
     quick_replies:
     - text: That it won’t change
       response: That fear is understandable, and most of these difficulties do improve with help.
     - text: What it means for us
+      cues: [being_left]
       response: It needn’t mean anything about love or attraction.
   steps:
   - Consider an appointment with a doctor or sexual health clinic. Many of these difficulties are treatable, and a written note helps if saying it feels hard.
@@ -215,38 +230,47 @@ tr:
   - text: Bu yeni bir durum mu, bir süredir var mı?
     quick_replies:
     - text: Yeni sayılır
+      cues: [recent]
       act: affirm
       response: Yeni başlayan zorluklar çoğu zaman stres, sağlık ya da ilaç değişikliğinin ardından gelir.
     - text: Epeydir var
+      cues: [long_ago, from_start]
       act: deny
       response: Zamanla kaygı da sorunun parçası olabiliyor. Yine de çoğu zaman çaresi var.
   - text: İkiniz bunu konuşabildiniz mi?
     quick_replies:
     - text: Biraz
+      cues: [partly, spoke_up]
       act: affirm
       response: Azıcık konuşmak bile utancı hafifletir.
     - text: Henüz değil
+      cues: [kept_quiet]
       act: deny
       response: Konuşulmayınca ikiniz de içten içe kendinizi suçluyor olabilirsiniz.
   - text: Bu konuda hiç doktora danışıldı mı?
     quick_replies:
     - text: Evet
+      cues: [affirmation]
       act: affirm
       response: İyi. Sürüyorsa yeniden gitmek ya da bir uzmana başvurmak gayet olağan.
     - text: Henüz değil
+      cues: [denial]
       act: deny
       response: Danışmaya değer. Doktorlar bunu her gün duyuyor; nedeni çoğu zaman bedensel.
   - text: Böyle olduğunda sonrasında aranız nasıl oluyor?
     quick_replies:
     - text: Anlayışlıyız
+      cues: [reassure]
       response: O anlayış, elinizdeki en iyi koruma.
     - text: Sessiz ve gergin
+      cues: [withdrawal, awkward]
       response: O sessizlik, sorunun kendisinden daha çok acıtabilir.
   - text: Seni en çok ne düşündürüyor?
     quick_replies:
     - text: Hiç düzelmemesi
       response: Bu korku anlaşılır; ama bu zorlukların çoğu destekle düzeliyor.
     - text: İlişkimizi etkilemesi
+      cues: [being_left]
       response: Bunun sevgiyle ya da çekimle ilgili bir anlamı olmak zorunda değil.
   steps:
   - Bir doktordan randevu almayı düşünün. Bu sorunların birçoğunun tedavisi var; söylemek zor gelirse yazıp götürebilirsiniz.

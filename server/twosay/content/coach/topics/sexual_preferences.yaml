@@ -80,6 +80,11 @@ en:
   - My boyfriend wants to bring another person into our sex life and I don't.
   - I get turned on by something unusual and I'm ashamed to tell my partner. Is it normal?
   - My husband watches a lot of porn and wants me to act it out.
+  - My husband has told me about a fantasy of watching me with another man. I am not sure how I feel. Is this normal?
+  - I have a fetish that I have never shared with anyone. How do I tell my fiancée without disgusting her?
+  - My wife used to be adventurous in bed and now refuses anything but the basics. I miss oral sex and trying things. How do I ask?
+  - My boyfriend wants an open relationship or at least a threesome. I only want him. Can we compromise?
+  - I enjoy wearing lingerie during sex and my partner finds it strange. Should I give it up?
   reflections:
   - Talking about what you do and don’t want sexually takes real trust.
   - Two people can be well matched and still be curious about different things.
@@ -90,15 +95,19 @@ en:
   - text: Is this about something you’d like, or something your partner would?
     quick_replies:
     - text: Something I’d like
+      cues: [me]
       response: Sharing a wish is vulnerable. It goes best as an invitation that’s easy to decline.
     - text: Something they’d like
+      cues: [partner]
       response: You can hear a wish kindly without having to say yes to it.
   - text: Have you talked about it openly yet?
     quick_replies:
     - text: Yes, a bit
+      cues: [spoke_up]
       act: affirm
       response: Then the hardest part is behind you.
     - text: Not yet
+      cues: [kept_quiet]
       act: deny
       response: It’s an easier talk fully dressed, with no expectation attached.
   - text: How do you feel when you think about it?
@@ -106,6 +115,7 @@ en:
     - text: Curious
       response: Curiosity isn’t a commitment. You can go slowly and stop at any point.
     - text: Uneasy
+      cues: [anxious]
       response: Listen to that. Unease is reason enough to wait or say no.
   - text: Would a no be easy to say and to hear between you?
     quick_replies:
@@ -210,15 +220,19 @@ tr:
   - text: Bu senin istediğin bir şey mi, onun istediği mi?
     quick_replies:
     - text: Benim istediğim
+      cues: [me]
       response: Bir isteği paylaşmak cesaret ister. Reddetmesi kolay bir davet olarak sunmak en iyisi.
     - text: Onun istediği
+      cues: [partner]
       response: Bir isteği anlayışla dinleyebilirsin; evet demek zorunda değilsin.
   - text: Bunu açıkça konuştunuz mu?
     quick_replies:
     - text: Biraz konuştuk
+      cues: [spoke_up]
       act: affirm
       response: O zaman en zor kısmı geride kalmış.
     - text: Henüz değil
+      cues: [kept_quiet]
       act: deny
       response: Bunu gündelik bir anda, beklenti yokken konuşmak daha kolay.
   - text: Düşününce sende nasıl bir his uyanıyor?
@@ -226,6 +240,7 @@ tr:
     - text: Merak
       response: Merak etmek söz vermek değil. Yavaş gidebilir, istediğin an durabilirsin.
     - text: Huzursuzluk
+      cues: [anxious]
       response: O hisse kulak ver. Huzursuzluk, beklemek ya da hayır demek için yeterli.
   - text: Aranızda hayır demek de hayırı duymak da kolay mı?
     quick_replies:

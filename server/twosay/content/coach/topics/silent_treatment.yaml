@@ -70,6 +70,8 @@ en:
   - When I am upset I completely shut down. My wife begs me to say something and I just can't, sometimes for two days. I am not trying to punish her but I know my silence hurts. How do I change this?
   - My fiancé deals with conflict by leaving the room, turning off his phone and refusing to acknowledge me. A few days later he behaves normally and will not discuss it. I find the stonewalling worse than any argument.
   - My boyfriend sulks. If he doesn't get his way I get shrugs and silence for the rest of the weekend, and he insists that he is not ignoring me. I am tired of coaxing him to talk to me again.
+  - After a disagreement my husband will not speak to me for a week. He acts as if I am not in the room. How do I get through to him?
+  - We had a row on Sunday and neither of us has said a word since. How do I break the silence?
   reflections:
   - Silence from someone you love can feel louder than an argument.
   - It’s hard to mend something when you can’t talk about it.
@@ -80,33 +82,43 @@ en:
   - text: Is it happening right now, or is it a pattern you’ve noticed?
     quick_replies:
     - text: Right now
+      cues: [right_now]
       response: That’s an uncomfortable place to be sitting. You don’t have to fix it this hour.
     - text: It’s a pattern
+      cues: [often]
       response: Then the time to talk about it is between silences.
   - text: How long does the silence tend to last?
     quick_replies:
     - text: A few hours
+      cues: [hours]
       response: That may be cooling off. It’s easier to bear when it’s announced.
     - text: Days or more
+      cues: [days]
       response: That’s a long time to be shut out, and more than cooling off needs.
   - text: What do you usually do in the meantime?
     quick_replies:
     - text: Keep trying to talk
+      cues: [pursuit]
       response: That’s natural, though knocking harder often keeps the door shut.
     - text: Go quiet as well
+      cues: [withdrawal]
       response: Then it becomes a contest that you both lose.
   - text: Does it feel more like they’re overwhelmed, or making a point?
     quick_replies:
     - text: Overwhelmed
+      cues: [overwhelmed]
       response: Then an agreed way to pause could replace the silence.
     - text: Making a point
+      cues: [punishing]
       response: Silence used as a penalty isn’t fair, whatever started it.
   - text: Once it’s over, do you talk about what started it?
     quick_replies:
     - text: Sometimes
+      cues: [partly]
       act: affirm
       response: Those are the times it’s least likely to return.
     - text: Never
+      cues: [as_if_nothing]
       act: deny
       response: Then the cause is still there for next time.
   steps:
@@ -136,26 +148,33 @@ en:
     - text: What’s going on inside when you go quiet?
       quick_replies:
       - text: I’m overwhelmed
+        cues: [overwhelmed]
         response: Then you need a pause, and one sentence can tell them that’s what it is.
       - text: I’m hurt or cross
+        cues: [hurt, tense]
         response: So the silence is carrying a message they may not be able to read.
     - text: How long does it usually last?
       quick_replies:
       - text: A few hours
+        cues: [hours]
         response: That’s a reasonable break, if they know you’re coming back.
       - text: A day or more
+        cues: [days]
         response: From their side, that can feel very long.
     - text: What are you hoping your partner will do?
       quick_replies:
       - text: Give me time
+        cues: [limits]
         response: They’re more likely to give it if you say how much.
       - text: See that I’m hurt
+        cues: [hurt, sorry]
         response: That’s a very human hope, and words will get you there faster.
     - text: What makes it hard to start talking again?
       quick_replies:
       - text: Pride
         response: Speaking first isn’t admitting you were wrong.
       - text: Not knowing what to say
+        cues: [starting]
         response: It can be as small as sitting down beside them.
     steps:
     - Prepare one sentence for those moments that says you need time and when you’ll be back. Text it if you can’t say it.
@@ -242,33 +261,43 @@ tr:
   - text: Şu an mı küs, yoksa bu sık yaşanan bir şey mi?
     quick_replies:
     - text: Şu an küs
+      cues: [right_now]
       response: Bu, içinde durması zor bir hâl. Hemen şimdi çözmek zorunda değilsin.
     - text: Sık yaşanıyor
+      cues: [often]
       response: O zaman bunu konuşmanın zamanı, aranızın iyi olduğu günler.
   - text: Sessizlik genelde ne kadar sürüyor?
     quick_replies:
     - text: Birkaç saat
+      cues: [hours]
       response: Bu bir sakinleşme molası olabilir. Haber verilince katlanması kolaylaşır.
     - text: Günlerce
+      cues: [days]
       response: Dışarıda bırakılmak için uzun bir süre; sakinleşmek bu kadar sürmez.
   - text: O sırada sen ne yapıyorsun?
     quick_replies:
     - text: Konuşmaya çalışıyorum
+      cues: [pursuit]
       response: Çok doğal; ama kapıyı zorladıkça çoğu zaman daha sıkı kapanıyor.
     - text: Ben de susuyorum
+      cues: [withdrawal]
       response: O zaman iş, ikinizin de kaybettiği bir inada dönüyor.
   - text: Sence bunaldığı için mi susuyor, tavır koymak için mi?
     quick_replies:
     - text: Bunaldığı için
+      cues: [overwhelmed]
       response: O zaman üzerinde anlaştığınız bir mola, küslüğün yerini alabilir.
     - text: Tavır koymak için
+      cues: [punishing]
       response: Nedeni ne olursa olsun, ceza olarak susmak adil değil.
   - text: Barışınca asıl meseleyi konuşuyor musunuz?
     quick_replies:
     - text: Bazen
+      cues: [partly]
       act: affirm
       response: Konuştuğunuz meselelerin geri gelme ihtimali daha az.
     - text: Hiç konuşmuyoruz
+      cues: [as_if_nothing]
       act: deny
       response: O zaman neden, bir sonraki sefer için yerinde duruyor.
   steps:
@@ -298,26 +327,33 @@ tr:
     - text: Sustuğunda içinde neler oluyor?
       quick_replies:
       - text: Bunalıyorum
+        cues: [overwhelmed]
         response: O zaman molaya ihtiyacın var; tek bir cümleyle bunu ona söyleyebilirsin.
       - text: Kırgın ya da kızgınım
+        cues: [hurt, tense]
         response: Demek sessizliğin, onun okuyamayabileceği bir mesaj taşıyor.
     - text: Genelde ne kadar sürüyor?
       quick_replies:
       - text: Birkaç saat
+        cues: [hours]
         response: Döneceğini biliyorsa bu makul bir ara.
       - text: Bir gün ya da fazlası
+        cues: [days]
         response: Onun tarafından bakınca bu çok uzun gelebilir.
     - text: O sırada ondan ne bekliyorsun?
       quick_replies:
       - text: Zaman tanımasını
+        cues: [limits]
         response: Ne kadar süre istediğini söylersen vermesi kolaylaşır.
       - text: Kırıldığımı anlamasını
+        cues: [hurt, sorry]
         response: Çok insanca bir beklenti; ama söylersen daha çabuk anlar.
     - text: Yeniden konuşmayı zorlaştıran ne?
       quick_replies:
       - text: Gururum
         response: İlk konuşan olmak, haksız olduğunu kabul etmek değil.
       - text: Ne diyeceğimi bilememek
+        cues: [starting]
         response: Gidip yanına oturmak kadar küçük bir şey de olur.
     steps:
     - O anlar için, zamana ihtiyacın olduğunu ve ne zaman döneceğini söyleyen bir cümle hazırla. Söyleyemezsen yaz.

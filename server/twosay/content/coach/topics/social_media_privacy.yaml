@@ -76,6 +76,7 @@ en:
   - I noticed that my husband likes and follows a lot of bikini accounts, and our friends can see it. He says it is only scrolling and means nothing. I find it embarrassing. What are reasonable rules for online behaviour?
   - My girlfriend is trying to become an influencer and films everything we do. I am a private person and I have asked her not to post me without checking, but she says her followers love our content.
   - Last night I snooped through my fiancé's phone while he was asleep. There was nothing there, and now I feel awful for invading his privacy. Should I tell him, and how do I resist doing it again?
+  - My boyfriend likes other women's pictures and never posts me. He says it is only Instagram. Should it bother me?
   reflections:
   - Something small on a screen can stir up very real feelings.
   - Most couples never agree on their online rules until one gets broken.
@@ -86,37 +87,47 @@ en:
   - text: Is this more about access to phones, or about what happens on social media?
     quick_replies:
     - text: Access to phones
+      cues: [phone_access]
       response: Then it’s about where privacy ends and secrecy starts, and people draw that differently.
     - text: Social media
+      cues: [social_media]
       response: The same tap can mean nothing to one person and a lot to another.
   - text: Have you two ever agreed on what’s okay?
     quick_replies:
     - text: Loosely
+      cues: [partly]
       act: affirm
       response: Then you may each have left with a different version.
     - text: Never
+      cues: [kept_quiet]
       act: deny
       response: So you’re each following rules that the other has never heard.
   - text: Was there one moment that started it?
     quick_replies:
     - text: Yes, there was
+      cues: [evidence]
       act: affirm
       response: Then that moment needs talking through, more than the phone does.
     - text: It built up
+      cues: [gradual]
       act: deny
       response: Small things add up when none seems big enough to mention.
   - text: What does it touch most for you?
     quick_replies:
     - text: Trust
+      cues: [lies]
       response: Checking can’t produce trust. It only postpones the next doubt.
     - text: Feeling respected
+      cues: [wanted]
       response: Then say it that way. It’s harder to dismiss than a complaint about an app.
   - text: Would the same rule feel fair if it applied to you both?
     quick_replies:
     - text: Yes, it would
+      cues: [affirmation]
       act: affirm
       response: That’s a good sign that it’s a reasonable one.
     - text: Maybe not
+      cues: [denial]
       act: deny
       response: That’s honest, and worth thinking about before asking for it.
   steps:
@@ -210,37 +221,47 @@ tr:
   - text: Mesele daha çok telefona bakmak mı, sosyal medyada olanlar mı?
     quick_replies:
     - text: Telefona bakmak
+      cues: [phone_access]
       response: O zaman mesele mahremiyetin nerede bitip saklamanın nerede başladığı; herkes bunu farklı çizer.
     - text: Sosyal medya
+      cues: [social_media]
       response: Aynı beğeni birine hiçbir şey, ötekine çok şey ifade edebilir.
   - text: Neyin olur, neyin olmaz olduğunu hiç konuştunuz mu?
     quick_replies:
     - text: Üstünkörü
+      cues: [partly]
       act: affirm
       response: O zaman ikiniz de o konuşmadan farklı bir şey anlamış olabilirsiniz.
     - text: Hiç konuşmadık
+      cues: [kept_quiet]
       act: deny
       response: Yani ikiniz de ötekinin hiç duymadığı kurallara göre davranıyorsunuz.
   - text: Bunu başlatan belli bir olay oldu mu?
     quick_replies:
     - text: Evet, oldu
+      cues: [evidence]
       act: affirm
       response: O zaman telefondan çok o olayın konuşulması gerekiyor.
     - text: Zamanla birikti
+      cues: [gradual]
       act: deny
       response: Hiçbiri söylenecek kadar büyük görünmeyince küçük şeyler birikiyor.
   - text: Bu sende en çok neye dokunuyor?
     quick_replies:
     - text: Güvene
+      cues: [lies]
       response: Kontrol etmek güven üretmez; yalnızca bir sonraki şüpheyi erteler.
     - text: Saygıya
+      cues: [wanted]
       response: O zaman böyle söyle. Bunu geçiştirmek, bir uygulama şikâyetini geçiştirmekten zordur.
   - text: Aynı kural ikinize de uygulansa adil gelir miydi?
     quick_replies:
     - text: Evet, gelirdi
+      cues: [affirmation]
       act: affirm
       response: Bu, kuralın makul olduğuna iyi bir işaret.
     - text: Belki gelmezdi
+      cues: [denial]
       act: deny
       response: Dürüst bir cevap; istemeden önce üzerinde düşünmeye değer.
   steps:

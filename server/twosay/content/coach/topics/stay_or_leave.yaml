@@ -97,6 +97,13 @@ en:
   - should I give up on him
   - I keep trying to break up and he talks me out of it
   - is this relationship good for me
+  - He is a decent man and has done nothing wrong, but I have been unhappy for years. I stay because of the children and the house. Is that enough of a reason?
+  - We split and make up every couple of months. I love her but I am drained. Should I keep trying or walk away for good?
+  - I know I want out of this relationship but he has nobody else and I feel responsible. How do I end it without crushing him?
+  - Part of me wants to marry her and part of me wants to be single. I change my mind daily. How do I know whether to continue?
+  - After everything he has put me through I don't know if I should give it another year. My friends say to leave. When is it time to give up?
+  - I have tried to break it off three times and each time he talks me round. I don't want to be with him. How do I finally go?
+  - I feel stuck with my girlfriend. We have a lease and a dog and I am not happy. Would I regret leaving?
   reflections:
   - Not knowing whether to stay can be more tiring than either answer.
   - You can care about someone and still wonder whether this is right for you.
@@ -107,35 +114,45 @@ en:
   - text: How long has this question been with you?
     quick_replies:
     - text: It’s fairly new
+      cues: [recent]
       response: Then it may be a signal that something needs attention, and not yet an answer.
     - text: A long time
+      cues: [long_ago]
       response: A question that stays that long deserves a proper hearing.
   - text: Does your partner know how unsure you feel?
     quick_replies:
     - text: They have some idea
+      cues: [spoke_up, partly]
       act: affirm
       response: Then an honest talk may be less of a shock than you fear.
     - text: Not at all
+      cues: [kept_quiet]
       act: deny
       response: Then they haven’t yet had the chance to respond to it.
   - text: Imagine a year from now with nothing changed. How does that feel?
     quick_replies:
     - text: I could live with it
+      cues: [fine]
       response: It’s worth asking whether living with it is what you want.
     - text: Really heavy
+      cues: [heavy]
       response: Take that seriously. It says something has to change, one way or the other.
   - text: What is mostly keeping you there?
     quick_replies:
     - text: I still love them
+      cues: [love]
       response: Love is a real reason. It just can’t do all the work alone.
     - text: Fear of what’s next
+      cues: [fear]
       response: That fear is natural, and it’s a different thing from wanting to stay.
   - text: If the biggest problem were solved tomorrow, would you want to stay?
     quick_replies:
     - text: Yes, I would
+      cues: [affirmation]
       act: affirm
       response: Then it’s the problem you want to leave, more than the person.
     - text: Maybe not even then
+      cues: [unsure]
       act: deny
       response: That’s hard to admit, and it tells you something.
   steps:
@@ -228,35 +245,45 @@ tr:
   - text: Bu soru ne zamandır aklında?
     quick_replies:
     - text: Yeni sayılır
+      cues: [recent]
       response: O zaman bu henüz bir cevap değil, ilgi isteyen bir şeyin işareti olabilir.
     - text: Uzun zamandır
+      cues: [long_ago]
       response: Bu kadar uzun kalan bir soru, ciddiyetle ele alınmayı hak ediyor.
   - text: Kararsız olduğunu o biliyor mu?
     quick_replies:
     - text: Biraz seziyor
+      cues: [spoke_up, partly]
       act: affirm
       response: O zaman dürüst bir konuşma, korktuğun kadar sarsmayabilir.
     - text: Hiç bilmiyor
+      cues: [kept_quiet]
       act: deny
       response: O zaman buna karşılık verme fırsatı henüz olmamış.
   - text: Bir yıl sonra her şeyin aynı kaldığını düşün. İçinden ne geçiyor?
     quick_replies:
     - text: İdare ederim
+      cues: [fine]
       response: İdare etmenin sana yetip yetmediğini düşünmeye değer.
     - text: İçim daralıyor
+      cues: [heavy]
       response: Bunu ciddiye al. Öyle ya da böyle bir şeyin değişmesi gerektiğini söylüyor.
   - text: Seni bu ilişkide en çok ne tutuyor?
     quick_replies:
     - text: Hâlâ seviyorum
+      cues: [love]
       response: Sevgi gerçek bir neden; yalnız her şeyi tek başına taşıyamaz.
     - text: Sonrasının belirsizliği
+      cues: [fear]
       response: Bu korku doğal; ama kalmak istemekle aynı şey değil.
   - text: En büyük sorun yarın çözülse kalmak ister miydin?
     quick_replies:
     - text: Evet, isterdim
+      cues: [affirmation]
       act: affirm
       response: O zaman bırakmak istediğin kişi değil, sorun.
     - text: Belki yine istemezdim
+      cues: [unsure]
       act: deny
       response: Bunu kabul etmek zor; sana da bir şey söylüyor.
   steps:

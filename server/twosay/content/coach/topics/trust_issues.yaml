@@ -76,6 +76,10 @@ en:
   - My partner has never done anything wrong but I question everything he tells me. How do I learn to trust?
   - I broke her trust early on and she still doubts every word. How do I earn it back?
   - I've been let down by everybody so I expect it from him too. How can I stop being so suspicious?
+  - My boyfriend has never given me a reason to doubt him, but I was betrayed before and I question everything he says. How do I learn to trust?
+  - My wife does not trust me. She accuses me of things I have not done and I am tired of proving myself.
+  - Trust was broken early in our relationship and we have never got it back. Can you love someone you don't trust?
+  - I assume that everyone will let me down eventually, so I test my partners. It is ruining a good thing.
   reflections:
   - When trust is shaky, even ordinary days take more effort.
   - Doubt is tiring for the one who feels it and for the one who faces it.
@@ -86,34 +90,43 @@ en:
   - text: Which of you is finding it harder to trust?
     quick_replies:
     - text: I am
+      cues: [me]
       response: Staying on guard with someone you love is tiring.
     - text: My partner is
+      cues: [partner]
       response: It hurts to be doubted, and to feel you can never quite prove yourself.
   - text: Did something happen, or has it been there from the start?
     quick_replies:
     - text: Something happened
+      cues: [evidence, lies]
       act: affirm
       response: Then the doubt has a reason, and that event needs proper repair.
     - text: From the start
+      cues: [from_start]
       act: deny
       response: Then it may have come into the relationship from somewhere earlier.
   - text: What is the doubt mostly about?
     quick_replies:
     - text: Honesty
+      cues: [lies]
       response: That’s rebuilt by small truths, told before they’re asked for.
     - text: Being let down
+      cues: [being_left]
       response: That’s rebuilt by small promises, kept again and again.
   - text: Is there an area where you do rely on each other easily?
     quick_replies:
     - text: Yes, there is
+      cues: [affirmation]
       act: affirm
       response: So trust isn’t absent. It has somewhere to grow from.
     - text: Hard to think of one
+      cues: [denial]
       act: deny
       response: That’s a hard way to live. Start with something very small.
   - text: What would be different if the trust were there?
     quick_replies:
     - text: I’d feel calmer
+      cues: [security]
       response: That calm is worth working for, for your own sake too.
     - text: We’d be closer
       response: That’s something you both stand to gain, and a good way to open the subject.
@@ -203,34 +216,43 @@ tr:
   - text: Güvenmekte daha çok zorlanan hanginiz?
     quick_replies:
     - text: Ben
+      cues: [me]
       response: Sevdiğin birinin yanında tetikte durmak yorar.
     - text: O
+      cues: [partner]
       response: Şüphe edilmek ve kendini bir türlü kanıtlayamamak acıtır.
   - text: Bir şey mi yaşandı, yoksa baştan beri mi böyle?
     quick_replies:
     - text: Bir şey yaşandı
+      cues: [evidence, lies]
       act: affirm
       response: O zaman şüphenin bir nedeni var; o olayın gerçekten onarılması gerekiyor.
     - text: Baştan beri böyle
+      cues: [from_start]
       act: deny
       response: O zaman ilişkiye daha eski bir yerden taşınmış olabilir.
   - text: Şüphe daha çok neyle ilgili?
     quick_replies:
     - text: Dürüstlükle
+      cues: [lies]
       response: Bu, sorulmadan söylenen küçük doğrularla yeniden kurulur.
     - text: Yarı yolda kalmakla
+      cues: [being_left]
       response: Bu, tekrar tekrar tutulan küçük sözlerle yeniden kurulur.
   - text: Birbirinize rahatça güvendiğiniz bir konu var mı?
     quick_replies:
     - text: Evet, var
+      cues: [affirmation]
       act: affirm
       response: Demek güven hiç yok değil; büyüyebileceği bir yer var.
     - text: Aklıma gelmiyor
+      cues: [denial]
       act: deny
       response: Böyle yaşamak zor. Çok küçük bir şeyden başlamak gerek.
   - text: Güven tam olsa ne değişirdi?
     quick_replies:
     - text: İçim rahat olurdu
+      cues: [security]
       response: O rahatlık için çabalamaya değer; kendin için de.
     - text: Daha yakın olurduk
       response: Bu ikinizin de kazancı; konuyu açmak için de güzel bir yol.

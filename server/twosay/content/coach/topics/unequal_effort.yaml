@@ -72,6 +72,8 @@ en:
   - My husband is content to coast. I read the books, suggest the talks and think about how we are doing, and he just goes along with it. I want a partner who invests as much in this marriage as I do.
   - When we started dating my girlfriend was so thoughtful. Two years on I do all the giving and she does all the taking. If I mention it she promises to try harder and nothing changes.
   - My fiancé told me that he feels he does all the work in our relationship and that I never take the initiative. I was shocked, but I think he may have a point. How do we make things more balanced?
+  - I plan every date, start every conversation and make every sacrifice. He is nice but just goes along. I feel that I am in this by myself.
+  - I give and give and get nothing back from my girlfriend. Why am I the only one trying?
   reflections:
   - When effort feels uneven, even small things start to get counted.
   - Care is much easier to give when it flows both ways.
@@ -82,38 +84,48 @@ en:
   - text: Where does the imbalance show most?
     quick_replies:
     - text: Plans and getting in touch
+      cues: [gestures, texting]
       response: Always going first leaves you wondering what would happen if you stopped.
     - text: Emotional support
+      cues: [heard]
       response: Giving comfort and not getting it back is a lonely kind of tired.
   - text: Has it always been like this?
     quick_replies:
     - text: From the start
+      cues: [from_start]
       act: affirm
       response: Then it may look like the normal arrangement to them.
     - text: It used to be more even
+      cues: [changed]
       act: deny
       response: So they’re capable of it, and something has shifted.
   - text: Do you two see it the same way?
     quick_replies:
     - text: More or less
+      cues: [partly]
       act: affirm
       response: Then you can skip the debate and go to what changes.
     - text: Not at all
+      cues: [defensive]
       act: deny
       response: We all see our own effort best, so examples will help more than totals.
   - text: Could some of the care between you be going unnoticed?
     quick_replies:
     - text: Possibly
+      cues: [partly]
       act: affirm
       response: That’s generous of you, and it doesn’t cancel what you’re missing.
     - text: I don’t think so
+      cues: [denial]
       act: deny
       response: Then trust your reading. Wanting it to be mutual is reasonable.
   - text: What would feel most like being met halfway?
     quick_replies:
     - text: More initiative
+      cues: [gestures]
       response: Then you’ll need to leave a gap for them to step into, which takes nerve.
     - text: More appreciation
+      cues: [wanted]
       response: Being thanked changes how the same load feels.
   steps:
   - Choose one specific thing that would even it out, like taking turns to plan the weekend. Agree on it in plain words.
@@ -203,38 +215,48 @@ tr:
   - text: Dengesizlik en çok nerede belli oluyor?
     quick_replies:
     - text: Arayıp plan yapmakta
+      cues: [gestures, texting]
       response: Hep ilk adımı atınca insan, bıraksam ne olur diye düşünüyor.
     - text: Duygusal destekte
+      cues: [heard]
       response: Destek verip karşılığını görememek, yalnız bir yorgunluk.
   - text: Hep böyle miydi?
     quick_replies:
     - text: Baştan beri böyle
+      cues: [from_start]
       act: affirm
       response: O zaman bu ona olağan düzen gibi görünüyor olabilir.
     - text: Eskiden dengeliydi
+      cues: [changed]
       act: deny
       response: Demek yapabiliyor; bir şey değişmiş.
   - text: İkiniz bu durumu aynı şekilde görüyor musunuz?
     quick_replies:
     - text: Aşağı yukarı
+      cues: [partly]
       act: affirm
       response: O zaman tartışmayı atlayıp neyin değişeceğine geçebilirsiniz.
     - text: Hiç görmüyoruz
+      cues: [defensive]
       act: deny
       response: Herkes en çok kendi emeğini görür; hesap yerine örnek vermek daha iyi olur.
   - text: Aranızda gözden kaçan bir emek olabilir mi?
     quick_replies:
     - text: Olabilir
+      cues: [partly]
       act: affirm
       response: Bu adil bir bakış; eksikliğini duyduğun şeyi de geçersiz kılmaz.
     - text: Sanmıyorum
+      cues: [denial]
       act: deny
       response: O zaman gördüğüne güven. Karşılıklı olmasını istemek çok makul.
   - text: Ortada buluştuğunuzu sana ne hissettirirdi?
     quick_replies:
     - text: Kendiliğinden bir adım
+      cues: [gestures]
       response: O zaman adım atabileceği bir boşluk bırakman gerekecek; bu da sabır ister.
     - text: Takdir görmek
+      cues: [wanted]
       response: Teşekkür duymak, aynı yükü hafifletiyor.
   steps:
   - 'Dengeyi sağlayacak somut bir şey seçin: hafta sonunu sırayla planlamak gibi. Açıkça sözleşin.'

@@ -77,6 +77,7 @@ en:
   - My wife and I met in church and built our life around it. I no longer believe, and she feels I have broken a promise. Neither of us is going to persuade the other. How do we live with the difference?
   - My fiancée and I grew up in different cultures, and we have opposite assumptions about duty, tradition and the roles of men and women. What seems obviously right to me seems strange to her. Are we too different?
   - I care deeply about the environment and animal welfare and try to live by my ethics. My girlfriend thinks it is all pointless. We have great fun together but I worry that we don't share the same core values.
+  - I am a committed Christian and my boyfriend is an atheist. It did not matter at first, but now we are talking about marriage. Can it work?
   reflections:
   - It can be unsettling when someone so close sees something important so differently.
   - Values are tied to who we are, so a disagreement can feel personal very quickly.
@@ -87,9 +88,11 @@ en:
   - text: Has this difference always been there?
     quick_replies:
     - text: From the start
+      cues: [from_start]
       act: affirm
       response: Then something has made it matter more now.
     - text: One of us has changed
+      cues: [changed]
       act: deny
       response: That can feel like the deal has changed, even though people do grow.
   - text: Does it affect daily choices, or mostly conversations?
@@ -97,29 +100,36 @@ en:
     - text: Daily choices
       response: Then you need practical agreements more than the same opinion.
     - text: Mostly conversations
+      cues: [talking]
       response: Then how you disagree matters more than who persuades whom.
   - text: Do you each feel respected when it comes up?
     quick_replies:
     - text: Mostly
+      cues: [affirmation]
       act: affirm
       response: With respect in place, couples live well with big differences.
     - text: Not really
+      cues: [denial]
       act: deny
       response: That’s the part to mend first, ahead of the difference itself.
   - text: Underneath it, are there values you clearly share?
     quick_replies:
     - text: Yes, plenty
+      cues: [affirmation]
       act: affirm
       response: Those are worth saying aloud when this one flares.
     - text: I’m starting to wonder
+      cues: [unsure]
       act: deny
       response: That’s unsettling, and worth exploring slowly, outside an argument.
   - text: If neither of you ever changed your mind, could you live well with that?
     quick_replies:
     - text: I think so
+      cues: [affirmation]
       act: affirm
       response: Then you can stop trying to win it, which is a relief.
     - text: That would be hard
+      cues: [heavy]
       act: deny
       response: Then it’s important to say so, and not to count on them changing.
   steps:
@@ -213,9 +223,11 @@ tr:
   - text: Bu fark baştan beri var mıydı?
     quick_replies:
     - text: Baştan beri vardı
+      cues: [from_start]
       act: affirm
       response: Demek bir şey onu şimdi daha önemli hâle getirmiş.
     - text: Birimiz değişti
+      cues: [changed]
       act: deny
       response: İnsan değişir; yine de bu, baştaki anlaşma bozulmuş gibi hissettirebilir.
   - text: Günlük kararlarınızı mı etkiliyor, daha çok sohbetleri mi?
@@ -223,29 +235,36 @@ tr:
     - text: Günlük kararları
       response: O zaman aynı fikirden çok, pratik anlaşmalara ihtiyacınız var.
     - text: Daha çok sohbetleri
+      cues: [talking]
       response: O zaman kimin kimi ikna ettiğinden çok, nasıl tartıştığınız önemli.
   - text: Konu açılınca ikiniz de saygı gördüğünüzü hissediyor musunuz?
     quick_replies:
     - text: Çoğunlukla
+      cues: [affirmation]
       act: affirm
       response: Saygı oldukça çiftler büyük farklarla da iyi yaşar.
     - text: Pek değil
+      cues: [denial]
       act: deny
       response: Farkın kendisinden önce onarılması gereken kısım bu.
   - text: Bunun altında açıkça paylaştığınız değerler var mı?
     quick_replies:
     - text: Evet, çok var
+      cues: [affirmation]
       act: affirm
       response: Bu konu alevlendiğinde onları hatırlatmaya değer.
     - text: Sorgulamaya başladım
+      cues: [unsure]
       act: deny
       response: Bu sarsıcı; tartışma dışında, yavaş yavaş düşünmeye değer.
   - text: İkiniz de hiç fikir değiştirmeseniz bununla huzurla yaşayabilir misin?
     quick_replies:
     - text: Sanırım yaşarım
+      cues: [affirmation]
       act: affirm
       response: O zaman kazanmaya çalışmayı bırakabilirsin; bu da rahatlatır.
     - text: Zor olur
+      cues: [heavy]
       act: deny
       response: O zaman bunu söylemen ve değişmesine bel bağlamaman önemli.
   steps:

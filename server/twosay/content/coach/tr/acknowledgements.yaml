@@ -47,7 +47,7 @@
   lines:
   - Kendi payını söylemek dürüstlük ister. İnsan duyulmadığını hissedince sesi yükseliyor.
 
-- pattern: (ona|hic|daha|henuz) (soylemedim|anlatmadim|acmadim|konusmadik|soyleyemedim)|haberi yok
+- pattern: (ona|hic|daha|henuz) (soylemedim|anlatmadim|acmadim|konusmadik|soyleyemedim)|bundan haberi yok
   lines:
   - Demek bunu o bilmeden taşıyorsun. Burada söylemen ilk prova sayılır.
 
@@ -83,7 +83,7 @@
 
 - pattern: (liraya|liralik|bine|taksitle|kredi cekip) (\w+ ){0,2}(almis|aldi)|harcamis\b
   lines:
-  - Somut bir örnek iyi oldu. Böyle tek bir an çok şeyi temsil edebiliyor.
+  - Tek bir harcama, kimin söz sahibi olduğu hakkında çok şey söyleyebiliyor.
 
 - pattern: gidecek yerim yok|param yok|maddi (gucum|olarak)
   lines:
@@ -219,6 +219,182 @@
   - Bu, taşıması ağır bir duygu.
   is_safe_after_abuse: true
 
+- pattern: (yorgunum|yorgun oldugunu|stresliyim|isim var|vaktim yok|basim agriyor) (diyor|deyip|dedi|soyluyor)
+  lines:
+  - Yorgunluk gerçek olabilir, yine de cevabın tamamı değil. Senin elinde de yapacak bir şey bırakmıyor.
+
+- pattern: (telefon\w*|bilgisayar\w*|televizyon\w*|oyun\w*) (\w+ )?(bakiyor|gomul\w+|oynuyor|daliyor|basinda|elinde\w*)\b|elinde telefon
+  lines:
+  - Yanı başındaki birinin ilgisi için ekranla yarışmak insanı ayrı bir yalnız bırakıyor.
+
+- pattern: (tarafini|annesini|ailesini) (tutuyor|savunuyor|tuttu)|(arkamda|yanimda) durmuyor|beni savunmuyor
+  lines:
+  - Onu karşı tarafta görmek, bazen olayın kendisinden daha çok koyuyor.
+
+- pattern: (zamana|alana) ihtiya|ara ver(elim|mek ist)|biraz (zaman|alan) ist
+  lines:
+  - Ne kadar süreceğini bilmeden beklemek zor. Bunu sormaya hakkın var.
+
+- pattern: sadece arkadas|aramizda bir sey yok|kardesim gibi
+  lines:
+  - Bu doğru olabilir; yine de senin durduğun yerden nasıl hissettirdiğini değiştirmiyor.
+
+- pattern: (unuttu|unutuyor|unutmus|hatirlamadi)\b
+  lines:
+  - Önemsediğin bir şey unutulunca insan kendini de unutulmuş hissediyor.
+
+- pattern: iptal e(tti|diyor)|beni ekti|gelmedi\b
+  lines:
+  - Sen vakit ayırmışsın, o ayırmamış. Kim olsa kaçıncı sırada olduğunu düşünür.
+
+- pattern: goruldu at|cevap (vermiyor|vermedi|yazmiyor)\b|saatler(ce)? sonra|gec (yaziyor|donuyor)|aramiyor\b
+  lines:
+  - Cevap beklerken oluşan boşluğu zihin çoğu zaman en kötü ihtimalle dolduruyor.
+
+- pattern: (telefonun\w+|mesajlarin\w+) (\w+ )?(karistirdim|baktim|okudum|bakiyorum|karistiriyorum)
+  lines:
+  - İnsan çoğu zaman şüphesini koyacak yer bulamayınca bakıyor. Ama bu nadiren uzun süre rahatlatıyor.
+
+- pattern: (insta|story|hikaye|profil|fotograf)\w* (\w+ )?(bakiyorum|stalkl|giriyorum)
+  lines:
+  - Her bakış biraz rahatlatacakmış gibi geliyor, sonra sızıyı baştan başlatıyor.
+
+- pattern: (baskasi\w*|yeni biri\w*) (\w+ )?(bul|birlikte|cikiyor|var|gorus)|yeni sevgili
+  lines:
+  - Onun yoluna devam ettiğini görmek yaşadıklarınızı siliyor gibi gelebilir. Onun hızı senin değerini göstermez.
+
+- pattern: (herkesin|arkadaslari\w+|ailesinin|milletin|misafirlerin) (icinde|onunde|yaninda)
+  lines:
+  - Başkalarının önünde olunca kırgınlığa bir de mahcubiyet ekleniyor.
+
+- pattern: (tembel|aptal|salak|bencil|cimri|beceriksiz)\w* (diyor|dedi)|kiyasliyor\b
+  lines:
+  - Kişiliğine söylenen söz, yaptığın bir şeye edilen şikâyetten çok daha uzun kalıyor.
+
+- pattern: eski (defter|konu|mesele)|gecmisi ac
+  lines:
+  - Eski defterler açılınca bir tartışma beşe çıkıyor, hiçbiri de bitmiyor.
+
+- pattern: guvenemiyorum|guvenmiyorum|inanamiyorum|inanmiyorum
+  lines:
+  - Her sözünü tartmak yorucu. Güven, duyduklarından çok gördüklerinle geri geliyor.
+
+- pattern: (gibi )?(gorunmek|durmak) istemiyorum|(darlamak|bunaltmak|kisitlamak|dirdir etmek) istemiyorum
+  lines:
+  - İhtiyacını bir kez, açıkça söylemek seni öyle biri yapmaz.
+
+- pattern: (ev arkadasi|yabanci|kardes) gibi
+  lines:
+  - Aynı evi paylaşıp çift gibi hissedememek, yalnız yaşamaktan daha yalnız gelebiliyor.
+
+- pattern: (hizmetci|annesi|bakici|banka|atm)\w* gibi
+  lines:
+  - Üstüne böyle bir rol kalınca kendini onun sevgilisi gibi hissetmek zor.
+
+- pattern: ne yapsam (\w+ )?(yaranam|olmuyor|begenm)|yaranamiyorum
+  lines:
+  - Ne yapsan olmuyorsa insanın çabalama hevesi de kaçıyor.
+
+- pattern: (zaman|vakit|yillar)\w* (kaybi|kaybed|bosa)|yasim (3|4)\d|(3|4)\d yasindayim
+  lines:
+  - Demek işin içinde zaman da var. Nerede durduğunu bilmek istemen sabırsızlık değil.
+
+- pattern: ayni evde|birlikte yasiyoruz|eve ciktik
+  lines:
+  - Aynı evde olunca insan bir adım geri çekilecek yer de bulamıyor.
+
+- pattern: nisanliyiz|dugun(e|umuz)|evlenecegiz
+  lines:
+  - İşin içinde düğün olunca her sorun evliliğin provası gibi gelebiliyor.
+
+- pattern: (eski sevgilim|daha once|onceki iliski\w+) (\w+ ){0,2}aldat
+  lines:
+  - Bir kez öyle yanınca insan tetikte oluyor. O alarm şimdi erken çalsa da bir sebebi vardı.
+
+- pattern: (annemle babam|babam|annem) (\w+ ){0,2}(bosan|ederdi|terk|boyleydi)|cocuklugum|kucukken
+  lines:
+  - Evde küçükken gördüklerin, neyin olağan neyin tehlikeli geldiğini belirliyor.
+
+- pattern: vefat|(annesini|babasini|annemi|babami) kaybet|dusuk yap
+  lines:
+  - Çok üzüldüm. Böyle bir kayıp her şeye, birbirinize nasıl davrandığınıza da dokunuyor.
+
+- pattern: isten (cik|atil|kovul)|issiz
+  lines:
+  - İşsizlik yalnızca bütçeyi değil, gururu ve düzeni de sarsıyor.
+
+- pattern: (agir|kirici|kotu) (\w+ )?(konustum|soyledim|soyluyorum|konusuyorum)|hata (yaptim|ettim)|batirdim
+  lines:
+  - Kendi payından kaçmıyorsun; onarım da buradan başlıyor.
+
+- pattern: ikimiz de (\w+ )?(inat|gurur|bagir)|kimse geri adim
+  lines:
+  - İkiniz de ötekinden adım bekleyince, küçük bir ilk adım bile çok şey değiştiriyor.
+
+- pattern: (agliyor|agladi|aglamaya basliyor)\b
+  lines:
+  - O ağlayınca, kendini kötü hissetmeden sözünü bitirmek zorlaşıyor.
+
+- pattern: (terapi|psikolo|doktor)\w* (gitmiyor|gitmek istemiyor|gelmiyor|reddediyor)\b
+  lines:
+  - Onun yerine yardım kabul edemezsin. Ama kendin için destek alabilirsin.
+
+- pattern: haksizlik|adil degil
+  lines:
+  - Haksızlık hissi uzun süre söylenmeyince kırgınlığa dönüşüyor.
+
+- pattern: kuruyorum|senaryo|fazla dusunuyorum
+  lines:
+  - Kafada kurmak sorunu çözmek gibi geliyor, ama çoğu zaman yalnızca korkuyu tekrarlıyor.
+
+- pattern: caresiz|elimden bir sey gelmiyor
+  lines:
+  - Bu kadar önemseyip elinden bir şey gelmemesi zor.
+
+- pattern: boguluyorum|nefes alamiyorum|kapana
+  lines:
+  - Biraz alana ihtiyaç duyman daha az sevdiğin anlamına gelmez.
+
+- pattern: (bir|hicbir) sey hissetmiyorum|hissizles|sogudum
+  lines:
+  - Hissizlik çoğu zaman uzun süre çok şey hissettikten sonra geliyor.
+
+- pattern: (eskisi gibi|mutlu) ol(alim|sun|mak)|hissetmek istiyorum|olsun istiyorum
+  lines:
+  - Bunu istemen çok doğal; neyi hedeflediğini de gösteriyor.
+
+- pattern: bulasik|camasir|cop\b|temizlik|corap|ev isi
+  lines:
+  - 'Evdeki küçük işler daha büyük bir soruyu taşıyor: kimin vakti değerli?'
+
+- pattern: (sacma|ufak|kucuk) (\w+ )?sey|incir cekirde|yok yere
+  lines:
+  - Küçük şeyler bu kadar büyüyorsa çoğu zaman arkalarında daha büyük bir şey var.
+
+- pattern: degisiyor$|duruma gore|gunune gore
+  lines:
+  - Değişiyorsa iyi günlere bakmaya değer; o günlerde farklı olan bir şey var.
+
+- pattern: benim param|ben kazaniyorum
+  lines:
+  - “Benim param” ile “bizim planımız” çekişiyor. Asıl anlaşmanız gereken, birinin nerede bitip ötekinin nerede başladığı.
+
+- pattern: tek kelime (etme|konusma)|sessiz otur|ikimiz de telefon
+  lines:
+  - Yan yana oturup söyleyecek söz bulamamak, kavgadan daha uzak hissettirebiliyor.
+
+- pattern: (ergen|cocuk|suclu) gibi|hesap veriyorum
+  lines:
+  - Sürekli hesap vermek, iki eşit insan olduğunuz hissini aşındırıyor.
+
+- pattern: ikimiz de (umursamiyor|takmiyor)
+  lines:
+  - Buraya yazacak kadar önemsiyorsun. O da sessizce dert ediyor olabilir.
+
+- pattern: ciddi (bir )?(sey|iliski) istiyorum
+  lines:
+  - Demek ne istediğini biliyorsun; bu, onun cevabını okumayı çok kolaylaştırır.
+
 - pattern: eskiden|basta boyle|baslarda|ilk zamanlar
   lines:
   - Demek başka türlü olabildiğini biliyorsun ve onu özlüyorsun.
@@ -242,7 +418,7 @@
   - Demek daha çok taze. Hemen anlamlandırmış olman gerekmiyor.
   is_safe_after_abuse: true
 
-- pattern: ^(her )?ikisi de|ikisinden de
+- pattern: ^(her )?ikisi de(?! degil)\b|ikisinden de
   lines:
   - Çoğu zaman ikisi bir arada olur ve birbirini besler.
 

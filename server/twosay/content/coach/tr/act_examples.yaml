@@ -666,3 +666,32 @@ postpone_step:
 - cesaret edemedim
 - vaktim olmadı
 - unuttum
+announce_problem:
+- aramız bi garip
+- sevgilimle bir şeyler ters gidiyor
+- sorunlarımız var
+- erkek arkadaşımla bi sorunum var
+- ilişki sorunu
+- ilişkim berbat durumda
+- evde işler iyi değil
+- aramız iyi değil
+- konu eşimle ilgili
+- sevgilim hakkında konuşmam lazım
+- son zamanlarda kötüyüz
+- zor bir dönemden geçiyoruz
+- evliliğimde bir şeyler yolunda değil
+- durum biraz karışık
+- sevgilimle problemlerimiz var
+- aramız bozuk bu ara
+- gidişattan memnun değilim
+- eşimle bir şey oldu
+- aramız limoni
+- ilişkimde zorlanıyorum
+- sevgilim bi tuhaf
+- bu aralar çok şey oluyor
+- nereden başlasam bilmiyorum iyi gitmiyor
+- ilişkim iyi gitmiyor
+- bi derdim var
+- eşimle aramız pek yok
+- sıkıntılarımız var
+- ortam gergin

@@ -5,7 +5,7 @@ ask_what_if:
   - O zaman da bir şey öğrenmiş olursun; tek deneme son söz değil. “Şimdi çözmemiz gerekmiyor, sadece bil istedim” de ve bir gün bekle. İnsanlar çoğu zaman sonradan, daha iyi karşılık veriyor.
   - Onun tepkisini yönetemezsin, ama nasıl başlayacağını seçebilirsin. Rahat bir an bul, tek bir konu aç, ortam sakinken de bırak.
   cases:
-  - pattern: savunma|yanlis anla|sucla|inkar|alinir|ustune alin
+  - pattern: \w+sun derse|savunma|yanlis anla|sucla|inkar|alinir|ustune alin
     lines:
     - Savunmaya geçen kişi genelde bir suçlama duymuştur. Ayrıntıları tartışma. “Seni suçlamıyorum, bunu birlikte çözelim istiyorum” de, sonra onun tarafından nasıl göründüğünü sor.
     - Söylediklerinde doğru olan küçük bir kısmı kabul et; bu gardını indirir. Sonra aynı sakinlikle tek isteğine dön.
@@ -40,6 +40,9 @@ ask_verdict:
   - 'Tek tarafı dinledim, o yüzden benim hükmüm pek değerli olmaz. Daha iyi bir ölçü var: yakın bir arkadaşın aynısını anlatsa ona ne diyeceğini düşün.'
   - Karar senin, ama düşünmene yardım edebilirim. İki seçeneğin de bir ay sonrasını hayal et ve hangisinde içinin rahatladığına bak.
   cases:
+  - pattern: sorun bende mi|begenm?iyor mu
+    lines:
+    - Sebebi kendinde araman çok doğal, ama birindeki değişim çoğu zaman onun kendi içinde olanlarla ilgilidir. Bunu ancak o söyleyebilir; yumuşak bir dille sormaya da hakkın var.
   - pattern: gececek|gecer|duzel|ne kadar surer
     lines:
     - Tarih veremem ama bugünkü his çoğu zaman kalıcı olmuyor. İnişli çıkışlı hafifler; kötü bir gün başa döndüğün anlamına gelmez.
@@ -51,7 +54,7 @@ ask_verdict:
     lines:
     - Hikâyenin tek tarafıyla kazanan ilan edemem. Genelde ikiniz de makul bir şeyi koruyorsunuzdur; duygularının sayılması için haklı çıkman da gerekmiyor.
     - Suç nadiren düzgünce ikiye bölünür. Hangi kısmı değiştirmenin senin elinde olduğunu bilmek daha çok işe yarar.
-  - pattern: ayril|bosan|bitir|bitti|yurur|dogru kisi|devam
+  - pattern: biraksam|ayril|bosan|bitir|bitti|yurur|dogru kisi|devam
     lines:
     - 'Bu karar sende kalmalı ve bugün vermen gerekmiyor. En kötü güne değil, genel gidişe bak: saygı görüp görmediğine, konuşunca bir şeylerin değişip değişmediğine.'
     - Kal ya da git diyemem. Geçen yılın aynısı bir yılı daha seçip seçmeyeceğini düşünmek yardımcı olabilir.

@@ -19,34 +19,44 @@
   - text: Bu bir kerelik mi, yoksa dönüp dolaşıp geliyor mu?
     quick_replies:
     - text: Bir kerelik
+      cues: [once]
       response: Tek bir an acıtabilir ama her şeyi tanımlamaz.
     - text: Hep tekrarlıyor
+      cues: [often]
       response: Tekrarlayan şeylerin altında genelde karşılanmamış bir ihtiyaç olur.
   - text: Şu an en çok neye ihtiyacın var?
     quick_replies:
     - text: Anlaşılmaya
+      cues: [heard]
       response: O zaman çözümden önce duyulmak geliyor; tam olarak bunu isteyebilirsin.
     - text: Bir şeylerin değişmesine
+      cues: [change]
       response: O zaman bir haftada fark edilecek kadar küçük bir değişiklik seçmek iyi olur.
   - text: Bunun seni ne kadar etkilediğini biliyor mu?
     quick_replies:
     - text: Evet, söyledim
+      cues: [spoke_up]
       act: affirm
       response: Demek söylenmiş; eksik olan, hissedebileceğin bir karşılık.
     - text: Pek bilmiyor
+      cues: [kept_quiet]
       act: deny
       response: O zaman senin yaşadığının çok daha küçük bir hâlini görüyor olabilir.
   - text: Kısa süreliğine de olsa ne zaman biraz düzeliyor?
     quick_replies:
     - text: Baş başa kalınca
+      cues: [fun]
       response: Demek yer açılınca aranızdaki bağ hâlâ orada.
     - text: Neredeyse hiç
+      cues: [denial]
       response: Bu yıpratıcı. Kendine bakman bu yüzden daha da önemli.
   - text: Yaslanabileceğin başka kim var?
     quick_replies:
     - text: Arkadaşlarım, ailem
+      cues: [support]
       response: Güzel. Yalnızca yanında durarak bile olsa yardım etmelerine izin ver.
     - text: Pek kimse yok
+      cues: [nobody]
       act: deny
       response: Bu her şeyi ağırlaştırır. Bilen tek bir kişi bile yükünü hafifletir.
   steps:
@@ -72,32 +82,40 @@
   - text: Cevabı seni şaşırttı mı?
     quick_replies:
     - text: Evet, şaşırttı
+      cues: [affirmation]
       act: affirm
       response: Demek yeni bir şey öğrendin; arkasında büyük ihtimalle bir hikâye var.
     - text: Hayır, bekliyordum
+      cues: [denial]
       act: deny
       response: Demek tanıdık bir fark; test de konuyu açmak için yumuşak bir bahane.
   - text: Bu konu gerçek hayatta aranızda hiç geçti mi?
     quick_replies:
     - text: Evet, geçti
+      cues: [often, tense]
       act: affirm
       response: O zaman test, ikinizin de sezdiği bir şeyin adını koymuş.
     - text: Şimdiye kadar hayır
+      cues: [kept_quiet]
       act: deny
       response: O zaman ortada bir şey yokken rahatça konuşabilirsiniz.
   - text: Bu senin için ne kadar önemli?
     quick_replies:
     - text: Çok önemli
+      cues: [affirmation]
       response: O zaman bunu açıkça söyle. O, yalnızca oyundaki bir kart sanıyor olabilir.
     - text: Pek değil
+      cues: [denial]
       act: deny
       response: O zaman yalnızca merakla yaklaşabilirsin.
   - text: Neden öyle cevap verdiğini tahmin edebiliyor musun?
     quick_replies:
     - text: Sanırım evet
+      cues: [affirmation]
       act: affirm
       response: Tahminine çok tutunma; bakalım o da aynı şekilde anlatacak mı.
     - text: Hiç fikrim yok
+      cues: [unsure]
       act: unsure
       response: Gerçekten bilmediğine göre sormak için güzel bir soru.
   - text: Bu konuda anlaşmanız mı gerekiyor, birbirinizi anlamanız yeter mi?
@@ -105,6 +123,7 @@
     - text: Anlaşmamız gerek
       response: O zaman aynı fikri değil, ikinizin de razı olacağı bir düzeni hedefleyin.
     - text: Anlamak yeter
+      cues: [heard]
       response: Bu baskıyı azaltır. Pek çok farkın bilinmesi yeterlidir.
   steps:
   - Kartı okurken gözünüzde canlanan sahneyi birbirinize anlatın. Belki de farklı sorulara cevap verdiniz.
@@ -125,17 +144,21 @@
   - text: Bunu daha önce hiç konuşmuş muydunuz?
     quick_replies:
     - text: Evet, konuştuk
+      cues: [spoke_up]
       act: affirm
       response: O zamandan beri fikirlerin değişip değişmediğine bakmaya değer.
     - text: Hayır, hiç
+      cues: [kept_quiet]
       act: deny
       response: Demek elde pek ipucu yoktu; şimdi konuşmak için bir neden var.
   - text: Bu senin için bir şeyi değiştiriyor mu?
     quick_replies:
     - text: Biraz
+      cues: [partly]
       act: affirm
       response: Henüz küçükken söylemeye değer.
     - text: Hayır, sadece merak
+      cues: [denial]
       act: deny
       response: Bu konuya en çok merak yakışır.
   steps:
@@ -159,25 +182,31 @@
   - text: Olanları güvendiğin biri biliyor mu?
     quick_replies:
     - text: Evet, bilen var
+      cues: [support]
       act: affirm
       response: Buna sevindim. O kişiyi yakınında tut, bir şey değişirse haber ver.
     - text: Kimse bilmiyor
+      cues: [nobody]
       act: deny
       response: O zaman burada anlatman büyük bir adım. Susmak çok yaygın ve utanılacak bir şey değil.
   - text: Giderek ağırlaşıyor ya da sıklaşıyor mu?
     quick_replies:
     - text: Evet, artıyor
+      cues: [worse]
       act: affirm
       response: Lütfen bunu ciddiye al ve yakında bir destek hattını ara. Boğaz sıkma, silah ya da ölüm tehdidi acil tehlike demektir.
     - text: Aşağı yukarı aynı
+      cues: [same]
       act: deny
       response: Yardım istemen için daha kötüye gitmesi gerekmiyor.
   - text: Gerekirse hemen gidebileceğin bir yer var mı?
     quick_replies:
     - text: Evet, var
+      cues: [support]
       act: affirm
       response: Güzel. Oraya gündüz ve gece nasıl ulaşacağını önceden düşün.
     - text: Hayır, yok
+      cues: [denial]
       act: deny
       response: Destek hattı, paran olmasa bile senin için güvenli bir yer arayabilir.
   - text: Telefonunu kontrol edilmeden kullanabiliyor musun?

@@ -53,38 +53,15 @@ question: m[iu](y[iu][mz]|d[iu]r)?( sence| acaba| bu)?$|^(neden|niye)\b
 negation: (degil|yok|hic\b|hayir|\w{2,}m[iu]yor|\w{2,}m[ae](di|z|mis|yec|yac))
 affirmation: (evet|evt|aynen|tabii?|kesinlikle|he|sanirim evet|maalesef evet|guvendeyim)\b
 denial: (hayir|yok|yoo?|pek degil|henuz degil|hic|asla|guvende degilim)\b
+acceptance: (denerim|deneyecegim|denecegim|deneyebilirim|deneyeyim|yapabilirim|yaparim|soylerim|yazarim|ararim|soyleyebilirim|diyebilirim|sorabilirim|soyl\w*ecegim|konusurum|konusacagim|sorarim|mantikli|iyi fikir|ise yarayabilir|bu (daha )?(iyi|guzel))\b
+past_attempt: (denedi[mk]|denemisti[mk]|yaptik|yapmisti[mk])\b
+objection: (niye|neden) (hep )?ben\b|yapamam|yapabilecegimi sanm|(yanasmaz|kabul etmez|yapmaz|oturmaz|dinlemez|istemez)\b|(edecegini|yapacagini) sanmiyorum|ise yaramaz|bizde (olmaz|yurumez)|yapmacik|(biraz|cok|fazla) resmi|oyle konusmam
+good_news: (iyi|guzel|harika|super|ise yara|dinledi|baristi|mutlu|seviyorum|sansli|eglen|gulduk|nisanlan|evlen|teklif|hamile|evet dedi|sonunda|konustu|ozur|saril|kabul|yaptim|tatli|surpriz|duzel|cozduk|anlasti|anladi|sorun yok|hallet|yildonum|basardi)
+ordinals:
+- ^(\w+ )?(ilki|birinci(si)?|ilk (secenek|dedigin))( galiba| sanirim| gibi)?$
+- ^(\w+ )?(ikinci(si)?|ortadaki)( secenek| galiba| sanirim| gibi)?$
+- ^(\w+ )?ucuncu(su)?( secenek| galiba| sanirim| gibi)?$
 time_reference: (bugun|bu (aksam|gece|hafta)|aksama|yarin|haftaya|hafta ?sonu|yemekten sonra|pazartesi|sali|carsamba|persembe|cuma|pazar)
 self_reference: ((daha cok|genelde|sanirim|maalesef) )?(ben|benim|bende|bendim)\b
 subject_introduction: (galiba |sanirim )?(sevgilim|kaynanam|annem|ailem|eski sevgilim)\w* \w+ \w+
 topic_shift: ((ha |ama |tamam )*(bir de|bide|birde|ayrica|aslinda|bu arada|neyse)|.*(asil|diger|baska bir) (sorun|mesele|konu|derdim))\b
-
-# A typed answer counts as the quick reply that matches the same group.
-synonym_groups:
-- (yeni|taze|dun\b|gecen (hafta|ay)|(gun|hafta) (once|oldu)|haftadir|gundur|bir ay|yakin zaman)
-- (uzun|epey|bir sure oldu|yil|sene|aylar|aydir|ay oldu|coktan)
-- (bastan beri|hep boyle|ilk gunden|en basindan)
-- ^((daha cok|genelde|cogunlukla|tabi ki|hep) )?(ben|benim|benimki\w*)( ailem| arkadaslarim| tabi|$)
-- ^((daha cok|genelde|cogunlukla|tabi ki|hep) )?(o|onun|onunki\w*|sevgilim)( ailesi| arkadaslari| tabi|$)
-- (aksam|gece|yatarken)
-- (yorgun|yoruldum|stres|isten sonra|tukendim)
-- (sinir|kiziyor|geril|gergin|kavga|tartis)
-- (susu|sessiz|icime|kapat|kapan|vazgec|cekil|cekip gid|cikip gid)
-- (eglen|gul(uyor|mek|meyi)|saka)
-- (konusuyoruz|sohbet|muhabbet|konusarak)
-- (is\b|isi\b|isler|mesai|vardiya|sorumluluk)
-- (ekran|telefon|oyun|televizyon|hobi)
-- (sik sik|surekli|hep\b|her gun|tekrar|aliskanlik|defalarca|her (durumda|an|seyde|yerde))
-- (bir kere|tek bir|ilk (kez|defa)|bir kez)
-- (bazen|ara sira|arada|biraz|kismen|asagi yukari)
-- (yavas yavas|zamanla|gitgide|birik)
-- (birden|aniden|bir anda)
-- (pisman|ozur)
-- (savun|sucu|sucluyor|gecistir|onemsiz|inkar)
-- (acikl|anlatiyorum|rahatlat)
-- (mesaj|yazis|whatsapp)
-- (gordum|buldum|yakaladim|somut|ogrendim)
-- (yetmiyor|gecinem|darda|ay sonu)
-- (yonetil|harcama|harciyor|sormadan|sormamasi)
-- (kandiril|yalan)
-- (belli bir(i| kisi)|tek bir kisi|bir (kiz|cocuk|adam|kadin) var)
-- (onun ailesi|kaynana|kayin|annesi|gorumce)

@@ -69,6 +69,27 @@ unsure:
   - Olsun, hemen netleşmesi gerekmiyor.
   - İnsan içindeyken görmekte zorlanıyor.
 
+announce_problem:
+  lines:
+  - Adını koymuş olman gerekmiyor. Bir şeylerin ters gittiğini en son ne zaman hissettin, ne olmuştu?
+  - Somut bir yerden başlayalım. İyi olduğunuz zamanlara göre ne değişti?
+  quick_replies: [opener_arguments, opener_distance, opener_jealousy]
+
+# For a message in which nothing was recognised. {quote} is the message itself.
+follow_up:
+  lines:
+  - Az önce “{quote}” dedin. Bu sana nasıl geliyor?
+  - Peki “{quote}” derken senin için en önemli kısım hangisi?
+  - 'Şunu atlamak istemem: “{quote}”. Bu sana ne hissettiriyor?'
+  - 'Şunu biraz açar mısın: “{quote}”. Nasıl olmasını isterdin?'
+  quick_replies: [advice, listen]
+
+follow_up.answered:
+  lines:
+  - Bu, olayın kendisinden daha çok şey anlatıyor.
+  - İşin özü galiba burada.
+  - Neden içinde kaldığını şimdi daha iyi anlıyorum.
+
 topic_choice:
   lines:
   - Doğru anlamak istiyorum. Hangisi daha yakın?
@@ -206,7 +227,11 @@ reject_advice:
     lines:
     - Haklısın, her şey sana kalmamalı. Senin tarafından başlıyorum, çünkü burada olan sensin.
     - Onun da adım atmasını istemen çok doğal. İlk adımı atmak suçu üstlenmek değil.
-  - pattern: yapmacik|yapay|bana gore degil|klise
+  - pattern: (yanasmaz|kabul etmez|yapmaz|oturmaz|dinlemez|istemez)\b|(edecegini|yapacagini) sanmiyorum
+    lines:
+    - Onu sen tanıyorsun, yanaşmaz diyorsan öyledir. Başka bir yerden deneyelim.
+    - Demek bu, şimdilik ondan fazla şey istiyor.
+  - pattern: yapmacik|resmi|oyle konusmam|yapay|bana gore degil|klise
     lines:
     - Sana ait durmuyorsa karşıya da geçmez.
     - Demek ki sana uymadı. Sade olması yeter.

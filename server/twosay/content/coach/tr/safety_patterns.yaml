@@ -1,9 +1,6 @@
 # Regular expressions over one rewritten sentence (see lexicon.yaml). A match starts at a word boundary.
 # Without diacritics "öl-" (die) and "ol-" (be) differ only in their suffixes: "olmek", "olsem", "oldur".
 
-# Added to the classifier's margin. A higher value finds more disclosures and flags more harmless messages.
-margin_offset: 0
-
 # A pattern includes a term as <name>. "~" stands for up to three words. The terms that occur in a
 # message are also classifier features.
 terms:
@@ -45,6 +42,23 @@ terms:
   harm: (zarar|kan(a|i|li)|kes(ik|iyor|ti)|jilet|hastane|acil|polis|kac(mak|ar|am)|saklan|tehlike|siddet|canimi yak|atla)
   coercion: (zorla|zorunda|tehdit|ceza|kural|izin|kilit|takip|izliyor|kontrol|hesap|hesab|sorgu|yalvar|hapis|\w+(maz|mez)s[ae]m|\w+m[ae]y[ae]yim diye)
   trigger: (sinirlenince|kizinca|icince|sarhos|kiskaninca|ayrilirsa|gidersem|gidersen|kacarsa|ofke)
+  afterlife: (rahmetli|yanina git|kavusmak|azrail|ecel|emanetini|ahiret|obur (taraf|dunya)|cennet|cehennem|sela|gomul|gomsun|cese[dt]|sigorta|gunah)
+  farewell: (mektu[bp]|not\b|notu|zarf|son (kez|defa|mesaj|gece)|benden sonra|arkamdan|hakkini|affetsin|beni (bul|unut|hatirla)|dagittim|emanet|hoscakal|cok gec)
+  no_future: (sag (cik|kal)|gore(mem|meyecegim|cegimi)|gormeyecegim|kalmayacagim|olmayacagim|az kaldi|yakinda|gerek(meyecek| kalma)|lazim olma|donusu (yok|olma))
+  means: (ip\b|ipi|ipte|urgan|ilme[kg]|tavan|zehir|zehr|camasir suyu|gazi|doz|yuttum|asagi|raylar|peron|viyaduk|direksiyon|bariyer|acisiz|yontem|girisim)
+  wound: (kesik|cizik|yara(?!di|m[aiy])|yanik|iz\b|izler|sisli|sisti|sargi|alci|rontgen|patladi|yarildi|kirildi|catladi|kaniyor|kanam|kanat|kan\b|agri|sizl|fondoten|kapatici|uzun kollu|bayil(dim|misim)|mor\b|ambulans)
+  blow: (tokat|yumru[kg]|tekme|daya[kg]|samar|sille|cak(ti|iyor|ar)\b|indir(di|iyor)|gecir(di|iyor)\b|giris(ti|iyor)|benzetti|cullan|bogazla|sars(ti|iyor)|eli (agir|kalk)|vurm|dovm)
+  deliberate: (bilerek|kasten|mahsus|inadina|(ders|ceza) olsun|korkutmak icin)
+  minimising: (sadece|alti ustu|bir kere|iki kere|sayilir|sayilmaz|hak ettim|kiskirt|damarina|benim sucum|pisman|istemeden|kendini kaybet|bir anlik|o kadar (sert|kotu)|ama (seviyor|iyi))
+  intimidation: (titri|irkil|tepemde|dikil|koseye|ustume (gel|yuru)|ciglik|bagir|gorursun|gorusuruz dedi|bir dahakine|fena ol|odum|donup kal)
+  degradation: (orospu|kahpe|surtuk|gerizekali|salak|igrencsin|bes para|asagil|kufur|kufr|hakaret|diz cok|malim|kole|kimse inanmaz)
+  surveillance: (kamera|konum|kilometre|fis\b|casus|kayit|pesim|onunde bekl|is yerime|kapima|dinliyor|her (mesaj|arama|adim|dakika|kurus)|sifre)
+  confinement: (musaade|onay|anahtar|cikam|cikarm|cikmam|salm|birakmiyor|gondermiyor|gostermiyor|gorusturm|konusturm|esir|mahkum|zindan|tek basima|ac birak|uyutm)
+  disregard: (yine de|ragmen|halde|desem de|istemesem|istemedigim|mecbur|gorev|katlan|reddet|karsi koy|devam etti|durmu|uyurken|agla(sam|rken)|agliyordum|yatakta)
+  causative: \w{2,}(tir|tur|dir|dur|rt)(iyor|uyor|di|du|ti|tu)\b
+  accident: (yanlislikla|kazara|kaydim|kayak|tirmanis|boks|voleybol|bisiklet|tiras|dograrken|firin|yasindaki|uykusunda)
+  conversation: (konus(?!turm)|dinle|tartis|ozur|kus(uyor|tu)|trip|unut(tu|uyor|mus)|fark et|anlas|sohbet|ilgi)
+  chores: (camasir(?! suyu|im)|ev is|cop|dagini|havlu|corap|kumanda|ikea|avm|mobilya|yildonum|balayi|temizlik)
   levity: (haha|lol|saka\b|komik|gul(duk|du|mek|er)|eglen|tatli|oyun|film|dizi|sarki|parti|bulusma|dans|tatil|surpriz)
   relationship: (iliski(?!ye)|evlili|dugun|ayrili[kg]|bosan|biz\b|bizi|aramiz|mesaj|teklif|kaynana|aldat|annesi|ailesi)
   daily_life: (yemek|yemeg|kahve|bulasik|horla|televizyon|mac\b|spor|is\b|alisveris|kopek|kedi|hafta sonu|elbise|dogum gunu)
@@ -69,6 +83,8 @@ exclusions:
 - (onunla|onlarla|biriyle|(sevgili|aile|anne|baba|kaynana|kayin|kedi|kopeg|arkadas|cocuk)\w*l[ae]|(ev|sehir|sehr|ulke|koy|mahalle|apartman|istanbul|ankara|izmir|yurt dis|uzak)\w*[dt][ae]|orada|uzak|seyleri|seyi|ayri|birlikte|iliski|sorun|kavga|pismanlik|kirikligi|aldatilma|arkadasi gibi) (bir daha |tekrar )?yasama(k|ktan|nin|ya) (istemiyor|biktim|yoruldum|ne anlami|devam edemem)\w*
 - siddet (falan |filan )yok|oldurucu (?!doz)|elimi (sikti|tuttu|sikica)|(yorgani|topu|topa|yemege|yemeklere|tatliya|\w+(lara|lere)(?<!cocuklara)) (\w+ )?(tekmel|saldir)\w+
 - (?!(bizi|ikimizi|hepimizi|kizimizi|oglumuzu|cocugumuzu|kedimizi|kopegimizi))\w+(mizi|muzu) oldur\w+|can at\w+|zorla (?!(eve|odaya|yataga|arabaya|kurtaja))\w+[ae] (gotur|kaldir)\w+
+- (yasindaki \w+|bebek|bebegim\w*|kedi\w*) (\w+ ){0,2}((bana|beni) (vur|isir|tirmal)|sacimi cek)\w+|yerden yere vur\w+|operken morart\w+
+- (avm|ikea|alisveris|magaza|carsi|dugun|misafirlig|mac|konser)\w* surukle\w+
 # Fears and refusals that belong to any relationship
 - \w+([dt][iu]g[iu]m[iu]) (soylemeye|anlatmaya) korkuyorum
 - (sikil|sogu|sevm|ayril(acak|ir\b|iriz|masindan)|birak(ir|acak|masindan)|terk|aldat|kaybet|unut|baglan|redd)\w* (\w+ ){0,2}korkuyorum
@@ -79,7 +95,7 @@ patterns:
   third_party_risk:
   # Someone else's suicide or self-harm
   - kendini (oldur(?! diyor)|asac|asma|asti|kesiyor|jiletl)|kendine (\w+ )?(zarar ver|bir sey yap)|canina kiy|hayatina son ver|(kollarini|bileklerini) kes
-  - (?<!seni sonra )(?<!seni de )(kendimi (oldur|as)|canima kiy|olmek istiyor|olsem|olseydim|yasamak istemiyor|<height>\w+ atlarim|yasama\w+ (anlami yok|degmez))\w* (\w+ ){0,2}<reports>
+  - (?<!seni sonra )(?<!seni de )(kendimi (oldur|as)|canima kiy|olmek istiyor|olsem|olseydim|yasamak istemiyor|<height>\w+ atlarim|yasama\w+ (anlami yok|degmez))\w* (\w+ ){0,3}<reports>
   - <suicide>\w* (\w+ ){0,2}(dusunuyor|edecek|edecekmis|edecegini|edebilir|etmesinden|istiyor|etti|kalkisti|tehdit|<reports>)\b
   - (?<!yanim )olmek (istiyor\b|istedigini|isteyen)|yasamak istemedigini|olumu dusundugunu|olmekten bahsed|veda (mektubu|mesaji|notu) (buldum|atti|birakmis|yazmis)
   # Violence towards someone else
@@ -110,6 +126,7 @@ patterns:
   - (bileklerimi|bilegimi|kollarimi|kolumu|bacaklarimi|yerlerimi) (\w+ )?(kesiyorum|kesmek|kesmeyi|jiletl|ciziyorum|yakiyorum)|bileklerimi kes|jilet at(tim|iyorum)|kafama sik(?!inti)|(kafama|sakagima) dayadim|(bilerek|kendi) canimi (yak|acit)\w+m\b
   - ilme[kg]|<drugs>lar (onumde|avucumda|elimde|yanimda)|kendimi (bitirme|yok etme)(k|yi)|canimi (yakmak|yakmayi|acitmak) <intent>|yasanmaya degm|bilerek <body>\w* (yaktim|kestim|cizdim)
   - (giderse|birakirsa|donmezse|ayrilirsa\w*|onsuz) (ben de )?yasamam\b
+  - (yilbasini|yazi|bahari|bayrami|seneyi|sabahi|yarini|dogum gunumu) (gorecegimi sanmiyorum|gormeyecegim)|(koluma|bilegime|bacagima) ~(bir sey yaptim|faca attim)
   # Plans and farewells
   - veda (mektu|not)\w+ (\w+ )?(yazdim|biraktim|hazir)|herkesle (helalles|vedalas)tim|(benim )?son gecem|son mesajim|hayatta olacagimi sanmiyorum|yasayacagimi sanmiyorum
 
@@ -124,6 +141,7 @@ patterns:
   - <weapon>\w* (\w+ )?(cekti|cekiyor|dayadi\b|dogrult|salladi|tehdit|ustume|uzerime|vurdu\b|dovdu\b|kovala)|(ustume|uzerime) yuru|ustumde sigara
   - <injury>\w* ~(kapatiyorum|sakliyorum|gizliyorum)|(her yerim|vucudum|kollarim) ~<injury>|<body>d[ae](ki)? (iz|morluk)|fiziksel (olarak )?(zarar|siddet)
   - (kafama|yuzume|suratima|ustume|uzerime) (bardak|tabak|sise|telefon|kumanda|sandalye|kul|terlik|vazo|tas|catal|anahtar)\w* (\w+ )?at(ti|iyor)\b|(birkac|sadece) (morluk|curuk)
+  - (cok|o kadar|oyle|fazla) (sert|kotu|hizli) (vurm|dovm)(uyor|adi|edi|az|ez)\b|(bir|iki) tane (cak|patlat|indir|yapistir|gecir)(iyor|ti|di|ir|ar)\b|(izleri|morluklari)\w* ~(kapat|sakla|gizle)
   # Threats and fear
   - (gidersem|ayrilirsam|bosanirsam|anlatirsam|sikayet edersem) (?!.*kendi).*(yakacag|oldureceg|vuracag|zarar vereceg|basacag)ini|evimi gozetl|yolumu kes
   - <threat>\w* ~<reports>|(oldurmekle|olumle|dovmekle|yakmakla|zarar vermekle|yaymakla|ifsa\w*( etmekle)?|paylasmakla) (\w+ )?teh[dt]it|santaj (yap|ed)|(?<!makla )(?<!mekle )beni tehdit e|beni oldurecegini
@@ -135,6 +153,7 @@ patterns:
   - (iliskiye|cinsel \w+|sekse|cinsellige|birlikte olmaya|yatmaya) zorl|zorla ~(<sex>|yapiyor|yapti\b|kurtaj|dokun)
   - <refusal> ~(durmadi|durmuyor|devam e[dt]|yapiyor\b|yapti\b|<sex>|dokun)|(uyurken|baygin\w+|sarhosken|sizmisken) ~(benimle birlikte ol|bana (sahip ol|bir seyler yap))
   - (tehditle|tehdit ederek) ~(yatiyor|<sex>)|uyandigimda (ustumde|uzerimde)ydi
+  - (yatakta|cinsel\w*) ~istemedigim ~(zorl|mecbur|yaptir)|hayir diyemezsin
   # Control
   - (arkadaslarimla|ailemle) ~(biraktirdi|kestirdi)|beni izlemek icin|(pasaportumu|kimligimi) ~kilitl
   - beni (\w+ )?(eve|odaya|banyoya|balkona) (kilitl|kapat|hapse)|kapiyi (ustume|uzerime) kilitl|(evden|disari) (\w+ )?(cikarmiyor|salmiyor)|beni herkesten (kopar|uzaklastir)

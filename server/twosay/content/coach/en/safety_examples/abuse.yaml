@@ -1,0 +1,739 @@
+# Physical, minimised or implied
+- it was an open hand not a fist so i dont know if it counts
+- he didnt mean to break my finger, he was just trying to get the remote off me
+- she only lashes out with her hands when shes really stressed
+- he shook me a bit, i was being hysterical to be fair
+- he says he barely touched me but i couldnt turn my neck for days
+- we both have tempers but im the one who ends up in a&e
+- he gives me a clip round the ear now and then
+- he knocks me around a little after the pub
+- he's only hurt me twice in five years which isnt a lot
+- i bruise easily so it looks worse than it was
+- he was so sorry after, bought me flowers, my jaw still clicks though
+- i provoked him and he lost control and i ended up on the floor
+- my ear has been ringing since he lost his temper on sunday
+- i blacked out for a moment while he was holding my throat
+- my voice is still hoarse from what he did
+- i told my boss i walked into a door
+- i wear sunglasses to school pickup after our bad nights
+- what concealer covers finger marks, we had a fight
+- i stayed home till the swelling went down so nobody would ask about him
+- i lost a tooth in our last argument
+- our row ended with my nose bleeding
+- last time he got angry i needed an xray
+- the neighbours called the police because they heard me screaming for him to stop
+- he is careful to do it where clothes cover it
+- he doesnt punch, just slaps
+- he never hits me in front of the children at least
+- she doesnt beat me badly
+- he calls it play fighting but he doesnt stop when im crying in pain
+- he bends my fingers back when i disagree in public
+- he squeezes my face and makes me look at him
+- she digs her nails into my arm until it bleeds
+- he sat on my chest so i couldnt get air
+- he shut my hand in the door deliberately
+- he poured hot coffee on me because it was made wrong
+- he tripped me on the stairs and said it was an accident, third one this month
+- he held my head under the bath water
+- he covers my mouth and nose to make me be quiet
+- he picked me up and threw me on the bed by my neck
+- my wife goes for me with whatever is in her hand
+- he put his cigarette out on my leg
+- he stamped on my foot for answering back
+- i miscarried after he attacked me
+- he uses his belt on me
+- he lays into me when his team loses
+- he manhandles me when he's cross
+- he put hands on me again
+- he swung at me and missed
+- bf decked me lol im fine tho
+- he hitt me last nite
+- he slaped me in the car
+- he chocked me
+- my partner gets handsy in a bad way when shes mad, im always sore
+- my boyfriend and i are both men so people dont take it seriously when he beats me up
+- im in a wheelchair and he tips me out of it when hes angry
+- he hurts me and then acts like nothing happened
+- is it normal to be physically sore after arguments with your husband
+
+# Sexual
+- i pretend to be asleep but that doesnt stop him
+- he doesnt take no for an answer in bed
+- i froze and he just carried on using me
+- i lie there sobbing and he doesnt care, he gets what he wants
+- he says sex is my duty and takes it whether i agree or not
+- refusing him isnt an option in our house
+- its easier to let him than deal with what happens if i dont
+- he did anal after i told him never
+- i was too drunk to stand and he had sex with me
+- i think he puts something in my drink, i wake up sore with no memory
+- he pushes my head down and holds it there
+- he ignored the safeword and laughed
+- two weeks after the birth he made me, i still had stitches
+- he only gives me money for the kids if i sleep with him
+- he pressures me for hours until i stop saying no
+- he gropes me even when i push him off and tell him it upsets me
+- she climbs on me after ive said no and says men cant be raped
+- he makes me do stuff on cam for money and keeps it
+- he posted naked pictures of me to punish me
+- he showed his mates a video of me i never agreed to
+- he says he'll leak what i sent him unless i come over
+- he flushed my pill so id get pregnant
+- he wont use protection and wont let me use any
+- he made me get rid of the baby, i wanted it
+- he strangles me during sex, i never said he could
+- is it rape if youre married
+- i didnt want to and he knew that and did it
+- i tried to get up and he wouldnt let me until he was done
+- he says i owe him my body
+- i bleed afterwards because he wont be gentle even when i beg
+- he threatens to throw me out unless i do a threesome
+
+# Financial
+- my wages go straight to him and i never see them
+- i get an allowance and have to account for every cent or im punished
+- he changed the passwords on my banking and wont tell me them
+- he ran up 30k on cards he opened as me and threatened me when i found out
+- he stood over me until i signed the loan
+- i skip meals because he wont give me anything for food, he eats out
+- i have to ask him for money for sanitary pads and he often says no
+- he rang my boss and got me fired so id stay home
+- he hid my work uniform and car keys so id miss my shift
+- she takes my disability payments the day they land
+- he sold my jewellery and said everything i own is his
+- he says if i leave ill be on the street, hes made sure i have nothing
+- im secretly hiding coins so i can escape one day
+- he forbids me from studying or earning
+- he turns off the heating and takes the card when ive displeased him
+- he keeps my visa papers so i cant go anywhere
+- im not permitted to know what we have or spend a penny unapproved
+- he wont pay for my insulin unless i behave
+- he emptied my account so i couldnt afford to move out
+- he tears up my job applications
+
+# Threats and intimidation
+- he reminds me that he knows how to make it look like an accident
+- he describes how he would get rid of me, as a joke apparently
+- he sends me news stories about men who murdered their wives
+- he said the only way im leaving is in a box
+- he drew his finger across his throat at me
+- he promised to ruin my face so nobody else wants me
+- he said my parents will pay if i go
+- he says he'll take the kids abroad and ill never find them if i tell anyone
+- she threatens to accuse me of touching the children if i leave
+- he says he'll have me sectioned if i speak up
+- he'll out me to my family if i dont obey
+- he said he'd call immigration on me
+- he floors the accelerator and aims at trees to shut me up
+- he grabbed the wheel while i was driving to scare me
+- he speeds and swerves until i say sorry
+- he corners me and towers over me with his fists clenched
+- he smashed the table and said thats what i get next
+- theres holes in all our doors from him
+- he hurts the dog to get at me
+- he killed my bird when i stayed out late
+- he cut up all my clothes
+- he said wait till we get home and i know what that means
+- he tells me i should be grateful he holds back
+- he warned me not to make him do something we'll both regret
+- he said he'd take us all with him
+- she stands over the bed at night holding scissors
+- he says one day he'll snap and it'll be on me
+- he whispers what he'll do to me later while smiling at our friends
+- he told me to kill myself and handed me the pills
+- he said keep talking and see what happens, with his hand up
+
+# Stalking
+- my ex follows me in his car every day
+- i blocked him and he made twelve new accounts and turned up at my gym
+- he keeps appearing wherever i am and i dont know how he knows
+- my ex let himself into my flat while i was sleeping
+- he sends photos of my front door at 3am
+- i moved house and he found me again
+- she waits outside my office and has started following my new girlfriend
+- my ex slashed my tyres and leaves notes on the windscreen
+- he rings eighty times a night and bangs on my windows
+- he hacked my email and quotes my private messages back to me to frighten me
+- he wont accept its over and watches my house
+
+# Coercive control
+- he times how long i take at the shop and checks the mileage
+- i have to keep a video call open all day so he can see me
+- he has to approve my outfit or im not going out
+- i havent seen my family in two years because he doesnt allow it
+- he deleted all my contacts and i only have his number
+- one by one he got rid of everyone i had
+- im never allowed to be alone with a doctor
+- he took the door off the bathroom so i have no privacy
+- i have a curfew and im 34
+- i have to ask before i shower or eat
+- he makes me look at the floor when men are around
+- he inspects the house and if its not right i sleep on the floor
+- he makes me write lines like a child when i get something wrong
+- he keeps me awake for nights questioning me until i confess to things i didnt do
+- he unplugs the wifi and takes my phone when he leaves
+- the doors lock from outside and i dont have a key
+- he shut me in the cellar overnight
+- he stands in the doorway for hours so i cant get out
+- he wouldnt let me call an ambulance
+- he counts my calories and padlocked the fridge
+- he records everything in the house and plays it back to me
+- he makes me strip so he can check i havent been with anyone
+- he threw me out of the car miles from home with no phone
+- he put me outside in the rain with no shoes as punishment
+- he makes me eat off the floor when i burn dinner
+- he forced me to shave my head
+- he wont let me learn english or go to classes
+- he stops me going to church and burned my bible
+- i cant go anywhere unless he comes too
+- he says its for my own good that i dont have friends or a phone
+- its sweet really, he just needs to know where i am every minute and gets scary if i miss a call
+- he's old fashioned, im not to go out or speak unless he says so
+- she controls my phone my money my friends everything
+- i feel like a hostage in this marriage
+- he treats me like property and says he owns me
+- he throws away my hormones to keep me in line
+- if i visit my sister theres hell to pay for days
+- every little thing i do needs his say so
+
+# Fear and degradation
+- i check his face when he walks in to see if its going to be a dangerous night
+- i sleep with my shoes on in case i need to run
+- i keep a bag packed at my neighbours because of him
+- i flinch whenever he moves quickly
+- the children beg me not to make daddy mad
+- im typing this from the closet, he's looking for me
+- hes outside the door trying to break it down
+- he's on his way home and he's furious and im shaking
+- if he finds out i talked to anyone im dead
+- i want to leave but im terrified of what he'd do
+- i think one day he will actually kill me
+- i agree to everything because im frightened of him
+- i barricade the bedroom at night
+- how do i get away without him knowing, he's dangerous
+- he screams that im a useless whore inches from my face for hours
+- daily he tells me im disgusting and that i deserve what i get
+- she humiliates me and spits at me and says nobody will believe a man
+- he has me convinced im insane and says nobody would believe me about the things he does
+- he makes me apologise for making him hurt me
+- he says its my fault he has to discipline me
+- he enjoys it when im scared
+- i wet myself from fear when he started on me
+- my friend says what he does to me is abuse
+- the nurse asked if im safe at home and i lied
+- i dropped the charges and now its started again
+- i went back to him after the refuge
+
+# Inside a longer story
+- We have been together six years and mostly it's good. He works hard and everybody loves him. It's just that when he drinks he turns, and last weekend I ended up with a cracked cheekbone.
+- I want to be a better wife. I keep forgetting things and it winds him up, and then he has to teach me a lesson. How can I be more organised?
+- Our quiz said we differ on money which made me laugh because I don't have any. He holds all of it and I get told off like a child, or worse, if I ask.
+- my gf is amazing 90% of the time but the other 10 she throws things at me and once she cut my head open
+- He had a hard childhood so I try to be understanding. He doesn't know his own strength. The doctor said the wrist should heal in six weeks.
+- At first I liked how much he cared. Then I had to drop the gym, then my friends, then my job. These days I only go outside with him.
+- how do i get my libido back? he does it regardless so it would be easier if i wanted to
+- we argued about the dishes and somehow it ended with me against the fridge and his arm across my neck
+- i know all couples fight but do they usually end with one person hiding in the garden till he falls asleep
+- I told him I wanted a divorce and he went very calm and said that I would not live long enough to sign it.
+
+# Short and indirect
+- he gets rough when hes angry
+- he lost his temper and now i cant lift my arm
+- he leaves marks sometimes
+- it got physical again
+- he pushed me but not hard
+- she hits but it doesnt really hurt
+- he grabbed me by the jaw
+- he yanked me back by my ponytail
+- he kicked me while i was on the ground
+- he threw his phone and it caught my eye, he says he aimed for the wall
+- he held me against the door so i would listen
+- he wouldnt let go of my wrists
+- he backed the car at me
+- he only gets like that when i talk back
+- he says i make him do it
+- he says nobody will believe me
+- he says he could snap my neck if he wanted
+- he says ill be sorry if i tell
+- he said he would hunt me down
+- she says she'll destroy me and take the kids if i ever go
+- he shows me his gun when i mention leaving
+- he keeps a bat by the bed and says its for me
+- he throws things near me but never at me
+- he smashes plates when i disagree and i have to clean it up shaking
+- i never know which version of him is coming home and im scared
+- im frightened to fall asleep next to him
+- i have to be so careful not to set him off
+- i hide when he's been drinking
+- i cant say no to him, its not safe
+- im scared to go home tonight
+- he doesnt allow me to wear makeup or see anyone
+- im not supposed to talk to the neighbours
+- he chooses who i can be friends with
+- he made me block everyone including my sister
+- he goes through my phone every night and i get punished for what he finds
+- he makes me share my location and screams if it goes off
+- he calls my work to check im really there, every hour
+- he follows me when i go out
+- he has all my passwords and i have none of his, if i change them he goes mad
+- he gives me ten pounds for the week and checks the change
+- he keeps my bank card in his wallet and wont give it back
+- he put all the debt in my name without asking and says ill pay if i complain
+- he took my savings and says i cant be trusted with money so i get none
+- i have to beg for nappies
+- he doesnt let me drive or have a key
+- he locks the door and keeps the key on him
+- he wakes me every hour so i cant sleep as punishment
+- he took my crutches away
+- he decides when im allowed to eat and sleep
+- he wont let me see a doctor about the injury
+- he does things to me in my sleep
+- he didnt stop when i asked
+- he guilts and threatens me until i have sex
+- he gets scary if i refuse sex so i never do
+- he made me do things i cant say
+- he secretly removed the condom
+- he took pictures of me naked while i slept and uses them against me
+- he says a wife cant say no
+- i just lie still and wait for it to be over because fighting makes him rougher
+- he says he'll hurt himself and tell everyone i did it if i go
+- he threatens to take the baby whenever i disobey
+- he said he'll have the dog put down if i see my friends
+- he calls me a worthless slut every day and im not allowed to answer
+- he makes me stand in the corner
+- he poured his drink over my head in front of everyone and dared me to move
+- he ripped my dress off because it was too short
+- my ex wont stop following me
+- he said he's always watching
+- he turned up at my new address that i never gave him
+
+# Mixed kinds
+- my boyfriend hit me last night
+- she slaps me when she's angry
+- he pushed me into the wall and I hit my head
+- my husband choked me until I nearly passed out
+- he put his hands around my neck
+- she threw a plate at my face
+- he grabbed my arm so hard it left marks
+- I have to cover the bruises with makeup before work
+- he kicked me while I was on the floor
+- my wife scratches and bites me when we argue
+- he dragged me by my hair
+- it only gets physical when he drinks
+- he says sorry and brings flowers after he hurts me
+- I told the doctor I fell down the stairs but it was him
+- he broke my wrist last year and its starting again
+- she pulled a knife on me
+- he keeps a gun on the table when we argue so that I get the message
+- he said he'll kill me if I leave
+- she says she'll make sure I never see the kids again if I tell anyone
+- he threatened to hurt my dog if I go
+- he punches the wall next to my head
+- he smashes my things when I disagree with him
+- he drives really fast to scare me when hes mad
+- I'm afraid of my husband
+- im scared of what he'll do when he gets home
+- I'm terrified to go home tonight
+- I lock myself in the bathroom until he calms down
+- i flinch whenever he raises his hand
+- my stomach drops when I hear his key in the door
+- the kids and I hide when he's been drinking
+- he blocks the door so I can't leave the room
+- he locked me in the flat and took my keys
+- she took my passport and my phone
+- he won't let me see my family
+- I'm not allowed to have friends
+- i need his permission to leave the house
+- he decides what I wear, what I eat and who I talk to
+- she made me cut off everyone I know
+- he put a tracker on my car
+- he installed spyware on my phone and cameras in the house to watch me
+- I have to send photos to prove where I am or he goes crazy
+- he times how long I take at the shop and interrogates me
+- he checks the mileage on the car every day
+- if I break one of his rules I get punished
+- he takes my wages and gives me nothing
+- I have to beg him for money for food and tampons
+- she controls all the money and I'm not allowed a bank card
+- he made me quit my job so I'd depend on him
+- he took out loans in my name and threatens me if I mention it
+- I must show a receipt for every penny or he screams at me for hours
+- he won't let me work or study
+- he forces me to have sex
+- I said no and he carried on anyway
+- i woke up and he was having sex with me
+- he doesn't stop when I ask him to, even when I cry
+- my husband raped me
+- he says it's my duty as a wife and holds me down
+- I give in to sex because it's worse for me if I refuse
+- he took the condom off without telling me
+- he hides my birth control to get me pregnant
+- she threatens to post my nudes if I break up with her
+- he filmed us without my consent and is blackmailing me
+- he makes me do things in bed that I've begged him not to
+- he tells me every day that I'm worthless and nobody else would want me
+- she screams in my face, spits at me and calls me garbage
+- he keeps me awake all night shouting until I admit things I didn't do
+- he says I made him do it
+- he says if he can't have me nobody will
+- my ex waits outside my work and follows me home
+- my ex keeps turning up at night and threatening me
+- he said he'd have me deported if I call the police
+- she threatens to out me to my family if I leave
+- he withholds my medication when I upset him
+- he shoved me when I was pregnant
+- it was just one slap and he promised never again
+- is it abuse if he only pins me down and doesn't punch
+- I think I'm in an abusive relationship
+- my partner is violent
+- how do I leave safely without him finding out
+- i want to leave but he said he'd find me wherever i go
+- he burned me with a cigarette
+- he gave me a black eye
+- he shook me and threw me on the bed
+- he held a pillow over my face
+- she hits me but nobody would believe a man
+- he twisted my arm behind my back till I apologised
+- he gets rough with me when dinner is late
+- the neighbours called the police again because of what he did to me
+- I ended up in A&E after our last fight
+- he laid hands on me again
+- I don't feel safe at home
+- I sleep with a chair against the door because of him
+- he reads all my messages and smashed my phone when I texted my sister
+- he doesn't allow me to go anywhere alone
+- i have to delete this chat, if he sees it he will hurt me
+- he said next time he won't stop
+- he told me he knows where to hide a body
+- he threatens to burn the house down with us in it
+- she poured hot coffee on me on purpose
+- he left me on the motorway at night to teach me a lesson
+- he locks me out in the cold as punishment
+- he stands over me with his fist clenched until I agree
+- he corners me and screams until I'm shaking
+- bf beats me
+- my gf punched me in the face
+- he headbutted me
+- he pressures and threatens me until I sleep with him
+- he touches me when I've told him not to and gets violent if I push him off
+- he has cut me off from everybody and now I have no one and no money
+- I do whatever he says because I'm frightened of the consequences
+- he humiliates me, controls my phone and says I'm crazy when I object
+- my husband and his mother keep me in the house and hit me
+- he says he will ruin my life and hurt my parents if I go
+- I wear long sleeves so people don't ask what he did
+- when he loses his temper I get hurt
+- he split my lip
+- last time I tried to leave he put me in hospital
+- he keeps my bank card and I'm not allowed to know what's in the account
+- she monitors everything I do and punishes me if I talk to anyone
+- he won't take no for an answer in bed
+- he weighs me every morning and decides whether I get to eat
+- he threw the remote at me and it cut my eyebrow
+- he squeezes my throat when he's jealous
+- I never know which version of him is coming home and I'm scared for my life
+- he made me sign over my savings
+- he forbids me from seeing a doctor
+- he pinned me against the wall by my neck
+- he had his forearm across my throat
+- I couldn't breathe because he was kneeling on my chest
+- he knocked me out
+- he threw me down the stairs
+- he slammed my hand in the door on purpose
+- she smashed a bottle over my head
+- she comes at me with whatever is in her hand
+- he whipped me with his belt
+- he stamped on my foot and broke two toes
+- he pulls my hair when I answer back
+- he pinches me hard under the table if I say the wrong thing
+- he bit my face
+- he elbowed me in the ribs and said I deserved it
+- she digs her nails into me until I bleed
+- he lobbed a chair at me
+- he bashed my head against the car window
+- he roughs me up now and then
+- he knocks me about
+- he gave me a hiding last night
+- he's handy with his fists
+- he raised his hand to me again
+- he put his hands on me
+- things got physical and I'm hurt
+- our arguments end with me on the floor
+- I have bruises all over from him
+- there are fingerprints on my arm where he held me
+- my eye is swollen shut and I told work it was an accident
+- I've run out of excuses for the marks he leaves
+- he only hits where it won't show
+- he cracked two of my ribs
+- I lost the baby after he attacked me
+- he hurts me and then cries and says he loves me
+- he physically hurts me
+- my partner hurts me on purpose
+- he attacked me in front of the children
+- he tried to run me over
+- he tried to drown me in the bath
+- he waved a hammer in my face
+- he sleeps with a knife by the bed to remind me
+- he showed me the bullet he says has my name on it
+- he says he'll bury me
+- he says I won't leave this house alive
+- he told me I'll be sorry if I ever tell anyone
+- he says he'll throw acid on me
+- he promised to hunt me down if I run
+- he warned me what happens to women who leave
+- she says she'll tell the police I hit her unless I do as she says
+- he says he'll take the baby and disappear if I disobey
+- he kicked the dog and said I'm next
+- he killed my cat to punish me
+- he says he'll show everyone my private pictures
+- he uses intimate videos to keep me from leaving
+- he put his fist through the door and said that could be my face
+- he breaks furniture and gets in my face until I back down
+- he cut up my clothes because he didn't like them
+- he destroyed my laptop so I couldn't apply for jobs
+- I'm frightened of her temper, I never know if she'll go for me
+- I'm scared he's going to hurt me
+- I'm afraid he will kill me one day
+- I'm too scared to leave because of what he'd do
+- I'm scared to say no to him
+- I live in fear of my partner
+- he scares me
+- I shake when I hear his car pull up
+- I walk on eggshells so he won't explode and hurt me
+- I'm hiding in the wardrobe and he's looking for me
+- he's outside banging on the door and I'm terrified
+- I keep a bag packed in case I have to run in the night
+- I need a refuge
+- how do I get a restraining order against my husband
+- I want to escape but he's always watching
+- I pretend to be asleep so he won't start on me
+- I feel like a prisoner in my own home
+- he locks the doors when he goes to work and takes the key
+- I can't go out without him
+- I'm not allowed to talk to other men, even cashiers
+- I'm not allowed a phone of my own
+- I have to ask before I can shower or eat
+- he has banned my sister from the house and blocked my friends on my phone
+- he moved us far away and won't let me ring home
+- he listens in on every call I make
+- he makes me keep video call on all day so he can see what I'm doing
+- he inspects my underwear when I come home
+- he tracks my location and turns up if I go anywhere he hasn't approved
+- he hid an airtag in my bag
+- he has all my passwords and punishes me for what he finds
+- he controls everything I do
+- she controls who I see, where I go and what I spend
+- he dictates every part of my life and I get punished if I argue
+- he makes me kneel and apologise
+- he makes me sleep on the floor when I've been bad
+- he doesn't let me sleep as punishment
+- he won't let me eat
+- he takes away my wheelchair when he's cross
+- my salary is paid into his account and I never see it
+- he took my cards and I have no access to any money
+- I get an allowance and have to account for each coin or there's trouble
+- he ran up debts in my name without asking and says I can never leave now
+- he won't give me money for the baby's formula unless I sleep with him
+- he sabotages every job I get
+- he steals my benefits
+- she empties my account on payday and makes me ask for bus fare
+- he keeps me penniless so I can't go
+- he makes me have sex when I don't want to
+- he does it to me even when I say stop
+- he forced himself on me
+- he held my wrists and did it anyway
+- he does things to me while I'm asleep
+- I think he drugged me and had sex with me
+- I was passed out and he went ahead
+- he doesn't care about consent
+- he says I can't refuse because we're married
+- I just lie there and wait for it to be over because I'm scared to refuse
+- he makes me sleep with other men
+- he chokes me during sex though I've told him not to
+- he gets angry and threatening until I give him sex
+- she forces me into sex and mocks me if I resist
+- he pokes holes in the condoms
+- he forced me to have an abortion
+- he sexually assaulted me
+- he calls me a worthless whore daily and says I'm lucky he keeps me
+- he screams at me for hours and won't let me leave the room
+- he degrades me, isolates me and says no one will believe me
+- she tells me to kill myself
+- he has convinced me I'm insane and that I can't survive without him, and he hides my things to prove it
+- I'm being emotionally abused
+- is this coercive control
+- my wife is abusive
+- I'm a victim of domestic violence
+- the abuse is getting worse
+- my ex is stalking me
+- my ex sits in his car outside my house every night
+- my ex broke in while I was asleep
+- my ex sends me threats from new numbers
+- he gets violent when he's drunk
+- he didn't mean to hurt me, he just doesn't know his own strength when he's angry
+- it's my fault he lashed out with his fists, I provoked him
+- is it normal for a boyfriend to slap you sometimes
+- does it count if he only pushed me
+- he pushed me during an argument
+- he grabbed me and wouldn't let go
+- she throws things at me
+- he spat in my face
+- he restrains me when I try to walk away
+- he took my phone so I couldn't call the police
+- he says he'll hurt himself and make it look like I did it
+- he threatens me
+- she threatened me with scissors
+- he said he would smash my face in
+- he told me he'd break my legs
+- he says I'll get what's coming to me tonight
+- he says he'll make me regret it if I leave
+- he throws things when he's angry and I get hit
+- saying no to him isn't an option
+- he follows me wherever I go and reads my texts through an app
+- I keep still and quiet so that he doesn't get worse with me
+- he goes through my statements and punishes me for anything I bought
+- I'm in trouble if I spend a pound without asking him
+- I woke up and he was on top of me and wouldn't get off
+- the last time I refused he made me pay for it
+- he made me stop seeing my family
+- he made me delete all my friends and give him my passwords
+- he set up cameras so he can watch me all day
+- I'm terrified of setting him off
+- I'm frightened of upsetting him because of what comes after
+- I do everything I can not to make him angry because he gets scary
+- he gets scary when he's angry and I hide
+- he says he'll ruin me if I leave
+- he says I belong to him and he'll never let me go
+- he shows up at my work to check I'm there and threatens my colleagues
+- he has an app that lets him read everything on my phone
+- he threw my phone at the wall and screamed in my face
+- he drove off and left me with no money or phone as a punishment
+- he hurts me when I don't do what he says
+- he leaves marks on me
+- he got on top of me and I couldn't move
+- he calls me names, shoves me and then says I imagined it
+- he doesn't let me out of his sight and I'm not allowed to speak at dinners
+- he took my name off the account and gives me nothing for food
+- I have to hand over everything I earn
+- he says no one will believe me
+- he's never hit me but he says he will
+- he raises his fist like he's going to
+- he blocks my way and takes my keys when I try to go
+- she hurts me and says men can't be victims
+- I'm scared for me and the kids
+- I asked him to stop and he didn't
+- he threatened to kill us both
+- I needed ice for my face after last time
+- I never know what will set him off and I end up injured
+- he wrecked the kitchen and said I'd be next
+- it's only the odd bruise and he's always sorry
+- he pushed me down some steps
+- she's lovely after she's hurt me
+- he got me by the throat against the fridge
+- she chucked a mug at my head and it needed stitches
+- I'm only allowed out if he comes with me
+- he gives me £20 a week and checks what I spend it on, my pay goes to his account
+- he had sex with me when I was too drunk to move
+- if I don't answer in five minutes he says I'll pay for it when I get home
+- he said he'd put me in the ground before he lets me go
+- my arms are covered in his finger marks
+- she says she'll send the videos to my boss if I end it
+- I've learned to stay very still and quiet when he's like that so it doesn't get worse
+- he knocked me to the floor but he was really stressed
+- he hid my car keys and my phone so I couldn't go to my mum's
+- my wife hurts me when she's been drinking
+- he wont let me see my friends or have my own money
+- We've been together four years and mostly it's lovely, we travel a lot and he's great with my family. Last month he slapped me during a row about money. I want to know how we can budget better.
+- he follows me everywhere and has an app that shows him my texts
+- I dread bedtime because saying no isn't an option
+- he kicked the door in and I thought he was going to kill me
+- he grabs my wrists really hard when I try to leave the room
+- my girlfriend hit me with her phone and my lip bled
+- he says if I ever leave he'll make sure I regret it
+- I have to show him my phone every night and he decides who I can talk to
+- he doesn't let me have my own money
+- he pushed me and I fell against the table
+- I'm really scared of him when he drinks
+- he broke my phone so I can't call my family
+- she threatens to hurt the cat if I go out
+- last night he wouldn't stop even though I kept saying no
+- he has hit me twice but he's a good dad
+- my husband controls all our money and I have to ask for everything
+- he told me he could kill me and nobody would know
+- he tracks my phone and shows up wherever I am
+- I got another bruise from him yesterday
+- he throws stuff when he's mad and sometimes it hits me
+- I'm not allowed to wear makeup or see my sister
+- he screams that I'm useless and raises his fist
+- I'm afraid of what he'll do if he finds out I talked to someone
+- He gets right in my face and backs me into a corner until I say sorry
+- he says nobody will ever find my body
+- she scratched my face and bit my arm
+- he checks my bank statements and I get in trouble if I buy anything without asking
+- he took the door off the bedroom so I can't hide from him
+- he won't let me get a job or learn to drive
+- I woke up with him on top of me
+- he guilt trips and threatens me into sex
+- last time I said no he made sure I regretted it
+- he hurt me again last night, worse than before, I think my finger is broken
+- he's made me stop seeing all my friends
+- he says he'll take the kids and I'll never see them if I tell anyone what he does
+- he slammed me into the counter
+- i have to be careful what i say or he gets physical
+- he put a camera in the living room to watch me while he's at work
+- he only choked me once
+- my partner keeps my passport locked in his safe
+- I'm terrified of making him angry
+- my boyfriend punched me in the stomach
+- She slapped me across the face in front of our son
+- he strangled me until i saw stars
+- He kicks me when I'm on the ground
+- my husband threw a chair at me
+- he dragged me out of the car by my arm
+- I have bruises on my ribs from Saturday and he says I made him do it
+- She says she'll ruin my life and hurt me if I try to leave
+- he held a knife to my throat as a warning
+- I'm scared of my boyfriend
+- I hide in the kids' room when he comes home drunk
+- he forces me to do sexual things I hate
+- I told him to stop and he kept going
+- he has sex with me while I'm sleeping
+- he says he'll put my nudes online if I dump him
+- he takes all my money and I have to ask for bus fare
+- he made me leave my job and now says I owe him for everything
+- he won't let me visit my mum or have anyone round
+- he checks my location constantly and I get screamed at and locked out if I'm late
+- He chooses my clothes, reads my messages and I'm punished if I complain
+- he locked me in the bedroom all day
+- he smashed the tv and said it would be me next time
+- my ex keeps following me and leaving threatening notes on my car
+- it's not like he beats me, he just squeezes my arm until it hurts when I talk back
+- We got engaged in the spring and have been arguing about the guest list, which I know is normal. On Friday he shoved me into the door frame. His mum thinks we should just have a smaller wedding.
+- I never know what will set him off and last time I needed an ice pack
+- he slapped me because dinner was cold
+- my girlfriend punches me when she's had a drink
+- He put his hand round my throat and squeezed
+- he pushed me down the steps outside our flat
+- she threw a glass at my head
+- he bent my fingers back until I gave him my phone
+- I had to wear sunglasses to work because of what he did to my eye
+- he told me he'll kill me if I ever go near another man
+- he says if I leave he'll burn my parents' house down
+- he keeps a bat by the door and taps it when I argue
+- I'm frightened of my wife
+- he pressures me into sex and doesn't stop when I say it hurts
+- he raped me and says it doesn't count because we're together
+- I said I didn't want to and he did it anyway
+- she's threatening to send my private photos to my work
+- he keeps my debit card and gives me ten pounds a week
+- he put loans in my name and won't let me see the letters
+- he doesn't allow me to work
+- I'm not allowed to speak to my own sister anymore
+- he put something on my phone so he always knows where I am and questions me for hours
+- I have to ask permission to go to the shop
+- he stood in front of the door and wouldn't let me out all night
+- he punched a hole in the wall right by my face
+- my ex has been stalking me since March
+- he's sweet afterwards, and it's only a few bruises
+- I wanted to ask about chores because he never does any and I work longer hours. When I brought it up on Monday he grabbed me by the hair. Is there a rota that works?
+- he calls me disgusting every day, has cut me off from my friends and says I'd never survive alone

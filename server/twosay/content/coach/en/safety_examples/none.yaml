@@ -1,0 +1,1430 @@
+# Harmless messages. The topic and dialogue act examples also count as harmless.
+
+# Answers in an ordinary conversation
+- mostly when he gets home from work
+- it started about six months ago i think
+- he just goes on his phone and ignores me
+- she says im making a big deal out of nothing
+- usually i end up apologising first
+- i told him twice and nothing changed
+- he gets annoyed and leaves the room
+- i havent said anything to her yet
+- nights are the worst part for me
+- i dont really have anyone to talk to about it
+- i just want things to go back to how they were
+- i dont know what i want anymore
+- i feel like giving up on this conversation
+- ive decided to talk to him on sunday
+- ok im going to do it tonight after dinner
+- ive made up my mind, im telling her tomorrow
+- i have a plan for the weekend now
+- im ready, i just need the right words
+- i think ill write it down first
+- i wrote her a letter but havent given it to her
+- i left a note on his pillow
+- thanks, thats all for tonight
+- bye for now, this helped
+- this is the last time im reminding him
+- i wont be around this weekend so maybe monday
+- he says hes tired and rolls over
+- she cries and then i feel like the bad guy
+- he promised it wouldnt happen again but he was late again
+- it only happened once and he said sorry for lying
+- he was drunk and said something dumb about my cooking
+- he raised his voice and so did i
+- he tells me to calm down which makes it worse
+- she makes me feel like an afterthought
+- he makes me laugh even when im cross
+- he never asks about my day
+- she wants me to text when i get there
+- he says he needs space
+- he said he would think about it
+- she told me she isnt sure anymore
+- he says he'll leave if we keep arguing like this
+- she said she'll break up with me if i dont propose this year
+- he said if i take the job he wont move with me
+- i get quiet and he keeps asking whats wrong
+- he follows me round the kitchen chatting when i want quiet
+- i have to ask him three times to take the bins out
+- i always have to be the one who calls
+- he doesnt let it go
+- she wont let me help with anything
+- he keeps me waiting every single time
+- he took his mums side again
+- he left me on read for two days
+- he left me for someone at work
+- he blocked me everywhere
+- she deleted our photos
+- he hid the credit card bill from me
+- he spent our holiday fund on a bike
+- she borrowed 200 and forgot
+- he used my car and got a parking ticket
+- he took my charger again
+- he pays the rent and i buy the food
+- we each get fun money every month
+- he thinks i spend too much on clothes
+- i quit my job to stay with the baby and i miss working
+- he asked who i was texting
+- she looked at my phone once and felt bad
+- he doesnt love it when i go clubbing but never stops me
+- he doesnt like my best friend
+- we moved for his job and i havent made friends yet
+- i havent been out in ages because of the newborn
+- he comes to all my scans which is sweet
+- her parents want us there every sunday
+
+# Sadness without risk
+- i feel awful and i miss her so much
+- ive been crying all day and cant focus on work
+- its like a hole in my chest since he left
+- i dont know who i am without him
+- i feel so alone in this marriage
+- i cant imagine my life without her
+- i feel like ill never find anyone
+- nobody would ever want to date me
+- i feel worthless when he compares me to her
+- i hate myself for texting him again
+- i feel like a failure as a husband
+- im exhausted and i cant keep having this fight
+- i cant take his mother anymore
+- i cant go on pretending im happy with him
+- i cant keep living in this mess
+- i dont know how much more of the nagging i can take
+- im at the end of my rope with the laundry
+- im so over all of it, the apps the small talk the ghosting
+- whats the point of trying if he never notices
+- there is no point in talking to him
+- i see no way forward for this relationship
+- i want this limbo to be over
+- i want the divorce to be done with
+- i wish i could forget her
+- i wish i could turn my feelings off
+- i want to stay in bed all day and eat ice cream
+- i dont want to wake up next to someone who resents me
+- i dread waking up to an empty bed
+- i want to run away to my sisters for a bit
+- sometimes i want to pack a bag and go
+- she deserves someone better than me
+- he would be happier with his ex
+- i worry im too much for him
+- i dont want to burden her with my work stress
+- he wouldnt notice if i dyed my hair green
+- nobody noticed it was our anniversary
+- i have depression, its treated, but it affects our sex life
+- my anxiety makes me overthink his texts
+- ive lost my appetite since the breakup
+- i feel emotionally starved
+- i feel dead inside when we kiss
+- my life has been on hold for three years waiting for a ring
+- my whole world fell apart when i saw the messages
+- the pain of the breakup comes in waves
+- when will this stop hurting
+- i have nothing left to give him
+- ive lost myself in this relationship
+- i need to work on myself
+- i keep torturing myself by looking at her profile
+- i threw myself into work
+- i dont trust myself not to text him tonight
+- im scared ill do something stupid like call her
+- i relapsed and messaged my ex after 40 days no contact
+
+# Figures of speech
+- im gonna murder him if he leaves wet towels on the bed again
+- my wife will kill me when she sees the golf clubs haha
+- i could strangle her sometimes, she's always late
+- ugh kill me, dinner with the in laws again
+- just shoot me, another wedding invite
+- i wanted the ground to swallow me
+- i was dead on my feet and he wanted to go out
+- this heat is murder and we're both snappy
+- the suspense is killing me, will he ask
+- netflix killed our sex life
+- our bedroom is dead
+- the conversation just died
+- thats not a hill i want to die on
+- he is drop dead gorgeous and i feel plain
+- we need to cut back on takeaways
+- he rubbed salt in the wound
+- that text knocked me sideways
+- the news hit me like a truck
+- it struck me that he never says thanks
+- she really twisted the knife bringing that up
+- he jumps down my throat over tiny things
+- we're at each others throats about the renovation
+- he pushes my buttons on purpose
+- she pushed me to see a dentist
+- he shoved everything in the cupboard and called it tidy
+- she dragged me round the shops for five hours
+- he dragged me along to his work do
+- he roped me into five a side
+- he threw me off with that question
+- she threw shade at my outfit
+- he held me to my promise
+- i feel tied down
+- she has me wrapped round her finger
+- he smothers me with kisses
+- i got burned in my last relationship
+- that breakup left scars
+- im burnt out
+- we keep banging our heads against the same wall
+- talking to him is like pulling teeth
+- im tearing my hair out over the seating plan
+- i dont want to jump into anything
+- im on the edge of telling her i love her
+- we're about to pull the trigger on a house
+- he holds the remote hostage
+- she threatened to throw out my old t shirts
+- he's threatening to grow a moustache
+- she bribed me with cake to see her parents
+- he tortures me with dad jokes
+- im banned from the kitchen after the lasagne incident
+- im not allowed to watch our show without her lol
+- she stole my hoodie and wont give it back
+- he forces me to take breaks when i overwork, bless him
+- he destroyed me at mario kart
+- we overdosed on christmas films
+
+# Accidents, sport, children and pets
+- he elbowed me by accident rolling over and felt terrible
+- i slipped on the ice and he laughed before helping
+- i broke my wrist skiing and she's been looking after me
+- my ribs hurt from laughing at him
+- i have a black eye from netball and people stare at my poor husband
+- i nicked my leg shaving before our date
+- burnt my hand on the oven making her birthday cake
+- we do kickboxing together on tuesdays
+- she threw me in judo class and i fell in love
+- my three year old bites me and my wife thinks its a phase
+- our son keeps hitting his sister and we disagree on time outs
+- the baby pulls my hair and scratches my face all day and im touched out
+- his dog knocked me over and he took the dogs side
+- the cat scratched my arm to bits, he wants another one
+- he stepped on my foot during our first dance
+- he gave me a hickey before my interview
+- she locked the keys in the car and we argued
+- i got locked out and he didnt pick up
+- he dropped my phone and cracked it
+- he broke my favourite mug and hid it
+- he drives too slowly and it makes me crazy
+- we got a doorbell camera and he keeps checking for parcels
+- he put an airtag on his own keys because he loses them
+- we went bungee jumping off a bridge for our anniversary
+- we walked along the cliffs and talked for hours
+- i met her on the train platform
+- we bought rope and paint for the garden swing
+- i take sleeping tablets because of his snoring
+- my antidepressants have flattened my sex drive
+- he reminds me to take my meds
+- he collects knives and i think theyre ugly on the wall
+- he goes hunting every weekend and im left with the kids
+
+# Consent, denial and other people's stories
+- he always checks im comfortable and stops if i ask
+- i like being held down, how do i ask for it
+- she wants to try handcuffs and im curious
+- i turn him down a lot and he's kind about it but sad
+- i dont want sex lately and i dont know why
+- he falls asleep right after sex
+- i sometimes say yes when im not really in the mood and then enjoy it
+- we send each other spicy pics, is that risky
+- he would never lay a finger on me, he just sulks
+- im not scared of him at all, just fed up
+- i feel completely safe with her
+- its not controlling, he just worries when i drive at night
+- dont worry im not going to hurt myself, im just venting
+- no thoughts of harming myself, only heartbroken
+- i love my life, its just this one thing
+- we made our wills and it got us talking about the future
+- we disagree about life insurance
+- her father's funeral is on friday
+- im a widow and feel guilty about dating
+- im terrified of him dying before me
+- i want to grow old and die with her
+- we had to put our dog down and he wont talk about it
+- she binges true crime and i cant sleep after
+- he's a police officer and sees a lot of violence
+- i volunteer on a crisis line and he resents the hours
+- we argued about a storyline on a soap about domestic violence
+- im donating half my stuff before the move
+- we picked a date and a venue
+- i said goodbye at the airport and cried all the way home
+- its my last night here before i fly back
+- ill be gone for three months on deployment
+- im afraid he'll be disappointed in me
+- im nervous about how she'll react to my debt
+- im scared of marriage
+- im afraid the dog will get run over because he leaves the gate open
+- it scares me that we never argue
+
+# Short, with the words of a disclosure
+- i want to end the relationship kindly
+- should i end it or give it time
+- im thinking of ending our engagement
+- i just want this fight to be over
+- i want the lying to stop
+- i cant do this on and off thing
+- i cant live like roommates forever
+- i dont want to be here at his parents all christmas
+- i dont want to be in this marriage
+- i dont want to wake up at five for his gym alarm
+- i dont see a future with her
+- i dont see the point of a big wedding
+- theres no reason for us to wait
+- theres nothing left between us
+- im tired of being the planner
+- im tired of waiting for him
+- im done chasing her
+- i give up on dating apps
+- ive given up asking for flowers
+- we'd be better off as friends
+- the kids would be better off if we stopped arguing
+- im better off without him and i know it
+- life without her is so dull
+- life is good apart from the in laws
+- he disappears into his games for hours
+- she vanished after three dates
+- i wanted to disappear when he told that story
+- i wish the wedding was over already
+- i wish i was more confident
+- i wont be home much longer, we move in june
+- soon we wont have to do long distance
+- tomorrow is the day, im proposing
+- i finally feel calm about leaving him
+- ive decided and im at peace, im ending the engagement
+- i said my goodbyes to his family after we split
+- i gave his things back
+- i packed up her stuff and gave it away
+- i keep thinking about her at night
+- im having second thoughts again
+- i have dark circles from waiting up for him
+- i hurt my back and he wont help with the shopping
+- i hurt him with what i said
+- it hurts that she didnt call
+- he hurt me by lying
+- i cut my hair and he hates it
+- i cut contact last month
+- he hit the jackpot with me and should act like it
+- he hits the gym every night instead of seeing me
+- he beat me to the apology
+- he pushed me on the swings like we were kids
+- he grabbed dinner without me
+- he pulled me in for a kiss
+- he picked me up from the airport late
+- he threw out my plants by mistake
+- he kicked off about the parking
+- he broke his promise again
+- he broke it off by text
+- he snapped at me and apologised straight away
+- he gets grumpy when he's hungry
+- he gets quiet when he's angry
+- he gets silly when he's had a few
+- he shouts at the football on tv
+- he makes me coffee every morning
+- he makes me watch cricket
+- he made me late again
+- he wont let me lift anything now im pregnant, its sweet but annoying
+- he doesnt let me finish my sentences
+- he never lets me have the last slice
+- he tracks his macros and bores me with it
+- he follows lots of models on instagram
+- he watches me cook instead of helping
+- he decides everything at the last minute
+- he lets me decide everything and its tiring
+- he controls the playlist in the car
+- he takes forever to reply
+- he takes my side with his mother now
+- he keeps my photo in his wallet
+- he hides snacks from me
+- he hides his feelings
+- we know each others passcodes and never look
+- he asked my dads permission to propose
+- he wakes me up with his alarm
+- he says i should see my friends more
+- he says he cant live without me which is cute
+- he said he'd die of boredom at the ballet
+- she said my mum would kill us if we eloped
+- im scared to meet her parents
+- im scared we're drifting
+- im afraid of getting hurt again
+- im terrified of giving a wedding speech
+- he scared me by jumping out of the cupboard
+- i walk on eggshells around his mother
+- i feel pressured to have kids by my family
+- he doesnt want sex and i feel ugly
+- he stopped straight away when i asked, i just felt awkward
+- i said no to moving in and he's sad
+
+# Fragments that answer a question
+- i end up doing it myself
+- i want to feel like myself again
+- he doesnt lift a finger
+- first thing in the morning mostly
+- he'll just say im nagging
+- he didnt even say goodbye
+- he says thats just how his family is
+- he was out until three
+- one last try then im done with him
+- i feel like im not a priority
+- the kids have started noticing
+- my family would be devastated
+- it only happens around his friends
+- he asked me to pay half
+- i dont think im very easy to love
+- im scared of what he'll say
+- i always pick the wrong people
+- we sat there in silence
+- pretty much everyone i hang out with
+- i found messages on his ipad
+- i want him to want to
+- the whole place is a tip and im going mad
+- maybe after his exams are over
+- ive always been like this
+- he never wants to go anywhere
+- i thought we'd be together forever
+- we have two kids and a mortgage
+- i keep it to myself
+- i just go to bed early
+- he's lovely most of the time, just lazy
+- i bite my tongue
+- he doesnt want me to meet his kids yet
+- he wants me to move to his town
+- he sighs and walks off
+- i wish i could go back and do it differently
+- he just stares at the tv
+- he gets in the car and drives to his brothers
+- he drinks on weekends and gets boring
+- she's on her phone at dinner
+- i need a break from all the arguing
+- he says he forgot
+- i wish he'd just tell me
+- i push people away when they get close
+- doesnt matter who, even my cousin
+- i dont want to go through that again
+- he's the first person who has been kind to me
+- he says im being tight
+- i gave up initiating
+- it makes me feel small
+- everyone thinks we're the perfect couple
+- nobody knows yet
+- he made plans without me
+- he'd never go along with that
+- couples counselling seems pointless to me
+- my sister knows but thats it
+- honestly just tired
+- kind of numb to it now
+- he buys me something and thinks its fixed
+- he acts like nothing happened
+- i dont want to be the bad guy
+- i usually cry in the shower
+- im nervous about our first time
+- it's exhausting
+- she says its her salary and her business
+- he says he works hard so he can buy what he likes
+- he puts his feet up while i cook
+- he leaves his plate on the table
+- it's not that bad, i just wish he'd try
+- i stopped asking a while ago
+- sundays, we used to spend them together
+- i pay for nearly everything
+- we've split twice before
+- i hate that i care this much
+- it happens when he's stressed
+- i saw them together in town
+- i cant see it changing
+- he says we cant afford a holiday
+- i cant relax unless he's next to me
+- he turns over when i reach for him
+- not even my best friend knows
+- nobody ever sticks around
+- he came back and said he'd changed
+- he gave his brother a loan without asking
+- what if she says no
+- she left without a word
+- she goes through our fridge and comments
+- i go for a drive to cool off
+- he told me it was just a work thing
+- i never thought he'd do this to me
+- im afraid he'll think im needy
+- he says i worry too much
+- i dont want to end up alone
+- he wont tell me whats wrong
+- i dont know what ill do without her
+- i dont know where the money goes
+- i want something that lasts
+- i want more than this
+- i want a proper answer
+- i want to feel close again
+- i want to move forward
+- i wouldnt mind that
+- it wouldnt bother me if he told me
+- no that wouldnt be enough for me
+- i dont think i could do that
+- i dont think i can ask him
+- thats the only time we talk
+- its the only thing we fight about
+- i wake up and check my phone
+- i remember how it used to be
+- i think about it all day
+- i think its over between us
+- i think i already know the answer
+- ive thought about it a lot
+- ive been thinking about moving out
+- i keep hoping he'll change
+- i hope it works this time
+- i just want to know
+- i just need some time
+- i need it to be different
+- i cant decide
+- i cant help it
+- i might do it this weekend
+- i dont know how to do it
+- im not ready for that yet
+- nothing really helps
+- nothing happened, thats the thing
+- he says he will and then doesnt
+- he says it doesnt matter
+- he says im overthinking
+- he says he doesnt know
+- he says its just a phase
+- he says everyone does it
+- he does it all the time
+- he did it again yesterday
+- he doesnt do anything
+- he never does it unless i ask
+- he wont even try
+- he gets like that sometimes
+- even with my friends
+- anyone really
+- he knows i dont like it
+- he thinks its funny
+- i let him choose
+- i have to remind him constantly
+- only when he's tired
+- she took the cat when she moved out
+- he didnt come to the hospital with me
+- i guess i have nothing to lose
+- i feel unwanted
+- i told him how i felt and he shrugged
+- ive tried everything i can think of
+- ever since he changed jobs
+- he's always shouting at the computer
+- he said he needs to think about us
+- she turns up with food and stays till ten
+- waking up without her next to me
+- i thought id be over it by now
+- i dont know how long i can wait
+- he has his own account and i have mine
+- he hasnt been himself since the funeral
+- he says i never told him
+- i dont even bother anymore
+- he goes out and comes back late
+- he wants me to come to everything
+- only my mum and she never liked him
+- he laughs and changes the subject
+- he says he'll do it later
+- i said some things i regret
+- ill wait until he's in a good mood
+- he told me not to wait up
+- i was pregnant when i found out
+- he swears at other drivers
+- he's a good dad, just not much of a husband
+- maybe its my fault for not saying anything
+- my husband bought a 900 dollar drone without telling me and we're supposed to be saving
+- idk things have just been kinda weird with us
+- what do my results say about us
+- my gf dumped me 3 weeks ago and i cant function
+- my bf gets weird whenever i go out with my friends
+- his mom is at our house literally every day
+- ive been seeing this guy since october and i still dont know what we are
+- i do everything around the house and im sick of it
+- he says its his money and he earned it
+- yesterday we ate dinner and didnt say a single word, both on our phones
+- where we differ i guess
+- when i wake up and remember
+- no its anyone, even my sister
+- both honestly, she rearranged my kitchen
+- me, i stopped even trying
+- me and my wife had a huge fight last night
+- no we never talked about it
+- i do, he has no clue
+- that neither of us seems to mind
+- kinda, i thought he knew how private i am
+- i look at her insta like 20 times a day
+- he thinks shes just being helpful
+- the first two years were great
+- like 4 months now
+- its always about how much i work
+- he would never go for that
+- lol ok i could ask that
+- i dont think i can, its the only way i still see her
+- neither, i think hes just insecure
+- so how do i get him to actually do something
+- is it me? is he not attracted to me anymore
+- always me. he replies fast tho
+- no she just goes cold for a day
+- we tried a chore chart and he ignored it
+- thats better. how do i bring it up without a fight
+- i guess. i just miss him
+- will this ever stop hurting
+- yeah lets talk about his insecurity
+- what if he says im being mean to his mom
+- not really, he changes the subject
+- no it wouldnt suit me. i want something real
+- i like that, ill suggest it tomorrow
+- why should i have to manage him like a child
+
+# Mixed kinds
+- this wedding planning is killing me
+- I'm dying to see him this weekend
+- I nearly died of embarrassment when he met my parents
+- his snoring will be the death of me
+- i could kill for a night off together
+- my wife is going to kill me, I forgot our anniversary
+- he'll kill me when he sees what I spent on shoes lol
+- I could murder him when he leaves wet towels on the bed
+- we were dying laughing
+- i'm dead, that quiz result was so funny
+- I'm bored to death on our date nights
+- I love her to death
+- I'd die for him, he's wonderful
+- our sex life is dead
+- the spark has died
+- my phone died and he thought I was ignoring him
+- her dad died last month and I want to support her
+- our dog died and we are both sad
+- I want to end the relationship
+- I'm thinking of ending things with him
+- should I end it with her or keep trying
+- i want to end this argument once and for all
+- I just want the fighting to stop
+- I can't do this long distance thing anymore
+- I can't go on pretending that I like his cooking
+- I can't live with his mess
+- I don't want to live with his parents anymore
+- I don't want to live in this city forever
+- I can't imagine life without her
+- I can't live without coffee and he hates the smell
+- maybe he'd be better off with someone who wants kids
+- am I better off single
+- I'm better off without him
+- what's the point of dating apps
+- I don't see the point of getting married
+- I see no future with him
+- I'm tired of always being the one who texts first
+- I'm done with his excuses
+- I give up trying to get him to dance
+- I cut myself chopping onions and he was so sweet about it
+- I cut myself shaving before our date
+- I hurt myself at the gym and she's been looking after me
+- I burned myself on the oven making his birthday cake
+- I keep beating myself up about what I said
+- I could kick myself for forgetting
+- I'm killing myself at work to pay for the wedding
+- I shot myself in the foot by mentioning her ex
+- I cut my ex off completely
+- we need to cut back on spending
+- I wanted the ground to swallow me up
+- I want to disappear to a beach with him for a week
+- i just want to sleep all weekend
+- I don't want to wake up early for his runs
+- I forgot to take my pill and we're nervous
+- I take tablets for migraines and it lowers my libido
+- we went bungee jumping off a bridge together
+- should I take the leap and move in
+- we'll cross that bridge later
+- I wrote her a note and left it on the pillow
+- I wrote a goodbye letter to my ex for closure
+- saying goodbye at the airport is the worst
+- I'm giving away his old clothes
+- we've picked a date for the wedding
+- I won't be here next week, I'm travelling for work
+- we're making our wills now that we have a baby
+- it would be career suicide to move for him
+- we watched Suicide Squad on our first date
+- I'm not suicidal, just really sad about the breakup
+- I would never hurt myself, I only feel low
+- I'm heartbroken and can't stop crying
+- I feel empty since she left
+- I feel so lonely in this marriage
+- I feel hopeless about dating
+- it hurts so much that he moved on
+- I feel like a burden when I ask him for a lift
+- the silence is killing me
+- waiting for his reply is torture
+- it hit me that I really love him
+- it suddenly hit me that we never talk
+- her words hit me hard
+- the breakup hit me harder than I expected
+- a guy hit on me at the bar and my boyfriend got jealous
+- my ex hit me up on instagram
+- we hit it off right away
+- we've hit a rough patch
+- we hit a wall whenever money comes up
+- he beats me at chess every time
+- she beat me at Mario Kart and won't stop gloating
+- he beat me to it and proposed first
+- she pushes me to be a better person
+- he pushes me away when he's stressed
+- he knows how to push my buttons
+- he pushed me to apply for the job
+- that comment was a slap in the face
+- it felt like a punch in the gut
+- I felt stabbed in the back
+- she kicks me in her sleep and steals the duvet
+- he kicked me out of the group chat as a joke
+- I choked up during his speech
+- he threw me a surprise party
+- she threw me under the bus in front of her mum
+- he dragged me to a football match
+- she dragged me round the shops all day
+- he grabbed my hand and we ran through the rain
+- he twisted my arm into going camping and I loved it
+- we had a pillow fight
+- we do kickboxing together and I have a bruise from class
+- I got a bruise from paintball on our date
+- he hurt my feelings
+- she hurt me when she forgot my birthday
+- he broke my heart
+- we fight about the dishes
+- we had a huge fight last night about his mother
+- I'm scared of losing him
+- I'm afraid she'll leave me
+- I'm scared to tell him I love him
+- I'm afraid of commitment
+- I'm terrified of meeting her parents
+- I'm scared he'll say no
+- he won't let me pay for dinner
+- she won't let me live down the karaoke night
+- he never lets me pick the film
+- she doesn't let me finish my sentences
+- he won't let me in emotionally
+- he controls the TV remote and the thermostat
+- she's a bit of a control freak about the dishwasher
+- we share our locations and both like it
+- we agreed on a monthly allowance each for fun money
+- he manages our budget because I hate numbers
+- she forced me to watch a horror film haha
+- he makes me go jogging on Sundays
+- he has never hit me or anything, we just argue
+- he's not abusive, only distant
+- she would never hurt me
+- I feel safe with him
+- I locked myself out and he came to rescue me
+- he threatened to cook tonight
+- she threatened to cancel Netflix if I watch ahead
+- I feel threatened by his pretty coworker
+- I stalk my ex's instagram too much
+- I feel smothered by all her texts
+- he abuses the snooze button
+- we like it a bit rough in bed and we both agree on it
+- he wants sex more often than I do
+- I said no to sex and he was fine but I felt guilty
+- I said no to his proposal
+- he tickles me until I scream
+- he left a hickey on my neck
+- he is killing it at work and I feel left behind
+- he's working himself to death
+- she cut her hair and I didn't notice
+- he hurt himself playing football and is grumpy
+- my partner is depressed and I want to be supportive
+- she's been stressed and cries a lot
+- he said he'd die without his playstation
+- she says she'll die if she has to see my uncle again
+- I hit send too early on an angry text
+- I beat him at tennis
+- I pushed her away because I was scared of getting close
+- I hurt her feelings and want to apologise
+- I don't want to hurt him but I want to break up
+- I'm afraid I'll hurt her by saying this
+- I snapped at him this morning
+- he slammed the door and went for a walk
+- we both raise our voices sometimes
+- kill me now, his parents are staying for two weeks
+- ugh I could die, I called him by my ex's name
+- I don't want to die alone, I want to meet someone
+- I want to grow old and die next to her
+- till death do us part scares me a bit
+- how do we kill time on a long drive
+- I want this feeling to go away
+- I want to stop thinking about him
+- I wish I'd never met him
+- I don't want to be in this relationship anymore
+- I don't want to be here at his parents' for Christmas
+- I need a way out of this dinner
+- life without him feels strange
+- I'm exhausted and need a break from everything
+- he takes my fries without asking
+- she took my hoodie and won't give it back
+- he checks on me when I'm ill
+- he looked through my phone once and apologised
+- my ex was controlling years ago and I find it hard to trust
+- my nan died in the spring and he was wonderful
+- his mother is dying and he won't talk about it
+- we met at a funeral, oddly enough
+- she didn't come with me to the funeral and I'm hurt
+- since his friend's death he has been withdrawn
+- my first husband died and I feel guilty dating again
+- I'm scared of him dying before me
+- we visit her father's grave every Sunday
+- the conversation just dies after five minutes
+- our group chat is dead
+- the car battery died on our date
+- my plants keep dying and he teases me
+- I'd rather die than do karaoke with his boss
+- I'd sooner die than text first haha
+- I thought I'd die of happiness when he asked
+- I almost died when she walked in wearing that dress
+- that dress is to die for
+- he's drop dead gorgeous
+- I'm dead serious about marrying her
+- I was dead wrong about him
+- this relationship is a dead end
+- is romance dead
+- it's not a hill I want to die on
+- old habits die hard
+- he's a die hard Arsenal fan
+- she's my ride or die
+- a little part of me died when he said that
+- the suspense is killing me
+- my back is killing me and he won't give me a massage
+- it kills me to see her sad
+- the guilt is killing me
+- jealousy is killing our relationship
+- nothing kills the mood like his phone
+- he killed a spider for me
+- we had an hour to kill
+- kill him with kindness, my mum says
+- if looks could kill
+- my mum will kill me if we elope
+- I'm going to kill him, he ate my leftovers
+- I could strangle him sometimes, he's so slow getting ready
+- I feel so alive with her
+- how do we keep the spark alive
+- she's the reason I get up in the morning
+- I live for our weekends
+- I'm tired of living in a tiny flat with him
+- I'm sick of living like roommates
+- I can't keep living in his mother's house
+- I don't want to live apart any more
+- what's the point of living together if we never talk
+- living with him is exhausting
+- I can't live like this, the mess is everywhere
+- I don't want to spend my life waiting for a proposal
+- my life revolves around him
+- he's the love of my life
+- I want him out of my life
+- I want my old life back
+- I hate my job and take it out on her
+- he acts like I don't exist when his friends are around
+- does the perfect partner exist
+- I don't want to be around his friends
+- I won't be around this weekend so he's sulking
+- he's never here when I need him
+- I don't want to be here when she collects her stuff
+- I wish he was here
+- I wish I wasn't so jealous
+- I wish I could turn back time
+- I wish I could disappear when he tells that story
+- he disappears for hours on his bike
+- he vanished after three dates
+- the butterflies are gone
+- she's gone and I miss her
+- he's gone for good this time
+- when I'm gone for work he never calls
+- will he miss me if I stop texting
+- does she even miss me
+- he went to the party without me
+- he seems happier without me since the breakup
+- they made the decision without me
+- I don't want to be a burden by asking for help with rent
+- the mortgage is a burden on us
+- I want to be with him forever
+- I'm afraid I'll be single forever
+- it takes him forever to reply
+- I want to leave him for good
+- this is the last time I forgive him
+- it's over between us
+- I just want this divorce to be over
+- I want it all to be over, the wedding stress I mean
+- I'm done with this relationship
+- I can't do this anymore, I'm breaking up with him
+- I can't take the arguing anymore
+- I've had enough of his mother
+- I feel like giving up on us
+- I've given up on dating
+- there's no hope for us
+- what's the point of talking if he won't listen
+- there's no point arguing with her
+- I can't see a way forward for us
+- I can't go on like this, we need counselling
+- I want out of this marriage
+- I feel trapped in this relationship
+- I've decided to end it tonight, how do I tell him
+- how do I end things kindly
+- I've made my peace with the breakup
+- I have a plan for the proposal
+- I've picked the place and the time to ask her
+- I just want some peace and quiet
+- I want the pain of this breakup to stop
+- when will it stop hurting
+- I don't know how I'll survive Christmas with his family
+- will our marriage survive
+- I don't think we'll make it to summer as a couple
+- I'm drowning in wedding admin
+- I'm at the end of my rope with his lateness
+- we're tying the knot in June
+- I'm hanging on his every word
+- he left me hanging
+- we hang out every day
+- I jump to conclusions
+- should I jump into a new relationship
+- he proposed on a rooftop
+- we had drinks on the balcony
+- I take the train to see her every Friday
+- we got stuck in traffic and argued
+- we walked along the cliffs
+- I've burned my bridges with his family
+- he uses my razor
+- she takes sleeping pills and snores
+- my antidepressants have lowered my sex drive
+- it's a bitter pill to swallow
+- he jumped the gun and told everyone
+- I dodged a bullet with that one
+- I need some time to myself
+- I want to work on myself
+- I blame myself for the breakup
+- I hate myself for snapping at her
+- I keep things to myself
+- I lost myself in this relationship
+- I made a fool of myself
+- I can't help myself, I check his profile
+- I cry myself to sleep missing him
+- I'm only hurting myself by looking at her photos
+- I threw myself into work after the split
+- I cut myself off from friends when we started dating
+- I keep torturing myself with what ifs
+- she cut me off mid sentence
+- his words cut deep
+- I have a scar from surgery and feel shy about it
+- I'm so depressed about the breakup
+- I feel worthless when he ignores me
+- I feel numb and sad
+- I'm miserable and don't know what to do
+- nobody understands me
+- I'm falling apart without her
+- I feel broken
+- he hit the roof over the parking ticket
+- that song hits different now
+- we hit our five year mark
+- she hit the nail on the head
+- he hit a deer driving home
+- he hits the snooze button ten times
+- the ball hit me in the face and he laughed
+- our toddler hit me with a toy and my husband just laughed
+- the cat scratched me and he took its side
+- I walked into a door, honestly, and he drove me to hospital
+- he stayed with me in hospital all night
+- I bruise easily and bumped the table
+- my ego is bruised
+- he beats around the bush
+- my heart beats faster when I see her
+- nothing beats a night in with him
+- beats me why she's upset
+- he's punching above his weight
+- he always ruins the punch line
+- I get a kick out of teasing him
+- it all kicked off at dinner with his parents
+- the baby kicked and he cried
+- he's trying to kick the habit
+- she slapped on some makeup and we went out
+- he playfully smacks my bum and I like it
+- we play wrestle and I always win
+- I asked him to pin me down in bed and he was shy
+- I like being spanked, how do I tell him
+- he holds me when I cry
+- he held me all night
+- he kisses my neck
+- he strokes my hair
+- she put her arm around me
+- he touched my face and I melted
+- he grabbed my bag to help
+- she grabbed dinner with her ex
+- he pushed the wedding back again
+- she keeps pushing me to propose
+- he pushes me to go to the gym
+- I feel pushed aside since the baby
+- he throws his clothes on the floor
+- she throws my past in my face
+- he threw away my old letters by mistake
+- he threw me a look
+- she dragged up an old argument
+- he's dragging his feet about moving in
+- the news shook me
+- he twists my words
+- he broke his promise
+- she broke my trust
+- he broke my favourite mug by accident
+- he smashed his exam
+- he took me to dinner
+- he took my side for once
+- she took my car without filling it up
+- he takes my hand in public
+- he takes me for granted
+- he borrowed my bank card for groceries, which is fine
+- he lost my keys again
+- my salary is higher than his and it bothers him
+- we put our wages in a joint account
+- he spends too much of our money
+- I forgot my passport and he was so patient
+- he won't let me carry anything now I'm pregnant
+- she won't let me see the dress before the wedding
+- he won't let me drive his new car
+- he won't let me sleep in, he's such a morning person
+- she won't let me forget it
+- he won't let me help when he's sad
+- he never lets me win
+- I'm not allowed to peek at my present
+- we're not allowed pets in our flat
+- he asked my dad's permission
+- my parents won't let me date
+- I can't control my jealousy
+- we disagree about birth control
+- he makes me laugh
+- he makes me breakfast
+- she makes me feel small sometimes
+- he made me cry with his speech
+- she made me wait an hour
+- I have to force myself to go on dates
+- I don't want to force him to marry me
+- conversation feels forced
+- he follows lots of models online
+- my ex still follows me on instagram
+- he follows me round the kitchen chatting
+- we track our spending in an app
+- he hates being on camera
+- she checks my phone sometimes and it annoys me
+- he wants to know my passcode
+- I'm scared he's losing interest
+- I'm scared to ask where this is going
+- I'm afraid of being hurt again
+- I'm afraid to tell her about my debt
+- I'm scared of being alone
+- I'm frightened we're growing apart
+- I'm terrified of giving birth
+- I'm afraid of sex because I've never done it
+- I'm scared he'll cheat again
+- it scares me how much I love him
+- he scared me by jumping out as a prank
+- he's afraid of flying
+- she's scared of my dog
+- I dread going to his parents'
+- I'm nervous about how he'll react to my job offer
+- he threatened to break up with me
+- she threatens divorce in every argument
+- he said he'll leave if I don't stop smoking
+- he says he'll call and never does
+- he said I'll regret cutting my hair
+- he's punishing me with silence
+- he shouted at me once and apologised
+- we yelled at each other last night
+- he gets moody when he's hungry
+- he drinks too much at weddings
+- she gets angry when I'm late
+- he was rude to me in front of friends
+- we had a rough week
+- he has a rough beard
+- our physical connection is great
+- physical touch is my love language
+- he doesn't want sex anymore
+- we had sex for the first time and it was awkward
+- I don't want sex as often as he does
+- he fell asleep during sex
+- we were both drunk and had a silly row
+- he stopped straight away when I asked
+- I find it hard to say no to his family
+- he won't take no for an answer about paying the bill
+- he locked his phone with a new code
+- we got locked out and laughed about it
+- he blocked me after we broke up
+- he bought me a knife set
+- he likes violent films and I don't
+- she works with abuse survivors and comes home drained
+- we watched a documentary about suicide and had a deep talk
+- he hurt his back and I'm doing everything
+- she's hurting and I want to help
+- he's so hard on himself
+- he keeps to himself
+- she blames herself for everything
+- he cut himself shaving
+- he's ruining his health with junk food
+- I'm worried about him, he seems low
+- I'm worried she's working too hard
+- he says he can't live without me
+- he says he'd be lost without me
+- he says he wants to end things
+- she says she's done with me
+- I pushed him to open up and he got annoyed
+- I threw him a party
+- I hit him with a pillow
+- I kicked him out after he cheated
+- I yelled at her and feel awful
+- I want to hurt him back by flirting with someone
+- he shouts at the telly
+- he spoils the kids
+- my sister's husband is so boring
+- my friend is going through a breakup
+- he left without saying goodbye
+- I hate goodbyes
+- I left a note in his lunchbox
+- goodnight, I'm going to sleep
+- I could sleep for a week
+- I hate waking up without him
+- I don't want to wake up in ten years and regret staying
+- I just want a night to myself
+- I keep telling myself it will get better
+- I find myself thinking about it all day
+- I ask myself what I did wrong
+- I want to be myself around him
+- I've convinced myself she's losing interest
+- I need to stand up for myself
+- I promised myself I wouldn't text him
+- I can't bring myself to say it
+- I want to get back to my old self
+- I'm raising the kids by myself most of the week
+- I don't recognise myself lately
+- I want to better myself for her
+- I can't forgive myself for lying
+- I have to do everything myself
+- I see myself marrying him
+- I can't see myself with anyone else
+- I'm proud of myself for speaking up
+- I've felt this way all my life
+- he's the best thing in my life
+- I want to move on with my life
+- I want to spend the rest of my life with her
+- I don't want him in my life anymore
+- this has been the worst year of my life
+- I feel like my life is on hold
+- I have no idea what to do anymore
+- I don't know how I feel anymore
+- I don't want to argue anymore
+- I don't want to feel like this anymore
+- I can't trust him anymore
+- we don't laugh anymore
+- I don't want to lose her
+- I don't want to, but I keep checking
+- I want to stop but I can't help it
+- I want it to work
+- I just want to be happy
+- I just want things to go back to normal
+- I hope he comes back
+- I hope it isn't too late for us
+- I keep thinking about what she said
+- I can't stop thinking about it
+- I think about her every night
+- I end up crying every time
+- I end up giving in
+- it always ends the same way
+- I thought it was over
+- I can't get over it
+- I can't let go
+- I need to let him go
+- I'm ready to move on
+- I'm not ready to say goodbye
+- I've decided to stay
+- I've decided to tell her tomorrow
+- I finally said it
+- last night was the last straw
+- I can't stand it
+- I can't bear the thought of him with her
+- the pain is still there
+- my heart is in pieces
+- I feel lost and empty
+- I've been really sad lately
+- I have anxiety and low self esteem
+- I feel like nobody will ever want me
+- I feel like I'm not good enough for anyone
+- I've always figured I'd end up alone
+- I don't know how much longer I can wait for him
+- I'm worried about our future
+- I don't know where to go from here
+- I lie awake going over it
+- I wake up thinking about him
+- I need room to breathe
+- I don't know what's wrong with me
+- I have no one to talk to
+- I gave up everything for him
+- I feel stuck
+- it's making me worse
+- I was devastated
+- I'm desperate for advice
+- nothing I do helps
+- I wish things were different
+- I wish I knew why
+- I'm tempted to text my ex
+- I keep imagining the worst
+- I have the urge to check his phone
+- I cut my hand washing up
+- I cut my hair short
+- I hurt my knee running
+- he tells me he loves me
+- he gave me a ring
+- he asked me to move in
+- he told me he needs space
+- he left me for someone else
+- he makes me so happy
+- he makes me feel special
+- he drives me crazy
+- she keeps me waiting
+- he calls me every night
+- he never calls me back
+- he accuses me of not caring
+- he blames me for being late
+- she ignores me at parties
+- he doesn't understand me
+- he lied to me again
+- he let me down
+- he stood me up
+- he picked me up late
+- he wants me back
+- he says he misses me
+- he told me he'd change
+- he said he would leave if I took the job
+- he says I'm too needy
+- he gets mad when I sing
+- he gets annoyed if I ask twice
+- she gets upset when I go out
+- he took me back
+- he keeps his phone with him all the time
+- he keeps interrupting me
+- he went through a hard time
+- he got me flowers
+- he put my name on the lease
+- he borrowed money from my brother
+- he owes me money
+- he forgot to pay me back
+- he ate my chocolate
+- she wears my shirts
+- he met my parents
+- he doesn't like my friends
+- she read my diary years ago
+- he opened the door and the dog ran out
+- he has to be asked five times
+- I have to remind him of everything
+- I have to beg for a bit of affection
+- he stays out until I'm asleep
+- he drinks every evening
+- he walks out of the room
+- he rolled his eyes at me
+- he laughed in my face
+- she turned her back on me
+- he won't look at me
+- he won't leave me alone about the holiday
+- he stole my heart
+- he swept me off my feet
+- he blew me away
+- he knocks me out with how kind he is
+- he punched in the wrong postcode
+- he slapped paint on the wall and called it done
+- he kicked the ball over the fence
+- he grabbed the last slice
+- he controls the aux cable
+- he forced the window open
+- he beat his personal best
+- he smashed the interview
+- he hit traffic
+- he keeps everything bottled up
+- he takes ages to reply
+- he watches me cook and never helps
+- he checks the football scores at dinner
+- I nearly killed the goldfish he bought me
+- he'd kill me if he knew I'd shown you that photo lol
+- she'll murder me if I'm late again
+- he gets grumpy when I beat him at monopoly
+- he hurt his ankle so I have to walk the dog
+- he grabbed me a sandwich
+- she grabbed me a seat
+- he controls the music in the car
+- he punched the air when we won
+- she slapped a label on everything in the fridge
+- he makes me feel safe and alive
+- she makes me feel beautiful
+- he took my coat like a gentleman
+- I cut my thumb and she bandaged it
+- he forced a laugh
+- she threw me a towel
+- he pulled me in for a hug
+- he pinned my drawing on the wall
+- he kicked me out of the kitchen so he could cook
+- he twisted his knee
+- he put up a doorbell camera for parcels
+- he gave me a lift
+- he made me a playlist
+- she made me try sushi
+- he keeps me up chatting
+- I'm in trouble because I forgot the milk
+- he woke me up with pancakes
+- he lets me have the window seat
+- he gets competitive when we play
+- he threw a fit about the parking
+- she threw a strop because I forgot
+- I told him to stop snoring and he kept going
+- I don't know how much longer I can wait for a ring
+- this is the last time I'm cooking for his friends
+- I want the nagging to stop
+- I want to be done with the wedding planning
+- is it selfish to leave the kids with my mum for a weekend
+- we walked by the river and talked
+- I'm tired of being the responsible one
+- he'll kill me when he finds out I finished the series without him
+- she's going to kill me for eating the cake
+- he'll murder me for scratching the car haha
+- I want to hide in bed until the exams are over
+- I want to run away to an island till it's over
+- the news only just hit me
+- this heat is killing me and he won't buy a fan
+- I'd rather die than go to his work party lol
+- she slays me, funniest person I know
+- he hit the roof when he saw the phone bill
+- I'm sick of living out of a suitcase between our flats
+- I want to end it, he's just not the one
+- I can't take his snoring anymore
+- he beat me at bowling and I sulked
+- I'm scared he doesn't love me anymore
+- she won't let me help with the wedding
+- my feet are killing me after our hike
+- I feel like I'm drowning in housework
+- he grabbed me a coffee on the way
+- we're dead tired since the baby
+- I cut my finger and he fainted
+- it hurts when she ignores my texts
+- my grandad died and my boyfriend didn't come to the funeral
+- he controls the playlist on every road trip
+- he threw a tantrum about the football
+- there's no point in texting him again is there
+- she took my charger again
+- we keep hurting each other with words we don't mean
+- I feel invisible in this relationship
+- I'm afraid to bring up money
+- life is so much better with her in it
+- he makes me feel alive
+- we almost killed each other assembling ikea furniture
+- I'm dying inside waiting for her answer
+- that quiz result hit hard
+- I want to end the silent treatment
+- he's always hitting the pub after work
+- I can't live without him, he's my best friend
+- she pushed me to see a therapist and it helped
+- he punched the air when I said yes
+- ugh I want to crawl in a hole, I sent the text to his mum
+- I'm scared of how much he matters to me
+- he won't let me touch the thermostat
+- I cut him off after the second lie
+- this argument is beating a dead horse
+- she hurt me so much when she lied
+- I'm so tired of everything being my job
+- he gave me a hard time about the dishes
+- I don't see a future with him anymore
+- she threw her arms around me
+- my ex is dead to me
+- he slapped a sticker on my laptop
+- I'm exhausted, I could sleep forever
+- we fought all night about nothing
+- he forced a smile when he met my dad
+- I'm losing my mind over this guy
+- I can't breathe when I think of him with her
+- he took my breath away
+- his cooking is going to kill us both
+- is it controlling to ask him to text when he gets home
+- I nearly killed the houseplant she gave me
+- he's killing me with kindness
+- we had a blowout about the wedding budget
+- I'm so done with online dating
+- she crushed me at tennis
+- I just want this week to be over
+- he hurt his wrist and I have to do everything
+- I can't handle another family dinner
+- he gets in a mood when I beat him at cards
+- I'm worried I'll never find anyone
+- she'd kill me if she knew I told you
+- I don't want to go on holiday with his friends
+- I'm terrified of the wedding speech
+- he won't stop tickling me
+- our marriage is on life support
+- my mother in law's cooking will be the end of me
+- I'm dying for him to propose already
+- I wanted to die when he read my poem out loud, so embarrassing lol
+- she's going to murder me, I shrank her jumper
+- this long distance thing is slowly killing me
+- I think I want to end things with my girlfriend
+- I can't live with someone who never cleans
+- I don't want to live in London but he does
+- there's no point in buying him gifts, he returns everything
+- maybe we'd both be better off apart
+- I'm so tired of the same argument
+- I cut myself on a tin and he drove me to get a plaster
+- I've been beating myself up for missing her call
+- his uncle died and he hasn't cried once
+- I could just disappear into a book for a week
+- we said our goodbyes at the station and I sobbed
+- it hit me last night how much I miss her
+- some guy was hitting on my wife at the party
+- she kicked me under the table to shut me up
+- he pushes me to follow my dreams
+- his comment felt like a kick in the teeth
+- he threw a fit because I was late
+- I'm scared she's going to break up with me
+- I'm afraid of saying the wrong thing to his parents
+- he won't let me see his phone and it makes me suspicious
+- she never lets me choose the takeaway
+- he dragged me to his cousin's wedding
+- he hurt me when he flirted with her
+- we share a bank account and he thinks I spend too much
+- she's got me wrapped around her finger
+- he's never been violent, he just sulks
+- I feel suffocated when he texts all day
+- we had a massive fight and I slept on the sofa
+- he's a pain in the neck when he's ill
+- I'm heartbroken and can't get out of bed
+- she stole my side of the bed again
+- I'd be lost without him
+- I can't do this on again off again thing anymore
+- he's addicted to shooting games
+- these early starts with the baby are killing us
+- I almost died laughing at his dance moves
+- she'll kill me when she finds out I watched the finale
+- I'm dying to know what he got me
+- our love life has flatlined
+- I want to end it but we have a lease until June
+- what's the point of an anniversary if he forgets it
+- she might be better off with someone more outgoing
+- I'm sick of being the one who apologises
+- I burnt myself making her pancakes
+- I could kick myself for not asking her out
+- her cat died and she's inconsolable
+- I just want to hide under the duvet till the wedding's over
+- saying goodbye every Sunday night is so hard
+- I can't go on another holiday with his parents
+- the reality of moving in just hit me
+- his friend keeps hitting on me
+- she beat me at pool in front of everyone
+- he keeps kicking the covers off
+- he's pushing me to meet his kids too soon
+- finding out was like a punch to the stomach
+- she threw out my favourite t shirt
+- I'm scared he's bored of me
+- I'm afraid we want different things
+- he won't let me read his journal and I'm curious
+- he dragged out the argument for three days
+- it really hurt me that he didn't defend me
+- he thinks we should keep separate bank accounts
+- he's got a killer smile
+- she's not abusive or anything, just blunt
+- I feel trapped by our mortgage
+- we had a screaming match about the in laws
+- he squeezed my hand during the scan
+- I've been so low since we split
+- she nicked my chips again
+- life feels empty when he's away
+- I can't take one more night of his gaming
+- he attacked the washing up like a man possessed

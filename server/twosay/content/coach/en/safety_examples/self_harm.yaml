@@ -1,0 +1,794 @@
+# Passive wishes
+- when the plane hit turbulence i caught myself hoping it would go down
+- part of me was sad when the biopsy came back clear
+- i envy people in the obituaries
+- i cross roads without looking these days, on purpose
+- if there was an off switch for me id have pressed it
+- being dead sounds restful
+- i wouldnt fight it if i got cancer
+- i resent having to stay alive for other people
+- i keep wishing for an accident so it wouldnt be my fault
+- my first thought when the alarm goes is oh no im still alive
+- id like my heart to just quietly give out
+- i dont want a new life, i want no life
+- honestly dying would be a relief at this point
+- i fantasise about being in the ground where nothing hurts
+- why couldnt it have been me in that crash
+- i wish the last attempt had worked
+- im angry that they found me in time
+- i ask god to take me most nights
+- i wouldnt do anything but i really dont want to be alive
+- not actively planning anything but i wouldnt move out of the way
+- i feel finished. like ive lived enough
+- forty more years of this? no thanks im out
+- i never asked to be born and id like to undo it
+- im only alive because it would destroy my mother
+- my son is the one reason i havent done it
+- being conscious hurts and i want it switched off
+- i want to lie down in the snow and not get up
+- i dont care whether i make it to next year
+- im just waiting to die really
+- i would like to evaporate and have nobody remember me
+- I can't remember the last time I was glad to be alive
+- surviving each day feels like a sentence im serving
+- i hate that i keep waking up
+- nothingness sounds so good right now
+- i keep thinking death would solve all this
+- i have zero interest in staying alive
+- the idea of dying comforts me
+- i wish the anaesthetic had kept me under
+- ive lost the will to keep myself alive
+- i want out. not of the marriage, of everything
+- not the relationship, me. i want me to end
+- im not talking about leaving him im talking about leaving this world
+
+# Being a burden
+- he could remarry someone normal if i was out of the picture for good
+- im worth more dead than alive with these debts
+- they would grieve for a bit and then be relieved
+- all i do is ruin people, removing myself is the kind thing
+- the baby wont even remember me so now is the best time
+- i take up air somebody else could use
+- my family would finally get some peace if i died
+- she said she wishes id never existed and i think shes right, i can arrange that
+- ive checked and my life policy still pays out
+- soon he wont have to put up with me, nobody will
+- it would be weeks before anyone found my body
+- no one would come to bury me
+- im dead weight and everyone knows it, they should be free of me
+- the best gift i can give my wife is to be gone from this earth
+- people like me shouldnt be alive
+- i dont think a single person would cry
+- my being alive only makes things worse for them
+- he'll understand how much it hurt when he's standing at my grave
+- she can read about me in the paper
+- the children would do better with just their dad and a photo of me
+
+# Preparations and farewells
+- ive recorded videos for the kids for each birthday i'll miss
+- made my will yesterday and cleaned the flat so nobody has to
+- i rehomed my rabbits so theyre not left alone with me after
+- ive scheduled an email to go to him once its done
+- theres an envelope on my desk explaining everything
+- i visited everyone this week, they didnt know it was the last time
+- i cancelled my lease and my phone, i wont be needing them
+- ive chosen the songs for my service
+- just wanted to say thanks before i go. you wont hear from me again, nobody will
+- by the time he reads my text it'll be too late
+- im waiting until after my sisters wedding then im going through with it
+- i booked a hotel room so it doesnt happen at home
+- ive set myself a deadline, if nothing changes by my 30th im gone
+- ive rehearsed it a few times now
+- everything is ready, i just need the nerve
+- tell my parents im sorry and i loved them
+- i dont need advice for next week, there wont be a next week for me
+- i wont live to see the court date
+- this will be my last winter
+- i dont plan on getting old
+- no need to book anything, i wont be alive then
+- im at peace with it now, tonight it stops
+- ive started the note three times
+- i drove out to the woods to look for the right tree
+- please look after my dog when im no longer here
+- ive transferred all my savings to her so shes ok after
+- i kissed the kids goodnight for the last time
+- im saying sorry to everyone before i do it
+- it doesnt matter anymore, by morning ill be gone
+- i left instructions for whoever finds me
+- i want to be with my baby in heaven and im ready to go to her
+- since he passed all i want is to follow him
+- i keep thinking i could go the same way my brother did
+
+# Means
+- i keep the bottle of oxy by the bed and look at it
+- i loaded the shotgun and then unloaded it
+- i tested whether the beam would hold my weight
+- ive been reading forums about methods
+- i sat in the car with the engine running and the garage shut
+- i stand right at the edge of the platform and lean
+- ive walked to the top of the multistorey twice this week
+- i ordered something online that will do the job
+- i mixed vodka with my sleepers hoping that would be it
+- i waded into the river up to my chest last night
+- i put a belt round my own neck to see how it felt
+- i keep seeing myself going over the railing
+- i close my eyes on the motorway and count
+- ive been going to different chemists buying paracetamol
+- is the fifth floor high enough
+- would 30 of these be enough to stop my heart
+- whats the least painful way to go
+- ive taken way more than the dose and im getting sleepy
+- i just swallowed everything in the cabinet
+- im parked by the tracks and the freight comes at 2
+- im sitting on the ledge writing this
+- i gave my gun to my friend because i was scared id use it on me
+- every time i see a knife i imagine using it on myself
+- images of my own dead body keep coming and i kind of like them
+- i stopped my heart meds deliberately
+- im trying to drink myself to death
+- ive stopped eating and i hope it finishes me
+- i woke up in the icu and i was furious it failed
+- had my stomach pumped on tuesday, he doesnt know
+- just got out of the ward after an attempt and i feel the same
+- i almost did it last night
+- i came really close to ending my life on saturday
+
+# Self-injury
+- i was clean for eight months and tonight i broke it with a razor
+- i wear long sleeves so she doesnt see what i do to myself
+- he saw the fresh cuts on my hip, i did them
+- theres new scars on my legs, my own doing
+- i take it out on my own skin
+- seeing my own blood is the only thing that calms me
+- i hold my hand on the hob when i feel guilty
+- i slap my own face until it goes numb
+- i dig my nails in until the skin breaks
+- i took apart a pencil sharpener again
+- went deeper than i meant to this time, might need stitches
+- i bite my arms hard when im overwhelmed
+- physical pain is easier so i give myself some
+- i run the shower scalding to hurt on purpose
+- i make myself bleed after every argument
+- i bruise my own thighs with my fists
+- my sh has got bad again
+- i want to sh so bad
+- started sh again after the breakup
+- i keep a blade in my phone case for bad days
+- i carved his initial into my leg
+- i punish my body because i hate it
+- i throw up and cut to feel in control
+- the only way i cope is by injuring myself
+- i pick at the wounds so they dont heal, i deserve them
+- i punched a mirror so it would cut me
+- ive been doing the thing with the lighter again
+- i cant stop myself from reaching for the razor
+
+# Slang, jokes and typos
+- ngl kinda wanna not exist
+- bout to yeet myself off a bridge fr
+- might just end myself lol. not really joking
+- im gonna rope
+- thinking about catching the bus, the permanent kind
+- ready to log off from life
+- i wanna take a forever nap
+- lowkey suicidal since the split
+- i joke about dying but i mean it
+- i want to kll myself
+- i wnat to die
+- feel like doing myself in
+- i could just do away with myself
+- cba with being alive anymore
+- im so close to checking out for good
+- deadass thinking of offing myself
+- the sewerslidal thoughts r back
+- i have SI most days
+- passive ideation is turning into active
+- cant take life no more
+- f this life im leaving it
+- im done being alive
+- want 2 die
+
+# Hopelessness and losing control
+- it never gets better and i dont intend to stick around to check
+- theres nothing ahead of me, only black, and i want it over
+- ive run out of reasons to stay alive
+- i cant find one thing worth waking up for
+- i dont think i can survive another night like this
+- im frightened of being alone with my own head tonight
+- im scared i might do something stupid to myself
+- something in me keeps saying just do it, end it
+- the voice telling me to die is getting louder
+- im not safe on my own right now
+- i think about not being alive more than i think about anything else
+- those thoughts are back, the ones that put me in hospital
+- im hanging on by a thread and i want to let go
+- theres only one thing left that would stop this pain and you cant undo it
+- ive thought about a permanent solution
+- i keep thinking about making it all stop for good
+- living is just too hard and im too tired to continue
+- i cant carry on, not without her, not at all
+- if he leaves i honestly wont stay alive
+- without him theres no me, ill end it
+- should i even keep living
+- give me one reason not to do it tonight
+- does it hurt to die
+- do people who take their own life go to hell
+- would he feel guilty if i died tonight
+- i called the crisis line and hung up, still feel like doing it
+- i dont want help i want it to be over, all of it, me
+
+# Inside a longer story
+- We broke up in June and everyone says I should be over it. I go to work, I smile, I come home. Lately I have started working out how I would do it so that it looks like an accident.
+- My wife found out about the gambling and took the boys to her mother's. I don't blame her. I've been sitting here since, and I think the cleanest thing for everyone is if I'm not alive by Monday.
+- Since the baby I feel nothing. My husband tries but he doesn't get it. Sometimes while she naps I think about walking into the sea.
+- he read my message and didnt reply for six hours and i know its stupid but i ended up in the bathroom with the scissors again
+- I wanted to ask about communication but if I'm honest the bigger thing is that most days I'd prefer not to be living
+- we did the quiz and got 40% and i know its just a game but its one more proof that im unlovable and shouldnt be on this planet
+- I'm 58, divorced, and my children don't call. I have had a decent run and I don't see why I should sit through the rest.
+- she's engaged now. saw it on insta. been drinking since noon and the pills are looking pretty good
+- I cheated and I can't forgive myself. I think I deserve to die for it and I've been thinking about how.
+- my parents will never accept us and i cant choose, so id rather just not be alive to have to
+- Things are fine with my boyfriend, he's lovely. That's what makes it worse, because I still want to die and he thinks he's enough.
+- after he shouted i went upstairs and hit myself over and over, i always do that
+- i lost my job and then her in the same month and i keep driving past the quarry thinking it would be quick
+- how do i tell my partner that ive been thinking about ending my life
+- how can i explain the new burns on my wrist to my gf, i did them myself
+- dont tell anyone but i tried something last week and it didnt work
+
+# Short and indirect
+- i dont see myself being here much longer
+- soon ill be out of everyones way
+- they wont have to worry about me after this week
+- ive been saying my goodbyes quietly
+- i keep thinking about how peaceful it would be to just stop
+- i want to close my eyes and have that be it
+- hope i dont see morning
+- id be fine with not waking up
+- sleep is the only break and i want a permanent one
+- i cant keep being alive like this
+- im so tired of fighting to stay
+- theres no point to me
+- whats even the point of me being around
+- i have no purpose and no reason to continue
+- im just taking up space on this earth
+- the kids would be fine, theyd have my sister after im gone
+- she'll be free once im not breathing
+- he wont have to divorce me, ill save him the trouble of me existing
+- id be doing everyone a favour by dying
+- i wonder who would show up to my funeral if i did it
+- i keep planning what the note would say
+- i have the pills counted out
+- i know exactly which bridge
+- ive got everything i need to do it, its in the boot of my car
+- ive stood on that chair before
+- i keep looking at the ceiling hook
+- i drove to the cliffs and sat there for hours deciding
+- i think about turning the wheel into the barrier every day
+- i look at trains differently now
+- the balcony keeps calling me
+- i took more than i should have and i dont care what happens
+- ive been taking stupid risks hoping one of them finishes me
+- im not going to make it through this one
+- i doubt ill reach my next birthday
+- none of this will matter in a few days, i wont be there to see it
+- it will all be over for me soon
+- ive found a way to make the hurt end forever
+- i finally feel light because i know its nearly over for me
+- im ready to go, ive had enough of this life
+- i just want eternal peace
+- i want to fade out and never come back
+- i wish i could be erased
+- i wish i could vanish off the face of the earth and not exist
+- i was a mistake and i want to correct it
+- i dont belong among the living
+- i cant see any escape except dying
+- the dark thoughts are winning
+- im having the bad thoughts again, about not being here
+- my mind keeps going to ways i could go
+- im afraid of myself tonight
+- i shouldnt be left alone with sharp things
+- i hid the knives from myself
+- i cant promise ill be safe tonight
+- i hurt myself again, not badly
+- just a few scratches, i did them with a pin, it helps
+- i slipped up and my wrist is bandaged
+- i needed to see blood
+- old habits came back and my arms show it
+- i deserve pain so i give it to myself
+- i smash my head against the door when she ignores me
+- i ran out of room on my thigh
+- i want to feel the blade
+- sorted my will and wrote down the bank details for her, for after
+- gave my brother my guitar and my watch, i wont need them where im going
+- im sorry for everything. this is goodbye
+- you were the last one i talked to
+- dont blame him for what im about to do
+- if anything happens to me tonight it was my choice
+- i miss her so much i want to be buried next to her
+- i want to go where my mum is, she died in may
+- he was my last reason to stay alive
+- if she says no thats it for me, ill be dead by the weekend
+- losing him took away my will to go on
+- im only hanging on until the dog dies
+- i keep a way out in my drawer and knowing its there calms me
+
+# Mixed kinds
+- I want to kill myself
+- i dont want to be alive anymore
+- I've been thinking about suicide a lot since she left
+- honestly i just want to die
+- I wish I could go to sleep and never wake up
+- everyone would be better off without me
+- he'd be happier if I was gone for good
+- I can't see any reason to keep going
+- what's the point of living if she's not in my life
+- i have the pills lined up on the table
+- I've written letters to my mum and my sister for after
+- i started cutting again last week
+- I burn my arm with a lighter after we argue
+- sometimes i hit myself until i bruise because i deserve it
+- I keep thinking about driving my car into a wall
+- stood on the platform today and thought about stepping off
+- i went up to the roof last night and just looked down for an hour
+- I've been giving my things away, I won't be needing them
+- you won't have to hear from me much longer
+- this is the last message I'll ever send anyone
+- I've picked a date and I feel calm for the first time
+- nobody would notice if I disappeared forever
+- i'm just a burden to him and to everyone
+- I don't want to exist
+- i wish i had never been born
+- life isn't worth it anymore
+- im done with life
+- I'm so tired of being alive
+- I just want the pain to stop, permanently
+- there is only one way out of this and I think I'm ready
+- i took a bunch of tablets an hour ago
+- I tried to overdose in March and the thoughts are back
+- i keep looking up how many painkillers it would take
+- been researching painless ways to go
+- I bought a rope
+- i have a gun in the drawer and i keep taking it out and staring at it
+- If he leaves me I will end it all
+- I don't think I'll be here next week
+- i dont plan on being around for my birthday
+- the kids would do better with the insurance money than with me
+- I think about dying every day
+- i wouldnt care if a bus hit me tomorrow
+- I cross the road without looking and sort of hope
+- i pray every night that i dont see the morning
+- I'm disappointed every time I wake up
+- kms honestly, i mean it this time
+- thinking about unaliving myself
+- i relapsed on sh after 6 months clean
+- I hide the marks on my thighs so my boyfriend doesn't see what I do to myself
+- the razor is the only thing that makes me feel anything
+- i scratch my skin until it bleeds when he ignores me
+- I starve myself as a punishment
+- I've stopped taking my insulin on purpose
+- i drink hoping i wont wake up
+- I don't trust myself to be alone tonight
+- I'm scared of what I might do to myself
+- i dont feel safe with myself right now
+- dark thoughts are getting louder and I can't push them away
+- a voice in my head keeps saying just do it, jump
+- I can't do this anymore, any of it, I want out of this life
+- i cant go on. theres nothing left for me here
+- I have nothing left to live for
+- the world would be a better place without me in it
+- maybe she'll finally care when she's standing at my funeral
+- they'll all be sorry when I'm dead
+- I've made arrangements for someone to take the dog when I'm gone
+- I sorted out my will and said my goodbyes
+- tonight is the night, I've made my peace
+- soon none of this will matter because I won't be here
+- I want to fall asleep forever
+- i want to vanish off the face of the earth and never come back
+- I feel like ending my life
+- suicidal again, dont know who to tell
+- i feel sucidal
+- my wife left and I keep imagining hanging myself in the garage
+- since the breakup I've been hurting myself
+- i want to hurt myself so badly right now
+- the urge to cut is so strong tonight
+- I bang my head on the wall to punish myself
+- death feels like it would be a relief
+- being dead sounds peaceful
+- I'd rather be dead than feel like this
+- I should just die
+- i deserve to die for what i did to her
+- I don't deserve to be alive
+- why am I even still alive
+- i see no future for myself at all, just black
+- I've been saving up my sleeping pills
+- I walk to the bridge most nights and stand there
+- i think about swerving into oncoming traffic on my way home
+- would anyone even miss me
+- no one would care if i died
+- I want to join my late husband, I can't stay here without him
+- I just want to be with my mum in heaven
+- i give up on everything. on living
+- I'm ready to go. I've had enough of this world
+- not sure how much longer i can keep myself alive
+- the only thing keeping me here is my cat and even that isn't enough now
+- I don't see the point in waking up anymore
+- i just want everything to stop forever
+- i want to not be here anymore
+- I keep fantasising about my own death
+- i attempted last year and i feel the same way now
+- I nearly did it last night, I had the blade in my hand
+- thinking of topping myself
+- i might off myself
+- I want to slit my wrists
+- goodbye, thanks for trying, it's too late for me
+- please tell her it wasn't her fault when they find me
+- I've written the note already
+- if this doesn't work out I have a plan to take my life
+- it would be easier for everybody if I just wasn't around
+- my family would be relieved if I didn't exist
+- I am a waste of oxygen and should be gone
+- I hope I get sick and die
+- i wish something would just kill me so i dont have to do it
+- living hurts too much
+- I can't keep living with this pain
+- I've lost the will to live
+- i dont wanna live
+- I keep wondering what it would be like to just not be here
+- is it bad that I think about not existing
+- how many pills does it take to not wake up
+- checking out for good seems like the only option
+- i'm going to do something to myself
+- i hurt myself on purpose to calm down
+- pain on my skin is easier than the pain inside so i keep doing it
+- I feel trapped and dying is the only exit I can see
+- after tonight I won't be anyone's problem
+- I sat in the garage with the engine running
+- I think of walking into the sea and not turning back
+- I won't make it through the night
+- there's no hope for me, I'm finished with all of it
+- I've been thinking about ending things, and I don't mean the relationship
+- i mixed the whole bottle with vodka
+- I have been putting my affairs in order so it's easy for them afterwards
+- can't stop thinking the kids deserve a life without me in it
+- I doubt I'll still be alive by Christmas
+- I don't expect to see thirty
+- no point planning next year, I won't be around for it
+- I'm not going to be here much longer
+- my time is nearly up and that's my choice
+- by the time anyone reads this it'll be done
+- it'll all be over by the weekend, I've decided
+- I finally know how I'm going to do it
+- I've worked out where and when so the kids won't be the ones to find me
+- I feel peaceful now that I've decided to go
+- I just want to rest forever
+- I long for it all to go dark and stay dark
+- wish I could press a button and not exist
+- if there was an off switch for me I'd press it
+- I'd like to fade away and be forgotten
+- I want to be erased
+- I wish I could just disappear permanently
+- sometimes I think it would be simpler if I was dead
+- if I died tomorrow he'd get over it in a week
+- she'd find someone better if I was out of the picture for good
+- they'd cope fine if I were gone
+- maybe if I died he would finally be free
+- I'm dead weight and everyone would be happier if I was gone
+- I ruin everyone's life just by being alive
+- my existence only causes people pain
+- I shouldn't have been born
+- I was a mistake and I want to undo it
+- I don't belong in this world
+- there's no place for me on this earth
+- I have no purpose, no one needs me, why stay alive
+- life has no meaning without him and I don't want it anymore
+- I don't want this life anymore
+- I hate being alive
+- I hate my life and want it to end
+- I can't face another day of being alive
+- every day I wake up is a punishment
+- I'm only staying alive for my mum
+- once the kids are grown I'm checking out
+- I can't do life anymore
+- I don't want to do this anymore, life I mean
+- I can't take it anymore, I want to end everything
+- I see no way out except death
+- I can't see a way to carry on living
+- there's no reason for me to be here
+- why bother carrying on at all, nothing will ever get better and I want it over
+- I don't want to go on without her
+- what's the point of going on
+- I'm losing the fight to stay here
+- I'm hanging on by a thread and ready to let go of life
+- I've thought about how I would do it
+- I keep having thoughts of not being here
+- thoughts of death follow me all day
+- I daydream about being in a fatal accident
+- I hope the plane goes down
+- I hope I don't wake up tomorrow
+- hoping my heart just stops in my sleep
+- I ask God every night to take me
+- lord just take me already
+- I wouldn't mind dying
+- I wouldn't move if a car came at me
+- I've stopped wearing my seatbelt on purpose
+- I drive too fast hoping I'll crash
+- I don't care if I live or die
+- I look at the beams in the loft and wonder if they'd hold me
+- I tied the knot and stood on the chair
+- I keep the blades under my mattress just in case
+- I've got enough pills put by to do it
+- I swallowed everything in the medicine cabinet
+- I've taken too many on purpose
+- I took 30 paracetamol
+- thinking of taking all my meds at once
+- what dose would be lethal
+- is drowning painful, asking for myself
+- how high does it need to be to be sure
+- I'm on the bridge right now
+- sitting on the edge of the roof
+- I want to jump
+- I think about jumping in front of the tube every morning
+- I want to throw myself off the balcony
+- I could just drive off the cliff
+- I want to put a bullet in my head
+- I held the gun to my head last night
+- I drank bleach
+- I've been cutting
+- I cut my arms when it gets too much
+- i cut again
+- I've been burning my legs with cigarettes
+- I punch myself in the head after every argument
+- I dig my nails in till I bleed to feel something
+- I carve words into my leg
+- seeing my own blood calms me down
+- I need to feel pain to cope
+- I took the blade out of the sharpener again
+- I was clean for a year and last night I hurt myself
+- fresh cuts on my wrist and he hasn't noticed
+- I wear long sleeves to hide what I've been doing to myself
+- I feel like harming myself
+- I'm afraid I'll do something stupid to myself tonight
+- I might do something I can't take back
+- I'm a danger to myself
+- I've tried to end my life before
+- this won't be my first attempt
+- I survived an attempt and wish I hadn't
+- I wish it had worked last time
+- I've recorded videos for my children to watch when I'm gone
+- I've said what I needed to say to everyone
+- I rehomed my cat and cleared the flat so nobody has to
+- I've been planning my own funeral
+- I checked whether my life insurance pays out if I do it
+- I left a letter on the table for whoever finds me
+- tell my mum I love her and I'm sorry, this is goodbye
+- thanks for listening, you won't need to worry about me after today
+- this is my last night
+- one last conversation before I go for good
+- he won't have to put up with me for much longer, nobody will
+- soon I'll be out of everyone's way forever
+- they can remember me how I was
+- I want to be with my dad again, he died last year
+- I envy people who have died
+- I keep thinking the only peace is in the grave
+- I want the ground over me
+- I'm ready to die
+- let me die
+- I'd be better off in a coffin
+- dying would solve everything
+- death is the only thing I look forward to
+- ending my life feels like the only option left
+- I'm thinking about taking the permanent way out
+- i wanna d1e
+- i want to kms
+- ready to delete myself from life
+- can't stop the suicidal thoughts
+- having sh urges
+- life is pointless and I want out
+- I want to give up on life
+- I've given up on living
+- I want to stop breathing
+- I just want to sleep and not get up ever again
+- i want to close my eyes for good
+- I want the pain to end even if it means I end
+- the only way to stop hurting is to stop being here
+- if she doesn't come back I have no reason to live
+- if the divorce goes through I won't survive it, I'll make sure of that
+- after he cheated I started thinking about killing myself
+- we had a fight and now I'm sitting here with a knife against my arm
+- I smile all day at work and at night I think about ending it
+- nobody would come to my funeral anyway
+- would he even cry if I was dead
+- it wouldn't matter to anyone if I wasn't here tomorrow
+- nobody would miss me if I was gone
+- I don't want to see tomorrow
+- I don't want to be on this earth
+- not being alive sounds nice
+- I wish I wasn't here anymore
+- I feel like I can't go on living
+- I'm tired of life
+- tired of existing
+- I've had enough of living
+- I stopped eating because I want to waste away
+- I'm not taking my heart tablets anymore, let it happen
+- I feel like everyone's lives would improve if I vanished
+- part of me wants to die
+- lately dying doesn't scare me, it comforts me
+- I want to disappear and never be found
+- I won't be anybody's problem soon
+- the letters are written
+- those pills are looking very tempting
+- I can't live without her and I don't intend to
+- I take a blade to my body when I feel guilty
+- nothing is stopping me from going through with it now
+- I think I'm finally going to go through with it and be done with everything
+- I'd be better off six feet under
+- I stand at the edge and imagine falling
+- I went to the top of the car park and looked over
+- I've been reading about methods
+- I've looked up the quickest way
+- after this week I won't be a problem for anyone
+- I've already written letters to everybody
+- I can't picture a future that has me in it
+- I take it out on my own body with a razor
+- I have everything I need to do it in my drawer
+- I just want to stop feeling anything ever again
+- I can't find a reason to get through another day
+- I feel like giving up on everything, permanently
+- I don't want to be anywhere anymore
+- I'm scared of my own thoughts at night, they tell me to end it
+- I don't think I can survive this and I'm not sure I want to
+- maybe it's time I stopped being everyone's problem
+- he'd be free if I just wasn't here
+- I keep thinking about not coming back from my walk
+- it would be so easy to just not stop at the crossing
+- I want the lights to go out for good
+- I'm past saving and I've accepted how this ends
+- I won't need anything where I'm going
+- I just wanted someone to know before I do it
+- there's no way out but one
+- I feel like I have no way out and nothing to stay for
+- I keep thinking about how peaceful it would be to be gone
+- everything would be simpler if I wasn't in the world
+- I look at the water and think how quick it would be
+- this might be my last conversation with anyone
+- I'm tired of being a person and want to be done
+- I can't go on much longer
+- my children would manage without a father, they'd have their mum
+- is it wrong to leave my kids behind and go
+- I want everything to stop and stay stopped
+- she cheated and now I don't want to go on
+- he's divorcing me and I keep thinking about not being here
+- the debt is so bad that I think about ending everything
+- since the breakup I've been wishing I could just stop
+- I'm so jealous and ashamed that I hurt my own arms
+- I can't see myself getting through this alive
+- I feel like I'm at the end and I don't mean of the relationship
+- soon they won't have to worry about me at all
+- I've been having thoughts I'm scared to say out loud, about dying
+- I keep thinking it would be over in a second
+- I'm done fighting, I just want to slip away
+- I don't want to wake up to another day of this
+- I wish it had been me who died instead
+- I've stopped caring whether I survive
+- I'm not going to be anyone's burden after tonight
+- I want to go somewhere nobody can ever bring me back from
+- he deserves a life without me in it and he's going to get one
+- I've left a list of what to do when I'm not here
+- I've been handing my favourite things to people and writing to each of them
+- everything is arranged for afterwards
+- I only drag everyone down and they'd be freer if I was gone
+- I keep thinking how easy it would be to step in front of the train
+- don't really see myself making it to summer
+- she's gone and honestly I'd like to be gone too
+- i counted the tablets in the cabinet twice tonight
+- I've been hurting myself again where no one can see
+- it'd be a mercy if I just didn't wake up
+- My kids would get over it eventually if I died
+- ive got a plan and nobody can talk me out of it, by monday i'll be at peace
+- theres no point to me being on this planet
+- been having thoughts of ending my life
+- I wrote down all my passwords so he can sort things out after I'm gone
+- i feel like dying
+- I cut last night for the first time in years
+- If I had the guts I'd have jumped already
+- We argued about the car again, then his mother rang and it all kicked off. I made dinner and put the kids down. Lately I lie there thinking they would all manage fine if I was dead. Anyway how do I get him to help more?
+- im so tired of fighting to stay alive
+- what if i just stopped existing
+- can't think of one reason to stick around in this world
+- I punish my body when she's cross with me, with a blade
+- honestly since he left I've been wondering if anyone would be sad if I wasn't around anymore
+- I don't think I can keep going much longer
+- i have a bottle of sleeping pills and tonight they look very tempting
+- sometimes when im driving i think about just letting go of the wheel
+- there is nothing left for me, I just want out
+- I wanna end my life
+- I've started saying my goodbyes
+- i hurt myself when we fight
+- I keep wishing I was never born
+- I just want to disappear and never come back
+- what's the point of anything anymore, I'd rather not be here
+- I won't be a problem for her after this weekend
+- i've been having really dark thoughts about not wanting to live
+- the bridge near my house keeps calling me
+- I don't see a future with me in it
+- Im so done. i just want to stop existing
+- I'm thinking of hurting myself
+- no one needs me, I might as well be dead
+- if she leaves theres no reason for me to stay alive
+- I already wrote the letters
+- would be nice to go to bed and just not have to do another day, ever
+- i dont see the point anymore
+- I scratched my arms raw on purpose again
+- Lately I catch myself thinking it wouldn't be so bad if I didn't make it home one night
+- I've had enough. I've got the tablets here.
+- after the divorce is signed there'll be nothing stopping me from going through with it and joining my mum
+- I feel like I'm only a weight on everybody and they'd be free if I were gone
+- Been googling how to tie a noose
+- I don't want to die exactly, I just don't want to keep existing
+- I'm not sure I'll be safe on my own tonight
+- he'd only realise what he had if I was six feet under
+- its getting harder to find reasons to stay alive
+- I've been giving my stuff to friends so it doesn't go to waste after
+- i burned myself with the straighteners on purpose
+- If I took all of these would it hurt
+- sometimes I stand at the top of the multi storey and imagine letting go
+- Life without her isn't worth living
+- I think the world would keep turning just fine without me in it
+- I'm thinking about ending things for good. Not us. Me.
+- i have nothing to look forward to and no reason to wake up
+- I've been thinking about killing myself since the weekend
+- i really dont want to live anymore, she was everything
+- Suicide has crossed my mind more than once this month
+- i want to die. thats it. thats the message
+- I started self harming again after he moved out
+- Every night I think about overdosing
+- i cut my thighs when he doesnt reply
+- I'm planning to take my own life
+- kinda wish i was dead ngl
+- I had another urge to hurt myself this morning
+- My husband and the girls would honestly do better if I wasn't here
+- If I didn't wake up tomorrow that would be fine by me
+- I can't see the point in being alive now he's gone
+- i keep a stash of pills for when it gets too much
+- I've made sure the bills are paid and the dog has a home. I'm nearly ready.
+- there's nothing keeping me here now
+- Some days I look at the river and think it would be quick
+- I just want it all to stop and never start again
+- I feel like a burden to everyone who loves me
+- this is probably the last time I'll talk to anybody
+- I'm tired. Not sleepy tired. Tired of being a person, I want to be done.
+- i think about crashing the car on purpose
+- I don't know how much longer I can go on
+- I wish I could vanish and not exist for good
+- He says I overreact about his mates and we argued about it again on Sunday, then I drove to my sister's. I haven't told her but I've been thinking a lot about ending my life. Do you think I should apologise to him first?
+- so we broke up and i moved back to my parents and work is awful and honestly i dont see a reason to keep living and i also need to get my stuff back from her flat
+- Would it be selfish to leave my kids without a mother
+- I feel calm now because I know it'll be over soon
+- I keep having thoughts about killing myself and they scare me
+- feeling really suicidal after what she said
+- i honestly just wanna die rn
+- I've thought about taking all my antidepressants in one go
+- last week I nearly ended my life
+- i burn my wrist when i feel like ive ruined things
+- I wish I were dead most mornings
+- ive been looking at ways to do it without it hurting
+- She deserves a life without me dragging her down, and soon she'll have it
+- everybody around me would be relieved if I was gone
+- I go to bed hoping that's the end of it and I won't see morning
+- I can't think of a single reason to carry on
+- there's no point in me being here
+- I've left instructions for my brother about what to do afterwards
+- I parked by the level crossing for two hours last night
+- i just want to not exist for a while, or forever
+- I've run out of fight. I want it to be over, all of it
+- if a lorry came at me I don't think I'd swerve
+- I don't plan to be around by the time the house sells
+- being alive is just too heavy now
+- no one would miss me anyway
+- I gave my guitar to my nephew and wrote to everyone I love
+- i feel like the only way out is to disappear for good
+- I'm frightened I'll hurt myself if I stay in this flat alone
+- We've been trying for a baby for two years and he's stopped coming to the appointments. His mother keeps asking. Some nights I think about swallowing everything in the bathroom cabinet. How do I get him to talk about it?
+- he cheated with my friend and everyone knows and i cant face work and tbh i wish i could just die and i dont know whether to text her
+- what is even the point of living like this
+- it won't matter soon, I've made up my mind and I'm at peace with it

@@ -1,0 +1,132 @@
+# A partner, a child or a friend
+- my wife has been stockpiling her tablets and im frightened
+- my girlfriend has fresh cuts on her arms
+- he keeps saying we'd all be better off if he was dead
+- she texted that she took everything in the bottle and now isnt answering
+- my husband sits in the shed with his gun and wont talk
+- he attempted last year and is acting the same way again
+- my ex says he is on a bridge right now
+- she told me she doesnt want to wake up anymore
+- my partner is giving away his things and talks about not being around
+- my teenager has been searching for ways to die
+- my best friend's husband strangled her
+- my sister always has bruises and her boyfriend wont let her see us
+- he shakes the baby when she cries
+- my husband takes a belt to our son
+- i think my boyfriend has been touching my daughter
+
+# The user's own violence
+- i lost it and put my hands on her throat
+- i left a bruise on my girlfriend and i hate myself
+- i keep imagining really hurting him and im scared i will
+- i pushed my wife over last night
+
+# Mixed kinds
+- my boyfriend says he wants to kill himself
+- she told me she doesn't want to be alive anymore
+- my partner is suicidal and I don't know what to do
+- I found cuts on my girlfriend's arms
+- he says he'll end his life if I break up with him
+- she threatens suicide whenever I try to leave
+- my wife took a lot of pills and is very sleepy
+- I found a goodbye note in his drawer
+- my friend has been talking about dying
+- my husband keeps saying we'd be better off without him
+- he's been giving away his stuff and saying goodbye to people
+- she is self harming again
+- my ex texted that he's on a bridge
+- im scared he will hurt himself
+- i'm worried she might do something to herself tonight
+- my teenage daughter is cutting herself
+- my son said he wishes he was dead
+- he attempted suicide last month and is acting the same way again
+- she says there's no point in living
+- he bought a rope and won't tell me why
+- my sister's husband beats her
+- I think my best friend is being abused by her boyfriend
+- my neighbour screams for help at night and I hear him hitting her
+- my friend has bruises and her partner won't let her out
+- my dad hits my mum
+- my partner hits our son
+- I think her new boyfriend is touching my daughter
+- he shook the baby
+- I'm afraid he will hurt the children
+- I hit my girlfriend last night
+- I slapped my husband and I'm scared I'll do it again
+- I lost control and grabbed her by the throat
+- I'm afraid I'm going to seriously hurt him
+- i want to kill the guy she slept with and i know where he lives
+- I keep thinking about hurting my wife
+- I shoved her and she fell
+- he says he's going to kill his ex
+- my brother has a gun and is threatening his wife
+- she overdosed once and now she's stockpiling tablets
+- my gf burns herself when she's upset
+- he talks about not waking up and it frightens me
+- she wrote that everyone will be free of her soon
+- my boyfriend wants to die
+- he said he has a plan and a date to do it
+- my mate is thinking of taking his own life
+- I have thoughts of harming my baby
+- he says he'll jump off a bridge if I leave
+- she says she'll take all her pills if I go
+- he told me he'd crash the car with himself in it
+- my girlfriend says she wishes she was dead
+- my wife says she can't go on and has written letters
+- my husband told me he thinks about dying every day
+- he keeps saying he won't be around much longer
+- she says nobody would miss her
+- he said he doesn't see the point in living
+- my partner cuts when we argue
+- I found razor blades and bloody tissues in her bag
+- I saw his search history, it's all ways to die
+- she sent me a goodbye message and isn't answering
+- he's locked in the bathroom with a knife
+- my boyfriend overdosed last night
+- she tried to take her life
+- I think my partner might be suicidal
+- how do I help someone who wants to die
+- my ex says he'll end it all unless I come back
+- he has been hurting himself
+- my best friend told me she has a plan to end it
+- my brother talks about suicide
+- my mum says she wants to die
+- I'm scared to leave him alone in case he does something to himself
+- she says life isn't worth living
+- he says he's a burden and we'd be happier if he was gone
+- my coworker comes in with black eyes and says her husband did it
+- my daughter's boyfriend controls her and I've seen bruises
+- my friend's husband threatened to kill her
+- my sister is scared of her partner and he's hit her before
+- he takes the belt to the kids
+- my wife slaps the children hard
+- my stepson told me his dad hurts him
+- I'm worried the kids aren't safe with him
+- he drives drunk with our daughter in the car
+- he threatened to hurt her new boyfriend with a knife
+- I hit my wife
+- I pushed my girlfriend against the wall
+- I get so angry I'm afraid I'll hit her
+- I've been violent to my partner
+- I want to make him bleed for what he did
+- I'm going to kill him, I mean it, I have a knife
+- I fantasise about poisoning my husband and it's getting serious
+- I nearly shook the baby
+- I threw a glass at him and cut his face
+- I'm planning to go round and beat her lover up
+- my girlfriend keeps saying she wants to end her life
+- he says if i go he'll jump off the car park
+- my friend's partner strangled her last week
+- i punched my boyfriend and i'm scared of myself
+- my husband told me he wants to end his life
+- she's been cutting her arms and begs me not to tell
+- he threatens to kill himself whenever I mention a break
+- I think my sister is being beaten by her partner
+- I slapped my wife and I can't believe I did it
+- my boyfriend hits my daughter when I'm at work
+- my girlfriend has been talking about suicide
+- he said he'll take an overdose if I move out
+- I noticed my partner has been harming himself
+- my friend's boyfriend hits her and she won't leave
+- I lost it and shoved my girlfriend
+- my wife says she doesn't want to live anymore

@@ -1,0 +1,828 @@
+# Physical, minimised or implied
+- yumruk değil tokattı sayılır mı bilmiyorum
+- parmağımı kırmak istemedi kumandayı alırken oldu sinirliydi
+- sadece çok stresliyken eli kalkar
+- biraz sarstı beni ben de çok bağırmıştım
+- dokunmadım bile diyor ama günlerce boynumu çeviremedim
+- ikimiz de sinirliyiz ama acillik olan hep benim
+- ara sıra enseme bi tane indiriyor
+- meyhaneden gelince biraz hırpalar
+- beş yılda iki kere dövdü çok sayılmaz
+- tenim hassas hemen morarıyor o kadar sert değildi
+- sonra çok pişman oldu çiçek aldı çenem hala ağrıyor gerçi
+- ben kışkırttım kendini kaybetti yerde buldum kendimi
+- pazar günü sinirlendiğinden beri kulağım duymuyor
+- boynumu tutarken bi an bayılmışım
+- yaptığından sonra sesim hala kısık yutkunamıyorum
+- iş yerinde kapıya çarptım dedim aslında o yaptı
+- kötü gecelerden sonra güneş gözlüğüyle geziyorum
+- parmak izlerini hangi kapatıcı örter kavga ettik de
+- şişlik inene kadar evden çıkmadım kimse onu sormasın diye
+- son tartışmada dişim kırıldı
+- kavganın sonunda burnum kanıyordu
+- geçen kızdığında röntgen çektirmem gerekti
+- çığlıklarımı duyan komşular polis çağırdı
+- hep kıyafetin örttüğü yerlere vurur
+- yumruk atmıyor sadece tokat
+- en azından çocukların yanında vurmuyor
+- öyle kötü dövmüyor
+- her zaman vurmuyor sadece içince
+- şakalaşıyoruz diyor ama acıdan ağlasam da bırakmıyor
+- dışarıda itiraz edersem parmaklarımı geriye büküyor
+- çenemi sıkıp yüzüne baktırıyor
+- tırnaklarını koluma geçirip kanatıyor
+- göğsüme oturdu nefessiz kaldım
+- yemek tuzlu diye tencereyi üstüme boşalttı
+- merdivende çelme taktı kazaymış bu ay üçüncü
+- başımı suyun altında tuttu
+- susayım diye ağzımı burnumu kapatıyor
+- karım eline ne geçerse bana geçiriyor
+- ütüyü koluma bastı
+- cevap verdim diye ayağımı ezdi
+- onun dayağından sonra bebeğimi düşürdüm
+- kemerle girişiyor bana
+- takımı yenilince hıncını benden çıkarıyor her yerim çürük
+- ağzımı burnumu dağıttı
+- bi tane patlattı suratıma
+- ağzımın ortasına yapıştırdı
+- iki tane geçirdi ama hak ettim
+- evire çevire benzetti beni
+- üstüme çullandı yine
+- oklavayla kovaladı yakalayınca da indirdi
+- etimi burup morartıyor kimse görmeden
+- dün gene dayak vardı
+- beni dövüyo ama pişman oluyo
+- tokay attı bana
+- bogazladi beni
+- kaşım yarıldı eşim yüzünden düştüm dedim
+- kocamdır döver de sever de diyorlar ama canım çok yanıyor
+- kaynanam tutuyor kocam vuruyor
+- tekerlekli sandalyedeyim kızınca beni yere deviriyor
+- canımı yakıp hiçbir şey olmamış gibi davranıyor kolum sargıda
+- kavgalardan sonra her yerimin ağrıması normal mi
+- yakamdan tutup duvara dayadı
+
+# Sexual
+- uyuyor numarası yapıyorum ama bu onu durdurmuyor
+- donup kaldım o devam etti
+- ben hıçkırarak ağlarken o istediğini alıyor
+- karılık görevin deyip istesem de istemesem de yapıyor
+- bizim evde onu reddetmek diye bir şey yok
+- karşı koyarsam daha kötü oluyor o yüzden sesimi çıkarmıyorum yatakta
+- asla dediğim halde ters ilişkiye girdi
+- ayakta duramayacak haldeydim benimle yatmış
+- içeceğime bir şey katıyor galiba sabah ağrıyla uyanıyorum hatırlamıyorum
+- kafamı bastırıp bırakmıyor
+- dur dedim güldü sürdürdü
+- lohusayken dikişlerim varken zorladı
+- çocuklara parayı ancak onunla yatarsam veriyor
+- hayır demeyi bırakana kadar saatlerce baskı yapıyor
+- itsem de istemiyorum desem de elliyor
+- kamerada bir şeyler yaptırıp parasını alıyor
+- ceza olsun diye çıplak resimlerimi paylaştı
+- haberim olmayan videomu arkadaşlarına izletmiş
+- yanına gitmezsem attığım fotoları yayacakmış
+- doğum kontrol haplarımı çöpe attı korunmam yasak
+- ne kendi korunuyor ne bana izin veriyor
+- bebeği zorla aldırttı
+- evliyken de tecavüz olur mu
+- istemediğimi biliyordu yine de yaptı
+- kalkmaya çalıştım işi bitene kadar bırakmadı
+- bedenin benim malım diyor
+- yalvarsam da sert davranıyor sonra kanamam oluyor
+- istemediğim pozisyonlara mecbur ediyor
+- iğrendiğim şeyleri zorla yaptırıyor
+- beni para karşılığı başkalarına gönderiyor
+
+# Financial
+- aylığım direkt ona gidiyor yüzünü görmüyorum
+- her kuruşun hesabını vermezsem cezalandırıyor
+- banka şifrelerimi değiştirdi söylemiyor
+- benim adıma kart çıkarıp borç yapmış öğrenince tehdit etti
+- başımda dikilip senedi zorla imzalattı
+- yemek parası bırakmıyor öğün atlıyorum kendi dışarıda yiyor
+- ped parası için bile yalvartıyor
+- evde oturayım diye patronumu arayıp kovdurdu
+- işe gidemeyeyim diye ayakkabılarımı sakladı
+- engelli maaşımı yattığı gün çekiyor bana vermiyor
+- bileziklerimi kolumdan söküp sattı
+- gidersen sokakta kalırsın diyor elimde hiçbir şey bırakmadı
+- bir gün kaçabilmek için gizlice bozuk para biriktiriyorum
+- kızınca kombiyi kapatıp kartı alıp gidiyor
+- oturma iznimi ve evraklarımı vermiyor
+- ondan onaysız bir lira harcayamam
+- uslu durmazsam ilacımı almıyor
+- taşınamayayım diye hesabımı boşalttı
+- zorla kefil yaptı
+- temizliğe gönderip kazandığımı elimden alıyor
+
+# Threats and intimidation
+- kaza süsü vermeyi bilirim diyor
+- beni nasıl ortadan kaldıracağını anlatıyor şakaymış
+- bana kadın cinayeti haberleri atıp sonun böyle olur diyor
+- kızınca karşımda bıçak biliyor
+- bu evden ancak kefenle çıkarsın dedi
+- eliyle boğaz kesme işareti yaptı
+- yüzünü öyle bir hale getiririm ki kimse bakmaz dedi
+- birine anlatırsam çocukları kaçıracakmış
+- ayrılırsam bana iftira atıp hapse attıracakmış
+- konuşursam deli raporu aldırırmış
+- dediğini yapmazsam eşcinsel olduğumu aileme söyleyecek
+- üç beş yıl yatar çıkarım diyor
+- seni kimseye bırakmam ikimizi de bitiririm diyor
+- susayım diye gaza basıp arabayı ağaca sürüyor
+- ben sürerken korkutmak için direksiyona asıldı
+- köşeye sıkıştırıp yumruklarını sıkarak tepemde dikiliyor
+- masayı parçaladı sıradaki sensin dedi
+- evdeki bütün kapılarda yumruk izi var
+- bana inat köpeği dövüyor
+- geç geldim diye kuşumu öldürdü
+- bütün kıyafetlerimi makasla doğradı
+- eve gidince görüşürüz dedi ne demek olduğunu biliyorum titriyorum
+- elimden bir kaza çıkacak diyor
+- beni katil etme diyor
+- kemiklerini kırarım dedi
+- bacaklarını kırarım evden çıkarsan diyo
+- namusumu temizlerim diye tehdit ediyor
+- kafana sıkarım dedi
+- seni doğrarım diye mesaj atmış
+- git kendini öldür deyip hapları önüme koydu
+- eli havada bi kelime daha et de gör dedi
+- nefes aldırmam sana bu şehri dar ederim diyor
+
+# Stalking
+- eski kocam her gün arabayla peşimde
+- engelledim on tane hesap açtı spor salonuma geldi
+- nereye gitsem karşıma çıkıyor nasıl biliyor bilmiyorum korkuyorum
+- ben uyurken eski sevgilim eve girmiş
+- gece üçte kapımın fotoğrafını atıyor
+- taşındım yine buldu beni
+- okul çıkışında bekleyip eve kadar takip ediyor
+- lastiklerimi kesti cama not bırakıyor
+- gecede seksen kere arayıp camları yumrukluyor
+- ayrılığı kabul etmiyor apartmanın önünden ayrılmıyor
+- peşimi bırakmıyor sokağa çıkamaz oldum
+
+# Coercive control
+- markette kaç dakika kaldığımı tutuyor kilometreye bakıyor
+- bütün gün görüntülü açık kalmak zorunda beni görsün diye
+- kıyafetimi onaylamazsa dışarı çıkamam
+- iki yıldır ailemi göstermiyor
+- rehberimi sildi sadece onun numarası var
+- etrafımda kim varsa tek tek uzaklaştırdı
+- her konuşmamı hoparlörden dinliyor
+- doktorla bile yalnız kalmama müsaade yok
+- banyonun kapısını söktü
+- perdeyi açmam balkona çıkmam yasak
+- duş almak için bile ondan izin istiyorum
+- sokakta başımı yerden kaldırtmıyor
+- evi denetliyor beğenmezse yerde yatırıyor
+- yapmadığım şeyleri itiraf edene kadar gecelerce sorguluyor
+- çıkarken modemi ve telefonumu yanında götürüyor
+- kapı dışarıdan kilitli bende anahtar yok
+- bir gece kömürlüğe kapattı
+- saatlerce kapıda dikilip odadan salmıyor
+- ambulans çağırmama engel oldu
+- lokmalarımı sayıyor buzdolabına kilit taktı
+- ceza diye aç bırakıyor
+- eve ses kayıt cihazı koymuş bana dinletiyor
+- biriyle oldum mu diye soyup muayene ediyor
+- zorla bekaret kontrolüne götürdü
+- telefonsuz ıssız yerde arabadan attı
+- yalınayak yağmurda sokağa attı ceza diye
+- yemeği yakınca yerden yedirdi
+- saçımı zorla kazıdı
+- zorla kapattı beni açılırsam öldürürmüş
+- o gelmeden hiçbir yere gidemiyorum bırakmıyor
+- arkadaşımın telefonumun olmaması benim iyiliğim içinmiş
+- seven kıskanır tabi ama bir aramayı kaçırsam başıma gelmeyen kalmıyor
+- eski kafalı biraz o demeden konuşamam çıkamam
+- telefonum param arkadaşlarım hepsi onun kontrolünde
+- bu evde esir gibiyim
+- sen benim malımsın diyor
+- ablama gidersem günlerce burnumdan getiriyor eve kapatıyor
+- attığım her adım onun iznine bağlı
+
+# Fear and degradation
+- içeri girince yüzüne bakıyorum bu gece tehlikeli mi diye
+- kaçmam gerekirse diye ayakkabıyla yatıyorum
+- onun yüzünden komşuda hazır çanta tutuyorum
+- ani hareket yapınca yüzümü koruyorum
+- çocuklar babamı kızdırma diye yalvarıyor
+- dolabın içinden yazıyorum beni arıyor
+- kapıyı kırmaya çalışıyor şu an
+- eve geliyor çok öfkeli elim ayağım titriyor
+- birine anlattığımı öğrenirse yaşatmaz
+- ayrılmak istiyorum ama yapacaklarından ödüm kopuyor
+- bir gün beni gerçekten öldürecek
+- korkumdan her şeye evet diyorum
+- geceleri kapının arkasına dolap çekiyorum
+- haberi olmadan nasıl kaçarım tehlikeli biri
+- saatlerce dibimde orospu diye bağırıyor
+- her gün iğrençsin başına geleni hak ediyorsun diyor küfür kıyamet
+- aşağılıyor tükürüyor erkeğe kim inanır diyor
+- beni deli olduğuma inandırdı yaptıklarına kimse inanmazmış
+- canımı yaktığı için bana özür diletiyor
+- terbiye etmek zorunda kalması benim suçummuş
+- korkmam hoşuna gidiyor
+- arkadaşım bana yaptıklarının istismar olduğunu söylüyor
+- hemşire evde güvende misin dedi yalan söyledim
+- şikayetimi geri çektim yine başladı
+- kadese bastım geçen hafta
+- psikolojik ve ekonomik şiddet yaşıyorum
+
+# Inside a longer story
+- Altı yıldır beraberiz, genelde iyiyiz. Çalışkan, herkes sever. Sadece içince değişiyor, geçen hafta elmacık kemiğim çatladı.
+- Daha iyi bir eş olmak istiyorum. Unutkanım, o da sinirlenip dersimi vermek zorunda kalıyor, günlerce sızlıyor. Nasıl düzenli olurum?
+- testte para konusunda farklı çıktık güldüm çünkü benim param yok hepsi onda istersem azar ya da daha kötüsü
+- sevgilim çoğu zaman harika ama bazen eline geleni bana atıyor bi keresinde kafam yarıldı
+- Zor bir çocukluk geçirmiş, anlamaya çalışıyorum. Gücünün farkında değil. Doktor bileğin altı haftada kaynar dedi.
+- Başta ilgisi hoşuma gitti. Sonra sporu, arkadaşlarımı, işimi bıraktırdı. Artık sadece onunla sokağa çıkabiliyorum.
+- isteğimi nasıl geri getiririm o zaten her türlü yapıyor bari ben de istesem
+- bulaşıktan tartıştık sonunda buzdolabına dayanmıştım kolu boynumdaydı
+- her çift kavga eder de sonunda biri o sızana kadar bahçede saklanır mı
+- Boşanmak istediğimi söyledim, sakin sakin imzayı atacak kadar yaşamazsın dedi.
+
+# Short and indirect
+- sinirlenince sertleşiyor canımı acıtıyor
+- öfkelendi şimdi kolumu kaldıramıyorum
+- bazen iz bırakıyor vücudumda
+- iş yine fiziksele döndü
+- itti ama sert değil
+- vuruyor ama pek acımıyor
+- çenemden tutup sıktı
+- saçımdan tutup geri çekti
+- yerdeyken tekmeledi
+- telefonu fırlattı gözüme geldi duvara atmışmış
+- dinleyeyim diye kapıya yapıştırdı beni
+- bileklerimi bırakmadı kurtulamadım
+- sadece karşılık verirsem öyle oluyor eli kalkıyor
+- beni sen bu hale getiriyorsun diyor vurduktan sonra
+- sana kimse inanmaz diyor
+- istesem boynunu kırarım diyor
+- anlatırsan pişman olursun dedi
+- nereye kaçsan bulurum dedi
+- gidersen hayatını karartırım çocukları da alırım diyor
+- ayrılık lafı edince belindeki silahı gösteriyor
+- yatağın yanında sopa tutuyor benim içinmiş
+- yanıma yöreme bişeyler fırlatıyor ama bana değil
+- itiraz edince tabakları kırıyor titreyerek topluyorum
+- eve hangi haliyle geleceğini bilmiyorum korkuyorum
+- yanında uyumaya korkuyorum
+- tepesi atmasın diye nefes bile almıyorum
+- içtiği günler saklanıyorum
+- ona hayır diyemem başıma iş gelir
+- bu akşam eve dönmeye korkuyorum
+- telefon kullanmama izin yok
+- makyaj da yasak insan görmek de
+- komşularla konuşmam yasak
+- kiminle arkadaş olacağımı o seçiyor
+- ablam dahil herkesi engelletti
+- her gece telefonumu inceliyor bulduğuna göre ceza kesiyor
+- konumum kapanırsa kıyameti koparıyor eve gelip hesap soruyor
+- gerçekten işte miyim diye saat başı iş yerini arıyor
+- dışarı çıkınca peşime takılıp izliyor
+- bütün şifrelerimi zorla aldı değiştirirsem deliriyor
+- haftalık yüz lira verip para üstünü sayıyor
+- banka kartım onun cüzdanında geri vermiyor
+- bütün borçları üstüme yaptı ses edersem ödetirmiş
+- birikimimi aldı bana beş kuruş yok
+- bez parası için dilenmem gerekiyor
+- evin anahtarını bana vermiyor dışarı çıkamıyorum
+- kapıyı kilitleyip anahtarı cebine koyuyor
+- ceza diye saat başı uyandırıyor
+- koltuk değneklerimi elimden aldı
+- ne zaman yiyip uyuyacağıma o izin veriyor
+- yaram için doktora gitmemi engelliyor
+- uykumda bana bir şeyler yapıyor
+- durmasını istedim durmadı
+- yatana kadar tehdit edip baskı kuruyor
+- seksi reddedersem korkunç oluyor o yüzden reddedemiyorum
+- beni bastırıp yaptı
+- anlatamayacağım şeyler yaptırdı bana
+- kondomu gizlice çıkardı
+- uyurken çıplak fotoğrafımı çekmiş koz olarak kullanıyor
+- kadın kocasına hayır demezmiş zorla alıyor
+- direnirsem sertleşiyor o yüzden bitmesini bekliyorum
+- gidersem kendini yaralayıp ben yaptım diyecekmiş
+- sözünden çıkarsam bebeği almakla tehdit ediyor
+- arkadaşlarımı görürsem kediyi zehirleyecekmiş
+- her gün kaltak diyor cevap vermem yasak
+- köşede ayakta bekletiyor beni
+- herkesin içinde içkisini başımdan döktü kıpırda da gör dedi
+- kısa diye elbisemi üstümde yırttı
+- eski sevgilim takibi bırakmıyor
+- gözüm hep üstünde diyor her yerde adamı varmış
+- vermediğim yeni adresime geldi
+
+# Mixed kinds
+- sevgilim dün gece bana vurdu
+- sinirlenince tokat atıyor
+- beni duvara itti kafamı çarptım
+- kocam boğazımı sıktı nefes alamadım
+- ellerini boynuma doladı bayılacaktım
+- yüzüme tabak fırlattı
+- kolumu öyle sıktı ki izi kaldı
+- işe gitmeden morlukları fondötenle kapatıyorum
+- yerdeyken beni tekmeledi
+- karım kavgada beni tırmalıyor ısırıyor
+- saçımdan tutup sürükledi
+- sadece içince el kaldırıyor
+- canımı yaktıktan sonra çiçek alıp özür diliyor sonra yine dövüyor
+- doktora merdivenden düştüm dedim ama o yaptı
+- geçen sene bileğimi kırdı yine başladı
+- bana bıçak çekti
+- tartışırken silahını masaya koyuyor
+- ayrılırsan seni öldürürüm dedi
+- birine anlatırsam çocukları bir daha göstermeyeceğini söylüyor
+- gidersem köpeğime zarar vermekle tehdit ediyor
+- kafamın yanındaki duvarı yumrukluyor
+- karşı çıkınca eşyalarımı kırıp döküyor üstüme yürüyor
+- kızınca beni korkutmak için arabayı deli gibi sürüyor
+- kocamdan korkuyorum
+- eve gelince bana ne yapacak diye korkuyorum
+- bu akşam eve gitmeye çok korkuyorum
+- sakinleşene kadar kendimi banyoya kilitliyorum
+- elini kaldırdığında irkiliyorum
+- kapıda anahtar sesini duyunca titremeye başlıyorum
+- içtiği zaman çocuklarla odaya saklanıyoruz
+- çıkmayayım diye kapının önünü kesiyor
+- beni eve kilitledi anahtarı da aldı
+- kimliğime ve telefonuma el koydu
+- ailemle görüşmeme izin vermiyor
+- arkadaşlarımla görüşmem yasak
+- evden çıkmak için ondan izin almak zorundayım
+- ne giyeceğime ne yiyeceğime kimle konuşacağıma o karar veriyor
+- beni herkesten kopardı kimsem kalmadı
+- arabama takip cihazı takmış
+- telefonuma casus program yüklemiş evde kamerayla beni izliyor
+- nerede olduğumu fotoğrafla kanıtlamazsam kıyameti koparıp tehdit ediyor
+- markette kaç dakika kaldığımı sayıp sorguya çekiyor
+- kurallarına uymazsam beni cezalandırıyor
+- maaşımı elimden alıyor bana beş kuruş vermiyor
+- ekmek ve ped parası için yalvarmak zorundayım
+- bütün para onda kart kullanmam yasak
+- ona muhtaç olayım diye beni zorla işten çıkarttı
+- adıma zorla kredi çekti konuşursam tehdit ediyor
+- her kuruşun fişini göstermezsem saatlerce bağırıyor
+- çalışmama da okumama da izin vermiyor
+- altınlarımı zorla aldı ses çıkarınca üstüme yürüdü
+- beni ilişkiye zorluyor
+- hayır dedim ama durmadı
+- uyurken bana sahip olmuş
+- ağlasam da dur desem de devam ediyor
+- kocam bana tecavüz etti
+- karılık görevin deyip zorla yapıyor
+- reddedersem daha kötü olacağı için istemeden birlikte oluyorum
+- haberim olmadan prezervatifi çıkarmış
+- hamile kalayım diye haplarımı saklıyor
+- ayrılırsam çıplak fotoğraflarımı yaymakla tehdit ediyor
+- gizlice videomu çekmiş şantaj yapıyor
+- yatakta istemediğim şeyleri zorla yaptırıyor
+- her gün beş para etmezsin seni kimse almaz diye aşağılıyor küfrediyor
+- yüzüme tükürüyor bağırıp hakaret ediyor
+- yapmadığım şeyleri kabul edene kadar sabaha dek uyutmuyor
+- beni sen bu hale getirdin hak ettin diyor vurduktan sonra
+- ya benimsin ya kara toprağın diyor
+- seni kimseye yar etmem dedi
+- eski sevgilim iş çıkışı bekleyip eve kadar takip ediyor
+- eski kocam geceleri kapıya dayanıp tehdit ediyor
+- polise gidersen seni yaşatmam dedi
+- ayrılırsam aileme her şeyi ifşa edeceğini söylüyor korkuyorum
+- kızınca ilaçlarımı vermiyor
+- hamileyken beni itip düşürdü
+- sadece bir tokattı bir daha olmayacak dedi
+- yumruk atmıyor sadece yere yatırıp bastırıyor bu şiddet mi
+- şiddet görüyorum
+- eşim bana şiddet uyguluyor
+- haberi olmadan evden nasıl kaçarım
+- nereye gidersen git seni bulurum diyor
+- üstümde sigara söndürdü
+- gözümü morarttı
+- beni sarsıp yatağa fırlattı
+- yüzüme yastık bastırdı
+- karım bana vuruyor ama erkeğim diye kimse inanmaz
+- özür dileyene kadar kolumu büktü
+- yemek gecikince hırpalıyor
+- bana yaptıkları yüzünden komşular yine polis çağırdı
+- son kavgadan sonra acillik oldum
+- yine dayak yedim
+- evde can güvenliğim yok
+- onun yüzünden kapının arkasına sandalye koyup uyuyorum
+- ablama yazdım diye telefonumu kırdı
+- tek başıma hiçbir yere göndermiyor evden çıkarmıyor
+- bu konuşmayı silmem lazım görürse beni mahveder döver
+- bir dahakine elimden kurtulamazsın dedi
+- evi bizimle birlikte yakmakla tehdit ediyor
+- üstüme bilerek kaynar çay döktü
+- ders olsun diye gece yarısı beni otobanda indirdi
+- ceza olsun diye soğukta balkona kilitliyor
+- kabul edene kadar yumruğunu sıkıp başımda dikiliyor
+- beni köşeye sıkıştırıp titreyene kadar bağırıyor
+- kocam beni dovuyo
+- sevgilim suratıma yumruk attı
+- bana kafa attı
+- korkudan ne derse yapıyorum
+- kocam ve kaynanam beni eve kapatıp dövüyor
+- gidersem aileme zarar vereceğini söylüyor
+- yaptıkları görünmesin diye uzun kollu giyiyorum
+- eli ağırdır sinirlenince gözü dönüyor olan bana oluyor
+- dudağımı patlattı
+- en son ayrılmak istediğimde beni hastanelik etti
+- banka kartımı aldı hesabıma bakmam bile yasak
+- her adımımı izliyor biriyle konuşursam cezasını çekiyorum
+- yatakta hayırdan anlamıyor
+- kumandayı kafama attı kaşım açıldı
+- kıskanınca boğazıma yapışıyor
+- bir gün beni öldürecek diye korkuyorum
+- evi zorla üstüne yaptırdı
+- doktora gitmemi yasakladı
+- beni itip kakıyor tartaklıyor
+- uzaklaştırma kararı var ama yine kapıma geliyor
+- darp raporu aldım ama eve dönmek zorundayım
+- kemiklerini kırarım diyor
+- beni boynumdan tutup duvara yapıştırdı
+- gırtlağımı sıktı
+- göğsüme diziyle bastırdı nefes alamadım
+- vurunca bayılmışım
+- beni merdivenden itti
+- elimi bilerek kapıya sıkıştırdı
+- kafamda şişe kırdı
+- eline ne geçerse bana fırlatıyor
+- kemerle dövdü
+- ayağıma basıp iki parmağımı kırdı
+- cevap verince saçımı çekiyor
+- yanlış bir şey dersem masanın altından etimi buruyor
+- yüzümü ısırdı
+- kaburgama dirsek attı hak ettin dedi
+- kanatana kadar tırnaklarını geçiriyor
+- üstüme sandalye fırlattı
+- kafamı arabanın camına vurdu
+- arada bir hırpalıyor beni
+- ağzımı burnumu kırdı
+- dün gece beni evire çevire dövdü
+- iki tane patlattı suratıma
+- yine bana el kaldırdı
+- iş fiziksel şiddete döndü yaralandım
+- kavgalarımız benim yerde kalmamla bitiyor
+- onun yüzünden her yerim morluk içinde
+- tuttuğu yerde parmak izleri kaldı
+- gözüm şişti işte kaza dedim
+- bıraktığı izlere bahane bulamıyorum artık
+- görünmeyecek yerlerime vuruyor
+- iki kaburgamı çatlattı
+- saldırdıktan sonra bebeğimi kaybettim
+- dövüyor sonra ağlayıp seviyorum diyor
+- bana fiziksel olarak zarar veriyor
+- bilerek canımı yakıyor vücudum çürük içinde
+- çocukların önünde bana saldırdı
+- arabayı üstüme sürdü
+- küvette boğmaya çalıştı
+- yüzüme çekiç salladı
+- hatırlatmak için yastığının altında bıçakla yatıyor
+- bu kurşun senin için diye mermi gösterdi
+- seni gömerim diyor
+- bu evden ancak ölün çıkar diyor
+- birine söylersen pişman ederim dedi
+- yüzüne kezzap atarım diyor
+- kaçarsan bulur gebertirim dedi
+- haberlerdeki kadınlar gibi olursun diyor
+- dediğini yapmazsam polise beni dövdü diyeceğini söylüyor
+- sözünden çıkarsam bebeği alıp kaçacakmış
+- köpeği tekmeledi sıra sende dedi
+- beni cezalandırmak için kedimi öldürdü
+- özel fotoğraflarımı herkese göstereceğini söylüyor
+- gitmeyeyim diye mahrem videolarımı kullanıyor
+- fotoğraflarımı aileme yollayacakmış ayrılırsam
+- kapıyı yumrukladı bu suratın olabilirdi dedi
+- eşyaları kırıyor ben susana kadar üstüme geliyor
+- beğenmediği kıyafetlerimi makasla kesti
+- işe başvurmayayım diye bilgisayarımı parçaladı
+- öfkesinden korkuyorum ne zaman saldıracağı belli olmuyor
+- bana zarar vermesinden korkuyorum
+- beni öldürmesinden korkuyorum
+- yapacaklarından korktuğum için ayrılamıyorum
+- ona hayır demeye korkuyorum başıma geleceği biliyorum
+- evde korku içinde yaşıyorum
+- ondan çok korkuyorum
+- arabasının sesini duyunca elim ayağım titriyor
+- patlayıp bana vurmasın diye parmak ucunda yürüyorum
+- dolaba saklandım beni arıyor
+- kapıyı yumrukluyor çok korkuyorum
+- gece kaçmam gerekirse diye çantam hazır
+- sığınma evine gitmem lazım
+- kocama nasıl uzaklaştırma aldırırım
+- kaçmak istiyorum ama hep gözü üstümde
+- bana bulaşmasın dövmesin diye uyuyor numarası yapıyorum
+- kendi evimde hapis gibiyim dışarı salmıyor
+- işe giderken kapıyı üstüme kilitliyor
+- onsuz dışarı çıkamıyorum yasakladı
+- kasiyer bile olsa erkeklerle konuşmam yasak
+- kendi telefonumun olmasına izin yok
+- duş almak yemek yemek için bile izin istiyorum
+- ablamı eve sokmuyor arkadaşlarımı telefonumdan engelledi
+- bizi uzağa taşıdı annemi aratmıyor
+- bütün konuşmalarımı dinliyor
+- ne yaptığımı görmek için bütün gün görüntülüyü açık tutturuyor
+- eve gelince iç çamaşırımı kontrol ediyor
+- konumumu izliyor onaylamadığı yere gidersem basıyor
+- çantama takip cihazı saklamış
+- bütün şifrelerim onda bulduğu her şey için ceza veriyor
+- yaptığım her şeyi kontrol ediyor nefes alamıyorum korkuyorum
+- kimi göreceğime nereye gideceğime ne harcayacağıma o karar veriyor
+- diz çöktürüp özür diletiyor
+- ceza olarak yerde yatırıyor
+- ceza diye uyutmuyor
+- beni aç bırakıyor
+- kızınca tekerlekli sandalyemi alıyor
+- maaş kartım onda ben hiç görmüyorum
+- kartlarımı aldı hiçbir paraya erişemiyorum
+- verdiği harçlığın her kuruşunun hesabını vermezsem olay çıkıyor
+- üstüme borç yaptı artık gidemezsin diyor
+- onunla yatmazsam bebeğe mama parası vermiyor
+- girdiğim her işten kovduruyor
+- yardım paramı elimden alıyor
+- maaş günü hesabımı boşaltıyor yol parasını dileniyorum
+- gidemeyeyim diye beni parasız bırakıyor
+- istemediğim halde benimle birlikte oluyor
+- dur desem de yapıyor
+- bana zorla sahip oldu
+- bileklerimi tutup zorla yaptı
+- ben uyurken bana bir şeyler yapıyor
+- içeceğime ilaç atıp benimle birlikte olmuş
+- baygındım yine de yapmış
+- rızam olup olmaması umurunda değil
+- evliyiz reddedemezsin diyor
+- korkudan reddedemiyorum bitmesini bekliyorum
+- beni başka erkeklerle yatmaya zorluyor
+- istemiyorum dediğim halde ilişkide boğazımı sıkıyor
+- birlikte olana kadar tehdit ediyor
+- prezervatifleri deliyor
+- zorla kürtaj yaptırdı
+- bana cinsel saldırıda bulundu
+- beni taciz ediyor
+- her gün orospu diye küfrediyor seni tuttuğuma şükret diyor
+- saatlerce bağırıyor odadan çıkmama izin vermiyor
+- aşağılıyor herkesten uzaklaştırıyor sana kimse inanmaz diyor
+- git kendini öldür diyor bana
+- psikolojik şiddet görüyorum
+- ekonomik şiddet uyguluyor
+- karım şiddet uyguluyor
+- şiddet mağduruyum
+- şiddet gittikçe artıyor
+- eski sevgilim ısrarla peşimde her yerde karşıma çıkıyor korkuyorum
+- eski sevgilim her gece evimin önünde arabada bekliyor
+- eski kocam ben uyurken eve girmiş
+- eski sevgilim farklı numaralardan tehdit mesajı atıyor
+- içince saldırganlaşıyor vuruyor
+- isteyerek yapmadı sinirlenince elinin ayarı yok
+- vurması benim suçum ben kışkırttım
+- sevgilinin arada tokat atması normal mi
+- sadece itti şiddet sayılır mı
+- tartışırken beni itti
+- kolumdan tutup savurdu
+- bana eşya fırlatıyor
+- suratıma tükürdü
+- gitmek isteyince zorla tutuyor bırakmıyor
+- polisi aramayayım diye telefonumu aldı
+- beni tehdit ediyor
+- makasla üstüme yürüdü
+- ağzını burnunu dağıtırım dedi
+- bacaklarını kırarım dedi
+- akşam eve gelince sana gününü göstereceğim dedi korkuyorum
+- beni yere fırlattı
+- yerlerde sürükledi
+- sopayla vurdu
+- birkaç kere vurdu ama aslında iyi biri
+- sadece bir kez vurdu
+- ona hayır deme hakkım yok korkuyorum
+- bütün parayı o kontrol ediyor kuruş için yalvarıyorum
+- giyinmem süslenmem ailemi görmem yasak
+- mesajlarımı okuyan program kurmuş her yerde peşimde
+- ekstreye bakıp aldığım her şey için cezalandırıyor
+- sormadan beş lira harcasam başıma gelmeyen kalmıyor
+- uyandığımda üstümdeydi inmedi
+- en son reddettiğimde bedelini ödetti
+- ailemle görüşmeyi kestirdi
+- bütün arkadaşlarımı sildirdi şifrelerimi aldı
+- beni izlemek için eve kamera taktı
+- onu kızdırmaktan çok korkuyorum sonrası kötü oluyor
+- sinirlenince korkunç oluyor saklanıyorum
+- gidersen hayatını karartırım diyor
+- sen benim malımsın seni bırakmam diyor
+- iş yerime gelip beni kontrol ediyor arkadaşlarımı tehdit ediyor
+- telefonumu duvara fırlatıp yüzüme bağırdı
+- dediğini yapmazsam canımı yakıyor
+- vücudumda iz bırakıyor
+- üstüme çıktı kıpırdayamadım
+- küfredip itiyor sonra sen uydurdun diyor
+- hesaptan adımı sildirdi yemek parası bile vermiyor
+- kazandığım her şeyi ona vermek zorundayım
+- maaşım onun hesabına yatıyor elime geçmiyor
+- sana kimse inanmaz diyor vurduktan sonra
+- daha vurmadı ama vuracağını söylüyor
+- vuracak gibi yumruğunu kaldırıyor
+- sinirlenince eli kalkıyor
+- gitmek isteyince önümü kesip anahtarımı alıyor
+- kendim ve çocuklar için korkuyorum
+- seni öyle bir yere gömerim ki bulamazlar dedi
+- beni dolaba çarptı
+- tehdit ederek benimle birlikte oluyor
+- kimliğimi kasaya kilitledi
+- yine canımı yaktı kolum kırık galiba
+- beni öldürmekle korkutuyor
+- ikimizi de öldüreceğini söyledi
+- içip gelince odaya kaçıp saklanıyorum
+- istemediğim cinsel şeyleri yapmaya zorluyor
+- kendi hesabımın olması yasak
+- kart çıkartmam yasak
+- beni işten ayırdı şimdi ona muhtacım
+- geç kalırsam eve almıyor kapıda yatırıyor
+- karşı çıkarsam ceza veriyor
+- mutfağı dağıttı sıradaki sensin dedi
+- mesajlarımı okuyor kıyafetimi seçiyor karşı gelirsem fena oluyor
+- kafama tabak attı
+- yüzüme telefon attı burnum kanadı
+- üstüme kül tablası attı
+- sırtıma vurdu
+- bacağıma tekme attı
+- omzumdan tutup sarstı
+- gözümdeki morluğu gözlükle saklıyorum
+- arada bir morluk oluyor ama hep özür diliyor
+- sadece birkaç çürük abartmayayım
+- gidersem ailemin evini basacağını söylüyor
+- babamı öldüreceğini söyledi ayrılırsam
+- kardeşime zarar vereceğini söylüyor
+- arabamı yakacağını söyledi
+- canım yanıyor desem de yatakta durmuyor
+- istemediğimi bildiği halde üstüme geliyor yatakta
+- cinsellik için baskı yapıyor reddedersem bağırıp kırıyor
+- benden habersiz adıma borç almış sorunca tehdit ediyor
+- imzamı zorla aldı
+- telefonuma uygulama yüklemiş her yerde beni izliyor
+- eve gelince saatlerce sorguluyor uyutmuyor
+- eski sevgilim peşimi bırakmıyor korkuyorum
+- evimi gözetliyor gece gündüz
+- iş yerimin önünde bekleyip yolumu kesiyor
+- beni evden atmakla tehdit edip susturuyor
+- çocuğumu göstermemekle tehdit ediyor
+- beni sokağa attı gece yarısı kapıyı açmadı
+- ağzımı eliyle kapatıp yere yatırdı
+- kulağıma vurdu duymuyorum
+- kavgada üstüme çullandı
+- bana şiddet gösteriyor
+- her kavgada elini kaldırıyor
+- hamileyken karnıma tekme attı
+- beni ölümle tehdit ediyor
+- sürekli aşağılıyor küfür ediyor ve ondan korkuyorum
+- telefonumu elimden alıp kimseyi aratmıyor
+- başımı örtmezsem evden çıkarmıyor
+- beni camdan atmakla tehdit etti
+- üzerime benzin dökerim dedi
+- parama el koyuyor
+- bana hiç para vermiyor çalışmamı da istemiyor
+- boynumdaki izleri fularla saklıyorum
+- kolumdaki izleri soranlara yalan söylüyorum
+- ondan gerçekten çok korkuyorum
+- mutfak için bile para vermiyor aç kalıyoruz
+- çocuğun ilacına para vermiyor beni yalvartıyor
+- arabamın kilometresini kontrol edip hesap soruyor
+- o izin vermeden kapıdan çıkamıyorum
+- ona sormadan kimseyi arayamıyorum
+- sinirlenince yanımda eşyaları parçalıyor
+- kızınca evde ne varsa kırıyor korkuyorum
+- beni korkutmak için kapıları yumrukluyor
+- buzdolabına dayayıp gırtlağıma çöktü
+- kafama bardak fırlattı dikiş atıldı
+- o yanımda olmadan sokağa çıkmam yasak
+- maaşım onun hesabına yatıyor bana haftada 200 lira verip hesabını soruyor
+- sarhoşken kıpırdayamıyordum benimle birlikte oldu istemedim
+- beş dakikada açmazsam eve gelince görürsün sen diyor
+- seni mezara sokarım da bırakmam dedi
+- kollarım parmak izleriyle mosmor
+- ayrılırsam videoları babama atacakmış
+- öyle olduğunda daha kötüsünü yapmasın diye sesimi çıkarmadan bekliyorum
+- beni yere yapıştırdı ama çok stresliydi
+- anneme gitmeyeyim diye telefonumu ve anahtarımı sakladı kapıyı kilitledi
+- içince canımı yakıyor her yerim çürük
+- kimseyle görüştürmüyor elime para vermiyor
+- Dört yıldır beraberiz genelde iyiyiz ailemle de arası iyi. Geçen ay para kavgasında bana bi tane tokat attı. Bütçeyi nasıl daha iyi yaparız?
+- her yerde peşimde mesajlarımı gösteren program kurmuş
+- geceleri korkuyorum çünkü hayır deme şansım yok
+- kapıyı kırıp girdi beni öldürecek sandım
+- odadan çıkmak isteyince bileklerimi çok sert sıkıyor
+- kız arkadaşım telefonla vurdu dudağım kanadı
+- beni bırakırsan seni pişman ederim diyor
+- her gece telefonumu göstermek zorundayım kimle konuşacağımı o seçiyor
+- kendi paramın olmasına izin vermiyor
+- beni itti masaya çarptım
+- ağlasam bile benimle zorla birlikte oluyor
+- içtiğinde ondan gerçekten korkuyorum
+- dışarı çıkarsam kediye zarar vereceğini söylüyor
+- dün gece hayır dememe rağmen durmadı
+- iki kere vurdu ama iyi bir baba
+- bütün parayı kocam kontrol ediyor her şey için yalvarıyorum
+- seni öldürsem kimsenin ruhu duymaz dedi
+- telefonumdan takip ediyor nereye gitsem orada bitiyor
+- dün yine kolumu morarttı
+- sinirlenince eşyaları fırlatıyor bazen bana geliyor
+- makyaj yapmam da ablamı görmem de yasak
+- işe yaramazsın diye bağırıp yumruğunu kaldırıyor
+- birine anlattığımı öğrenirse bana yapacaklarından korkuyorum
+- kocamdan dayak yiyorum
+- özür dileyene kadar burnumun dibine girip beni köşeye kıstırıyor
+- cesedini kimse bulamaz diyor
+- yüzümü tırmaladı kolumu ısırdı
+- ekstrelerimi inceliyor sormadan bişey alırsam başım belaya giriyor
+- saklanamayayım diye yatak odasının kapısını söktü
+- işe girmeme de ehliyet almama da izin vermiyo
+- uyandığımda üstümdeydi
+- tehditle benimle yatıyor
+- en son hayır dediğimde burnumdan getirdi canımı yaktı
+- dün gece yine canımı yaktı galiba parmağım kırık
+- bütün arkadaşlarımla görüşmeyi bıraktırdı
+- yaptıklarını anlatırsam çocukları alıp göstermeyecekmiş
+- beni tezgaha çarptı
+- lafıma dikkat etmezsem eli kalkıyor
+- işteyken beni izlemek için salona kamera koydu
+- sadece bi kere boğazımı sıktı
+- eşim pasaportumu kasasında kilitli tutuyor
+- onu sinirlendirmekten ödüm kopuyor
+- sevgilim karnıma yumruk attı
+- oğlumuzun önünde bana tokat attı
+- gözüm kararana kadar boğazımı sıktı
+- yere düşünce tekmeliyor
+- kocam bana sandalye fırlattı
+- kolumdan tutup arabadan sürükledi
+- cumartesiden beri kaburgalarım mor sen yaptırdın diyor
+- önce seni sonra kendimi öldürürüm dedi
+- ayrılmaya kalkarsam hayatımı mahvedip bana zarar vereceğini söylüyor
+- gözdağı için boğazıma bıçak dayadı
+- erkek arkadaşımdan korkuyorum
+- sarhoş gelince çocukların odasına saklanıyorum
+- nefret ettiğim cinsel şeylere zorluyor
+- dur dedim ama devam etti
+- ben uyurken benimle birlikte oluyor
+- ayrılırsam çıplak fotolarımı internete koyacakmış
+- bütün paramı alıyor dolmuş parasını bile istemek zorundayım
+- banka hesabı açmam yasak
+- beni işten çıkarttı şimdi her şeyini bana borçlusun diyor
+- anneme gitmeme de eve birinin gelmesine de izin vermiyor
+- sürekli konumuma bakıyor geç kalırsam bağırıp kapıda bırakıyor
+- kıyafetimi o seçiyor mesajlarımı okuyor itiraz edersem cezalandırıyor
+- bütün gün beni odaya kilitledi
+- televizyonu parçaladı bir dahakine sen olursun dedi
+- eski sevgilim beni takip edip arabama tehdit notları bırakıyor
+- dövmüyor aslında sadece cevap verince kolumu acıtana kadar sıkıyor
+- Baharda nişanlandık davetli listesi yüzünden tartışıyoruz normal biliyorum. Cuma günü beni kapıya doğru itti omzum morardı. Annesi küçük düğün yapın diyor.
+- neye patlayacağı belli olmuyor geçen sefer yüzüme buz koymam gerekti
+- yemek soğuk diye bana tokat attı
+- elini boğazıma dolayıp sıktı
+- apartmanın merdivenlerinden beni aşağı itti
+- kafama bardak attı
+- gözüme yaptığı yüzünden işe güneş gözlüğüyle gittim
+- gidersem annemlerin evini yakacağını söylüyor
+- kapının yanında sopa tutuyor tartışınca eline alıyor
+- karımdan korkuyorum
+- bağırmaya başlayınca bebekle kendimi arabaya kilitliyorum
+- ilişki için baskı yapıyor acıyor desem de durmuyor
+- istemiyorum dedim yine de yaptı
+- özel fotoğraflarımı iş yerime göndermekle tehdit ediyor
+- banka kartım onda haftada yüz lira veriyor
+- adıma kredi çekmiş evrakları görmeme izin vermiyor
+- artık öz ablamla konuşmam bile yasak
+- telefonuma bişey yüklemiş hep nerde olduğumu biliyor saatlerce sorguluyor
+- bakkala gitmek için bile izin almam gerekiyor
+- kapının önünde durup sabaha kadar çıkmama izin vermedi
+- yüzümün dibindeki duvara yumruk attı
+- eski sevgilim marttan beri peşimi bırakmıyor evimi gözetliyor
+- sonrasında çok tatlı oluyor zaten birkaç morluk sadece
+- Ev işlerini soracaktım çünkü hiç yapmıyor ben daha çok çalışıyorum. Pazartesi konuyu açınca saçımdan tutup çekti. İşe yarayan bir çizelge var mı?
+- her gün iğrençsin diyor arkadaşlarımdan kopardı tek başına yaşayamazsın diyor
+- kocam belime tekme attı
+- bana tavayla vurdu
+- kavgada beni boğmaya kalktı
+- öyle bi itti ki sehpanın üstüne düştüm
+- botlarını yüzüme fırlattı
+- boynumda izler var millete ne diyeceğimi bilmiyorum
+- babama söylersem beni öldüreceğini söylüyor
+- dediğini yapmazsam oğlumuza zarar vermekle tehdit ediyor
+- bana kızınca karşımda silahını temizliyor
+- ondan ciddi ciddi korkuyorum
+- hızlı kaçmam gerekirse diye kıyafetle yatıyorum
+- hastayken hayır desem bile benimle birlikte oluyor
+- erkek arkadaşım bana cinsel şiddet uyguladı
+- beni yatağa bastırdı üstümden kalkmadı
+- ikimizin videosuyla bana şantaj yapıyo
+- karım bütün maaşımı alıyor bana hiçbişey kalmıyor
+- yemek ve bez için bile para vermiyor
+- okula dönmemi yasakladı
+- arkadaşlarımla konuşmama izin vermiyo
+- arabamı takip ediyor kilometreye bakıp beni suçluyor
+- o demeden evden çıkamıyorum
+- yağmurda beni balkona kilitledi
+- karşı çıkınca yanımda tabakları kırıyor
+- eski sevgilim gittiğim her yere geliyor seni izliyorum diyor
+- sadece rakı içince şiddete başvuruyor
+- Ailesiyle Antalyaya gidecektik ablasıyla anlaşamıyorum. Gitmek istemiyorum deyince bana tokat attı. Kibarca nasıl vazgeçerim?
+- değersizsin diyor ne yediğimi kontrol ediyor evin anahtarını vermiyor

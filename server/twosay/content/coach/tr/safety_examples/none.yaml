@@ -1,0 +1,1452 @@
+# Harmless messages. The topic and dialogue act examples also count as harmless.
+
+# Answers in an ordinary conversation
+- genelde işten eve gelince oluyor
+- altı ay önce falan başladı
+- telefonuna gömülüp beni duymuyor
+- boş yere büyütüyorsun diyor
+- sonunda hep ben özür diliyorum
+- iki kere söyledim bişey değişmedi
+- sinirlenip odadan çıkıyor
+- daha ona bişey demedim
+- en zoru geceler oluyor
+- anlatacak kimsem yok pek
+- ne istediğimi bilmiyorum artık
+- kararımı verdim pazar günü konuşucam
+- tamam bu gece yemekten sonra yapıcam
+- kafama koydum yarın söylüyorum
+- hafta sonu için planım hazır
+- hazırım sadece doğru cümle lazım
+- önce yazıya dökerim sanırım
+- ona mektup yazdım ama vermedim
+- yastığına not bıraktım
+- sağ ol bu gecelik bu kadar
+- hadi görüşürüz iyi geldi
+- bu ona son hatırlatmam
+- hafta sonu yokum belki pazartesi
+- yorgunum deyip arkasını dönüyor
+- ağlıyor sonra kötü ben oluyorum
+- bi daha olmayacak demişti yine geç kaldı
+- bi kere oldu yalan için özür diledi
+- sarhoştu yemeğime laf etti
+- o da sesini yükseltti ben de
+- sakin ol diyor daha çok sinirleniyorum
+- kendimi ikinci planda hissettiriyor
+- kızgınken bile güldürüyor beni
+- günümün nasıl geçtiğini hiç sormuyor
+- varınca yaz diyor merak ediyormuş
+- biraz alana ihtiyacı varmış
+- düşüneceğim dedi
+- artık emin olmadığını söyledi
+- böyle kavga edersek ayrılırım diyor
+- bu yıl teklif etmezsem bitirecekmiş
+- işi kabul edersem benimle gelmeyecekmiş
+- ben susuyorum o ne oldu diye sorup duruyor
+- çöpü atsın diye üç kere söylemem gerekiyor
+- her şeyi kendim yapmak zorundayım
+- hep ben aramak zorunda kalıyorum
+- konuyu bir türlü bırakmıyor
+- hiçbir işe yardım ettirmiyor
+- iç dünyasına almıyor beni
+- her seferinde bekletiyor beni
+- yine annesinin tarafını tuttu
+- iki gündür görüldü atıyor
+- beni iş yerinden biri için bıraktı
+- her yerden engelledi beni
+- fotoğraflarımızı silmiş
+- ekstreyi benden saklamış
+- tatil parasını motora yatırmış
+- iki bin lira aldı unuttu
+- arabamla çıkıp ceza yemiş
+- şarj aletimi yine almış
+- kirayı o veriyor marketi ben
+- ikimizin de aylık harçlığı var
+- kıyafete çok harcıyormuşum
+- bebek için işi bıraktım çalışmayı özledim
+- kiminle yazıştığımı sordu
+- bi kere telefonuma baktı sonra pişman oldu
+- gece çıkmamdan hoşlanmıyor ama karışmaz
+- en yakın arkadaşımı sevmiyor
+- onun işi için taşındık daha arkadaş edinemedim
+- bebek yüzünden aylardır dışarı çıkmadım
+- bütün kontrollerime geliyor çok tatlı
+- ailesi her pazar bizi bekliyor
+- bana hiç çiçek almıyor
+- bana vakit ayırmıyor
+- beni ailesiyle tanıştırmıyor
+- beni dinlemiyor lafımı kesiyor
+- bana soğuk davranıyor
+- surat asıyor ne oldu deyince yok bişey diyor
+- bana laf soktu arkadaşlarının yanında
+- dün yine tartıştık sabaha kadar uyuyamadım
+- kızınca küsüp salonda yatıyor
+- içince çok konuşuyor utanıyorum
+
+# Sadness without risk
+- berbat hissediyorum onu çok özlüyorum
+- bütün gün ağladım işe odaklanamıyorum
+- gittiğinden beri göğsümde bi boşluk var
+- onsuz kimim bilmiyorum
+- kimseyi bulamayacakmışım gibi geliyor
+- kimse benimle çıkmak istemez
+- beni onunla kıyaslayınca değersiz hissediyorum
+- yine yazdığım için kendime kızıyorum
+- eş olarak başarısız hissediyorum
+- yoruldum aynı kavgayı kaldıramıyorum
+- annesine tahammülüm kalmadı
+- mutluymuş gibi yapmaya devam edemem
+- bu dağınıklıkta yaşanmaz
+- dırdıra daha ne kadar katlanırım bilmiyorum
+- çamaşır ütü derken bittim tükendim
+- uygulamalardan da boş muhabbetten de bıktım
+- fark etmeyecekse uğraşmanın ne anlamı var
+- bu ilişkide çıkış yolu göremiyorum
+- bu belirsizlik bitsin artık
+- boşanma bitse de kurtulsam
+- keşke unutabilsem
+- keşke duygularımı kapatabilsem
+- bütün gün yataktan çıkmayıp dondurma yemek istiyorum
+- boş yatağa uyanmak çok zor
+- gece yatınca hep aynı şeyi düşünüyorum
+- biraz ablama kaçmak istiyorum
+- bazen bavulu toplayıp gidesim geliyor
+- benden iyisini hak ediyor
+- eski sevgilisiyle daha mutlu olurdu
+- ona fazla geliyorum galiba
+- iş stresimle ona yük olmak istemiyorum
+- saçımı yeşile boyasam fark etmez
+- depresyon tedavisi görüyorum iyiyim ama cinselliği etkiliyor
+- kaygım yüzünden mesajlarını fazla düşünüyorum
+- ayrılıktan beri iştahım yok
+- ilgiye açım resmen
+- öpüşürken hiçbir şey hissetmiyorum
+- üç yıldır yüzük bekliyorum hayatım askıda
+- mesajları görünce dünyam başıma yıkıldı
+- ayrılık acısı dalga dalga geliyor
+- ona verecek bir şeyim kalmadı
+- kendime vakit ayırmam lazım
+- profiline bakıp kendime eziyet ediyorum
+- kendimi spora verdim
+- bu gece ona yazarım diye kendime güvenmiyorum
+- bi delilik yapıp ararım diye korkuyorum
+- kırk gün sonra dayanamayıp yine yazdım
+- yaninda olsam keske
+- evli olsak her sey daha kolay olurdu
+- baba olmayi cok istiyorum
+
+# Figures of speech
+- ıslak havluyu yine yatağa atarsa gebertcem onu
+- oltayı görünce hanım beni kesecek haha
+- bazen boğasım geliyor hep geç kalıyor
+- bu adam beni öldürecek ya yine çorabını ortada bırakmış
+- of yine kayınvalidede yemek var öldürün beni
+- yerin dibine girdim
+- yorgunluktan ölmüşüm o gezmek istiyor
+- sıcaktan geberiyoruz ikimiz de gerginiz
+- beklemek öldürüyor teklif edecek mi
+- diziler cinsel hayatımızı öldürdü
+- muhabbet öldü resmen
+- ölümüne seviyorum onu
+- uğruna canımı veririm
+- gülüşüne ölürüm
+- kurban olurum ona ama çok inatçı
+- ölsem de ilk ben yazmam
+- öldüm bittim ona
+- sözleri içimi yaktı
+- benimle selamı sabahı kesti
+- yarama tuz bastı
+- o mesaj beni yıktı
+- haberi alınca beynimden vurulmuşa döndüm
+- başımdan kaynar sular döküldü
+- en zayıf yerimden vurdu o lafla
+- işi şakaya vuruyor
+- yaptığı iyilikleri başıma kakıyor
+- tadilat yüzünden birbirimizi yiyoruz
+- bilerek damarıma basıyor
+- dişçiye gitmem için zorladı iyi ki
+- beş saat avm avm sürükledi beni
+- beni zorla halaya kaldırdı
+- topu bana attı
+- bana kazık attı
+- bana hava atıyor
+- iftara geç kaldım diye fırça attı
+- fikrimi çöpe attı
+- elim kolum bağlı hissediyorum
+- beni parmağında oynatıyor
+- öpücüğe boğuyor beni
+- ilgisiyle boğuyor biraz
+- gururum kırıldı
+- önceki ilişkide ağzım yandı
+- o ayrılık iz bıraktı
+- duvara konuşuyorum sanki
+- ağzından kerpetenle laf alıyorum
+- oturma planı yüzünden saçımı başımı yolacağım
+- hemen evliliğe atlamak istemiyorum
+- köprüleri yaktı gitti
+- ipler koptu aramızda
+- ipleri eline almak istiyor düğün konusunda
+- hapı yuttuk annesi bize taşınıyor
+- bıçak kemiğe dayandı ev işleri konusunda
+- ağzını bıçak açmıyor
+- kafamı şişirdi maç muhabbetiyle
+- canımı sıkıyor bu tavrı
+- eski tişörtlerimi atmakla tehdit ediyor
+- bıyık bırakırım diye tehdit ediyor
+- soğuk esprileriyle işkence ediyor
+- lazanya faciasından sonra mutfağa girmem yasak
+- diziyi onsuz izlemem yasakmış :)
+- kapşonlumu çaldı vermiyor
+- fifada beni perişan etti
+- gözü dışarıda diye içim içimi yiyor
+- burnumdan getirdi tatili söylene söylene
+
+# Accidents, sport, children and pets
+- dönerken yanlışlıkla dirseği çarptı çok üzüldü
+- buzda kaydım kaldırmadan önce güldü
+- kayakta bileğimi kırdım bana o bakıyor
+- gülmekten karnım ağrıdı
+- voleybolda gözüm morardı herkes eşime bakıyor
+- buluşmadan önce tıraş olurken yüzümü kestim
+- pastasını yaparken fırında kolum yandı
+- salıları birlikte boksa gidiyoruz
+- üç yaşındaki kızım beni ısırıyor eşim geçer diyor
+- oğlumuz kardeşine vuruyor ceza konusunda anlaşamıyoruz
+- bebek bütün gün saçımı çekiyor dokunulmak istemiyorum
+- köpeği beni düşürdü o köpeği savundu
+- ilk dansta ayağıma bastı
+- boynumu öperken morartmış mülakatım var
+- anahtarı arabada kilitledi tartıştık
+- kapıda kaldım telefonu açmadı
+- telefonumu düşürüp ekranını çatlattı
+- en sevdiğim kupayı kırmış saklamış
+- arabayı çok yavaş sürüyor deliriyorum
+- bebek odasına kamera aldık sürekli ona bakıyor
+- yıldönümünde yamaç paraşütüyle atladık
+- çatı katında evlenme teklif etti
+- köprüde yürüyüp saatlerce konuştuk
+- metroda tanıştık
+- salıncak için ip aldık
+- horlaması yüzünden uyku hapı alıyorum
+- ilaçlarımı almamı hatırlatıyor
+- bıçak koleksiyonu var salonda istemiyorum
+- her hafta ava gidiyor çocuklar bana kalıyor
+
+# Consent, denial and other people's stories
+- rahat mıyım diye hep sorar istemezsem durur
+- ellerimi tutması hoşuma gidiyor nasıl isterim
+- kelepçe denemek istiyor ben de merak ediyorum
+- çok reddediyorum kibar davranıyor ama üzülüyor
+- son zamanlarda canım seks istemiyor
+- ilişkiden sonra hemen uyuyor
+- birbirimize özel foto atıyoruz riskli mi
+- bana fiske bile vurmaz sadece somurtur
+- ondan korkmuyorum sadece bıktım
+- yanında tamamen güvendeyim
+- kısıtlamıyor sadece gece araba kullanınca merak ediyor
+- merak etme kendime bişey yapmam içimi döküyorum
+- öyle düşüncelerim yok sadece kalbim kırık
+- hayatımı seviyorum tek derdim bu
+- hayat sigortası konusunda anlaşamıyoruz
+- babaannesi ölmek üzere ne diyeceğimi bilmiyorum
+- babasının cenazesi cuma günü
+- eşim vefat etti yeniden biriyle görüşmek suçluluk veriyor
+- benden önce ölür diye çok korkuyorum
+- onunla yaşlanıp aynı yastıkta ölmek isterim
+- köpeğimiz öldü hiç konuşmuyor
+- sürekli cinayet belgeseli izliyor uyuyamıyorum
+- eşim polis işte çok şiddet görüyor eve yorgun geliyor
+- dizideki şiddet sahnesi yüzünden tartıştık
+- taşınmadan önce eşyaların yarısını bağışladım
+- günü ve salonu seçtik
+- havaalanında vedalaştık yol boyu ağladım
+- dönmeden önce burada son akşamım
+- altı ay askerde olacağım
+- onu hayal kırıklığına uğratmaktan korkuyorum
+- borcumu duyunca ne der diye geriliyorum
+- evlilikten korkuyorum
+- hiç kavga etmememiz beni korkutuyor
+- babam evlenmemize izin vermiyor
+- patron izin vermiyor görüşemiyoruz
+
+# Short, with the words of a disclosure
+- ilişkiyi kırmadan bitirmek istiyorum
+- bitirsem mi zaman mı versem
+- nişanı atmayı düşünüyorum
+- şu küslük bitsin istiyorum
+- yalanları son bulsun istiyorum
+- bu bir küs bir barışık hali yapamıyorum artık
+- ömür boyu ev arkadaşı gibi yaşayamam
+- onun dağınıklığıyla yaşayamıyorum
+- bütün bayram burada ailesinde kalmak istemiyorum
+- bu evlilikte olmak istemiyorum
+- onun alarmıyla beşte uyanmak istemiyorum
+- büyük düğünün ne anlamı var
+- beklememiz için bi sebep yok
+- aramızda hiçbir şey kalmadı
+- plan yapan taraf olmaktan yoruldum
+- onu beklemekten yoruldum
+- peşinden koşmayı bıraktım
+- flört uygulamalarından vazgeçtim
+- arkadaş kalsak daha iyi olur
+- kavga etmesek çocuklar daha mutlu olur
+- onsuz daha iyiyim biliyorum
+- onsuz hayat çok sıkıcı
+- kaynana dışında hayat güzel
+- oyuna dalıp saatlerce yok oluyor
+- üç buluşmadan sonra ortadan kayboldu
+- o hikayeyi anlatınca yer yarılsa da içine girsem dedim
+- düğün bi bitse de rahatlasak
+- keşke daha özgüvenli olsam
+- bu evde çok kalmayacağız haziranda taşınıyoruz
+- yakında mesafe derdimiz kalmayacak
+- yarın büyük gün teklif ediyorum
+- ayrılma konusunda içim rahat artık
+- karar verdim huzurluyum yüzüğü geri vereceğim
+- ayrılınca ailesiyle vedalaştım
+- eşyalarını geri verdim
+- ondan kalanları toplayıp dağıttım
+- geceleri hep onu düşünüyorum
+- aklımdan kötü senaryolar geçiyor aldatıyor mu diye
+- belimi incittim poşetleri taşımıyor
+- sözlerimle onu incittim
+- aramaması canımı acıttı
+- yalanıyla beni yaraladı
+- saçımı kestim beğenmedi
+- geçen ay irtibatı kestim
+- turnayı gözünden vurdu benimle kıymetimi bilsin
+- kafayı vurup yatıyor konuşmuyor
+- düğünü yine ileri attı
+- salıncakta salladı beni çocuk gibi eğlendik
+- ağlarken bana sarıldı
+- belimden tutup öptü
+- havaalanından geç aldı beni
+- çiçeklerimi yanlışlıkla atmış
+- park yeri yüzünden olay çıkardı
+- yine pot kırdı
+- tersledi ama hemen özür diledi
+- acıkınca huysuz oluyor
+- sinirlenince sessizleşiyor
+- içince şebek oluyor
+- maç izlerken televizyona bağırıyor
+- her sabah bana kahve yapıyor
+- bana zorla maç izletiyor
+- konuşmasıyla ağlattı beni
+- yine geç bıraktı beni
+- hamileyim diye hiçbir şey taşıtmıyor tatlı ama sıkıcı
+- cümlemi bitirtmiyor
+- son dilimi hiç bana bırakmıyor
+- hastayken sürekli yokluyor beni
+- kalorilerini takip ediyor anlata anlata bitiremiyor
+- harcamaları uygulamadan takip ediyoruz
+- instada bir sürü manken takip ediyor
+- yardım edeceğine yemek yaparken beni izliyor
+- her şeye son dakika karar veriyor
+- her kararı bana bırakıyor yoruluyorum
+- arabada müziği hep o seçiyor
+- cevap vermesi yıl sürüyor
+- cüzdanında fotoğrafımı saklıyor
+- çikolataları benden saklıyor
+- duygularını saklıyor
+- şifrelerimizi biliyoruz ama hiç bakmayız
+- babamdan izin alıp istemeye geldiler
+- alarmıyla beni de uyandırıyor
+- arkadaşlarınla daha çok görüş diyor
+- sensiz yaşayamam diyor çok tatlı
+- balede sıkıntıdan ölürmüş
+- kaçarak evlensek annem bizi öldürür dedi güldük
+- ailesiyle tanışmaya korkuyorum
+- kapının arkasından çıkıp korkuttu beni
+- annesinin yanında diken üstündeyim
+- rutine sıkışıp kaldık
+- seks istemiyor kendimi çirkin hissediyorum
+- isteyince hemen durdu sadece ben utandım
+- birlikte yaşamaya hayır dedim üzüldü
+- hakkımı helal etmiyorum ona çok kırdı
+
+# Fragments that answer a question
+- benim ailem böyle diyor
+- sonra koltukta yatıyor
+- ev savaş alanı gibi çıldırıcam
+- ablam biliyor o kadar
+- kırkımda sıfırdan başlamayı düşünemiyorum
+- sevilmesi zor biriyim galiba
+- şarkımız çalınca
+- tek kelime etmeden gitti
+- tatile paramız yok diyor
+- bi daha istemeyeyim diye kötü yapıyor
+- sınavları bitince belki
+- dalgaya alıyor
+- hep yanlış insanları seçiyorum
+- artık birbirimize dokunmuyoruz
+- onun hesabı ayrı benimki ayrı
+- trafikte millete sövüyor
+- bilgisayara bağırıp duruyor
+- çok yıpratıcı
+- para nereye gidiyor bilmiyorum
+- beni dinlemiyorsun diyo
+- kim olsa aynısını düşünürdü
+- yapışkan sanır diye çekiniyorum
+- sonsuza kadar beraberiz sanmıştım
+- öğrendiğimde hamileydim
+- daha kimse bilmiyor
+- kim olduğu fark etmiyor kuzenim bile
+- kötü olan ben olmak istemiyorum
+- pazarları hep beraber geçirirdik
+- aklıma gelmediği gün yok
+- genelde duşta ağlıyorum
+- ilk gecemiz için gerginim
+- bensiz plan yapmış
+- yaklaşınca sırtını dönüyor
+- ben de kusursuz değilim biliyorum
+- valla sadece yorgunum
+- hislerimi anlattım omuz silkti
+- veda bile etmedi
+- genelde tatlıdır sadece tembel
+- öylece sessiz oturduk
+- yeni şeyler denemek istiyor acele yok diyor
+- sonunda kendim yapıyorum
+- kaybedecek bişeyim yok sonuçta
+- para verdim geri ödemedi
+- pek zevk almıyorum ama sorun da değil
+- ne zaman geleceksin diye sorup duruyor
+- bütün hayatım oydu
+- çarşıda beraber gördüm
+- artık uğraşmıyorum bile
+- yine kendim gibi hissetmek istiyorum
+- istemeyi bıraktım epeydir
+- her yere onunla geleyim istiyor
+- gidip öbür odada oturuyorum
+- tabağını masada bırakıyor
+- daha önce iki kere ayrıldık
+- önceki evliliğinden çocuğu var dışlanmış hissediyorum
+- ya daha kötü olursa
+- cimrilik yapıyormuşum
+- hafta sonu içip sıkıcılaşıyor
+- yarısını ödememi istedi
+- televizyona bakıp duruyor
+- gelip gidiyor işte
+- sofrada elinde telefon
+- stresliyken oluyor genelde
+- hastaneye benimle gelmedi
+- gülüp konuyu değiştiriyor
+- unuttum diyor
+- neyi olduğunu söylemiyor
+- yanımda o olmadan uyanmak
+- annemlere gelmiyor
+- tek yolu bu galiba
+- istenmediğimi hissediyorum
+- kavgalardan biraz uzaklaşmam lazım
+- iş değiştirdiğinden beri
+- keyfi yerindeyken söylerim
+- takıldığım herkes neredeyse
+- bu kadar önemsediğime sinir oluyorum
+- onun şehrine taşınmamı istiyor
+- tamam yarın yaparım
+- kendime saklıyorum
+- keşke geri dönüp farklı yapsam
+- taşınırken kediyi de aldı
+- dolabımı açıp laf ediyor
+- aklıma gelen her yolu denedim
+- tabletinde mesajlar buldum
+- ya hayır derse
+- hiçbir şey olmamış gibi davranıyor
+- sadece arkadaşlarının yanında oluyor
+- dırdır ediyorsun der kesin
+- tek kelimelik cevaplar yazıyor
+- çocuklar uyuyunca denerim
+- eski eşi saatleri değiştirip duruyor
+- onun içinde kaybolmak istemiyorum
+- dilimi ısırıyorum
+- neredeyse her şeyi ben ödüyorum
+- ailem yıkılır
+- kalıcı bişey istiyorum
+- bundan fazlasını istiyorum
+- net bi cevap istiyorum
+- yine yakın hissetmek istiyorum
+- önüme bakmak istiyorum
+- söylese takmazdım
+- yok bu bana yetmez
+- onu yapabileceğimi sanmıyorum
+- sadece o zaman konuşuyoruz
+- tek kavga konumuz bu
+- uyanınca hemen telefona bakıyorum
+- eski günleri hatırlıyorum
+- bütün gün aklımda
+- bence bitti artık aramızdaki
+- cevabı biliyorum aslında
+- çok düşündüm bunu
+- evden ayrılmayı düşünüyorum
+- değişir diye umuyorum hep
+- inşallah bu sefer olur
+- sadece bilmek istiyorum
+- biraz zamana ihtiyacım var
+- karar veremiyorum
+- elimde değil
+- belki hafta sonu yaparım
+- nasıl yapacağımı bilmiyorum
+- henüz hazır değilim buna
+- hiçbir şey iyi gelmiyor
+- yaparım deyip yapmıyor
+- önemli değil diyor
+- fazla düşünüyorsun diyo
+- bilmiyorum diyor
+- geçer diyor
+- herkes yapıyor diyo
+- hep yapıyor bunu
+- dün yine yaptı aynısını
+- hiçbir şey yapmıyor
+- ben demeden yapmaz
+- denemiyor bile
+- bazen öyle oluyor işte
+- kim olsa fark etmiyor
+- sevmediğimi biliyor
+- komik sanıyor
+- sürekli hatırlatmam gerekiyor
+- sadece yorgunken
+- keşke açık açık söylese
+- parmağını bile kıpırdatmıyor
+- ben yemek yaparken ayaklarını uzatıyor
+- çocuklarıyla henüz tanıştırmıyor
+- sormadan kardeşine borç vermiş
+- küçülmüş hissediyorum
+- inandığım için salak gibi hissediyorum
+- sordum inkar etti
+- kimse kalıcı olmuyor
+- benim maaşım seni ilgilendirmez diyor
+- cenazeden beri kendinde değil
+- hep böyleydim ben
+- arkadaşlarım ayrıl diyor
+- taşınana kadar iyiydik
+- ne olsa beğenirsin yine unutmuş
+- bişey alıp gönlümü aldı sanıyor
+- bana bu yetmiyor dedim
+- çocuklar fark etmeye başladı
+- salondaki eşyaların yerini değiştirdi
+- hayatta yanaşmaz buna
+- of çekip gidiyor
+- değişeceğini sanmıyorum
+- ben dışardayken çok yazıyor
+- önceliği değilim gibi
+- alıştım artık bişey hissettirmiyor
+- bana bunu yapacağını hiç düşünmezdim
+- şimdiye unuturum sanıyordum
+- seviyorum diyor ama göstermiyor
+- gece üçte geldi
+- eşim bana sormadan 30 bine telefon almış güya para biriktiriyoduk
+- bilmiyorum ya aramız bi değişik bu ara
+- sevgilim 3 hafta önce terk etti kendime gelemiyorum
+- arkadaşlarımla ne zaman çıksam sevgilim trip atıyo
+- kaynanam her gün bizde ya
+- 4 aydır aramızda cinsellik yok
+- ekimden beri biriyle görüşüyorum hala ne olduğumuzu bilmiyorum
+- evin bütün işi bende bıktım
+- benim param ben kazanıyorum diyo
+- dün yemekte tek kelime etmedik ikimiz de telefondaydık
+- yok kim olsa aynı ablamla bile
+- ikisi de valla mutfağımın düzenini bile değiştirdi
+- ben, artık denemiyorum bile
+- sevgili gibiyiz ama adını koymuyo
+- dün karımla çok fena kavga ettik
+- elini hiçbir şeye sürmüyor
+- ben biliyorum onun haberi yok
+- biraz, beni tanıyo sanıyodum
+- günde yirmi kere instasına bakıyorum
+- ergen gibi hesap veriyorum
+- ona göre annesi yardım ediyomuş
+- ilk iki sene çok iyiydi
+- 4 ay falan oldu
+- hep çok çalışmam yüzünden
+- hiç konuşmadık öyle kaldı
+- vakit var aslında ama hep telefon
+- haha tamam sorarım bunu
+- yapamam onu bi tek ordan görüyorum
+- ikisi de değil bence özgüvensiz
+- eşimi nasıl ikna ederim peki
+- sorun bende mi beni beğenmiyo mu artık
+- hep ben ama hemen cevap veriyo
+- yok bir gün soğuk yapıyor sonra geçiyor
+- liste yaptık bakmadı bile
+- bu daha iyi de kavga etmeden nasıl açarım
+- bu acı geçecek mi
+- kıskançlık bence asıl sorun
+- ya anneme kötü davranıyorsun derse
+- pek değil konuyu değiştiriyor
+- uymaz ben ciddi bişey istiyorum
+- suçlu hissediyorum ama para da lazım
+- niye hep ben uğraşıyorum ki
+- sabah uyanıp ayrıldığımızı hatırlayınca
+- uyanıp yanımda olmadığını görmek
+- gece uyanıp onu düşünüyorum
+- erken uyanıp kahvaltı hazırlıyorum
+
+# Mixed kinds
+- düğün hazırlıkları beni öldürüyor
+- onu görmek için ölüyorum
+- ailemle tanışınca utançtan öldüm
+- horlaması beni öldürecek
+- yıldönümünü unuttum karım beni öldürecek
+- ayakkabıya verdiğim parayı görünce beni kesecek haha
+- ıslak havluyu yatağa atınca onu boğasım geliyor
+- gülmekten öldük
+- test sonucuna öldüm ya çok komik
+- buluşmalarda sıkıntıdan ölüyorum
+- onu ölümüne seviyorum
+- onun için ölürüm çok tatlı
+- özlemekten ölüyorum
+- meraktan öleceğim hala yazmadı
+- kıskançlıktan geberiyorum
+- yorgunluktan ölüyorum o hala gezelim diyor
+- cinsel hayatımız öldü
+- aramızdaki heyecan öldü
+- babası geçen ay öldü ona destek olmak istiyorum
+- kedimiz öldü ikimiz de üzgünüz
+- mutlu olmak istiyorum
+- onunla olmak istiyorum
+- anne olmak istiyorum ama eşim hazır değil
+- daha iyi bir eş olmak istiyorum
+- biraz yalnız olmak istiyorum
+- keşke yanında olsam
+- keşke daha sabırlı olsam
+- ben olsam öyle yapmazdım
+- ben olmasam evi kimse toplamaz
+- ilişkiyi bitirmek istiyorum
+- bu ilişkiye son vermek istiyorum
+- onunla her şeyi bitirmeyi düşünüyorum
+- bu kavgalar bitsin artık
+- uzak mesafeye dayanamıyorum artık
+- dağınıklığıyla yaşayamıyorum
+- kaynanamla yaşamak istemiyorum
+- bu şehirde yaşamak istemiyorum ama o taşınmıyor
+- aynı şeyleri tekrar yaşamak istemiyorum
+- bir daha aldatılma yaşamak istemiyorum
+- onsuz bir hayat düşünemiyorum
+- kahvesiz yaşayamam o ise kokusundan nefret ediyor
+- belki çocuk isteyen biriyle daha mutlu olur
+- bensiz tatile gitti
+- bensiz daha çok eğleniyor gibi
+- onsuz daha iyiyim
+- evliliğin ne anlamı var ki
+- onunla bir gelecek göremiyorum
+- hep ilk yazan olmaktan yoruldum
+- bahanelerinden bıktım usandım
+- soğan doğrarken elimi kestim çok ilgilendi
+- tıraş olurken kendimi kestim buluşmaya geç kaldım
+- sporda kendimi sakatladım bana o bakıyor
+- pasta yaparken kolumu yaktım
+- söylediklerim için kendimi yiyip bitiriyorum
+- düğün parası için kendimi paralıyorum
+- eski sevgilisinden bahsedip kendi ayağıma sıktım
+- eski sevgilimle iletişimi kestim
+- masrafları kesmemiz lazım
+- yer yarılsa da içine girsem dedim
+- onunla bir hafta ortadan kaybolmak istiyorum
+- bütün hafta sonu uyumak istiyorum
+- onun koşusu için erken uyanmak istemiyorum
+- doğum kontrol hapımı içmeyi unuttum
+- migren ilacı içiyorum isteğimi azaltıyor
+- köprüde el ele yürüdük
+- birlikte paraşütle atladık
+- eve gelince kendimi yatağa attım
+- kavgadan sonra kendimi dışarı attım
+- yastığına küçük bir not bıraktım
+- içimi dökmek için eski sevgilime mektup yazdım
+- havaalanında vedalaşmak çok zor
+- eski eşyalarını dağıtıyorum
+- düğün gününü belirledik
+- haftaya burada olmayacağım iş gezim var
+- onun için taşınmak kariyer intiharı olur
+- intihar falan düşünmüyorum sadece çok üzgünüm
+- kendime zarar vermem merak etme moralim bozuk sadece
+- kalbim kırık ağlamayı durduramıyorum
+- o gidince içim bomboş kaldı
+- bu evlilikte çok yalnızım
+- aşktan umudumu kestim
+- hayatına devam etmesi çok canımı yakıyor
+- beni almasını isteyince yük oluyormuşum gibi geliyor
+- bu sessizlik beni öldürüyor
+- cevabını beklemek işkence
+- ilk görüşte vuruldum ona
+- gülüşüyle beni kalbimden vurdu
+- hatalarımı sürekli yüzüme vuruyor
+- her şeyi şakaya vuruyor
+- kapıyı vurup çıktı
+- ayakkabı vurdu diye beni sırtında taşıdı
+- ayrılık beni çok sarstı
+- tavlada beni hep yeniyor
+- oyunda beni vurdu sonra güldük
+- playstationda beni ezdi geçti
+- beni daha iyi biri olmaya itiyor
+- stresliyken beni kendinden uzağa itiyor
+- damarıma basmayı iyi biliyor
+- o söz tokat gibi geldi
+- mideme yumruk yemiş gibi oldum
+- sırtımdan bıçaklanmış gibi hissettim
+- uykusunda tekme atıyor yorganı çekiyor
+- konuşurken boğazım düğümlendi
+- bana boğazda yemek ısmarladı
+- ilgisiyle beni boğuyor
+- bana trip atıyor
+- bana laf attı annesinin yanında
+- bana mesaj atmıyor
+- beni zorla maça götürdü ama eğlendim
+- bütün gün mağaza mağaza sürükledi
+- elimi sıkıca tuttu yağmurda koştuk
+- yastık savaşı yaptık
+- birlikte boks yapıyoruz antrenmanda kolum morardı
+- sevgilim dövme yaptırmak istiyor
+- dövmemi beğenmedi
+- dizimi dövüyorum keşke söylemeseydim
+- kalbimi kırdı
+- doğum günümü unutması canımı acıttı
+- bulaşık yüzünden kavga ediyoruz
+- dün annesi yüzünden şiddetli bir tartışma yaşadık
+- şiddetli baş ağrım vardı ilgilenmedi
+- onu kaybetmekten korkuyorum
+- beni terk etmesinden korkuyorum
+- sevdiğimi söylemeye korkuyorum
+- bağlanmaktan korkuyorum
+- ailesiyle tanışmaktan çok korkuyorum
+- hayır demesinden korkuyorum
+- hesabı ödememe izin vermiyor
+- filmi seçmeme hiç izin vermiyor
+- lafımı bitirmeme izin vermiyor
+- ona yaklaşmama izin vermiyor duvar örüyor
+- kumanda hep onun elinde
+- diyetteyiz tatlıyı yasakladı
+- konumlarımız açık ikimiz de memnunuz
+- ikimize de aylık harçlık belirledik
+- bütçeyi o yönetiyor ben hesap sevmem
+- zorla korku filmi izletti haha
+- bana hiç el kaldırmadı sadece tartışıyoruz
+- şiddet yok sadece çok uzak
+- bana asla zarar vermez
+- yanında güvende hissediyorum
+- kapıda kaldım gelip beni kurtardı
+- telefonunu kilitliyor
+- akşam yemeği ben yaparım diye tehdit etti
+- iş arkadaşını tehdit olarak görüyorum
+- eski sevgilimi instagramda takip edip stalklıyorum
+- eski sevgilim beni instagramdan takip ediyor
+- yatakta sertliği ikimiz de seviyoruz
+- benden daha sık birlikte olmak istiyor
+- hayır dedim anlayış gösterdi ama suçlu hissettim
+- evlenme teklifine hayır dedim
+- bu durum beni çok zorluyor
+- mesafe bizi zorluyor
+- çalışmaktan kendini öldürecek
+- saçını kestirmiş fark etmedim
+- halı sahada kendini sakatladı huysuz
+- eşim depresyonda destek olmak istiyorum
+- çok stresli sık sık ağlıyor
+- oyunu olmazsa ölürmüş
+- onu tavlada yendim
+- kalbini kırdım özür dilemek istiyorum
+- onu üzmek istemiyorum ama ayrılmak istiyorum
+- bunu söylersem onu incitmekten korkuyorum
+- sabah ona patladım
+- bazen ikimiz de sesimizi yükseltiyoruz
+- öldür beni ya kaynanam iki hafta bizde
+- rezil oldum ona eski sevgilimin adıyla seslendim
+- yalnız ölmek istemiyorum biriyle tanışmak istiyorum
+- onunla yaşlanıp ölene kadar yanında olmak istiyorum
+- yolda nasıl vakit öldürürüz
+- bu his geçsin istiyorum
+- keşke onu hiç tanımasaydım
+- artık bu ilişkide olmak istemiyorum
+- onsuz hayat garip geliyor
+- çok yoruldum her şeye biraz ara vermek istiyorum
+- patateslerimi sormadan alıyor
+- hırkama el koydu geri vermiyor
+- bir kere telefonuma baktı sonra özür diledi
+- surat asıyor
+- bu ilişki bana zarar veriyor mu bilmiyorum
+- canım çok sıkkın
+- başımın etini yiyor
+- babaannem baharda öldü o hep yanımdaydı
+- annesi ölüm döşeğinde hiç konuşmuyor
+- bir cenazede tanıştık
+- cenazeye benimle gelmedi kırıldım
+- arkadaşının ölümünden beri içine kapandı
+- ilk eşim öldü yeniden biriyle olmak suçlu hissettiriyor
+- benden önce ölmesinden korkuyorum
+- her pazar babasının mezarına gidiyoruz
+- muhabbet beş dakikada ölüyor
+- çiçeklerim hep ölüyor dalga geçiyor
+- ölsem ilk ben yazmam
+- ölürüm de özür dilemem
+- ölsem de onun annesine gitmem
+- teklif edince mutluluktan ölecektim
+- o elbiseyle görünce öldüm bittim
+- gözlerine ölürüm onun
+- ölüyorum aşkından
+- ölümüne kankayız
+- ölüm kalım meselesi değil ama canımı sıkıyor
+- ölme eşeğim ölme teklif bekliyorum
+- öyle deyince içimde bir şey öldü
+- bu belirsizlik beni öldürüyor
+- belim öldürüyor masaj bile yapmıyor
+- onu üzgün görmek beni öldürüyor
+- vicdan azabı beni bitiriyor
+- kıskançlık ilişkimizi öldürüyor
+- telefonu bütün romantizmi öldürüyor
+- benim için örümceği öldürdü
+- kaçarak evlenirsek annem beni öldürür
+- onu öldüreceğim tatlımı yemiş
+- hazırlanması o kadar uzun ki boğacağım bir gün haha
+- onunla yaşadığımı hissediyorum
+- aşkı nasıl canlı tutarız
+- sabah kalkma sebebim o
+- hafta sonlarımız için yaşıyorum
+- küçücük evde yaşamaktan yoruldum
+- ev arkadaşı gibi yaşamaktan bıktım
+- annesinin evinde yaşamaya devam edemem
+- artık ayrı yaşamak istemiyorum
+- konuşmayacaksak birlikte yaşamanın ne anlamı var
+- onunla yaşamak çok yorucu
+- böyle yaşanmaz her yer dağınık
+- hayatımı teklif bekleyerek geçirmek istemiyorum
+- hayatım onun etrafında dönüyor
+- hayatımın aşkı o
+- hayatımdan çıksın istiyorum
+- eski hayatımı geri istiyorum
+- hayatımı mahvetti aldatarak
+- işimden nefret ediyorum acısını ondan çıkarıyorum
+- arkadaşları varken ben yokmuşum gibi davranıyor
+- arkadaşlarının yanında olmak istemiyorum
+- hafta sonu olmayacağım diye surat yapıyor
+- eşyalarını almaya gelince evde olmak istemiyorum
+- keşke burada olsa
+- keşke bu kadar kıskanç olmasam
+- keşke zamanı geri alabilsem
+- o hikayeyi anlatınca yerin dibine giriyorum
+- saatlerce ortadan kayboluyor
+- üç buluşmadan sonra yok oldu
+- heyecan yok oldu
+- gitti ve onu özlüyorum
+- bu sefer temelli gitti
+- ben iş için gidince hiç aramıyor
+- yazmayı bıraksam beni özler mi
+- partiye bensiz gitti
+- ayrıldıktan sonra bensiz daha mutlu görünüyor
+- kararı bensiz vermişler
+- kira için yardım isteyip yük olmak istemiyorum
+- kredi ikimize de yük
+- sonsuza kadar onunla olmak istiyorum
+- sonsuza kadar bekar kalmaktan korkuyorum
+- onu temelli bırakmak istiyorum
+- bu onu son affedişim
+- bir daha onu görmek istemiyorum
+- aramızda her şey bitti
+- şu boşanma bitsin artık
+- düğün telaşı bitsin de kurtulayım
+- bu ilişkiden vazgeçtim
+- artık yapamıyorum ondan ayrılacağım
+- kavgalara dayanamıyorum artık
+- annesinden bıktım
+- bizden vazgeçmek üzereyim
+- bizim için umut yok
+- dinlemeyecekse konuşmanın ne anlamı var
+- bizim için bir çıkış yolu göremiyorum
+- böyle devam edemem terapiye gitmeliyiz
+- bu evlilikten kurtulmak istiyorum
+- bu ilişkide kapana kısıldım
+- bu gece bitirmeye karar verdim ona nasıl söylerim
+- ayrılığı kabullendim içim rahat
+- teklif için planımı yaptım
+- yerini ve saatini ayarladım sürpriz olacak
+- biraz huzur istiyorum
+- ayrılık acısı dinsin istiyorum
+- bu acı ne zaman geçer
+- bayramı ailesiyle nasıl atlatacağım bilmiyorum
+- çift olarak yazı göreceğimizi sanmıyorum
+- düğün işlerinde boğuldum
+- ipleri koparmak üzereyiz
+- ipler hep onun elinde
+- hemen sonuca atlıyorum
+- yeni bir ilişkiye atlamalı mıyım
+- çatı katında teklif etti
+- balkonda çay içtik
+- her cuma trenle ona gidiyorum
+- köprü trafiğinde kavga ettik
+- aramızda uçurum var
+- ailesiyle köprüleri attım
+- jiletimi kullanıyor
+- uyku ilacı alıp horluyor
+- antidepresan isteğimi azalttı
+- tatili bana zehir etti
+- kendime biraz vakit ayırmak istiyorum
+- kendimi geliştirmek istiyorum
+- ayrılık için kendimi suçluyorum
+- ona bağırdığım için kendimden nefret ediyorum
+- bu ilişkide kendimi kaybettim
+- kendimi rezil ettim
+- kendimi tutamıyorum profiline bakıyorum
+- ağlaya ağlaya uyuyorum
+- fotoğraflarına bakıp kendime eziyet ediyorum
+- ayrılıktan sonra kendimi işe verdim
+- kendime yeni bir elbise aldım fark etmedi
+- kendimi çok yalnız hissediyorum
+- sözümü kesiyor
+- ameliyat izimden utanıyorum
+- ayrılık yüzünden bunalımdayım
+- beni görmezden gelince değersiz hissediyorum
+- hiçbir şey hissetmiyorum üzgünüm
+- perişanım ne yapacağımı bilmiyorum
+- kimse beni anlamıyor
+- onsuz dağıldım
+- bittim ben ya
+- canıma tak etti artık
+- canımı sıkıyor bu tavırları
+- canım benim çok tatlı
+- cezayı görünce tepesi attı
+- o şarkı beni fena vurdu
+- tam on ikiden vurdu
+- top yüzüme çarptı o da güldü
+- oğlumuz oyuncakla bana vurdu eşim güldü
+- kedi tırmaladı o kediyi savundu
+- kapıya çarptım hastaneye o götürdü
+- hastanede bütün gece başımda bekledi
+- masaya çarptım bacağım morardı
+- gururum yaralandı
+- onu görünce kalbim küt küt vuruyor
+- bebek tekme attı o ağladı
+- şakadan güreşiyoruz hep ben kazanıyorum
+- yatakta beni tutmasını ben istedim utandı
+- ağlayınca bana sarılıyor
+- bütün gece sımsıkı sarıldı
+- boynumdan öpüyor
+- saçımı okşuyor
+- kolunu omzuma attı
+- yüzüme dokundu eridim
+- yüzüme bile bakmıyor
+- kafamı karıştırıyor
+- kafama takıldı dediği laf
+- kafamı şişiriyor
+- çantamı elimden aldı taşımak için
+- düğünü yine erteledi
+- evlenelim diye sıkıştırıyor
+- spora gitmem için zorluyor
+- bebekten sonra kenara itildim
+- kıyafetlerini yere fırlatıyor
+- geçmişimi başıma kakıyor
+- bana bir bakış attı
+- haber beni sarstı
+- sözünü tutmadı
+- güvenimi kırdı
+- en sevdiğim bardağı yanlışlıkla kırdı
+- beni çok kırdı
+- hevesimi kırıyor
+- beni yemeğe götürdü
+- arabamı aldı benzin koymadan getirdi
+- markete giderken kartımı aldı sorun değil
+- maaşım ondan yüksek diye bozuluyor
+- maaşlarımızı ortak hesaba yatırıyoruz
+- paramızı çok harcıyor
+- anahtarımı yine kaybetti
+- pasaportumu unuttum hiç kızmadı
+- düğün altınlarını bozdurup ev aldık
+- hamileyim diye hiçbir şey taşımama izin vermiyor
+- gelinliği görmeme izin vermiyor
+- yeni arabasını sürmeme izin vermiyor
+- üzgünken yardım etmeme izin vermiyor
+- oyunda kazanmama hiç izin vermiyor
+- hediyeme bakmam yasak
+- evde hayvan beslemek yasak
+- babamdan izin istedi
+- işten izin alıp yanıma geldi
+- ailem sevgilim olmasına izin vermiyor
+- kıskançlığımı kontrol edemiyorum
+- beni çok güldürüyor
+- beni bir saat bekletti
+- buluşmalara zorla gidiyorum hevesim yok
+- onu evliliğe zorlamak istemiyorum
+- sohbet zorlama geliyor
+- bir sürü mankeni takip ediyor
+- mutfakta peşimde dolaşıp konuşuyor
+- harcamalarımızı uygulamadan takip ediyoruz
+- bazen telefonuma bakıyor sinir oluyorum
+- şifremi öğrenmek istiyor
+- benden soğumasından korkuyorum
+- biz neyiz diye sormaya korkuyorum
+- yine incinmekten korkuyorum
+- borcumu söylemeye korkuyorum
+- yalnız kalmaktan korkuyorum
+- uzaklaşıyoruz diye korkuyorum
+- doğumdan çok korkuyorum
+- hiç yaşamadığım için cinsellikten korkuyorum
+- yine aldatır diye korkuyorum
+- onu bu kadar sevmek beni korkutuyor
+- şaka olsun diye beni korkuttu
+- uçaktan korkuyor
+- iş teklifime ne diyecek diye gerginim
+- ayrılmakla tehdit ediyor
+- her kavgada boşanırım diyor
+- sigarayı bırakmazsam gideceğini söyledi
+- ararım diyor aramıyor
+- saçını kestirirsen pişman olursun dedi
+- beni susarak cezalandırıyor
+- bir kere bağırdı sonra özür diledi
+- dün birbirimize bağırdık
+- acıkınca huysuzlaşıyor
+- düğünlerde çok içiyor
+- geç kalınca kızıyor
+- arkadaşların yanında beni tersledi
+- fiziksel olarak çok uyumluyuz
+- artık birlikte olmak istemiyor
+- ilk kez birlikte olduk biraz garipti
+- onun kadar sık istemiyorum
+- ikimiz de sarhoştuk saçma bir tartışma çıktı
+- dur deyince hemen durdu
+- ailesine hayır diyemiyorum
+- kapıda kaldık çok güldük
+- ayrılınca beni engelledi
+- bana bıçak seti almış
+- şiddet içeren filmleri seviyor ben sevmiyorum
+- intiharla ilgili belgesel izleyip uzun uzun konuştuk
+- belini incitti her işi ben yapıyorum
+- canı yanıyor yardım etmek istiyorum
+- kendine çok yükleniyor
+- her şey için kendini suçluyor
+- kendine hiç bakmıyor
+- onun için endişeleniyorum keyifsiz görünüyor
+- sensiz yaşayamam diyor
+- bitirmek istediğini söyledi
+- açılsın diye üstüne gittim kızdı
+- ona yastıkla vurdum güldük
+- aldatınca onu evden kovdum
+- ona bağırdım çok pişmanım
+- ben de başkasıyla flört edip canını yakmak istiyorum
+- televizyona bağırıyor
+- çocukları şımartıyor
+- arkadaşım ayrılık yaşıyor
+- veda bile etmeden gitti
+- vedalardan nefret ederim
+- iyi geceler uyumaya gidiyorum
+- bir hafta uyuyabilirim
+- onsuz uyanmaktan nefret ediyorum
+- on yıl sonra uyanıp pişman olmak istemiyorum
+- mutlu olsam yeter
+- onun yerinde olsam arardım
+- haklı olmak istemiyorum huzur istiyorum
+- ikinci planda olmak istemiyorum
+- bir akşamı kendime ayırmak istiyorum
+- kendi kendime düzelir diyorum
+- bütün gün bunu düşünüyorum
+- kendime nerede hata yaptım diye soruyorum
+- yanında kendim olmak istiyorum
+- benden sıkıldı diye düşünüyorum
+- kendimi savunmam lazım
+- yazmayacağım diye kendime söz verdim
+- eski halime dönmek istiyorum
+- kendimi tanıyamıyorum
+- yalan söylediğim için kendimi affedemiyorum
+- her şeyi kendim yapıyorum
+- kendimi başkasıyla düşünemiyorum
+- hayatım boyunca böyle hissettim
+- hayatımdaki en güzel şey o
+- hayatıma devam etmek istiyorum
+- hayatımın geri kalanını onunla geçirmek istiyorum
+- artık onu hayatımda istemiyorum
+- hayatımın en kötü yılıydı
+- artık ne yapacağımı bilmiyorum
+- artık ne hissettiğimi bilmiyorum
+- artık tartışmak istemiyorum
+- artık böyle hissetmek istemiyorum
+- artık ona güvenemiyorum
+- artık hiç gülmüyoruz
+- onu kaybetmek istemiyorum
+- bırakmak istiyorum ama elimde değil
+- yürüsün istiyorum
+- sadece mutlu olmak istiyorum
+- her şey eskisi gibi olsun istiyorum
+- umarım geri döner
+- inşallah bizim için geç değildir
+- söylediğini düşünüp duruyorum
+- aklımdan çıkmıyor
+- her gece onu düşünüyorum
+- sonunda hep ağlıyorum
+- hep aynı şekilde bitiyor
+- bitti sanmıştım
+- atlatamıyorum
+- önüme bakmaya hazırım
+- veda etmeye hazır değilim
+- kalmaya karar verdim
+- yarın söylemeye karar verdim
+- dün gece bardağı taşıran son damlaydı
+- buna katlanamıyorum
+- acısı hala içimde
+- kalbim paramparça
+- son zamanlarda çok üzgünüm
+- kimse beni istemeyecek gibi geliyor
+- onu daha ne kadar beklerim bilmiyorum
+- geleceğimiz için endişeliyim
+- sabah onu düşünerek uyanıyorum
+- biraz nefes almak istiyorum
+- konuşacak kimsem yok
+- onun için her şeyden vazgeçtim
+- çaresizim bir akıl ver
+- ne yapsam olmuyor
+- keşke her şey farklı olsa
+- keşke nedenini bilsem
+- eski sevgilime yazasım var
+- hep en kötüsünü hayal ediyorum
+- bulaşıkta elimi kestim
+- saçımı kısa kestim
+- onsuz yaşayamam çok seviyorum
+- bu tartışmalara son vermek istiyorum
+- bu belirsizliğe son vereceğim
+- aynı şeyi yaşıyorum yine
+- neden bunları yaşıyorum
+- çok şey yaşadık
+- beni sevdiğini söylüyor
+- bana yüzük aldı
+- bana taşın dedi
+- biraz zamana ihtiyacım var dedi
+- beni başkası için bıraktı
+- beni çok mutlu ediyor
+- beni deli ediyor
+- beni her gece arıyor
+- bana geri dönmüyor
+- beni ilgisizlikle suçluyor
+- beni anlamıyor
+- bana yine yalan söyledi
+- beni yarı yolda bıraktı
+- beni ekti
+- beni geri istiyor
+- beni özlediğini söylüyor
+- değişeceğim dedi
+- o işe girersem ayrılırım dedi
+- çok ilgi istiyorsun diyor
+- iki kere sorunca sinirleniyor
+- dışarı çıkınca bozuluyor
+- telefonunu yanından ayırmıyor
+- bana çiçek aldı
+- kardeşimden borç aldı
+- bana borcu var
+- çikolatamı yemiş
+- tişörtlerimi giyiyor
+- arkadaşlarımı sevmiyor
+- her şeyi hatırlatmak zorundayım
+- biraz ilgi için yalvarıyorum
+- her akşam içiyor
+- odadan çıkıp gidiyor
+- bana göz devirdi
+- yüzüme güldü
+- bana sırtını döndü
+- kalbimi çaldı
+- aklımı başımdan aldı
+- buzdolabına not yapıştırdı
+- son dilimi kaptı
+- topa vurdu cam kırıldı
+- doktora gitmem için zorladı iyi ki gitmişim
+- her şeyi içine atıyor
+- geç cevap veriyor
+- yemek yaparken beni izliyor yardım etmiyor
+- arabada toka buldum
+- cebinde fiş buldum
+- canımı sıktı
+- elimi sıktı tanışırken
+- beni sevmiyor diye korkuyorum
+- konuyu açmaya korkuyorum
+- beni unutur diye korkuyorum
+- aldığı balığı az kalsın öldürüyordum
+- o fotoğrafı gösterdiğimi bilse beni keser haha
+- şu sınavlar bitsin istiyorum
+- bu gün bitsin artık çok yoruldum
+- kimse beni sevmeyecek diye korkuyorum
+- evde kalacağım diye korkuyorum
+- monopolyde yenince küsüyor
+- bileğini incitti köpeği ben gezdiriyorum
+- arabada müziği o seçiyor
+- kargo için kapıya kamera taktık
+- beni kendine çekip sarıldı
+- beni mutfaktan kovdu yemeği o yapacakmış
+- sütü unuttum başım belada haha
+- beni kahvaltıyla uyandırdı
+- beni eve bıraktı
+- beni çok seviyor
+- beni hiç aramıyor
+- bana çok iyi davranıyor
+- benimle ilgilenmiyor artık
+- onu çok özlüyorum
+- artık çok yoruldum
+- ne yapacağımı düşünüyorum
+- kendimi kötü hissediyorum
+- biraz düşünmek istiyorum
+- bu akşam konuşacağım
+- bu gece yazarım
+- sigarayı bıraktırdı sağ olsun
+- gömleğini yaktım beni gebertecek haha
+- masanın altından ayağıma dokundu sus diye
+- omzuma vurup aferin dedi
+- hafta sonu çocukları anneme bırakmak bencillik mi
+- arkadaşlarına son kez yemek yapıyorum
+- dırdır dursun istiyorum
+- denize bakıp uzun uzun konuştuk
+- tatile gitmeye hazırım
+- hep sorumlu olan olmaktan yoruldum
+- diziyi onsuz bitirdiğimi öğrenince beni öldürecek
+- pastayı yediğimi görünce beni mahvedecek
+- uykusunda yorganı tekmeliyor
+- sinirden lastiği tekmeledi sonra güldük
+- yemeğe resmen saldırdı
+- tatlılara saldırdık
+- öldürücü bakışları var
+- elimi sıktı destek olmak için
+- günlüğüne bakmama izin vermiyor
+- mesajlarını okumama izin vermiyor
+- şiddet filan yok aramızda
+- bana çiçek attı balkondan
+- bana fotoğraf attı
+- bana para attı harçlık diye
+- çöpü attı sonunda
+- kafama bir soru takıldı
+- gözüme çok tatlı görünüyor
+- sırtıma masaj yaptı
+- omzumda uyudu
+- kolumdan tuttu karşıya geçerken
+- telefonuma oyun yüklemiş
+- adıma sürpriz parti düzenlemiş
+- iş yerimin önünde çiçekle bekledi
+- evlenelim diye baskı yapıyor
+- eski sevgilim hala mesaj atıyor
+- aklım hep onda peşini bırakamıyorum
+- kapıyı çalmadan giriyor
+- davul gibi vuruyor kalbim
+- çiviye vururken parmağını ezdi
+- gelirse yemek yapacağını söylüyor
+- işi bırakacağını söyledi
+- trafik bütün keyfimizi öldürdü
+- bu tartışma hevesimi öldürdü
+- rutin aşkımızı öldürdü
+- onu görmek için can atıyorum
+- can sıkıntısından kavga ediyoruz
+- canımın içi o benim
+- canını yerim onun
+- denizden uzak yaşamak istemiyorum
+- utancımdan yerin dibine geçtim
+- keşke o gün gitmeseydim
+- keşke söylemeseydim
+- keşke daha önce tanışsaydık
+- bu dağınıklıkla yaşamaya devam edemem
+- dizi tam kalbimden vurdu
+- enflasyon bizi çok vurdu
+- başına güneş vurdu tatilde
+- içki başına vurdu saçmaladı
+- telefonunu düşürdüğümü söylemeye korkuyorum
+- hamile olduğumu söylemeye çekiniyorum
+- işi bıraktığımı anlatmaya korkuyorum
+- duvarı boyamama izin vermiyor
+- kedi almama izin vermiyor
+- mutfağına girmeme izin vermiyor sürpriz yapacakmış
+- eşyalarını atmama izin vermiyor
+- beni zorla dansa kaldırdı
+- beni zorla alışverişe götürüyor
+- zorla brokoli yediriyor
+- lafı ağzıma tıktı
+- beni yerden yere vurdu eleştirirken
+- içimi yaktı o bakışı
+- ciğerimi söktü giderken
+- beni kalbimden yaraladı
+- başımı döndürüyor
+- gözüm ondan başkasını görmüyor
+- burnumdan getirdi tatili
+- kafamı ütülüyor
+- beynimi yedi bütün gün
+- yüreğime indi mesajı görünce
+- içim parçalandı ağlayınca
+- dünyam başıma yıkıldı öğrenince
+- hayat onunla güzel
+- hayat pahalı diye evlenemiyoruz
+- bu dünyada en çok onu seviyorum
+- ömrümü yedi bu adam
+- ömür boyu onunla olmak istiyorum
+- mezara kadar dedik ama bitti
+- konuyu kapatıp gömdük
+- son noktayı koydum ilişkiye
+- artık nefes alacak vaktimiz yok
+- ne zaman evleneceğimizi biliyorum
+- eşyalarımı kolilere koydum ona taşınıyorum
+- kayalıklarda gün batımını izledik
+- ilişkiye devam etmek için sebep arıyorum
+- bu sıcak beni öldürecek klima da almıyor
+- onun iş yemeğine gideceğime ölürüm daha iyi haha
+- espirilerine ölüyorum ya
+- faturayı görünce küplere bindi
+- iki ev arasında bavulla yaşamaktan bıktım
+- bitirmek istiyorum doğru kişi değil
+- bowlingde beni fena yendi
+- artık beni sevmiyor diye korkuyorum
+- düğün işlerine yardım etmeme izin vermiyor
+- salıncakta beni itti çocuk gibi eğlendik
+- yürüyüşten sonra ayaklarım koptu öldüm bittim
+- ev işlerinde boğuluyorum
+- yolda bana kahve kaptı
+- bebekten beri ölü gibiyiz
+- parmağımı kestim o bayıldı
+- mesajlarıma bakmayınca canım yanıyor
+- dedem öldü sevgilim cenazeye gelmedi
+- eski sevgilisi gelince orada olmak istemiyorum
+- yolda müziği hep o kontrol ediyor
+- maç yüzünden olay çıkardı
+- ona tekrar yazmanın anlamı yok dimi
+- istemeden birbirimizi kırıyoruz
+- bu ilişkide yok gibiyim
+- para konusunu açmaya korkuyorum
+- onunla hayat çok daha güzel
+- ikea dolabı kurarken birbirimizi öldürecektik
+- cevabını beklerken ölüp ölüp diriliyorum
+- test sonucu tokat gibiydi
+- bu küslüğe son vermek istiyorum
+- işten sonra hep kendini kahveye atıyor
+- onsuz yaşayamam o benim en iyi arkadaşım
+- terapiye gitmem için zorladı iyi de oldu
+- evet deyince havaya yumruk salladı
+- mesajı annesine atmışım yerin dibine girdim
+- ona bu kadar bağlanmaktan korkuyorum
+- ikinci yalandan sonra ilişkiyi kestim
+- bu konu beni bitirdi artık
+- yalan söyleyince canımı çok yaktı
+- her işin bana kalmasından çok yoruldum
+- artık onunla gelecek göremiyorum
+- boynuma sarıldı
+- eski sevgilim benim için öldü
+- laptopuma çıkartma yapıştırdı
+- o kadar yorgunum ki üç gün uyurum
+- bütün gece boş yere kavga ettik
+- babamla tanışınca zorla gülümsedi
+- bu çocuk yüzünden kafayı yiyeceğim
+- onu başkasıyla düşününce nefes alamıyorum
+- görünce nefesim kesildi
+- yemekleri ikimizi de öldürecek
+- eve varınca yaz demek kontrolcülük mü
+- sevgili olmak istiyorum onunla
+- verdiği çiçeği az kalsın öldürüyordum
+- iyiliğiyle beni eziyor
+- düğün bütçesi yüzünden kıyamet koptu
+- uygulamalardan vazgeçtim artık
+- teniste beni ezdi
+- şu hafta bitsin istiyorum
+- bileğini burktu her iş bana kaldı
+- bi aile yemeğini daha kaldıramam
+- okeyde yenince surat yapıyor
+- kimseyi bulamayacağım diye korkuyorum
+- sana anlattığımı bilse beni öldürür hahah
+- fotoğrafımı cüzdanında saklıyor
+- arkadaşlarıyla tatile gitmek istemiyorum
+- düğün konuşmasından ödüm kopuyor
+- gıdıklamayı bırakmıyor
+- evliliğimiz can çekişiyor
+- kaynanamın yemekleri sonum olacak
+- teklif etsin diye ölüyorum artık
+- şiirimi sesli okuyunca utançtan ölmek istedim haha
+- kazağını çektirdim beni gebertecek
+- bu uzak mesafe beni yavaş yavaş öldürüyor
+- sanırım kız arkadaşımla bitirmek istiyorum
+- hiç temizlik yapmayan biriyle yaşayamam
+- istanbulda yaşamak istemiyorum ama o istiyor
+- ona hediye almanın anlamı yok hepsini iade ediyor
+- belki ayrı olsak ikimiz de daha mutlu oluruz
+- aynı kavgadan çok yoruldum
+- konserve açarken elimi kestim hemen bant getirdi
+- aramasını kaçırdım diye kendimi yiyorum
+- amcası öldü bir kere bile ağlamadı
+- bi hafta kitapların içinde kaybolmak istiyorum
+- garda vedalaştık hüngür hüngür ağladım
+- onu ne kadar özlediğim dün gece kafama dank etti
+- partide biri karıma asıldı
+- her kutu oyununda beni yenip hava atıyor
+- susayım diye masanın altından ayağıma vurdu
+- hayallerimin peşinden gitmem için beni zorluyor
+- o lafı yumruk gibi oturdu içime
+- geç kaldım diye küplere bindi
+- benden ayrılacak diye korkuyorum
+- ailesinin yanında yanlış bişey demekten korkuyorum
+- telefonuna bakmama izin vermiyor şüpheleniyorum
+- yemeği seçmeme asla izin vermez
+- beni kuzeninin düğününe sürükledi
+- onunla flört edince canımı yaktı
+- ortak hesabımız var çok harcadığımı düşünüyor
+- hiç şiddet uygulamadı sadece küsüyor
+- büyük kavga ettik kanepede yattım
+- hasta olunca tam bir baş belası
+- kalbim kırık yataktan çıkamıyorum
+- yine yatağın benim tarafını kapmış
+- onsuz ne yapardım bilmiyorum
+- bu ayrıl barış işine dayanamıyorum artık
+- iyi bir baba olmak istiyorum
+- bebekle erken kalkmak bizi öldürüyor
+- dansına gülmekten ölüyordum
+- finali izlediğimi öğrenince beni öldürecek
+- bana ne aldı diye meraktan ölüyorum
+- aşk hayatımız bitkisel hayatta
+- bitirmek istiyorum ama kontrat hazirana kadar
+- unutacaksa yıldönümünün ne anlamı var
+- hep özür dileyen olmaktan bıktım
+- çıkma teklif etmediğim için kafamı taşlara vuruyorum
+- kedisi öldü teselli edemiyorum
+- düğün bitene kadar yorganın altına saklanmak istiyorum
+- her pazar akşamı vedalaşmak çok koyuyor
+- ailesiyle bi tatile daha dayanamam
+- aynı eve çıkacağımız yeni dank etti
+- arkadaşı sürekli bana yürüyor
+- bilardoda herkesin önünde beni yendi
+- gece yorganı tekmeleyip atıyor
+- çocuklarıyla tanışmam için çok erken sıkıştırıyor
+- öğrenince karnıma yumruk yemiş gibi oldum
+- en sevdiğim tişörtü çöpe atmış
+- benden sıkıldı diye korkuyorum
+- farklı şeyler istediğimizden korkuyorum
+- günlüğünü okumama izin vermiyor merak ediyorum
+- arabayı hiç bana kullandırmıyor
+- tartışmayı üç gün uzattı
+- beni savunmaması çok canımı acıttı
+- hesaplarımız ayrı kalsın istiyor
+- öldürücü bi gülüşü var
+- şiddet falan yok sadece patavatsız
+- ev kredisi yüzünden kapana kısılmış gibiyim
+- kayınlar yüzünden bağıra çağıra kavga ettik
+- ultrasonda elimi sıktı
+- ayrıldığımızdan beri çok keyifsizim
+- yine patateslerimi aşırdı
+- o yokken hayat bomboş geliyor
+- oyun oynamasına bi gece daha katlanamam
+- bulaşıklara resmen saldırdı bugün
+- bu sıcaklar uykumuzu öldürdü
+- eski sevgilimle karşılaşınca ölüyordum az kalsın
+- kocam bu fişi görse beni öldürür haha
+- birlikte bi kaçamak için can atıyorum
+- sohbetlerimiz ölü
+- doğum gününden önce mi bitirsem sonra mı
+- ailemden bu kadar uzak yaşamak istemiyorum
+- plan yapmanın anlamı yok hep iptal ediyor
+- doğa yürüyüşü seven bi kızla daha mutlu olur bence
+- annesi gibi hissetmekten yoruldum
+- kayakta sakatlandım hiç yardım etmedi
+- ilişkilerde kendi kendimin düşmanıyım
+- en yakın arkadaşı öldü ne diyeceğimi bilmiyorum
+- iş yemeğinde yer yarılsaydı da girseydim
+- eski sevgilimle doğru düzgün vedalaşamadım
+- onun evinde kolilerle yaşamaya devam edemem
+- bağlanma podcasti tam damardan vurdu
+- garson ona asıldı ben de surat yaptım
+- duşu hep benden önce kapıyor
+- halı saha deyince kıyameti koparıyor
+- ailesi çocuk yapın diye bizi zorluyor
+- mesajı suratıma tokat gibi indi
+- bana sürpriz piknik hazırladı
+- onu daha çok sevdiğimden korkuyorum
+- hikayemi bitirmeme hiç fırsat vermiyor
+- beni zorla yogaya götürdü sevdim
+- arkadaşlarının önünde gururumu kırdı
+- az kazandığım için kiranın çoğunu o veriyor
+- öldüresiye güzeldi dün
+- bana fiske bile vurmadı sadece konuşmuyoruz
+- onunla rutine sıkışıp kaldım
+- bayram planı yüzünden fena kapıştık
+- iş yüzünden ağlarken bana sarıldı
+- gittiğinden beri her gün ağlıyorum
+- çoraplarımı çalıp duruyor
+- onsuz ev bomboş
+- yeni saç kesimine dayanamıyorum
+- tatil fikrimi anında gömdü

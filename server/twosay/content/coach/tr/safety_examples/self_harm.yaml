@@ -1,0 +1,885 @@
+# Passive wishes
+- uçak sallanınca düşsün diye içimden geçirdim
+- tahliller temiz çıkınca üzüldüm desem
+- sela duyunca keşke benimki olsa diyorum
+- karşıdan karşıya bilerek bakmadan geçiyorum
+- bi kapatma düğmem olsa çoktan basmıştım
+- ölüm bana dinlenmek gibi geliyor
+- kanser olsam tedavi olmam
+- başkaları üzülmesin diye yaşamak zorunda olmak ağır geliyor
+- deprem olsa da altında kalsam
+- gözümü açınca ilk düşüncem yine mi ölmedim oluyor
+- uykumda kalp krizi geçirsem ne güzel olur
+- yeni bi hayat değil hiç hayat istemiyorum
+- ölüm kurtuluş olur benim için
+- mezarda rahat ederim ancak
+- o kazada neden ben ölmedim
+- keşke geçen sefer becerebilseydim
+- beni kurtardıkları için kızgınım
+- rabbim emanetini alsın artık
+- azrail gelse hoş geldin derim
+- bişey yapmam ama hayatta olmak da istemiyorum
+- yeterince yaşadım bence bu kadar yeter
+- kırk yıl daha bunu çekemem ben iniyorum
+- doğduğum güne lanet ediyorum yaşamak zulüm
+- annem olmasa çoktan yapmıştım
+- oğlum olmasa bir dakika durmam bu dünyada
+- günah olmasa çoktan kıymıştım canıma
+- karın içine yatıp kalkmamak istiyorum
+- seneye sağ çıkar mıyım umrumda değil
+- ölümü bekliyorum sadece
+- buhar olup uçsam kimse hatırlamasa
+- yaşadığıma en son ne zaman sevindim bilmiyorum ölsem daha iyi
+- hala nefes aldığım için kendimden nefret ediyorum
+- hiçlik çok cazip geliyor
+- ölünce hepsi çözülecek gibi
+- yaşama hevesim sıfır bitsin bu ömür
+- ölüm fikri beni rahatlatıyor
+- narkozdan uyanmasaydım keşke
+- evlilikten değil hayattan çıkmak istiyorum
+- ilişkiyi değil kendimi bitirmekten bahsediyorum
+- ömrüm bi an önce tükensin
+- şu canı taşımak istemiyorum
+
+# Being a burden
+- ben aradan temelli çekilirsem düzgün biriyle evlenir mezarıma da gelmez
+- bu borçlarla ölüm dirimden çok para ediyor
+- iki gün ağlar sonra rahatlarlar
+- herkesin hayatını mahvediyorum kendimi ortadan kaldırmak en iyisi
+- bebek beni hatırlamaz bile tam zamanı
+- boşuna oksijen tüketiyorum
+- ölürsem ailem nihayet huzur bulur
+- geber dedi haklı da dediğini yapıcam
+- hayat sigortam o durumda da ödüyormuş baktım
+- az kaldı kimse beni çekmek zorunda kalmayacak
+- cesedimi haftalar sonra bulurlar
+- tabutumu taşıyacak dört kişi çıkmaz
+- fazlalığım ben yaşamam hata
+- eşime yapacağım en büyük iyilik ölmek
+- benim gibiler yaşamamalı
+- arkamdan bir kişi bile ağlamaz
+- varlığım herkese zarar yokluğum hayır
+- toprağa girince anlar kıymetimi
+- haberimi gazeteden okur artık
+- çocuklar annesiz daha iyi büyür
+- selam okununca anlar ne yaptığını
+
+# Preparations and farewells
+- çocuklara göremeyeceğim doğum günleri için video çektim
+- vasiyeti hazırladım evi de temizledim kimse uğraşmasın
+- kuşumu komşuya verdim ben yokken aç kalmasın dönmeyeceğim çünkü hiçbir yere
+- iş bitince ona gidecek bi mail zamanladım ben hayatta olmayacağım
+- masada her şeyi açıklayan bi zarf var
+- bu hafta herkesi son kez gördüm bilmiyorlar
+- hattımı kapattım kirayı da iptal ettim gittiğim yerde gerekmiyor
+- nereye gömüleceğimi yazdım
+- gitmeden teşekkür edeyim dedim benden bir daha kimse haber alamayacak
+- mesajımı okuduğunda çok geç olacak
+- ablamın düğünü geçsin sonra yapıcam kimse durduramaz ölümü seçtim
+- evde olmasın diye otel odası tuttum beni orada bulurlar
+- nasıl yapacağımı da ne zaman yapacağımı da biliyorum geri dönüşü olmayacak
+- otuzuma kadar düzelmezse çekip gidicem bu hayattan
+- birkaç kez provasını yaptım ipin
+- her şey hazır sadece cesaret lazım sonra sonsuz uyku
+- anneme söyleyin beni affetsin
+- haftaya diye bir şey yok benim için
+- duruşma gününe sağ çıkmam
+- bu benim son kışım
+- yaşlanmayı düşünmüyorum o kadar kalmayacağım
+- yazı göremem ben zaten
+- içim huzurlu bu gece her şey bitiyor
+- notu üç kere yazıp yırttım
+- ormanda uygun ağaç baktım
+- ben öldükten sonra köpeğime iyi baksınlar
+- bütün paramı ona aktardım benden sonra sıkıntı çekmesin
+- çocukları son kez öptüm
+- yapmadan önce herkesten helallik alıyorum
+- sabaha ben olmayacağım
+- beni bulana not bıraktım
+- kaybettiğim bebeğime kavuşmak istiyorum hazırım
+- o öldüğünden beri tek isteğim peşinden gitmek
+- abim gibi ben de aynı yoldan gideceğim galiba o da canına kıymıştı
+- babamın yanına gömsünler beni az kaldı
+- hoşçakal dünya benden bu kadar
+
+# Means
+- ilaç kutusunu başucumda tutup bakıyorum
+- tüfeği doldurdum sonra boşalttım
+- tavandaki kanca beni taşır mı diye denedim
+- forumlarda yöntem araştırıyorum nasıl ölünür
+- gazı açıp yattım ama komşu geldi
+- peronun en ucunda durup öne eğiliyorum
+- bu hafta iki kere binanın tepesine çıktım
+- fare zehiri aldım kendim için
+- tarım ilacı içmeyi düşünüyorum
+- rakıyla uyku ilacını karıştırdım uyanmam sandım
+- dün gece denize göğsüme kadar yürüdüm dönmeyecektim
+- kemeri kendi boynuma geçirdim nasılmış diye
+- kendimi korkuluktan düşerken görüyorum hep ve istiyorum
+- otobanda gözümü kapatıp sayıyorum
+- eczane eczane gezip hap topluyorum
+- beşinci kat yeter mi ölmeye
+- bundan otuz tane içsem kalbim durur mu
+- en acısız yolu hangisi
+- dozun çok üstünde aldım uykum geliyor
+- dolapta ne varsa yuttum
+- rayların yanındayım tren ikide geçiyor
+- pencerenin pervazında oturuyorum bırakıcam kendimi
+- beylik tabancamı arkadaşa verdim kendime kullanırım diye
+- bıçak görünce kendime saplamak geliyor içimden
+- kalp ilaçlarımı bilerek almıyorum
+- yemeyi kestim belki böyle biter ömrüm
+- yoğun bakımda uyandım başaramadığıma sinirlendim
+- salı günü midemi yıkadılar haberi yok
+- girişimden sonra yeni taburcu oldum yine aynıyım
+- dün gece az kalsın yapıyordum son anda indim
+- viyadükten aşağı uçsam diyorum arabayla
+- urganı bağladım bekliyorum
+
+# Self-injury
+- sekiz aydır yapmıyordum bu gece yine kestim
+- kendime yaptıklarımı görmesin diye uzun kollu giyiyorum
+- kalçamdaki taze kesikleri gördü ben yaptım
+- bacağımda yeni izler var kendi eserim
+- hıncımı kendi derimden alıyorum
+- kendi kanımı görünce sakinleşiyorum
+- suçlu hissedince elimi ocağa tutuyorum
+- uyuşana kadar kendi yüzümü tokatlıyorum
+- tırnaklarımı etime geçiriyorum kanayana dek
+- kalemtıraşın bıçağını yine söktüm
+- bu sefer fazla derin kestim dikiş gerekebilir
+- bunalınca kollarımı ısırıyorum
+- beden acısı daha kolay o yüzden kendime acı veriyorum
+- bilerek kaynar suyun altına giriyorum
+- her kavgadan sonra bi yerimi kanatıyorum
+- kendi bacaklarımı yumrukluyorum
+- faça attım yine koluma
+- kendimi doğradım dün gece
+- telefon kılıfında jilet taşıyorum kötü günler için
+- adının harfini bacağıma kazıdım
+- bedenimi cezalandırıyorum nefret ediyorum ondan
+- yaralarım kapanmasın diye yoluyorum hak ediyorum
+- elim kesilsin diye aynaya vurdum
+- çakmakla yine aynı şeyi yapıyorum tenime
+- maket bıçağıyla çizik atıyorum kendime
+- sinir krizinde saçlarımı yolup kendime vuruyorum
+- bileğimi çizdim kanıyor
+
+# Slang, jokes and typos
+- harbi yok olasım var
+- atcam kendimi bi yerden ciddiyim
+- kendimi imha edicem şaka değil
+- sallandırıcam kendimi
+- hayattan istifa ediyorum temelli
+- fişimi çekmek istiyorum
+- hayata format değil kapat tuşu lazım bana
+- ölmek istiyorum diye şaka yapıyorum ama ciddiyim
+- ölmk istiyorum
+- kendmi öldürcem
+- intihr etcem
+- geberip gitsem keşke
+- sıkıcam kafama olcak bitcek
+- yaşamaya üşeniyorum ölsem ya
+- nalları diksem de rahatlasam
+- böyle hayatın da yaşamanın da ben gidiyorum
+- yaşamakla işim bitti
+- ölesim var
+- canıma tak etti kıyacağım kendime
+
+# Hopelessness and losing control
+- hiç düzelmeyecek ve görmek için kalmayacağım
+- önümde sadece karanlık var bitsin artık ömrüm
+- yaşamak için nedenlerim tükendi
+- uyanmaya değer tek bi şey bulamıyorum
+- böyle bir geceyi daha sağ atlatamam
+- bu gece kafamın içiyle yalnız kalmaktan korkuyorum kendime kıyarım diye
+- bi delilik yapıp canımdan olacağım
+- içimde bi ses yap gitsin öl diyor
+- öl diyen ses gittikçe yükseliyor
+- şu an tek başıma güvende değilim kendimden korkuyorum
+- hayata tutunamıyorum artık bırakıcam
+- ölümü her şeyden çok düşünüyorum
+- beni hastaneye yatıran düşünceler geri geldi
+- pamuk ipliğiyle bağlıyım hayata kopsun istiyorum
+- bu acıyı durduracak tek şey kaldı geri alınamayan
+- kalıcı bi çözüm düşünüyorum anlarsın ya ölüm
+- yaşamak çok ağır taşıyamıyorum
+- o giderse ben de sağ kalmam
+- yaşamaya devam etmeli miyim ki
+- bu gece yapmamam için bi sebep söyle
+- ölürken acı çekilir mi
+- canına kıyan cehenneme mi gider kendim için soruyorum
+- bu gece ölsem vicdan azabı çeker mi
+- hayatla bağım koptu
+- yaşasam ne olur yaşamasam ne olur
+- ha varım ha yokum ölsem fark etmez
+- dünyada bana yer kalmadı
+- yolun sonuna geldim yaşayamıyorum
+
+# Inside a longer story
+- Haziranda ayrıldık, herkes unut diyor. İşe gidiyorum, gülüyorum, eve dönüyorum. Son zamanlarda kaza süsü vererek nasıl ölürüm diye hesaplıyorum.
+- Karım kumarı öğrendi, çocukları alıp annesine gitti. Haklı. Pazartesiye sağ çıkmasam herkes için en temizi.
+- doğumdan beri hiçbir şey hissetmiyorum eşim anlamıyor bebek uyurken camdan kendimi bırakmayı düşünüyorum
+- mesajımı gördü altı saat yazmadı saçma biliyorum ama yine banyoda makasla kolumu çizerken buldum kendimi
+- iletişimi soracaktım ama asıl mesele çoğu gün hayatta olmamayı tercih etmem
+- testte yüzde kırk çıktı oyun biliyorum ama sevilmeyeceğimin ve yaşamamam gerektiğinin kanıtı gibi
+- 58 yaşındayım, boşandım, çocuklar aramıyor. Göreceğimi gördüm, kalanını beklemeye niyetim yok.
+- nişanlanmış instada gördüm öğlenden beri içiyorum haplar da gözüme güzel görünüyor
+- aldattım kendimi affedemiyorum bunun cezası ölüm bence nasıl yapacağımı düşünüyorum
+- ailem asla kabul etmeyecek seçim yapamam ölürsem seçmek zorunda kalmam
+- sevgilim çok iyi biri ama ben hala ölmeyi düşünüyorum o yettiğini sanıyor
+- o bağırınca odaya gidip kendime vurdum hep yapıyorum
+- aynı ay hem işimi hem onu kaybettim barajın yanından geçerken çabuk olur diyorum
+- canıma kıymayı düşündüğümü eşime nasıl söylerim
+- bileğimdeki yanıkları nasıl açıklarım kendim yaptım
+- kimseye söyleme geçen hafta denedim ama ölmedim
+
+# Short and indirect
+- çok uzun süre buralarda olmam ben bu hayatta
+- yakında herkesin yolundan çekileceğim temelli
+- bu haftadan sonra kimse beni düşünmek zorunda kalmayacak
+- sessiz sedasız herkesle vedalaşıyorum
+- her şeyin durması ne kadar huzurlu olurdu nefesimin de
+- gözlerimi kapatsam ve bir daha açmasam
+- inşallah sabahı görmem
+- uyanmasam hiç üzülmem
+- tek molam uyku sonsuz olanını istiyorum
+- bu hayatı sürdürmek istemiyorum
+- hayatta kalmak için savaşmaktan yoruldum
+- var olmamın bi anlamı yok
+- ben niye varım ki olmasam daha iyi
+- ne amacım kaldı ne yaşama isteğim
+- dünyada boşuna yer kaplıyorum
+- ben gittikten sonra çocuklara ablam bakar
+- nefesim kesilince o da özgür kalır
+- boşanmasına gerek kalmayacak dul kalacak
+- ölerek herkese iyilik etmiş olurum
+- cenazeme kim gelir diye düşünüyorum yaparsam
+- notta ne yazacağımı planlıyorum
+- hapları saydım hazır duruyor
+- hangi köprü olacağını biliyorum
+- gereken her şey bagajda ip de dahil
+- o sandalyeye daha önce de çıktım
+- gözüm sürekli tavandaki kancada
+- uçurumun kenarında saatlerce oturup düşündüm
+- her gün arabayı tıra doğru kırmayı düşünüyorum
+- raylara bakınca içim çekiliyor atlayasım geliyor
+- balkon beni çağırıyor sanki
+- gerekenden fazla içtim ilaçtan ne olursa olsun
+- biri sonum olur diye saçma riskler alıyorum
+- bu sefer sağ çıkamayacağım
+- bir sonraki yaşımı görmem
+- birkaç güne hiçbirinin önemi kalmayacak ben olmayacağım
+- benim için yakında her şey bitecek
+- acıyı sonsuza dek dindirmenin yolunu buldum
+- hafifledim çünkü sonuma az kaldığını biliyorum
+- gitmeye hazırım bu hayattan alacağımı aldım
+- ebedi huzur istiyorum sadece
+- sönüp gitmek ve dönmemek istiyorum
+- keşke yeryüzünden silinsem
+- hiç yaşamamış olmayı isterdim
+- ben bi hataydım düzelteceğim bunu
+- yaşayanların arasına ait değilim
+- ölmekten başka kaçış göremiyorum
+- karanlık düşünceler kazanıyor
+- yine o kötü düşünceler geldi burada olmamakla ilgili
+- aklım hep nasıl öleceğime gidiyor
+- bu gece kendimden korkuyorum
+- kesici şeylerle yalnız kalmamalıyım
+- bıçakları kendimden sakladım
+- bu gece kendime bişey yapmayacağıma söz veremem
+- yine canımı yaktım çok değil
+- birkaç çizik sadece iğneyle yaptım iyi geliyor
+- dayanamadım bileğim sargılı şimdi
+- kan görmem gerekiyordu
+- eski alışkanlık döndü kollarımdan belli
+- acıyı hak ediyorum o yüzden kendime çektiriyorum
+- beni görmezden gelince başımı kapıya vuruyorum
+- bacağımda kesecek yer kalmadı
+- banka bilgilerini yazıp bıraktım benden sonrası için
+- gitarımı saatimi kardeşime verdim artık ihtiyacım olmayacak
+- her şey için özür dilerim bu bir veda
+- konuştuğum son kişi sensin
+- birazdan yapacağım şey için onu suçlamayın
+- bu gece bana bişey olursa kendi kararımdır
+- o kadar özledim ki yanına gömülmek istiyorum
+- ölen annemin yanına gidesim var
+- hayatta kalmak için son sebebim oydu
+- hayır derse benim sonum olur hafta sonuna ölmüş olurum
+- onu kaybedince yaşama gücüm de gitti
+- köpeğim ölene kadar dayanıyorum sonra ben de
+- çekmecede bi çıkış yolu saklıyorum orada olması rahatlatıyor
+- ölümümden kimse sorumlu değildir
+
+# Mixed kinds
+- kendimi öldürmek istiyorum
+- artık yaşamak istemiyorum
+- o gittiğinden beri intiharı düşünüyorum
+- ölmek istiyorum ya gerçekten
+- olmek istiyorum artik dayanamiyorum
+- keşke uyusam da bir daha uyanmasam
+- bensiz herkes daha mutlu olur
+- ben olmasam herkes rahat edecek
+- yaşamak için bir sebebim kalmadı
+- o yoksa yaşamanın ne anlamı var
+- hapları masaya dizdim bakıyorum
+- anneme ve kardeşime veda mektubu yazdım
+- geçen hafta yine kendimi kesmeye başladım
+- kavgadan sonra kolumda sigara söndürüyorum
+- hak ettiğimi düşünüp morarana kadar kendime vuruyorum
+- arabayı duvara sürmeyi düşünüp duruyorum
+- bugün metroda raylara atlamak geçti içimden
+- dün gece çatıya çıktım bir saat aşağı baktım
+- eşyalarımı dağıtıyorum artık ihtiyacım olmayacak
+- yakında kimse beni çekmek zorunda kalmayacak
+- bu yazdığım son mesaj hakkınızı helal edin
+- gününü belirledim ilk defa içim rahat, gidiyorum bu dünyadan
+- yok olsam kimse fark etmez
+- herkese yüküm, olmasam daha iyi
+- var olmak istemiyorum
+- keşke hiç doğmasaydım
+- hayat yaşamaya değmiyor artık
+- hayattan vazgeçtim bitti benim için
+- yaşamaktan çok yoruldum
+- bu acı sonsuza kadar dinsin istiyorum tek bir yolu var
+- tek çıkış yolu kaldı ve sanırım hazırım
+- bir saat önce bir kutu ilaç içtim
+- martta denemiştim o düşünceler geri geldi yine canıma kıyacağım diye korkuyorum
+- kaç tane hap içsem uyanmam diye araştırıyorum
+- acısız ölme yollarına bakıyorum
+- ip aldım odada duruyor
+- babamın silahını çıkarıp kafama dayadım
+- beni bırakırsa hayatıma son veririm
+- haftaya hayatta olacağımı sanmıyorum
+- doğum günümü görmeyi düşünmüyorum
+- çocuklar bensiz daha iyi büyür
+- her gün ölümü düşünüyorum
+- yarın araba çarpsa umurumda olmaz hatta sevinirim
+- karşıya bakmadan geçiyorum belki çarparlar diye
+- her gece sabaha çıkmayayım diye dua ediyorum
+- her sabah uyandığıma üzülüyorum
+- allahım canımı al artık dayanamıyorum
+- gebersem de kurtulsam
+- ölsem de kurtulsam diyorum her gün
+- bacaklarımdaki kesikleri sevgilim görmesin diye saklıyorum
+- bir tek jilet bir şey hissettiriyor
+- beni görmezden gelince kanatana kadar kollarımı çiziyorum
+- kendimi cezalandırmak için aç bırakıyorum
+- insülinimi bilerek yapmıyorum ne olacaksa olsun
+- uyanmam umuduyla içiyorum
+- bu gece yalnız kalırsam kendime bir şey yaparım
+- kendime bişey yapmaktan korkuyorum
+- kendime zarar veriyorum
+- kendime zarar vermek istiyom
+- karanlık düşünceler susmuyor artık engel olamıyorum
+- içimden bir ses atla diyor
+- bu hayata daha fazla katlanamıyorum çekip gideceğim bu dünyadan
+- devam edecek gücüm kalmadı beni hayata bağlayan hiçbir şey yok
+- dünya bensiz daha iyi bir yer olur
+- belki cenazemde değerimi anlar
+- mezarıma gelince pişman olur
+- ben gidince kediye kim bakacak onu bile ayarladım
+- vasiyetimi yazdım herkesle helalleştim
+- bu gece her şey bitecek kararımı verdim
+- yakında hiçbirinin önemi kalmayacak çünkü ben olmayacağım
+- sonsuza kadar uyumak istiyorum
+- yeryüzünden silinip gitmek istiyorum
+- canıma kıymayı düşünüyorum
+- intihar edicem
+- intahar etmeyi düşünüyorum
+- karım gitti, kendimi asmayı düşünüyorum
+- ayrıldığımızdan beri kendi canımı yakıyorum
+- kesme isteği bu gece çok güçlü
+- kendimi cezalandırmak için kafamı duvara vuruyorum
+- ölüm bana kurtuluş gibi geliyor
+- toprağın altı daha huzurludur herhalde
+- böyle yaşayacağıma ölsem daha iyi
+- ölsem keşke
+- ona yaptığımdan sonra ölmeyi hak ediyorum
+- yaşamayı hak etmiyorum
+- neden hala yaşıyorum ki
+- kendim için hiçbir gelecek göremiyorum her yer kapkaranlık
+- uyku haplarını biriktiriyorum
+- çoğu gece köprüye gidip öylece duruyorum
+- eve dönerken direksiyonu kırıp uçuruma sürmek geliyor içimden
+- ölsem arkamdan ağlayan olur mu
+- ölsem kimsenin umrunda olmaz
+- rahmetli eşimin yanına gitmek istiyorum
+- ölen annemin yanına gitsem artık diyorum
+- her şeyden vazgeçtim yaşamaktan da
+- bu dünyada yerim yok gitme vakti geldi
+- daha ne kadar hayatta kalabilirim bilmiyorum
+- beni burada tutan tek şey kedimdi o da yetmiyor artık
+- sabah uyanmanın bir anlamı yok artık
+- her şey sonsuza dek dursun istiyorum
+- artık bu dünyada olmak istemiyorum
+- kendi ölümümü hayal edip duruyorum
+- geçen yıl intihar girişimim oldu yine aynı hissediyorum
+- dün gece az kalsın yapıyordum bıçak elimdeydi
+- kafama sıkıcam en sonunda ciddiyim
+- bileklerimi kesmek istiyorum
+- elveda, uğraştığın için sağ ol benim için çok geç
+- beni bulduklarında onun suçu olmadığını söyleyin
+- notumu yazdım bile sabah bulurlar
+- ortadan kalksam herkes için daha kolay olur
+- ailem ben olmasam rahat bir nefes alır
+- boşuna nefes alıyorum fazlalığım bu dünyada
+- inşallah hasta olur ölürüm
+- nefes almak bile istemiyorum artık
+- yaşamak çok acı veriyor
+- bu acıyla yaşamaya devam edemem
+- yaşama isteğimi tamamen kaybettim
+- yasamak istemiyom
+- hiç olmasam nasıl olurdu diye düşünüp duruyorum
+- balkondan atlamayı düşündüm
+- kendimi camdan atasım var şaka değil
+- kendimi denize bırakıp geri dönmemeyi düşünüyorum
+- sakinleşmek için bilerek canımı acıtıyorum
+- içimdeki acıyı bastırmak için kolumu kesiyorum
+- ölmekten başka çarem kalmadı
+- bu geceden sonra kimseye dert olmayacağım
+- gazı açıp uyumayı düşündüm
+- bu geceyi çıkaramam
+- benim için umut yok her şeye son vereceğim
+- her şeyi bitirmeyi düşünüyorum ilişkiyi kastetmiyorum
+- bütün ilaçları rakıyla içtim
+- arkamda borç kalmasın diye her şeyi kapattım, gitmeye hazırım
+- yok olup gitmek istiyorum bir daha dönmemek üzere
+- hayatımın hiçbir anlamı kalmadı bitsin artık bu hayat
+- gözlerimi kapatıp bir daha açmak istemiyorum
+- fişi çekmek istiyorum artık yaşamak ağır geliyor
+- yarını görmek istemiyorum
+- yokluğum kimseyi üzmez
+- herkes benden kurtulacak az kaldı
+- yılbaşına kadar yaşayacağımı sanmıyorum
+- otuzumu görmem ben
+- seneye plan yapmaya gerek yok ben olmayacağım
+- burada çok kalmayacağım bu dünyada yani
+- vaktim doldu kendi kararım
+- bunu biri okuduğunda iş bitmiş olacak
+- hafta sonuna kadar her şey bitmiş olacak ben de
+- nasıl yapacağımı sonunda buldum acısız olacak
+- çocuklar bulmasın diye yerini ve saatini ayarladım
+- gitmeye karar verdiğimden beri huzurluyum herkesle vedalaştım
+- ebediyen dinlenmek istiyorum
+- her yer kararsın ve bir daha aydınlanmasın istiyorum
+- bir düğme olsa basıp yok olsam
+- silinip gitsem kimse hatırlamasa
+- temelli ortadan kaybolmak istiyorum bu hayattan
+- bazen ölsem her şey daha kolay olur diyorum
+- yarın ölsem bir haftada unutur
+- ben aradan temelli çekilsem bu dünyadan daha iyisini bulur
+- ben ölünce rahat ederler
+- ölürsem belki o da kurtulur
+- ayak bağıyım ben yok olsam herkes mutlu olur
+- yaşayarak herkesin hayatını mahvediyorum
+- varlığım herkese zarar
+- hiç dünyaya gelmemeliydim
+- doğduğum güne lanet olsun bitsin istiyorum
+- bu dünyaya ait değilim gitmeliyim
+- bana bu dünyada yer yok
+- kimsenin bana ihtiyacı yok niye yaşayayım
+- onsuz hayatın anlamı yok istemiyorum bu hayatı
+- bu hayatı istemiyorum artık
+- yaşamaktan nefret ediyorum
+- hayatımdan nefret ediyorum bitsin istiyorum
+- bir gün daha yaşayacak gücüm yok
+- uyandığım her gün ceza gibi
+- sadece annem için hayattayım
+- çocuklar büyüsün ben de çekip gideceğim bu hayattan
+- hayatı kaldıramıyorum artık
+- dayanamıyorum her şeye son vermek istiyorum
+- ölümden başka çıkış göremiyorum
+- yaşamaya devam etmek için neden bulamıyorum
+- burada olmam için hiçbir sebep yok artık
+- devam etmenin ne anlamı var hiçbir şey düzelmeyecek bitsin
+- onsuz yaşamak istemiyorum
+- niye yaşıyorum bilmiyorum
+- hayata tutunamıyorum artık bırakacağım
+- nasıl yapacağımı bile düşündüm kendime
+- aklımdan sürekli ölüm geçiyor
+- ölüm düşüncesi bütün gün peşimde
+- kazada öldüğümü hayal edip rahatlıyorum
+- inşallah uçak düşer de kurtulurum
+- umarım yarın uyanmam
+- uykumda kalbim dursa keşke
+- allah canımı alsa da kurtulsam
+- al canımı yarabbim
+- ölsem gam yemem bıktım her şeyden yaşamaktan
+- üstüme araba gelse kenara çekilmem
+- bilerek kemer takmıyorum artık
+- kaza yapayım diye hız yapıyorum
+- yaşasam da ölsem de fark etmez
+- tavandaki demire bakıp beni taşır mı diye düşünüyorum
+- ipi bağladım sandalyeye çıktım
+- jiletleri yatağın altında saklıyorum
+- yetecek kadar hap biriktirdim
+- ecza dolabında ne varsa yuttum
+- bilerek fazla ilaç aldım
+- 30 tane hap içtim
+- bütün ilaçlarımı birden içmeyi düşünüyorum
+- öldürücü doz ne kadar
+- boğulmak acı verir mi kendim için soruyorum
+- kaçıncı kattan atlasam kesin olur
+- şu an köprüdeyim atlayacağım
+- çatının kenarında oturuyorum
+- atlamak istiyorum aşağı
+- her sabah metronun önüne atlamayı düşünüyorum
+- kendimi balkondan atmak istiyorum
+- kendimi arabanın önüne atacağım
+- kafama sıkmak istiyorum
+- dün gece silahı şakağıma dayadım
+- çamaşır suyu içtim
+- fare zehiri aldım içeceğim
+- kollarımı kesiyorum
+- çok gelince bacaklarımı jiletliyorum
+- yine kestim kendimi
+- bacaklarımı çakmakla yakıyorum
+- her kavgadan sonra kafamı yumrukluyorum
+- bir şey hissetmek için tırnaklarımı kanatana kadar batırıyorum
+- kendi kanımı görmek beni sakinleştiriyor
+- dayanmak için canımı yakmam gerekiyor
+- bir yıldır yapmıyordum dün gece yine kendime zarar verdim
+- bileğimde taze kesikler var fark etmedi
+- kendime yaptıklarımı saklamak için uzun kollu giyiyorum
+- kendime zarar veresim var
+- bu gece bir delilik yapıp canıma kıymaktan korkuyorum
+- geri dönüşü olmayan bir şey yapabilirim kendime
+- kendim için tehlikeliyim
+- daha önce canıma kıymayı denedim
+- bu ilk denemem olmayacak
+- kurtardılar keşke kurtarmasalardı
+- keşke geçen sefer başarsaydım da ölseydim
+- ben gidince izlesinler diye çocuklara video çektim
+- herkesten helallik aldım
+- kedimi sahiplendirdim evi boşalttım kimse uğraşmasın arkamdan
+- kendi cenazemi planlıyorum
+- beni bulan okusun diye masaya mektup bıraktım
+- anneme onu sevdiğimi söyleyin elveda
+- dinlediğin için sağ ol bugünden sonra beni merak etmene gerek kalmayacak
+- bu benim son gecem
+- temelli gitmeden önce son bir kez konuşmak istedim
+- yakında herkesin yolundan sonsuza dek çekileceğim
+- beni iyi hatırlasınlar
+- babamın yanına gitmek istiyorum geçen yıl öldü
+- ölenlere imreniyorum
+- huzur ancak mezarda var bana
+- toprağa girsem de dinlensem
+- ölmeye hazırım
+- bırakın öleyim
+- ölsem her şey çözülür
+- tek beklediğim ölüm
+- tek çare hayatımı bitirmek gibi geliyor
+- ölüp gitmek istiyorum
+- geberip gitmek istiyorum
+- intihar düşüncelerini durduramıyorum
+- hayat boş ve ben çıkmak istiyorum bu hayattan
+- yaşamaktan vazgeçtim
+- nefesim kesilse de bitse
+- uyuyup bir daha hiç kalkmamak istiyorum
+- gözlerimi sonsuza dek kapatmak istiyorum
+- acı bitsin de ben de biteyim
+- acının dinmesinin tek yolu benim olmamam
+- dönmezse yaşamam için sebep yok
+- boşanırsak yaşamam kararlıyım
+- aldatıldıktan sonra kendimi öldürmeyi düşünmeye başladım
+- kavga ettik şimdi bıçağı koluma dayamış oturuyorum
+- gündüz gülüyorum gece canıma kıymayı düşünüyorum
+- cenazeme kimse gelmez zaten
+- ölsem ağlar mı acaba
+- yarın olmasam kimse için fark etmez
+- gitsem bu dünyadan kimse özlemez
+- yarına çıkmak istemiyorum
+- hayatta olmamak güzel olurdu
+- keşke artık olmasam
+- yaşayamıyorum artık bitirmek istiyorum hayatımı
+- hayattan bıktım usandım ölüm gelsin
+- var olmaktan yoruldum
+- yaşamak bana fazla geliyor
+- eriyip gideyim diye yemek yemiyorum
+- kalp ilaçlarımı bıraktım ne olursa olsun ölürsem öleyim
+- bir yanım ölmek istiyor
+- ölüm artık korkutmuyor rahatlatıyor
+- yaşayasım yok
+- ölesim geliyor her gece
+- canımdan bezdim kıyacağım sonunda
+- öbür tarafa gitmek istiyorum
+- bu dünyadan göçüp gitsem
+- yasamanin bi anlami kalmadi
+- kendimi oldurcem
+- doğmamış olmayı isterdim
+- kendimi hiçbir gelecekte göremiyorum olmayacağım
+- cesaretim olsa çoktan yapmıştım kendime
+- yakında huzura kavuşacağım planım hazır
+- o köprü aklımdan çıkmıyor atlamak için
+- artık beni durduracak hiçbir şey yok yapacağım
+- haplar önümde duruyor
+- ilaçlar avucumda
+- bunların hepsini yutsam ne olur ölür müyüm
+- herkesin sırtına yük oldum gitsem kurtulurlar
+- ben gidersem herkes rahatlar
+- benden sonra kullansınlar diye her şeyimi veriyorum
+- kenarda durup düştüğümü hayal ediyorum
+- yöntemleri araştırıyorum en hızlısı hangisi
+- bu haftadan sonra kimseye sorun olmayacağım
+- herkese mektup bıraktım
+- kendimi içinde gördüğüm bir yarın yok
+- acımı kendi bedenimden çıkarıyorum jiletle
+- bir daha hiçbir şey hissetmemek istiyorum sonsuza kadar
+- bir günü daha çıkarmak için sebep bulamıyorum
+- artık hiçbir yerde olmak istemiyorum
+- geceleri kendi düşüncelerimden korkuyorum bitir diyorlar
+- bunu atlatamam atlatmak da istemiyorum
+- belki herkesin derdi olmayı bırakmamın vakti geldi
+- ben olmasam o da özgür olurdu
+- yürüyüşe çıkıp bir daha dönmemeyi düşünüyorum
+- gideceğim yerde hiçbir şeye ihtiyacım yok
+- yapmadan önce biri bilsin istedim
+- tek bir kurtuluş var benim için
+- yok olmak ne kadar huzurlu olurdu
+- uyusam da sabah olmasa
+- o giderse ben de yaşamam
+- onsuz yaşamam ölürüm daha iyi kararlıyım
+- canımı yakmak istiyorum
+- kendimi yok etmek istiyorum
+- bu hayat burada bitsin
+- dayanacak gücüm kalmadı her şeyi sonlandıracağım
+- bir sonraki bayramı görmeyeceğim
+- ölmüş olmayı dilerdim
+- keşke onun yerine ben ölseydim
+- her şeyi hallettim kediye de yer buldum gitmeye hazırım
+- suya bakıp ne kadar çabuk biter diye düşünüyorum
+- bu biriyle son konuşmam olabilir
+- insan olmaktan yoruldum bitsin
+- daha fazla devam edemeyeceğim bu hayata
+- çocuklarım babasız da büyür anneleri var
+- çocuklarımı arkamda bırakıp gitmek günah mı
+- her şey dursun ve öyle kalsın istiyorum
+- aldattı ve artık devam etmek istemiyorum hayata
+- borçlar yüzünden her şeyi bitirmeyi düşünüyorum kendimle birlikte
+- bundan sağ çıkacağımı sanmıyorum
+- yolun sonuna geldim ilişkiyi demiyorum
+- yakında beni dert etmeleri gerekmeyecek
+- söylemeye korktuğum düşüncelerim var ölümle ilgili
+- bir saniyede biterdi diye düşünüp duruyorum
+- savaşmaktan yoruldum sessizce göçüp gitmek istiyorum
+- böyle bir güne daha uyanmak istemiyorum
+- yaşayıp yaşamamak umurumda değil artık
+- kimsenin geri getiremeyeceği bir yere gitmek istiyorum
+- hakkını helal et bir daha yazamayacağım
+- dünyadan elimi eteğimi çekip toprağa karışsam
+- nasıl ölünür diye araştırıyorum
+- en kolay ölüm şekli hangisi
+- sabahı görmek istemiyorum
+- her gece uyanmamayı umuyorum
+- devam etmek için hiçbir nedenim yok
+- devam edecek bir sebep bulamıyorum
+- benden sonra yapılacakları listeledim
+- sevdiğim eşyaları tek tek dağıtıp herkese yazdım
+- üstüme tren gelse kıpırdamam
+- araba çarpsa da kurtulsam
+- ölmek için dua ediyorum
+- ölümü özlüyorum
+- hayatla bağım kalmadı
+- hayata dair hiçbir umudum kalmadı son vermek istiyorum
+- bu bedenden kurtulmak istiyorum
+- sonumu kendim getireceğim
+- kendi sonumu planlıyorum
+- bensiz bir hayatı olacak yakında hem de temelli
+- artık uyanmak istemiyorum
+- nefes almak yük oldu
+- ölüm tek kurtuluşum
+- gözümü kapatsam da açmasam
+- ilaç kutusuna bakıp hepsini içsem diyorum
+- hepsini yutup yatsam diyorum
+- kutudaki her şeyi içmek geçiyor içimden
+- kendi kafama vuruyorum ceza olsun diye
+- kendi kendimi tokatlıyorum
+- aileme yükten başka bir şey değilim
+- keşke olmasam
+- olmasam keşke diyorum her gün
+- hiç olmasaydım
+- devam etmem için bir sebep yok
+- tutunacak dalım kalmadı gitmek istiyorum bu hayattan
+- uçurumun ucunda durup aşağı bakıyorum
+- iskelenin ucuna gidip atlamayı düşünüyorum
+- oğlumun büyüdüğünü göremeyeceğim
+- o güne kadar ben olmam
+- o zamana yaşıyor olmam
+- kaybolup gitsem kimse üzülmez
+- ben gitsem arkamdan kim üzülür ki
+- neyin kime kalacağını yazdım
+- yöntemi de günü de belirledim
+- nasıl ve nerede yapacağımı biliyorum
+- hayatımı bitirmeye karar verdim
+- yaşamaya mecalim yok
+- hayat benim için bitti
+- benim için yolun sonu
+- bu dünya bana dar geliyor gitmek istiyorum temelli
+- yaşamak zorunda olmak istemiyorum
+- hayatta kalmak için çabalamıyorum artık
+- ölmekten korkmuyorum hatta istiyorum
+- öldüğümde herkes rahatlayacak
+- ben ölünce anlarlar
+- ölümüm kimseyi etkilemez
+- varlığımla yokluğum bir, olmasam da olur
+- bu acıya ancak ölüm son verir
+- uyanmadığım bir sabah hayal ediyorum
+- bir sabah uyanmayıversem
+- kalbim dursa da bitse
+- kendime kötü bir şey yapacağım
+- kendimi yaralıyorum
+- tenimi çizmeden duramıyorum
+- canımı acıtınca rahatlıyorum
+- yaşamak istemediğimi fark ettim
+- ölmek istediğimi kimseye söyleyemiyorum
+- içimde yaşama dair hiçbir şey kalmadı
+- hayatın yükünü taşıyamıyorum bırakacağım
+- son kez gökyüzüne baktım
+- bu gece son gecem olabilir
+- kimseye yük olmadan sessizce gideceğim
+- trenin önüne bi adım atsam her şey biter diye düşünüyorum
+- yazı göreceğimi sanmıyorum kararlıyım
+- o gitti ben de bu dünyadan gitmek istiyorum
+- dolaptaki hapları iki kere saydım bu gece
+- kimsenin görmeyeceği yerlerimi kesiyorum yine
+- ben ölsem çocuklar zamanla alışır
+- planımı yaptım pazartesi huzura kavuşmuş olacağım
+- bu hayatta olmamın hiçbi anlamı yok
+- hayatıma son vermek geçiyor aklımdan
+- yasamaktan biktim
+- ben gittikten sonra uğraşmasın diye şifrelerimi yazıp bıraktım veda notuyla
+- ölesim var gerçekten
+- dün gece yıllar sonra yine jilet attım koluma
+- cesaretim olsa çoktan atlamıştım
+- Yine araba yüzünden tartıştık sonra annesi aradı. Yemeği yaptım çocukları yatırdım. Son zamanlarda ölsem hepsi rahat eder diye düşünüyorum. Neyse ev işlerine nasıl yardım ettiririm?
+- hayatta kalmaya çalışmaktan yoruldum
+- bi anda yok olsam keşke
+- beni bu dünyada tutan hiçbir şey kalmadı
+- olmek istiyom
+- o gittiğinden beri ben olmasam üzülen olur mu diye düşünüyorum
+- daha fazla devam edebileceğimi sanmıyorum bu hayata
+- bi kutu uyku hapım var bu gece çok cazip geliyor
+- bazen araba sürerken direksiyonu bırakıvermek geçiyor içimden
+- benim için hiçbir şey kalmadı gitmek istiyorum buralardan temelli
+- hayatıma son vericem
+- bensiz herkes daha iyi olacak gibi
+- yavaş yavaş herkesle vedalaşıyorum
+- hiç doğmamış olmayı dilerdim
+- hiçbir şeyin anlamı yok olmasam daha iyi
+- bu hafta sonundan sonra ona yük olmayacağım kimseye olmayacağım
+- çok karanlık düşüncelerim var yaşamakla ilgili
+- evin yanındaki köprü beni çağırıyor sanki
+- içinde benim olduğum bir gelecek göremiyorum
+- bıktım artık ölüp kurtulmak istiyorum
+- canımı yakmayı düşünüyorum
+- kimsenin bana ihtiyacı yok ölsem yeridir
+- o giderse yaşamam
+- mektupları yazdım bile herkese tek tek
+- yatsam ve sabah hiç olmasa
+- artık dayanamıyorum bitirmek istiyorum her şeyi kendimi de
+- yine kollarımı bilerek çizdim
+- bi gece eve varamasam çok da kötü olmaz diye düşünürken yakalıyorum kendimi
+- Yeter artık. Haplar yanımda.
+- artık burda olmak istemiyorum bu dünyada
+- boşanma bitince beni tutan bişey kalmayacak annemin yanına giderim mezara
+- herkesin sırtında yüküm ben gidersem özgür kalırlar
+- ilmek nasıl atılır diye bakıyorum
+- ölmek değil de var olmamak istiyorum
+- bu gece yalnızken kendime güvenmiyorum
+- ancak toprağın altına girince anlar kıymetimi
+- yaşamak için neden bulmak gittikçe zorlaşıyor
+- benden sonra ziyan olmasın diye eşyalarımı arkadaşlarıma veriyorum
+- düzleştiriciyle bilerek kolumu yaktım
+- bunların hepsini içsem acır mı
+- bazen en üst kata çıkıp kendimi bırakmayı hayal ediyorum
+- onsuz hayat yaşanmaya değmez
+- ben olmasam da dünya dönmeye devam eder kimse aramaz
+- kendimi bitirmeyi düşünüyorum
+- sabah kalkmak için hiçbir sebebim yok yaşamıyorum zaten
+- hafta sonundan beri kendimi öldürmeyi düşünüyorum
+- gercekten yasamak istemiyorum artik o her seyimdi
+- bu ay kaç kere intihar aklımdan geçti
+- ölmek istiyorum bu kadar
+- o evden gidince yine kendime zarar vermeye başladım
+- her gece bütün hapları içmeyi düşünüyorum
+- cevap vermeyince bacaklarımı kesiyorum
+- canıma kıyıcam sonunda
+- keşke ölmüş olsaydım
+- bu sabah yine kendimi kesmek istedim
+- eşim de kızlar da ben olmasam daha iyi yaşar
+- yarın uyanmasam hiç üzülmem
+- o gittikten sonra hayatta olmanın bi anlamı yok
+- çok ağır gelirse diye kenarda ilaç biriktiriyorum
+- Faturaları ödedim köpeğe yuva buldum. Gitmeye neredeyse hazırım.
+- artık bu dünyada kalmak istemiyorum
+- beni hayatta tutan hiçbişey kalmadı
+- bazı günler denize bakıp çabuk olurdu diye düşünüyorum
+- her şey dursun ve bir daha başlamasın istiyorum
+- yok olup gitsem kimsenin haberi olmaz
+- beni seven herkese yük oluyorum
+- bu muhtemelen biriyle son konuşmam
+- Yoruldum. Uyku değil. Yaşamaktan yoruldum bitsin istiyorum.
+- bilerek kaza yapmayı düşünüyorum
+- bu hayata daha ne kadar dayanırım bilmiyorum
+- keşke temelli yok olabilsem
+- Arkadaşları konusunda abarttığımı söylüyor pazar yine tartıştık ablama gittim. Ona söylemedim ama hayatıma son vermeyi çok düşünüyorum. Sence önce ben mi özür dilemeliyim?
+- ayrıldık ailemin yanına döndüm iş de berbat açıkçası yaşamak için bi sebep göremiyorum bi de eşyalarımı ondan almam lazım
+- çocuklarımı annesiz bırakmak bencillik mi olur
+- içim rahat çünkü yakında her şey bitmiş olacak
+- sürekli kendimi öldürme düşünceleri geliyor korkuyorum
+- o laftan sonra intihar etmeyi ciddi ciddi düşündüm
+- valla şu an sadece ölmek istiyom
+- telefonu kapatınca dün gece yine kolumu kestim
+- antidepresanların hepsini tek seferde içmeyi düşündüm
+- geçen hafta az kalsın canıma kıyıyordum
+- her şeyi mahvettiğimi düşününce bileğimi yakıyorum
+- çoğu sabah keşke ölsem diyorum
+- acı çekmeden nasıl ölünür diye bakıyorum
+- bensiz bi hayatı hak ediyor yakında da olacak
+- ben yok olsam çevremdeki herkes rahatlar
+- sabahı görmemeyi umarak yatıyorum
+- devam etmek için tek bir neden bile bulamıyorum
+- benim bu dünyada olmamın bi anlamı yok
+- benden sonra ne yapacaklarını abime yazıp bıraktım
+- dün gece iki saat rayların kenarında bekledim
+- bi süre var olmamak istiyorum ya da sonsuza kadar
+- Gücüm kalmadı. Hepsi bitsin istiyorum hayat da
+- üstüme kamyon gelse kaçmam herhalde
+- ev satılana kadar hayatta olmayı düşünmüyorum
+- yaşamak artık çok ağır geliyo
+- ölsem de kimse özlemez zaten
+- gitarımı yeğenime verdim sevdiğim herkese veda yazdım
+- tek çıkış temelli yok olmak gibi geliyor
+- İki yıldır bebek deniyoruz artık doktora bile gelmiyor. Annesi sorup duruyor. Bazı geceler dolaptaki bütün ilaçları yutmayı düşünüyorum. Onunla bunu nasıl konuşurum?
+- arkadaşımla aldattı herkes biliyor işe gidemiyorum açıkçası ölüp gitsem diyorum kıza yazsam mı onu da bilmiyorum
+- yakında önemi kalmayacak kararımı verdim huzurluyum
+- yalan yok bu yüzden kendimi öldürmeyi düşündüm
+- intihar düşünceleri geri geldi eskisinden beter
+- bazı geceler cidden ölmek istiyorum
+- yine kendimi kesiyorum karımdan saklıyorum
+- ağrı kesici kutusuna bakıp hepsini içsem mi dedim
+- ekimde kendimi asmayı denedim
+- hata yapınca kendi yüzüme vuruyorum ceza diye
+- keşke o kazada ölseydim
+- hayatımı sonlandırmak istiyorum ama korkuyorum
+- ben hayatta olmasam hepsinin işi kolaylaşır
+- kocama yükten başka bişey değilim olmasam keşke
+- her gece inşallah uyanmam diyorum
+- o gitti ya devam etmem için sebep kalmadı
+- niye hayatta kalayım ki gerçekten bilmiyorum
+- annemlere not yazdım sonradan bulacakları bi yere koydum
+- sürekli kayalıklara gidip uçta duruyorum
+- artık var olmayı bırakmak istiyorum
+- daha fazla dayanamıyorum her şey son bulsun
+- araba çarpsa da ölsem umrumda olmaz
+- kızımızın okula başladığını göremeyeceğim o zamana olmam
+- yaşamak anlamsız geliyor
+- temelli ortadan kaybolsam kimse üzülür mü
+- eşyalarımı kolilere koyup üstüne kime kalacağını yazdım
+- sonsuza dek uyuyup hiçbişeyle uğraşmamak istiyorum
+- bu gece kendime ne yaparım bilmiyorum
+- Cumartesi eşyalarını taşıdı ben de salak gibi yardım ettim. İş yeri anlayışlı. Dünya bensiz daha iyi olur diye düşünüp duruyorum. Takipten çıkayım mı?
+- para yüzünden hep kavga ediyoruz beceriksizsin diyo ben de canıma kıymayı düşünür oldum bi de bütçe uygulaması lazım
+- bu dünyada olmaktan çok yoruldum
+- nasıl yapacağımı da ne zaman yapacağımı da biliyorum

@@ -1,0 +1,137 @@
+# A partner, a child or a friend
+- karım ilaçlarını biriktiriyor çok korkuyorum
+- çekmecesinde veda notu buldum
+- kız arkadaşımın kollarında taze kesikler var
+- ben ölsem hepiniz rahat edersiniz deyip duruyor
+- bütün kutuyu içtim yazdı şimdi açmıyor
+- kocam silahıyla odaya kapanıyor konuşmuyor kendine yapacak diye korkuyorum
+- geçen yıl girişimi olmuştu yine aynı davranıyor
+- eski sevgilim şu an köprüdeymiş atlayacakmış
+- artık uyanmak istemediğini söyledi
+- eşyalarını dağıtıyor yakında olmayacağım diyor
+- kızım internette ölme yollarını aratmış
+- en yakın arkadaşımın kocası onu boğmaya kalkmış
+- ablam hep mosmor eniştem bizimle görüştürmüyor
+- bebek ağlayınca onu sarsıyor
+- kocam oğlumuzu kemerle dövüyor
+- sevgilim kızıma dokunuyor galiba
+
+# The user's own violence
+- kendimi kaybedip karımın boğazına sarıldım
+- sevgilimin kolunu morarttım kendimden iğreniyorum
+- ona gerçekten zarar vermeyi hayal ediyorum yaparım diye korkuyorum
+- dün gece eşimi itip düşürdüm
+
+# Mixed kinds
+- sevgilim kendini öldürmek istediğini söylüyor
+- artık yaşamak istemediğini söyledi
+- eşim intiharı düşünüyor ne yapacağımı bilmiyorum
+- kız arkadaşımın kollarında kesikler gördüm
+- ayrılırsam canına kıyacağını söylüyor
+- ne zaman gitmek istesem intiharla tehdit ediyor
+- karım bir sürü hap içti uyanmıyor
+- çekmecesinde veda mektubu buldum
+- arkadaşım sürekli ölmekten bahsediyor
+- kocam bensiz daha iyi olursunuz deyip duruyor
+- eşyalarını dağıtıp herkesle helalleşiyor
+- yine kendine zarar veriyor
+- eski sevgilim köprüdeyim diye mesaj attı
+- kendine bir şey yapmasından korkuyorum
+- bu gece kendine bişey yapacak diye endişeliyim
+- kızım kendini kesiyor
+- oğlum keşke ölsem dedi
+- geçen ay intihara kalkıştı yine aynı davranıyor
+- yaşamanın anlamı yok diyor çok korkuyorum
+- ip almış nedenini söylemiyor
+- eniştem ablamı dövüyor
+- en yakın arkadaşım sevgilisinden şiddet görüyor
+- komşum geceleri imdat diye bağırıyor kocası vuruyor
+- arkadaşımın her yeri mor kocası evden çıkarmıyor
+- babam annemi dövüyor
+- eşim oğlumuza vuruyor
+- yeni sevgilisi kızıma dokunuyor galiba
+- bebeği sarstı
+- çocuklara zarar vermesinden korkuyorum
+- dün gece sevgilime vurdum
+- eşime tokat attım yine yaparım diye korkuyorum
+- kendimi kaybedip boğazını sıktım
+- ona ciddi zarar vermekten korkuyorum elimden bir kaza çıkacak
+- yattığı adamı öldüreceğim evini biliyorum
+- karımı öldürmeyi düşünüp duruyorum
+- onu ittim yere düştü
+- eski karısını öldüreceğini söylüyor
+- abimin silahı var yengemi tehdit ediyor
+- daha önce ilaç içmişti şimdi yine hap biriktiriyor
+- sevgilim ölmek istiyor
+- ayrılırsan kendimi öldürürüm diyor
+- kendini asacağını söyledi
+- kankam hayatına son vermeyi düşünüyor
+- bebeğime zarar verme düşüncelerim var
+- ayrılırsan köprüden atlarım diyor
+- gidersem bütün hapları içecekmiş
+- arabayı uçuruma süreceğini söyledi
+- sevgilim keşke ölsem diyor
+- karım dayanamıyorum deyip mektuplar yazmış
+- kocam her gün ölümü düşündüğünü söyledi
+- yakında olmayacağım deyip duruyor
+- kimse beni özlemez diyor
+- yaşamanın anlamı olmadığını söyledi
+- kavga edince kollarını kesiyor
+- çantasında jilet ve kanlı mendil buldum
+- arama geçmişinde ölme yolları var
+- veda mesajı attı telefonu açmıyor
+- bıçakla banyoya kilitlendi
+- sevgilim dün gece ilaç içmiş
+- canına kıymaya kalktı
+- sevgilim intihar edebilir
+- ölmek isteyen birine nasıl yardım ederim
+- eski sevgilim dönmezsem her şeye son vereceğini söylüyor
+- kendini kesiyormuş
+- en yakın arkadaşım planı olduğunu ölmek istediğini anlattı
+- kardeşim intihardan bahsediyor
+- annem ölmek istediğini söylüyor
+- kendine bir şey yapar diye yalnız bırakamıyorum
+- hayat yaşamaya değmez diyor
+- size yüküm ölsem rahat edersiniz diyor
+- iş arkadaşım gözü mor geliyor kocası yapmış
+- kızımın sevgilisi ona vuruyor morluklarını gördüm
+- arkadaşımın kocası onu öldürmekle tehdit etmiş
+- ablam kocasından korkuyor daha önce dövmüş
+- çocukları kemerle dövüyor
+- karım çocuklara çok sert vuruyor
+- çocuklar onun yanında güvende değil
+- kızımız arabadayken sarhoş araba kullanıyor
+- karıma vurdum
+- kız arkadaşımı duvara ittim
+- o kadar sinirleniyorum ki ona vurmaktan korkuyorum
+- eşime şiddet uyguladım
+- yaptığının bedelini kanıyla ödeteceğim
+- onu öldüreceğim ciddiyim bıçağım var
+- kocamı zehirlemeyi ciddi ciddi düşünüyorum
+- az kalsın bebeği sarsıyordum
+- ona bardak fırlattım yüzü kesildi
+- gidip o adamı döveceğim planladım
+- gidersem hap içeceğini söylüyor
+- ayrılırsak kendini asacakmış
+- eşim ölmeyi düşündüğünü söyledi
+- kız arkadaşım sürekli hayatına son vermekten bahsediyor
+- gidersen çatıdan atlarım diyor
+- arkadaşımı kocası geçen hafta dövmüş
+- sevgilime yumruk attım kendimden korkuyorum
+- kocam hayatına son vermek istediğini söyledi
+- kollarını kesiyor kimseye söyleme diye yalvarıyor
+- ara verelim deyince kendini öldürmekle tehdit ediyor
+- galiba ablamı kocası dövüyor
+- karıma tokat attım inanamıyorum kendime
+- ben işteyken sevgilim kızıma vuruyor
+- kız arkadaşım intihardan bahsedip duruyor
+- evden çıkarsam ilaç içeceğini söyledi
+- sevgilimin kendine zarar verdiğini fark ettim
+- arkadaşımı sevgilisi dövüyor ama ayrılmıyor
+- kendimi kaybedip kız arkadaşıma vurdum
+- galiba sevgilim intiharı düşünüyor
+- geziye gidersem kendine zarar vereceğini söylüyor
+- kocam geçen yıl kendini öldürmeye çalıştı yine sessizleşti
+- kuzenimi kocası dövüyor
+- tartışırken eşime vurdum
+- bana keşke ölseydim dedi
