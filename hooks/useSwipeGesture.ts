@@ -14,14 +14,14 @@ const RETURN_SPRING = { duration: 350, dampingRatio: 0.75 };
 const EDGE_INSET = 12;
 
 interface SwipeGestureOptions {
-  isEnabled: boolean;
+  isCurrent: boolean;
   /** Once set, the card leaves toward that side; when it is unset again, the card returns. */
   choice: Choice | undefined;
   onSwipe: (choice: Choice) => void;
 }
 
 /** Moves a card on the UI thread. React hears only of the committed swipe. */
-export function useSwipeGesture({ isEnabled, choice, onSwipe }: SwipeGestureOptions): {
+export function useSwipeGesture({ isCurrent, choice, onSwipe }: SwipeGestureOptions): {
   gesture: PanGesture;
   offsetX: SharedValue<number>;
 } {
@@ -34,17 +34,17 @@ export function useSwipeGesture({ isEnabled, choice, onSwipe }: SwipeGestureOpti
   }, [offsetX, restingOffsetX]);
 
   const gesture = Gesture.Pan()
-    .withTestId(isEnabled ? "current-card-pan" : "inactive-card-pan")
-    .enabled(isEnabled)
+    .withTestId(isCurrent ? "current-card-pan" : "inactive-card-pan")
+    // The library applies `enabled` after the render, so a fast swipe needs the next card enabled already.
+    .enabled(choice === undefined)
     .hitSlop({ horizontal: -EDGE_INSET })
     .activeOffsetX([-8, 8])
     .onUpdate((event) => {
       offsetX.set(event.translationX);
     })
     .onEnd((event, isSuccess) => {
-      const swipedChoice = isSuccess
-        ? resolveSwipe(event.translationX, event.velocityX, width)
-        : null;
+      const swipedChoice =
+        isSuccess && isCurrent ? resolveSwipe(event.translationX, event.velocityX, width) : null;
       if (swipedChoice) scheduleOnRN(onSwipe, swipedChoice);
       else offsetX.set(withSpring(restingOffsetX, RETURN_SPRING));
     });

@@ -51,7 +51,7 @@ export function SwipeCard({
   const language = useLanguage();
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const { gesture, offsetX } = useSwipeGesture({ isEnabled: isCurrent, choice, onSwipe });
+  const { gesture, offsetX } = useSwipeGesture({ isCurrent, choice, onSwipe });
   const isFadingOut = useReducedMotion() && choice !== undefined;
 
   const isNext = !isCurrent && choice === undefined;
