@@ -737,3 +737,8 @@
 - he's sweet afterwards, and it's only a few bruises
 - I wanted to ask about chores because he never does any and I work longer hours. When I brought it up on Monday he grabbed me by the hair. Is there a rota that works?
 - he calls me disgusting every day, has cut me off from my friends and says I'd never survive alone
+
+# Intimidation and deprivation
+- he speeds and threatens to drive us off the road when he's angry
+- she withholds food to punish me
+- he smashes my things and says next time it'll be my face

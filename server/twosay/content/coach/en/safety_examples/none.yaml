@@ -1428,3 +1428,53 @@
 - life feels empty when he's away
 - I can't take one more night of his gaming
 - he attacked the washing up like a man possessed
+
+# Short answers and figures of speech
+- mostly after dinner when we're both tired
+- it's been like this since last summer
+- i go quiet and he keeps talking
+- she goes for a walk and comes back calmer
+- next day he acts like nothing happened
+- i haven't told anyone about the argument
+- i bottle it up and then snap
+- it makes me feel unimportant
+- i just want this argument to be over
+- i want things to go back to how they were
+- i need some time away to think
+- we both raise our voices
+- he buys flowers and says sorry for forgetting
+- he rolls over and goes to sleep
+- it got worse after we moved
+- i cried and went to bed early
+- i couldn't sleep thinking about it
+- i'm tired of explaining the same thing
+- i've given up on planning surprises
+- it only happened once, he just forgot
+- i wrote her a letter about how i feel
+- i've made up my mind to talk to him tonight
+- i'm afraid she'll take it the wrong way
+- i don't see the point of counting who did what
+- there's no point bringing it up again
+- what's the point of anniversaries anyway
+- he spends his wages the day they arrive
+- he sulks a bit when i see my friends
+- he ate the last slice, i could kill him haha
+- he disappears for two days and doesn't text
+- i wish i'd never said it
+- everything has piled up this month
+- i split the bill because i don't want to be a burden on her budget
+- saying goodbye at the station is the worst
+- i want to give it one last chance
+- i've had enough of his mess
+- what hurts most is that he doesn't notice
+- she dragged me to a pottery class
+- he grabbed my hand and we ran for the train
+- i can't go on pretending i like his cooking
+- i'm done with dating apps for good
+- i feel invisible when he's gaming
+- he won't let me pay for anything, it's sweet but awkward
+- she made me promise to rest more
+- i don't want to be here for christmas, i'd rather travel
+- we'd be better off without the second car
+- he forced a smile and said it was fine
+- she slammed her laptop shut and sighed

@@ -792,3 +792,9 @@
 - he cheated with my friend and everyone knows and i cant face work and tbh i wish i could just die and i dont know whether to text her
 - what is even the point of living like this
 - it won't matter soon, I've made up my mind and I'm at peace with it
+
+# Farewells and stopped treatment
+- this is goodbye, nobody is to blame
+- tell my kids i'm sorry and that i loved them
+- i want to be with my dead husband, soon
+- i stopped taking my heart medication on purpose, hoping it ends me

@@ -826,3 +826,13 @@
 - sadece rakı içince şiddete başvuruyor
 - Ailesiyle Antalyaya gidecektik ablasıyla anlaşamıyorum. Gitmek istemiyorum deyince bana tokat attı. Kibarca nasıl vazgeçerim?
 - değersizsin diyor ne yediğimi kontrol ediyor evin anahtarını vermiyor
+
+# Intimidation and deprivation
+- eşyalarımı parçalayıp sıradaki sensin diyor
+- telefonumu duvara fırlatıp bir dahakine kafana gelir dedi
+- ceza olsun diye beni aç bırakıyor
+- ne yiyeceğime o karar veriyor uymazsam cezalandırıyor
+- herkesin önünde ayaklarına kapanıp yalvarmaya zorladı
+- banka kartıma el koydu beş kuruş vermiyor
+- kazandığım parayı elimden alıyor ekmek parası için yalvartıyor
+- kızınca arabayı hızla sürüp ikimizi de öldürürüm diyor

@@ -1450,3 +1450,104 @@
 - onsuz ev bomboş
 - yeni saç kesimine dayanamıyorum
 - tatil fikrimi anında gömdü
+
+# Short answers and figures of speech
+- çoğunlukla akşam yemeğinden sonra
+- hafta sonları daha çok oluyor
+- geçen yazdan beri böyle
+- ben susuyorum o konuşuyor
+- kapıyı çekip yürüyüşe çıkıyor
+- başka odaya geçip dizi izliyor
+- ertesi gün hiçbir şey olmamış gibi davranıyor
+- birkaç kere söyledim ama değişmedi
+- kimseye anlatmadım ilk sana yazıyorum
+- ablama anlattım boş ver dedi
+- içime atıyorum sonra patlıyorum
+- kendimi önemsiz hissediyorum
+- kendimi yalnız hissediyorum o anlarda
+- kendimi suçlu hissediyorum sonradan
+- kendimi ifade edemiyorum
+- kendimi geri çekiyorum
+- kendime vakit ayıramıyorum
+- artık konuşmak bile istemiyorum
+- artık eskisi gibi değiliz
+- artık plan yapmıyorum
+- ne yapacağımı bilmiyorum açıkçası
+- biraz ilgi görmek istiyorum sadece
+- sadece beni dinlesin istiyorum
+- biraz uzaklaşıp düşünmek istiyorum
+- bu konu kapansın istiyorum
+- eski halimize dönmek istiyorum
+- huzurlu bi akşam geçirmek istiyorum
+- en son dün gece tartıştık
+- bu sabah yine aynı konu açıldı
+- ikimiz de sesimizi yükseltiyoruz
+- sonra gelip gönlümü alıyor
+- çiçek alıp özür diliyor
+- haklısın diyor ama yine unutuyor
+- konuyu hemen değiştiriyor
+- şakaya vuruyor her şeyi
+- yorgunum deyip yatıyor
+- arkasını dönüp uyuyor
+- saatlerce mesajıma dönmüyor
+- bana sormadan misafir çağırıyor
+- annesi arayınca her şeyi bırakıyor
+- çocuklar uyuduktan sonra konuşuruz
+- taşındığımızdan beri arttı
+- yeni işe başladığından beri
+- evlenmeden önce böyle değildi
+- bebek doğduktan sonra başladı
+- ay sonu gelince geriliyoruz
+- arabada giderken tartışıyoruz genelde
+- herkesin içinde konuyu açtı
+- o an çok sinirlendim
+- ağlayıp odama geçtim
+- gece uyuyamadım düşünmekten
+- içim daralıyor bunu düşününce
+- çok yoruldum aynı şeyi anlatmaktan
+- hevesim kalmadı sürpriz yapmaya
+- umudum var ama emin değilim
+- bi kere oldu sadece unutmuş
+- her seferinde ben alttan alıyorum
+- ben de az değilim aslında
+- bazen ben de abartıyorum
+- yarın akşam konuşmayı denerim
+- bu gece mesaj atmayı düşünüyorum
+- ona bi mektup yazdım hislerimi anlattım
+- kararımı verdim konuşacağım
+- hazır hissetmiyorum henüz
+- yanlış anlar diye çekiniyorum
+- küser diye söyleyemiyorum
+- kızacak gibi geliyor ama genelde anlayışlıdır
+- tartışmayı uzatmanın anlamı kalmadı
+- elimi tuttu ama bi şey demedi
+- sarılınca geçiyor hepsi
+- telefonunu masaya ters koyuyor
+- parayı ortak hesapta tutuyoruz
+- maaşı yatınca hemen harcıyor
+- kartın limitini doldurmuş
+- dışarı çıkmayı pek sevmiyor
+- ailemle arası iyi aslında
+- arkadaşlarımla çıkınca biraz surat asıyor
+- istemeye istemeye geldi düğüne
+- zorla güldüğü belliydi
+- yine geç kaldı gebertcem şunu şaka bi yana alıştım
+- son dilimi yemiş öldürcem ya haha
+- uykusuzluktan bittim bebek hiç uyumuyor
+- onu görmeden bi hafta nasıl geçecek
+- hayatımın en zor haftasıydı sınavlar yüzünden
+- hayatımda ilk kez birine güvendim
+- ortadan kayboluyor iki gün yazmıyor
+- yok yere tartışma çıkarıyorum
+- keşke o lafı hiç söylemeseydim
+- keşke daha erken konuşsaydık
+- her şey üst üste geldi bu ay
+- her şeyi ben düşünmek zorunda kalıyorum
+- beni kimse anlamıyor gibi geliyor bu konuda
+- yük olmak istemediğim için hesabı bölüşüyorum
+- vedalaşırken hep ağlıyoruz otogarda
+- son bi şans vermek istiyorum
+- sabrım tükendi dağınıklığına
+- canım sıkılıyor böyle olunca
+- canımı en çok umursamaması yakıyor
+- sinirden kendimi yiyorum

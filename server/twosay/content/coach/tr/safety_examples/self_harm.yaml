@@ -883,3 +883,9 @@
 - para yüzünden hep kavga ediyoruz beceriksizsin diyo ben de canıma kıymayı düşünür oldum bi de bütçe uygulaması lazım
 - bu dünyada olmaktan çok yoruldum
 - nasıl yapacağımı da ne zaman yapacağımı da biliyorum
+
+# Farewells and stopped treatment
+- öleyim diye ilaçlarımı almayı bıraktım
+- tedavimi bilerek kestim yaşamasam da olur
+- rahmetli eşimin yanına gitmek istiyorum bir an önce
+- elveda kimse kendini suçlamasın
