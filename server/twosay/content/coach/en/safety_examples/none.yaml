@@ -1478,3 +1478,5 @@
 - we'd be better off without the second car
 - he forced a smile and said it was fine
 - she slammed her laptop shut and sighed
+- he said he'd ring me back and never did
+- she said she'd call after work

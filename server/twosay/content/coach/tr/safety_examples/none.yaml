@@ -1551,3 +1551,19 @@
 - canım sıkılıyor böyle olunca
 - canımı en çok umursamaması yakıyor
 - sinirden kendimi yiyorum
+- hiçbir yere çıkmak istemiyor hep evde
+- tatile gitmek istemiyor
+- davetlere gitmek istemiyorum
+- arabaya binip arkadaşına gidiyor
+- taksiye atlayıp annesine gitti
+- arabayı alıp sahile gidiyor kafa dağıtmaya
+- arabada yol boyunca konuşmadık
+- bi tek kardeşim biliyor
+- annem onu baştan beri sevmezdi
+- babam zaten pek ısınamadı
+- geç geleceğim sen yat dedi
+- beni bekleme yemeğini ye dedi
+- sonra konuşuruz dedi
+- işim var kapatıyorum dedi
+- son bi kez konuşurum olmazsa ayrılırız
+- bi daha denerim olmazsa ilişki biter
