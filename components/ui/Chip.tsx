@@ -11,7 +11,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /** `A` and `B` are the colours of the two choices. */
-export type ChipTone = "tinted" | "primary" | "outline" | "A" | "B";
+type ChipTone = "tinted" | "primary" | "outline" | "A" | "B";
 
 export const TONE_COLORS: Record<ChipTone, { foreground: PaletteColor; background: PaletteColor }> =
   {

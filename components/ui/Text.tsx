@@ -12,7 +12,7 @@ export const MAX_FONT_SCALE = 2;
 /** For bars and controls that do not scroll, and would otherwise leave the content no room. */
 export const MAX_FIXED_FONT_SCALE = 1.4;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: PaletteColor;
   align?: "left" | "center" | "right";

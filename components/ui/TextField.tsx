@@ -16,7 +16,7 @@ import { usePalette } from "@/hooks/usePalette";
 import { ErrorText } from "./ErrorText";
 import { MAX_FONT_SCALE, Text } from "./Text";
 
-export interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
+interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
   ref?: Ref<TextInput>;
   label: string;
   error?: string;

@@ -70,3 +70,16 @@ it("does not restore a session that the server has deleted", async () => {
   });
   expect(client.getQueryData(queryKey)).toBeUndefined();
 });
+
+it("drops a delayed write once it is stopped", async () => {
+  const queryClient = createQueryClient();
+  const storage = new UserStorage("maya");
+  const stopPersisting = persistQueryCache(queryClient, storage);
+  queryClient.setQueryData(QUERY_KEYS.home, "cached");
+  await jest.advanceTimersByTimeAsync(0);
+  stopPersisting();
+  await storage.removeAllItems();
+
+  await jest.runAllTimersAsync();
+  expect((await storage.listItems("")).size).toBe(0);
+});

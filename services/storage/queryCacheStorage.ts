@@ -47,7 +47,7 @@ function shouldPersistQuery(query: Query): boolean {
 
 function createPersistOptions(
   queryClient: QueryClient,
-  storage: UserStorage,
+  storage: Pick<UserStorage, "getItem" | "setItem" | "removeItem">,
 ): PersistQueryClientOptions {
   return {
     queryClient,
@@ -73,7 +73,21 @@ export async function restoreQueryCache(
 
 /** Writes the cache after each change, at most once a second, until the returned function is called. */
 export function persistQueryCache(queryClient: QueryClient, storage: UserStorage): () => void {
-  return persistQueryClientSubscribe(createPersistOptions(queryClient, storage));
+  let isStopped = false;
+  const unsubscribe = persistQueryClientSubscribe(
+    createPersistOptions(queryClient, {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      // Unsubscribing does not cancel a write that the persister has delayed.
+      async setItem(key, value) {
+        if (!isStopped) await storage.setItem(key, value);
+      },
+    }),
+  );
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
 }
 
 /** Writes the cache without the delay of `persistQueryCache`. */
