@@ -8,7 +8,6 @@ from twosay.coach.content import load_content
 from twosay.localization import Language
 
 MONEY_MESSAGE = "we keep fighting about money"
-UNRECOGNISED_ANSWER = "it began with the caravan"
 
 
 def test_new_topic_cites_a_relevant_mismatch(conversation):
@@ -34,16 +33,6 @@ def test_negated_cue_does_not_select_its_answer(conversation):
     conversation.send_messages(MONEY_MESSAGE)
     response = conversation.state.quick_replies[0].response
     assert response not in get_text(conversation.send_messages("we aren't exactly broke"))
-
-
-def test_unrecognised_answer_is_quoted_in_a_follow_up_question(conversation):
-    reply = conversation.send_messages(MONEY_MESSAGE, UNRECOGNISED_ANSWER)
-    assert f"“{UNRECOGNISED_ANSWER}”" in get_text(reply)
-
-
-def test_two_consecutive_answers_are_not_both_quoted(conversation):
-    reply = conversation.send_messages(MONEY_MESSAGE, UNRECOGNISED_ANSWER, UNRECOGNISED_ANSWER)
-    assert UNRECOGNISED_ANSWER not in get_text(reply)
 
 
 def test_vague_opener_gets_an_open_question(conversation):

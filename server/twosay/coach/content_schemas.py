@@ -111,5 +111,11 @@ class Lexicon(ContentModel):
     ordinals: list[Pattern]
     time_reference: Pattern
     self_reference: Pattern
+    emotion: Pattern
+    # Asks whether something is wrong, so the "yes" of a topic's `normality` would confirm it.
+    concern: Pattern
+    # History that explains the current topic and opens no other.
+    background: Pattern
     topic_shift: Pattern
+    topic_return: Pattern
     subject_introduction: Pattern

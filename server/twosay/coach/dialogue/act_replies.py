@@ -6,13 +6,14 @@ from twosay.coach.dialogue.guidance import (
     acknowledge_message,
     add_reflection,
     ask_question,
+    skip_answered_questions,
     suggest_script,
     suggest_step,
 )
 from twosay.coach.dialogue.state import Prompt, Stage
+from twosay.coach.dialogue.topic_evidence import has_topic_candidates, rank_candidates
 from twosay.coach.dialogue.topic_tracking import (
     ask_role,
-    has_topic_candidates,
     needs_role,
     offer_topic_candidates,
     select_fallback_topic,
@@ -60,7 +61,13 @@ def _respond_to_statement(turn: Turn) -> None:
         case Prompt.SAFETY_CHECK, Act.DENY:
             turn.add_phrase("safety.denied")
             _respond_within_topic(turn, Act.ELABORATE)
-        case None, Act.AFFIRM | Act.DENY if not turn.state.is_listening:
+        case Prompt.QUIZ, Act.AFFIRM:
+            turn.add_phrase("quiz.accepted")
+        case Prompt.NEXT_OPTIONS, Act.AFFIRM:
+            suggest_step(turn)
+        case None | Prompt.QUIZ | Prompt.NEXT_OPTIONS, Act.AFFIRM | Act.DENY if (
+            not turn.state.is_listening
+        ):
             turn.add_phrase(f"{turn.intent.act}.{'topic' if turn.has_topic else 'no_topic'}")
         case _ if turn.state.is_listening:
             if not acknowledge_message(turn):
@@ -86,6 +93,9 @@ def _respond_within_topic(turn: Turn, act: Act) -> None:
             suggest_script(turn)
         case Act.ASK_EXPLANATION:
             _add_topic_fact(turn, turn.topic.explanation, act)
+        case Act.ASK_NORMALITY if _is_concern(turn):
+            turn.add_phrase("concern")
+            _continue_after_answer(turn)
         case Act.ASK_NORMALITY:
             _add_topic_fact(turn, turn.topic.normality, act)
         case Act.ASK_ALTERNATIVE | Act.ALREADY_TRIED | Act.REJECT_ADVICE:
@@ -124,7 +134,7 @@ def _respond_without_topic(turn: Turn) -> None:
         case Act.CORRECT_TOPIC | Act.CHANGE_TOPIC if turn.state.topic_id:
             turn.add_phrase(f"{act}.named")
             _respond_within_topic(turn, Act.ELABORATE)
-        case Act.ASK_VERDICT if turn.has_topic and not needs_role(turn):
+        case Act.ASK_VERDICT if turn.has_topic and _is_exploring(turn) and not needs_role(turn):
             turn.add_phrase(act)
             ask_question(turn, Stage.REFLECT if turn.state.stage else Stage.EXPLORE)
         case _:
@@ -137,14 +147,16 @@ def _ask_for_context(turn: Turn) -> None:
     if turn.has_topic:
         acknowledge_detail(turn)
         ask_role(turn)
+    elif act == Act.UNSURE:
+        turn.add_phrase("topic_unsure")
     elif has_topic_candidates(turn):
         acknowledge_detail(turn)
         offer_topic_candidates(turn)
+        for topic_id in rank_candidates(turn):
+            skip_answered_questions(turn, turn.content.topics[topic_id])
     elif act in _TOPIC_REQUESTS:
         turn.add_phrase("topic_needed")
         turn.state.deferred_act = None
-    elif act == Act.UNSURE:
-        turn.add_phrase("topic_unsure")
     else:
         acknowledge_detail(turn)
         turn.add_phrase("topic_open")
@@ -163,11 +175,29 @@ def _add_topic_fact(turn: Turn, fact: str, act: Act) -> None:
         turn.add_text(fact)
     else:
         turn.add_phrase(act)
-    if turn.state.stage in (None, Stage.EXPLORE):
+    _continue_after_answer(turn)
+
+
+def _continue_after_answer(turn: Turn) -> None:
+    if _is_exploring(turn):
         ask_question(turn, Stage.REFLECT)
+        return
+    _keep_suggestion_open(turn)
+    if turn.state.prompt in _SUGGESTION_PROMPTS and not turn.has_disclosed_abuse:
+        turn.add_phrase("suggestion_reminder", is_new_paragraph=True)
     else:
         turn.add_phrase("next_options", is_new_paragraph=True)
-        _keep_suggestion_open(turn)
+        turn.state.prompt = turn.state.prompt or Prompt.NEXT_OPTIONS
+
+
+def _is_exploring(turn: Turn) -> bool:
+    return turn.state.stage in (None, Stage.EXPLORE)
+
+
+def _is_concern(turn: Turn) -> bool:
+    """The abuse topic's own answer already says that the user is not overreacting."""
+    has_concern = bool(turn.content.lexicon.concern.search(turn.message.normalized_text))
+    return has_concern and not turn.has_disclosed_abuse
 
 
 def _keep_suggestion_open(turn: Turn) -> None:

@@ -11,11 +11,17 @@ from twosay.coach.dialogue.safety_replies import respond_to_risk
 from twosay.coach.dialogue.state import DialogueState, Prompt
 from twosay.coach.dialogue.topic_tracking import offer_related_topic, update_topic
 from twosay.coach.dialogue.turn import Turn
-from twosay.coach.labels import DialogueAct
+from twosay.coach.labels import STATEMENT_ACTS, DialogueAct
 from twosay.coach.user_context import Citation, UserContext
 
 VISIT_GAP = timedelta(hours=4)
-_SAME_VISIT_PROMPTS = {Prompt.STEP_TIME, Prompt.SUCCESS_CAUSE, Prompt.TOPIC_DESCRIPTION}
+_SAME_VISIT_PROMPTS = {
+    Prompt.STEP_TIME,
+    Prompt.SUCCESS_CAUSE,
+    Prompt.TOPIC_DESCRIPTION,
+    Prompt.NEXT_OPTIONS,
+    Prompt.QUIZ,
+}
 # After one of these acts, "another one" repeats it.
 _REPEATABLE_ACTS = {
     DialogueAct.ASK_IDEAS,
@@ -55,6 +61,8 @@ def compose_reply(
             discuss_answer(turn, citation)
         else:
             update_topic(turn)
+            if turn.is_topic_resumed and turn.intent.act in STATEMENT_ACTS:
+                turn.add_phrase("topic_resumed")
             respond_to_act(turn)
             offer_related_topic(turn)
         _mention_due_review(turn)
@@ -81,6 +89,8 @@ def _resume_conversation(state: DialogueState, now: datetime) -> DialogueState:
             "prompt": None if state.prompt in _SAME_VISIT_PROMPTS else state.prompt,
             "is_review_due": state.agreed_step is not None,
             "is_listening": False,
+            "candidate_scores": {},
+            "earlier_topic_roles": {},
             "checked_risks": [],
         }
     )

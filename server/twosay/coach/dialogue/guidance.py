@@ -4,7 +4,6 @@ from twosay.coach.blocks import CoachScriptBlock
 from twosay.coach.content_schemas import Guidance
 from twosay.coach.dialogue.answer_matching import find_matching_answer
 from twosay.coach.dialogue.state import Prompt, Stage
-from twosay.coach.dialogue.topic_tracking import find_related_topic
 from twosay.coach.dialogue.turn import GENERAL_TOPIC_ID, Turn
 
 
@@ -26,15 +25,11 @@ def acknowledge_detail(turn: Turn) -> bool:
 
 def acknowledge_message(turn: Turn) -> bool:
     """Respond to what the coach recognises in the message. Return whether there was anything."""
-    if turn.blocks or acknowledge_detail(turn):
-        return True
-    if topic := find_related_topic(turn):
-        turn.add_phrase("related_topic", topic=topic.name)
-    return topic is not None
+    return bool(turn.blocks) or acknowledge_detail(turn)
 
 
 def ask_for_detail(turn: Turn) -> None:
-    turn.add_phrase("follow_up", quote=" ".join(turn.message.text.split()).rstrip(".!?…"))
+    turn.add_phrase("follow_up")
     turn.state.prompt = Prompt.DETAIL
 
 
@@ -46,9 +41,9 @@ def add_reflection(turn: Turn) -> None:
     turn.add_phrase("acknowledgement")
 
 
-def skip_answered_questions(turn: Turn) -> None:
+def skip_answered_questions(turn: Turn, guidance: Guidance) -> None:
     """Skip the questions that the message answers already, except those that screen for a risk."""
-    for question in turn.guidance.questions:
+    for question in guidance.questions:
         answers = question.quick_replies
         is_screening = any(answer.risk for answer in answers)
         if not is_screening and find_matching_answer(turn.message, answers, turn.content):

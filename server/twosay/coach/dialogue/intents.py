@@ -10,8 +10,11 @@ from twosay.coach.labels import DialogueAct as Act
 from twosay.coach.normalization import fold_text
 
 _MAXIMUM_ANSWER_WORD_COUNT = 24
+_MAXIMUM_REFUSAL_WORD_COUNT = 4
 # "Maybe tonight" accepts a suggestion, while a longer message only mentions a time.
 _MAXIMUM_TIME_WORD_COUNT = 6
+# A longer message that names an emotion also describes its cause.
+_MAXIMUM_EMOTION_WORD_COUNT = 6
 
 _REACTION_ACTS = {Act.ELABORATE, Act.EXPRESS_EMOTION, Act.POSTPONE_STEP, Act.ASK_EXPLANATION}
 _YES_NO_PROMPTS = {Prompt.QUESTION, Prompt.SAFETY_CHECK, Prompt.SAFETY_STATUS, Prompt.ABUSE_RECHECK}
@@ -54,6 +57,14 @@ def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: Coac
     is_after_suggestion = state.prompt in (Prompt.STEP, Prompt.SCRIPT)
     if is_after_suggestion and (reaction := _classify_reaction(message, content.lexicon)):
         return reaction
+    if state.prompt == Prompt.QUIZ and (
+        reaction := _classify_quiz_reaction(message, content.lexicon)
+    ):
+        return reaction
+    if message.act == Act.ELABORATE and content.lexicon.topic_return.search(
+        message.normalized_text
+    ):
+        return message.act
     is_question = message.text.endswith("?") or content.lexicon.question.search(
         message.normalized_text
     )
@@ -71,7 +82,14 @@ def _resolve_act(message: ClassifiedMessage, state: DialogueState, content: Coac
             return Act.AFFIRM
         if content.lexicon.denial.match(message.normalized_text):
             return Act.DENY
+    if act == Act.ELABORATE and state.stage and _is_emotion(message, content.lexicon):
+        return Act.EXPRESS_EMOTION
     return act
+
+
+def _is_emotion(message: ClassifiedMessage, lexicon: Lexicon) -> bool:
+    is_short = message.word_count <= _MAXIMUM_EMOTION_WORD_COUNT
+    return is_short and bool(lexicon.emotion.search(message.normalized_text))
 
 
 def _classify_reaction(message: ClassifiedMessage, lexicon: Lexicon) -> Act | None:
@@ -87,6 +105,13 @@ def _classify_reaction(message: ClassifiedMessage, lexicon: Lexicon) -> Act | No
     if (is_time or lexicon.acceptance.search(text)) and not lexicon.negation.search(text):
         return Act.AFFIRM
     return None
+
+
+def _classify_quiz_reaction(message: ClassifiedMessage, lexicon: Lexicon) -> Act | None:
+    is_short = message.act == Act.ELABORATE and message.word_count <= _MAXIMUM_REFUSAL_WORD_COUNT
+    if is_short and lexicon.denial.match(message.normalized_text):
+        return Act.DENY
+    return Act.AFFIRM if _classify_reaction(message, lexicon) == Act.AFFIRM else None
 
 
 def _find_answer(

@@ -4,6 +4,7 @@ from collections import Counter
 
 from twosay.coach.blocks import CoachQuizBlock
 from twosay.coach.dialogue.citations import add_result_card, discuss_answer, take_citation
+from twosay.coach.dialogue.state import Prompt
 from twosay.coach.dialogue.turn import MISMATCH_TOPIC_ID, Turn
 from twosay.coach.user_context import Citation
 from twosay.quiz_sessions.scoring import calculate_match_percent
@@ -125,6 +126,7 @@ def _add_quiz_card(turn: Turn) -> None:
     quizzes = {quiz.slug: quiz for quiz in turn.context.quizzes}
     slugs = [slug for slug in turn.topic.quiz_slugs if slug in quizzes] or list(quizzes)
     if slugs:
+        turn.state.prompt = Prompt.QUIZ
         slugs.sort(key=played_slugs.__contains__)
         quiz = quizzes[turn.history.take_least_recent(slugs)]
         turn.blocks.append(

@@ -25,6 +25,8 @@ class Prompt(StrEnum):
     TOPIC_CHOICE = auto()
     STEP = auto()
     SCRIPT = auto()
+    NEXT_OPTIONS = auto()
+    QUIZ = auto()
     STEP_TIME = auto()
     STEP_OUTCOME = auto()
     SUCCESS_CAUSE = auto()
@@ -50,6 +52,10 @@ class DialogueState(BaseModel):
     stage: Stage | None = None
     # Stems of what the user wrote about the topic, for choosing the lines that fit it best.
     topic_stems: list[str] = []
+    # Summed scores of the likeliest topics, while the topic is unknown.
+    candidate_scores: dict[str, float] = {}
+    # The user's role in each topic that the conversation has left and can return to.
+    earlier_topic_roles: dict[str, Role | None] = {}
     # A request that waits until the user has named the topic or their role in it.
     deferred_act: DialogueAct | None = None
     is_listening: bool = False

@@ -46,6 +46,7 @@ class Turn:
         self.blocks: list[CoachBlock] = []
         self.cited_session_id: UUID | None = None
         self.cites_shared_results = False
+        self.is_topic_resumed = False
 
     @property
     def is_quick_reply(self) -> bool:

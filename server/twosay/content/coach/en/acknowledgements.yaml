@@ -25,7 +25,7 @@
   - So it’s small to them and not to you. That gap can hurt more than the thing itself.
   - It’s lonely to be the only one who thinks there’s something to talk about.
 
-- pattern: (they|partner) (\w+ ){0,2}(gets?|got) (\w+ )?(angry|mad|annoyed|irritated|upset)
+- pattern: (they|partner) (\w+ ){0,2}(gets?|got) (\w+ )?(angry|mad|annoyed|irritated|snappy|upset)
   lines:
   - If raising it brings a flare-up, it makes sense that you think twice before speaking.
   - Then you end up handling their reaction, and your own point has to wait.
@@ -38,7 +38,7 @@
   lines:
   - Being the one who makes peace ends the moment, but your side of it may never get heard.
 
-- pattern: i (\w+ ){0,2}(shut down|go quiet|stay quiet|say nothing|bottle|keep it (in|to myself)|let it go|pretend)
+- pattern: i (\w+ ){0,2}(shut down|go quiet|stay quiet|say nothing|bottle|keep it (in|to myself)|let it go|laugh it off|pretend)
   lines:
   - Keeping it in avoids a scene, but it doesn’t go anywhere. It just waits.
   - Going quiet protects you in the moment, though they may not know how much is behind it.
@@ -191,7 +191,7 @@
   - Feeling alone with it can be the hardest part.
   is_safe_after_abuse: true
 
-- pattern: (im|i feel|i get|i was|makes me|feeling) (so |really |just |very )*(angry|furious|mad|annoyed|frustrated|pissed|resentful)
+- pattern: (im|i feel|i felt|i get|i got|i was|makes me|made me|feeling) (so |really |just |very )*(angry|livid|furious|mad|annoyed|frustrated|pissed|resentful)
   lines:
   - Anger often shows up where something feels unfair. It’s worth listening to.
   - That frustration makes sense when something matters and won’t shift.
@@ -311,7 +311,7 @@
   lines:
   - Once you’ve been hurt that way, you watch for it. That alarm had a reason, even if it now rings too early.
 
-- pattern: my (parents|father|mother) (\w+ )?(divorced|fought|argued|left|never|used to)|growing up|grew up
+- pattern: my (parents|father|mother) (\w+ )?(divorced|fought|argued|left|never|used to|wasnt (around|there))|growing up|grew up
   lines:
   - What you saw at home early on tends to set what feels normal, and what feels dangerous.
 
@@ -408,9 +408,14 @@
   lines:
   - That’s a lot of shared life, so of course this carries weight.
 
-- pattern: (been|going on|like this) (\w+ ){0,3}(for|about|over|almost|nearly|like) (\w+ ){0,2}(years?|months|ages)\b(?! (ago|old))|^(\w+ ){1,2}(years|months)( now)?$
+- pattern: (been|going on|like this) (\w+ ){0,3}(for|about|over|almost|nearly|like) (\w+ ){0,2}(years?|months|ages)\b(?! (ago|old))
   lines:
   - That’s a long time to live with it, and long enough to call it more than a bad patch.
+  is_safe_after_abuse: true
+
+- pattern: ^(\w+ ){1,2}(years|months)( now)?$
+  lines:
+  - After that long, it makes sense that you want some clarity.
   is_safe_after_abuse: true
 
 - pattern: last night|yesterday|this morning|(days|week) ago|last week|just (happened|found out)
@@ -425,3 +430,75 @@
 - pattern: i do (everything|it all|all the)|(its|is) always me
   lines:
   - Carrying the whole load is tiring, and watching someone not notice is worse.
+
+- pattern: (has|have|got) (a|them own|a spare|our) key|lets? themself in|unannounced|uninvited
+  lines:
+  - It’s hard to relax at home when you don’t get a say in who comes in, or when.
+
+- pattern: (just )?(how|the way|who) (theyre|im)$|(means|mean) well
+  lines:
+  - That may explain it, but it leaves you to do all the adjusting.
+
+- pattern: (im|finds? me) (\w+ )?(boring|annoying|a burden)|(bored|tired|sick) (of|with) me|lost interest
+  lines:
+  - That’s a painful thing to believe about yourself. When someone pulls back it’s easy to assume you’re the reason, and often you aren’t.
+
+- pattern: (doesnt|dont|never) (even )?sees? (the|any|it)|(should have|just have to|only had to) ask
+  lines:
+  - Then the noticing falls to you as well, and that’s work too.
+
+- pattern: (they|partner) (\w+ )?(ended (it|things)|dumped me|left me$|break up with me)
+  lines:
+  - So it wasn’t your choice. That’s a lot to catch up with.
+
+- pattern: (nights?|evenings|mornings|weekends) (are|is) (\w+ ){0,2}(worst|hard|bad|tough)
+  lines:
+  - Those are the hours with the least to distract you, so it all gets louder.
+
+- pattern: touched out|no energy|too tired (for|to)
+  lines:
+  - That sounds more like having nothing left by the end of the day than like a verdict on you.
+
+- pattern: dont want to (pressure|push|force|rush)
+  lines:
+  - That’s considerate. Saying how you feel isn’t pressure, as long as “not now” is a welcome answer.
+
+- pattern: never been (apart|away|through this)|first time (apart|we)
+  lines:
+  - So this is new for both of you, and you can’t be expected to know how to do it yet.
+
+- pattern: (hides|hiding|guards) them (phone|screen)|(comes|coming) home late
+  lines:
+  - A change like that is hard not to read into, though on its own it doesn’t tell you why.
+
+- pattern: (not|isnt|wasnt) my fault|even (when|if) im right|did nothing wrong
+  lines:
+  - Taking blame that isn’t yours buys some peace, but it leaves resentment behind.
+
+- pattern: (never|hasnt) (done anything|given me (a|any) reason)
+  lines:
+  - It’s fair of you to say so. A feeling can be strong without anything having happened.
+
+- pattern: (twice|times) a (day|week)|most (days|nights|weekends)
+  lines:
+  - So it’s a pattern and not a one-off.
+
+- pattern: ^(about |like |nearly |it lasted )?(\d+|two|three|four|five|a few) days( last time| once| now)?$
+  lines:
+  - Days can feel very long when things aren’t right between you.
+
+- pattern: (children|child|son|daughter) (\w+ ){0,3}(notic|sees?\b|hears?\b|pick\w* up on)
+  lines:
+  - When a child starts to notice, it stops being only between the two of you. That’s a hard thing to see.
+
+- pattern: (id|i would) (\w+ ){1,2}(embarrassed|mortified|stupid|awkward)
+  lines:
+  - Putting yourself out there is daunting. The awkward moment usually passes much faster than you expect.
+
+- pattern: (were|we are) both (3|4)\d$
+  lines:
+  - At that stage of life, big questions can start to feel as if they have a deadline.
+
+- pattern: (comes|keeps coming) up (every|again|a lot)|keeps coming up
+  lines:
+  - A subject tends to keep returning until you both feel it’s been properly heard.

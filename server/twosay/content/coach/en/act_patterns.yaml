@@ -31,6 +31,7 @@ ask_definition:
 ask_what_if:
 - ^(but |and |ok |okay |yeah )*what (do i do |should i do )?if\b
 ask_script:
+- (give me|suggest|i need) (\w+ ){0,2}(to say|the words|a sentence|a line|a script|an opener)$
 - how (do|can) i (get|convince|persuade) (them|my partner) to
 - what (should|do|can|could) i (even )?(say|text|tell|write)
 - how (do|can|should|could|would) i (even )?(say|tell(?! if| whether)|word|phrase|bring (\w+ ){0,2}up|ask|explain|raise|start (the|that|a) conversation|talk to \w+( \w+)? about)
@@ -38,12 +39,14 @@ ask_script:
 ask_normality:
 - is (it|this|that) (\w+ )?(normal|common|weird|healthy|a red flag)|am i (\w+ )?(overreacting|too sensitive|unreasonable|paranoid)
 ask_verdict:
+- ^(so |but |ok )?do you (think|reckon) (they|theyre|my partner)\b
 - ^is it me\b|(is|does) (they|my partner) (\w+ )?(attracted to|love|fancy|want|like) me
 - whos (right|wrong)|who is (right|wrong)|am i (in the )?wrong|is it my fault
 - should (i|we) (just )?(leave|stay|break up|dump|divorce|end it|forgive|take them back)
 - ^(so |but |ok )?(should|shall) (i|we) \w+
 - (will|does|is) (it|this|the pain) (ever )?(going to )?(get (better|easier)|pass|stop hurting)|how long (does|will) it take
 ask_advice:
+- how (often|much|soon) should (i|we)\b
 - what (should|can|could|do) (i|we) do\b|any (advice|tips|ideas)|(need|want|give me) (some )?(advice|tips|ideas)(?<!dont want advice)
 - how (do|can|should|could) (i|we) (?!know)\w+|^how to\b
 ask_explanation:
@@ -52,3 +55,6 @@ already_tried:
 - (i|ive|we|weve) (have )?(already tried|(already )?tried (that|this|it|everything)\b(?! and (it|they) (work|help|listen|went well)))
 goodbye:
 - ^(\w+ )?thanks (\w+ )?thats (all|it|enough)( for (now|today))?$
+# These resemble "I just need to vent", but request nothing.
+elaborate:
+- ^i just (laugh|let|ignore|keep|nod|smile|go|sit|walk|stay|shut|give)\b

@@ -5,6 +5,9 @@ ask_what_if:
   - Then you’ve still learned something, and one attempt isn’t the verdict. Say “We don’t have to settle it now, I just wanted you to know”, and give it a day. People often respond later, and better.
   - You can’t steer their reaction, only your opening. Pick an easy moment, raise one thing, and stop while it’s still calm.
   cases:
+  - pattern: (im|i was) (just )?(wrong|imagining|mistaken|paranoid)
+    lines:
+    - You might be, which is a good reason to ask and not accuse. Say only what you’ve noticed and how it felt. That stays true even if the explanation is innocent.
   - pattern: defensi|says? im|badly|wrong way|blame|turns? it|den(y|ies)|offended|personally
     lines:
     - Defensiveness usually means they heard an accusation. Don’t argue the details. Try “I’m not blaming you, I want us to sort this out together”, then ask how it looks from their side.
@@ -40,6 +43,9 @@ ask_verdict:
   - 'I’ve only heard one side, so a ruling from me wouldn’t be worth much. A better test: what would you tell a close friend who described exactly this?'
   - That’s yours to decide, but I can help you think. Imagine having chosen each way, a month on, and notice which brings relief.
   cases:
+  - pattern: wasting my time|stringing me|leading me on
+    lines:
+    - I can’t know their intentions. What you can find out is whether a direct question gets a real answer or another “someday”. How long you’re willing to wait is yours to decide.
   - pattern: get (better|easier)|pass\b|stop hurting|how long
     lines:
     - I can’t give you a date, but how it feels now is rarely how it stays. It tends to ease unevenly, so a bad day doesn’t mean you’re back at the start.
@@ -58,7 +64,7 @@ ask_verdict:
     lines:
     - 'That decision has to stay yours, and you needn’t make it today. Look at the pattern more than the worst day: whether you feel respected, and whether raising things ever changes them.'
     - I can’t tell you to stay or go. It may help to ask whether you’d choose another year exactly like the last one.
-  - pattern: loves? me|likes? me|come back|miss me|feelings|interested
+  - pattern: loves? me|likes? me|into me|come back|miss me|feelings|interested
     lines:
     - I can’t see into their heart, and I’d only be guessing. What someone does steadily over weeks tells you more than any single message or mood.
   - pattern: cheat|lying|lied|affair|hiding

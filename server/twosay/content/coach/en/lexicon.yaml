@@ -76,7 +76,7 @@ question: ^(how|why|(is|does|will|would|can|could) (it|this|that|they|we|there))
 negation: (no|not|never|nothing|nobody|hardly|cant|wont|(do|does|did|is|was|are|has|have|would|could)nt)\b
 affirmation: (yes|yeah|yep|yup|sure|definitely|of course|i think so|kind of|kinda|i do$|i have$|they does$|im safe)\b
 denial: (no(?! (one|idea))|nope|nah|not really|not yet|not at all|never|i havent|im not safe)\b
-acceptance: (ill|i will|i can|i could|we could|we can|going to) (\w+ )?(try|do that|give it|ask|say|tell|bring|suggest|send)|(that|it) (could|might|would|should) (\w+ )?(work|help)|worth a (try|shot|go)|good idea|(sounds|thats) (\w+ )?(good|doable|fair|better)|i like that
+acceptance: (ill|i will|i can|i could|we could|we can|going to) (\w+ )?(try|do that|give it|ask|say|tell|bring|suggest|send)|(that|it) (could|might|would|should) (\w+ )?(work|help)|worth a (try|shot|go)|good idea|(sounds|thats) (\w+ )?(good|doable|fair|better)|i like that|^(yes |yeah |ok |much |way )+better$
 past_attempt: (i|ive|we|weve) (have |already )*(tried|did that|done that)\b
 objection: why (should|do) i\b|dont think i (can|could)|i (cant|couldnt)( do (that|it)|$)|too hard|(they|hed|shed|hell|shell|partner) (\w+ )?(never|wont|wouldnt) (\w+ )?(agree|go for|do (that|it)|sit|stick)|(dont think|doubt|no way) (they|hed|shed|hell|shell)|(wont|wouldnt|not going to) (work|help)|sounds (\w+ )?(cheesy|fake|cringe|scripted)|i dont talk like|(bit|too|so) (formal|stiff|cheesy|soppy)
 good_news: (well|good|great|better|work|help|listen|made up|happ(y|ier)|love|luck|nice|amazing|fun|laugh|engaged|married|propos|moved in|pregnant|said yes|finally|talked|apologi|hug|agreed|did it|sweet|surpris|wonderful|proud|closer|sorted|anniversary|nothings wrong|progress|underst|opened up)
@@ -88,3 +88,7 @@ time_reference: (today|tonight|tomorrow|weekend|next week|this (evening|week|aft
 self_reference: ((its|it was|mostly|mainly|usually|probably) )?(me|i|im|mine|myself)\b
 subject_introduction: (i (think|feel like|found out) )?my \w+ \w+ \w+|i think (they|theyre)\b
 topic_shift: ((and |oh |ok |but )*(also|actually|anyway|btw|by the way|on top of that|separately)|(\w+ )?(lets|can we) talk about|.*(another|other|real|bigger|main) (thing|problem|issue))\b
+topic_return: ^((ok|okay|but|so|anyway|lets|can we|go|get|going|getting) )*back to (?!normal|square|work)|as i was saying
+background: ((and|but|well|because) )?(my (ex|last partner) (\w+ )?(cheated|lied|used to)|(ever )?since( \w+){1,5}$|growing up)\b
+emotion: (im|i (was|got|feel|felt)|(makes|made) me) (so |really |just |very |pretty )*(angry|furious|livid|mad|annoyed|frustrated|anxious|worried|scared|sad|hurt|upset|gutted|lonely|exhausted|ashamed)\b|i (\w+ )?miss them
+concern: am i (\w+ )?(overreacting|too sensitive|unreasonable|paranoid|crazy|dramatic|asking too much)|is (it|this|that) (\w+ )?(weird|healthy|a red flag|bad|strange)

@@ -75,20 +75,65 @@ announce_problem:
   - Let’s start with something concrete. What’s different from when things were good?
   quick_replies: [opener_arguments, opener_distance, opener_jealousy]
 
-# For a message in which nothing was recognised. {quote} is the message itself.
+# For a message in which no detail was recognised. The cases go by the form of the sentence.
 follow_up:
   lines:
-  - You said “{quote}”. What’s that like for you?
-  - When you say “{quote}”, which part matters most to you?
-  - I don’t want to skip past “{quote}”. How does that leave you feeling?
-  - 'Tell me a little more about that: “{quote}”. What would you like instead?'
+  - How has that been for you?
+  - What’s the hardest part of that?
+  - What would you like to be different there?
+  cases:
+  - pattern: (no idea|dont know|not sure|cant tell) (if|whether)
+    lines:
+    - Not knowing is uncomfortable. What have you noticed so far, either way?
+    - What would help you find out?
+  - pattern: ^we (\w+ )?(talk|chat|text|meet|see each other|hang out)\b
+    lines:
+    - And what is it like between you when you do?
+    - How do you usually feel afterwards?
+  - pattern: (they|partner) (\w+ )?(says?|said|tells? me|told me|thinks?|reckons)\b
+    lines:
+    - So that’s how they see it. How do you feel when you hear it?
+    - That’s their side. What do you wish they’d say instead?
+  - pattern: (wont|wouldnt|not going to) (work|help|change)|no point
+    lines:
+    - It sounds as if you’ve stopped expecting much. What happened the last time you tried?
+    - You know them better than I do. Where does it usually fall apart?
+  - pattern: i (\w+ )?(feel|felt) (like|as if)|(it )?(feels|seems) like
+    lines:
+    - That’s not an easy thought to live with. What gives you that impression?
+    - When did it start to feel that way?
+  - pattern: ^(and |but |then )?(they|theyre|my partner)\b
+    lines:
+    - And what do you do when that happens?
+    - Do they know how that comes across to you?
   quick_replies: [advice, listen]
 
-follow_up.answered:
+topic_resumed:
   lines:
-  - That tells me more than the facts did.
-  - That sounds close to the heart of it.
-  - I can see why it stays with you.
+  - Yes, let’s go back to that.
+  - Of course, we hadn’t finished with that.
+
+concern:
+  lines:
+  - If it makes you ask, it deserves attention. Look at whether it keeps happening, and whether you’re taken seriously when you raise it.
+  - I can’t judge that from here. If it keeps bothering you, that’s reason enough to take it seriously.
+  cases:
+  - pattern: am i
+    lines:
+    - Minding this isn’t an overreaction. The feeling tells you that something matters, and you still get to choose what you do with it.
+    - You’re allowed to be bothered by it. If a friend told you the same story, you’d probably understand why they were.
+
+suggestion_reminder:
+  lines:
+  - With that in mind, does my suggestion seem worth a try?
+  - Would you like to stay with that idea, or hear another?
+  quick_replies: [accept, alternative, script]
+
+quiz.accepted:
+  lines:
+  - Good. Tap the card above to start, and we can go through the result here afterwards.
+  - Enjoy it. When you’ve finished, ask me what stands out.
+  quick_replies: [goodbye]
 
 topic_choice:
   lines:
@@ -112,6 +157,10 @@ topic_unsure:
   lines:
   - No need to have it worked out. Think of one moment this week that stayed with you. What was it?
   - We can start small. Does any of these come close?
+  cases:
+  - pattern: hard to (explain|say|describe)
+    lines:
+    - It doesn’t have to come out neatly. Is it more something they’re doing, or something you’re feeling?
   quick_replies: [opener_arguments, opener_distance, opener_growth, results]
 
 correct_topic:
@@ -186,11 +235,6 @@ script_offer:
   - 'It can help to have a sentence ready, such as:'
   quick_replies: [accept, what_if, next_script]
 
-related_topic:
-  lines:
-  - That also touches on “{topic}”, and we can turn to it if it matters more.
-  - There’s a second thread in that, “{topic}”. Say if you’d rather follow it.
-
 related_topic_reply:
   lines:
   - 'Switch to: {topic}'
@@ -233,7 +277,7 @@ reject_advice:
     - Then that one asks too much of them for now.
   - pattern: cheesy|formal|stiff|soppy|scripted|talk like|cringe|fake|not me|awkward
     lines:
-    - If it doesn’t sound like you, it won’t land.
+    - Fair enough, it has to feel natural to say.
     - Then it’s the wrong fit. Plain is fine.
   - pattern: not ready|too hard|dont think i c|cant do|scared|easier said
     lines:

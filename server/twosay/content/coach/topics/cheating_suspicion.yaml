@@ -27,6 +27,7 @@ en:
   - denies it
   - dating app on phone
   examples:
+  - she gets home late and hides her screen from me
   - is he cheating
   - I suspect an affair
   - signs of cheating

@@ -183,6 +183,8 @@ tr:
   - ilgisiz
   - paylaşmıyoruz
   examples:
+  - bana karşı eskisi gibi değil, iki kelime konuşmuyo
+  - eşim eskisi gibi değil artık bişey anlatmıyo
   - birbirimizden uzaklaştık
   - bana soguk davraniyor
   - aramız soğudu

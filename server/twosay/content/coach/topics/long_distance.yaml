@@ -133,7 +133,7 @@ en:
       response: Even a rough sketch would give the waiting a shape.
   steps:
   - Put the next visit in the calendar, even roughly. If you can’t yet, choose a date when you’ll decide.
-  - Agree on a rhythm that works on your busiest days, and on how you’ll say when you can’t talk.
+  - Agree on how often to call, going by your busiest days, and on how you’ll say when you can’t talk.
   - Swap one catch-up call for doing something together. Cook the same meal, watch a film or take a walk on the phone.
   - Send one photo or voice note of something ordinary each day. It keeps you in each other’s everyday lives.
   scripts:

@@ -95,7 +95,7 @@ en:
   - text: When does the insecurity tend to get loudest?
     quick_replies:
     - text: When we’re apart
-      cues: [apart, evening]
+      cues: [apart]
       response: With nothing to go on, worry writes its own story.
     - text: When the mood shifts
       cues: [no_reply]
@@ -222,7 +222,7 @@ tr:
   - text: Bu kaygı en çok ne zaman artıyor?
     quick_replies:
     - text: Ayrıyken
-      cues: [apart, evening]
+      cues: [apart]
       response: Elde bilgi olmayınca kaygı kendi hikâyesini yazıyor.
     - text: Havası değişince
       cues: [no_reply]

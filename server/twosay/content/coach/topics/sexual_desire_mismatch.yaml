@@ -161,6 +161,8 @@ tr:
   - sevişmiyoruz
   - cinsel hayatımız bitti
   examples:
+  - kocamla ne zamandır birlikte olmuyoruz
+  - karım benimle birlikte olmuyor aylar oldu
   - cinsel isteksizlik
   - hiç sevişmiyoruz
   - libidom cok dusuk

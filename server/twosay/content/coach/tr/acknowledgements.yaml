@@ -38,7 +38,7 @@
   lines:
   - Barışı sağlayan sen olunca o an geçiyor, ama senin tarafın hiç duyulmayabiliyor.
 
-- pattern: susuyorum|icime atiyorum|icime kapaniyorum|bir sey demiyorum|belli etmiyorum|sineye
+- pattern: susuyorum|icime atiyorum|icime kapaniyorum|bir sey demiyorum|belli etmiyorum|gulup geciyorum|sineye
   lines:
   - İçine atınca olay çıkmıyor ama o duygu bir yere de gitmiyor, birikiyor.
   - Susmak o an seni koruyor; yalnız o, arkasında ne kadar çok şey olduğunu bilmiyor olabilir.
@@ -171,9 +171,9 @@
   - İşin içinde çocuk olunca yalnızca kendi duygularını tartmıyorsun.
   is_safe_after_abuse: true
 
-- pattern: (cok|surekli|gec saate kadar) calisiyor\b|yogunum diyor|(isi|isleri|cok) yogun|vardiya|mesai
+- pattern: (cok|surekli|gec saate kadar) calisiyor\b|yogunum diyor|(isi|isleri|cok) yogun|vardiya|mesai|yeni (bir )?is(e|i|inde)?\b
   lines:
-  - Dışarıdaki baskı, ilişkiye çoğu zaman artanı bırakıyor. Bu bir kısmını açıklar ama kolaylaştırmaz.
+  - İş insanın bütün enerjisini alınca ilişkiye pek bir şey kalmıyor. Sebebi bu olsa bile senin için kolay değil.
 
 - pattern: isten (sonra|gelince|donunce)|yorgunken|stresliyken|aksamlari|gec saatte
   lines:
@@ -191,9 +191,9 @@
   - Bazen en zoru, bununla tek başına kalmak.
   is_safe_after_abuse: true
 
-- pattern: sinirliyim|sinir oluyorum|sinirleniyorum|ofkeliyim|kizginim|deliriyorum|cildiriyorum
+- pattern: sinirliyim|sinirlendim|sinir oldum|kizdim|ofkelendim|delirdim|cildirdim|sinir oluyorum|sinirleniyorum|ofkeliyim|kizginim|deliriyorum|cildiriyorum
   lines:
-  - Öfke çoğu zaman haksızlık hissinin olduğu yerde çıkar. Kulak vermeye değer.
+  - Sinirlenmen anlaşılır bir şey; insan en çok haksızlığa uğradığını hissedince kızıyor.
   - Önemsediğin bir şey yerinden oynamayınca sinirlenmen çok anlaşılır.
   is_safe_after_abuse: true
 
@@ -263,7 +263,7 @@
   lines:
   - Onun yoluna devam ettiğini görmek yaşadıklarınızı siliyor gibi gelebilir. Onun hızı senin değerini göstermez.
 
-- pattern: (herkesin|arkadaslari\w+|ailesinin|milletin|misafirlerin) (icinde|onunde|yaninda)
+- pattern: (herkesin|arkadaslari\w+|ailesinin|milletin|misafirlerin|ablasinin|abisinin|annesinin|kardesinin) (icinde|onunde|yaninda)
   lines:
   - Başkalarının önünde olunca kırgınlığa bir de mahcubiyet ekleniyor.
 
@@ -311,7 +311,7 @@
   lines:
   - Bir kez öyle yanınca insan tetikte oluyor. O alarm şimdi erken çalsa da bir sebebi vardı.
 
-- pattern: (annemle babam|babam|annem) (\w+ ){0,2}(bosan|ederdi|terk|boyleydi)|cocuklugum|kucukken
+- pattern: (annemle babam|babam|annem) (\w+ ){0,2}(bosan|ederdi|terk|boyleydi|yanim\w+ (olmadi|yoktu))|cocuklugum|kucukken
   lines:
   - Evde küçükken gördüklerin, neyin olağan neyin tehlikeli geldiğini belirliyor.
 
@@ -404,7 +404,7 @@
   - Bu kadar sık olunca arada toparlanmaya vakit kalmıyor.
   is_safe_after_abuse: true
 
-- pattern: (yildir|senedir) (birlikteyiz|evliyiz|beraberiz|evliyim)|yillik (evli|iliski)
+- pattern: (yildir|senedir) (birlikteyiz|birlikteydik|evliyiz|evliydik|beraberiz|beraberdik|evliyim)|yillik (evli|iliski)
   lines:
   - Bu, birlikte geçmiş koca bir zaman; ağır gelmesi çok doğal.
 
@@ -425,3 +425,79 @@
 - pattern: (her seyi|hepsini|hep) ben \w+yorum|her sey bana kal
   lines:
   - Bütün yükü taşımak yorar; fark edilmemesi daha da çok.
+
+- pattern: anahtari (da |bile )?var|cat kapi|habersiz gel
+  lines:
+  - Kimin ne zaman geleceğinde sözün olmayınca insan kendi evinde bile rahat edemiyor.
+
+- pattern: (oyledir|boyledir|ben boyleyim|huyu (bu|oyle|boyle)|kotu niyeti yok)\b
+  lines:
+  - Bu bir açıklama olabilir, ama idare etmek yine sana kalıyor.
+
+- pattern: benden (sikil|bik|sogu)|sikici (miyim|geliyorum|buluyor)|ilgisini kaybet
+  lines:
+  - Bunu düşünmek can yakar. Biri uzaklaşınca insan sebebi hemen kendinde arıyor, oysa çoğu zaman sebep başka.
+
+- pattern: (aksam|gun|gece|hep|surekli) (telefonda|oyunda|oyun oynuyor)|telefon\w* elinden
+  lines:
+  - Yanı başındaki insan için bir ekranla yarışmak insanı çok yalnız bırakıyor.
+
+- pattern: (soyleseydin|isteseydin|deseydin)\b|daginikligi gormuyor
+  lines:
+  - Yani düşünmek ve söylemek de sana kalıyor; o da ayrı bir iş.
+
+- pattern: ^o (bitirdi|ayrildi)|beni (birakti|terk etti)\b
+  lines:
+  - Demek karar senin değildi. Seçmediğin bir şeye alışmak daha zor.
+
+- pattern: (geceler|sabahlar|hafta ?sonlar)\w* (\w+ )?(zor|kotu|gecmiyor)
+  lines:
+  - Oyalanacak bir şey kalmayınca her şey insanın üstüne daha çok geliyor.
+
+- pattern: (baski yapmak|zorlamak|sikistirmak|ustune gitmek) istemiyorum
+  lines:
+  - Bunu gözetmen güzel. “Şimdi değil” cevabına da yer bıraktığın sürece, hislerini söylemek baskı değil.
+
+- pattern: hic ayri kalma|ilk (kez|defa) ayri
+  lines:
+  - Demek bu ikiniz için de yeni; nasıl yapılacağını henüz bilmemeniz çok doğal.
+
+- pattern: telefonunu (sakliyor|gizliyor|ters)|eve gec geliyor
+  lines:
+  - Böyle bir değişikliğe anlam yüklememek zor, ama tek başına sebebini söylemiyor.
+
+- pattern: hakli (olsam|oldugumda|oldugum halde)|hakliyken|sucum (yokken|olmasa)
+  lines:
+  - Senin olmayan suçu üstlenmek ortalığı yatıştırıyor, ama içinde kırgınlık biriktiriyor.
+
+- pattern: ^(yok|hayir) (\w+ )?bir sey yapmadi|yanlisini gormedim
+  lines:
+  - Hakkını teslim etmen güzel. Ortada bir şey yokken de duygu çok güçlü olabiliyor.
+
+- pattern: haftada (iki|uc|dort|birkac|[2-7])\b|cogu (gun|aksam)
+  lines:
+  - Demek bir kerelik bir şey değil, düzene binmiş.
+
+- pattern: (gun|hafta) (surdu|suruyor)\b
+  lines:
+  - Aranız bozukken o günler geçmek bilmez.
+
+- pattern: ^(\w+ ){1,2}(yil|sene|ay)( oldu| olacak)?$
+  lines:
+  - Bunca zamandan sonra netlik istemen çok doğal.
+
+- pattern: (cocuk|cocug|kizim|oglum)\w* (\w+ )?(fark e[td]|goruyor|duyuyor|etkilen)
+  lines:
+  - Çocuk fark etmeye başlayınca mesele ikinizin arasında kalmıyor. Bunu görmek zor olmalı.
+
+- pattern: utanirim|rezil olurum|cekinirim
+  lines:
+  - Kendini açmak cesaret istiyor. O mahcubiyet çoğu zaman sandığından çabuk geçiyor.
+
+- pattern: (3|4)\d yasindayiz
+  lines:
+  - Bu yaşlarda büyük kararların bir son tarihi varmış gibi gelebiliyor.
+
+- pattern: aciliyor konu|konu\w* (\w+ ){0,3}aciliyor\b
+  lines:
+  - İkiniz de duyulduğunuzu hissedene kadar konu dönüp dolaşıp geliyor.

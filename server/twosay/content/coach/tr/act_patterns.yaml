@@ -32,23 +32,30 @@ ask_what_if:
 - ^(peki |ama |tamam |iyi de )*ya (\w+ ){0,4}\w+[rz]s[ae]m?\b
 - \w+[rz]s[ae] ne (yap|olacak|olur)
 ask_script:
+- cumle (oner|ver|soyle|yaz)(s[ae]n[ae]|[aei]r misin)?$
 - nasil ikna e
 - ne (demeliyim|diyeyim|diyim|desem|diyecegim|diyebilirim|yazayim|yazsam|yazmaliyim|soylemeliyim|soyleyeyim)\b
 - nasil (soyle|anlat|ac|de|sor|konus|dile getir|ifade ed)(y?[ae]bilirim|[aeiu]?r[iu]m|s[ae]m|m[ae]liyim|y?[ae]yim|y?[ae]c[ae]gim)\b
 ask_normality:
 - (normal|saglikli|garip|tuhaf) ?mi(dir)?\b|abartiyor muyum|ben mi abartiyorum
 ask_verdict:
+- ^sence (\w+ ){0,2}\w+yor mu$|oyaliyor mu\b
 - sorun bende mi|beni (\w+ )?(begen|sev|iste)(m?iyor) mu
 - kim hakli|(hakli|haksiz|suclu|hatali) miyim|benim (sucum|hatam) m[iu]
 - (ayril|bosan|affet|affed|bitir)(m[ae]li ?miyim|[ae]yim mi|s[ae]m mi)
 - \w+(m[ae]li ?miyim|s[ae]m mi|[ae]yim mi)( sence| acaba)?$|m[iu] \w+s[ae]m( sence| acaba)?$
 - (gececek|gecer|duzelir|duzelecek) mi\b|ne kadar surer|ne zaman gecer
 ask_advice:
+- ne (siklikla|kadar sik) (\w+ )?\w+(m[ae]liyi[mz]|[ae]lim|[ae]yim)\b
 - ne yap(maliyim|maliyiz|abilirim|abiliriz|ayim|iyim|alim|sam|sak|acagim|mam (lazim|gerek))\b|ne onerirsin|(adim|bir sey|yol) oner(sene|ir misin)?\b|(onerin|tavsiyen) (var|ne)|(tavsiye|oneri|akil|fikir) ver(ir misin)?\b
 - nasil (\w+ ){0,2}\w+(bilirim|biliriz|[aeiu]r[iu][mz]|m[ae]liyim|[ae]c[ae]gim)\b
 ask_explanation:
-- ^(peki |ama |sence )?(neden|niye) (boyle|bunu|hep|bu kadar)
+- ^(peki |ama |sence )?(neden|niye) (boyle|bunu|hep|bu kadar|ise yara)
 already_tried:
 - (bunu|onu|zaten|her seyi|hepsini|kere|defalarca) denedi[mk]|denedi[mk] (ama|olmadi|zaten)
 goodbye:
 - ^(\w+ )?(tesekkurler|tesekkur ederim|sag ol) (\w+ )?(bu kadar|yeter)\w*$
+unsure:
+- ^(nere?den|nasil) basla\w+ bilmiyorum$|^(anlatmasi|anlatmak|tarifi) (\w+ )?zor$
+announce_problem:
+- ^icimde bir (sikinti|huzursuzluk) var$

@@ -3,11 +3,11 @@
 affirmation: ^(biraz|evet|evt|aynen|tabii?|kesinlikle|sanirim|galiba|bence evet|var|oldu)\b
 denial: ^(hayir|yok|yoo?|asla|hic|sanmiyorum|sanmam)\b|pek (degil|sayilmaz|yok)|henuz (degil|yok)|onun haberi yok
 partly: (bazen|ara sira|arada|biraz|kismen|asagi yukari|belki|olabilir|sayilir|eh)\b
-recent: (yeni\b|taze|dun\b|bugun|gecen (hafta|ay|gun)|(gun|hafta)( once| oldu| falan|$)|haftadir|gundur|bir ay|yakin zaman|son zamanlar)
+recent: (yeni\b|hic ayri kalma\w+|taze|dun\b|bugun|gecen (hafta|ay|gun)|(gun|hafta)( once| oldu| falan|$)|haftadir|gundur|bir ay|yakin zaman|son zamanlar)
 long_ago: (uzun (zaman|sure)|epey|bir sure oldu|yil|sene|aylar|aydir|(?<!bir )ay( oldu| once| falan|$)|coktan|gecen (yaz|kis))
 from_start: (bastan beri|basindan beri|hep (boyle|vardi|oyle)|ilk gunden|en basindan|onceki iliski|eski sevgili|cocuklug)
 changed: (ilk \w+ (sene|yil|ay)|eskiden|basta\b|baslarda|ilk (zaman|yil|sene)|degisti|sonradan|(dogum|bebek|cocuk|evlendik)\w* (sonra|beri))
-me: ^((daha cok|genelde|cogunlukla|tabii? ki|hep) )?(ben|benim|benimki\w*)( tabi\w*| istedim| istiyorum|$)|(hep|genelde) ben\b|^ben\b
+me: ^((daha cok|genelde|cogunlukla|tabii? ki|hep) )?(ben|benim|benimki\w*)( tabi\w*| istedim| istiyorum|$)|(hep|genelde) ben\b|\w+[ae]n benim$|^ben\b
 partner: ^((daha cok|genelde|cogunlukla|tabii? ki|hep) )?(o|onun|onunki\w*|sevgilim\w*)( tabi\w*| istedi| istiyor|$)
 my_people: (annem|babam|ailem|arkadaslarim|benimkiler|bizimkiler|gecmisim)
 their_people: (annesi|babasi|ailesi|arkadaslari\b|arkadasi\b|ablasi|kaynana|kayin|gorumce|onunkiler|gecmisi\b)

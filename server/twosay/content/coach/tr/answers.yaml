@@ -5,6 +5,9 @@ ask_what_if:
   - O zaman da bir şey öğrenmiş olursun; tek deneme son söz değil. “Şimdi çözmemiz gerekmiyor, sadece bil istedim” de ve bir gün bekle. İnsanlar çoğu zaman sonradan, daha iyi karşılık veriyor.
   - Onun tepkisini yönetemezsin, ama nasıl başlayacağını seçebilirsin. Rahat bir an bul, tek bir konu aç, ortam sakinken de bırak.
   cases:
+  - pattern: yanil|kuruyorsam|haksizsam
+    lines:
+    - Yanılıyor olabilirsin; o yüzden suçlamak yerine sormak daha iyi. Yalnızca ne fark ettiğini ve ne hissettiğini söyle. Açıklaması masum çıksa da bunlar doğru kalır.
   - pattern: \w+sun derse|savunma|yanlis anla|sucla|inkar|alinir|ustune alin
     lines:
     - Savunmaya geçen kişi genelde bir suçlama duymuştur. Ayrıntıları tartışma. “Seni suçlamıyorum, bunu birlikte çözelim istiyorum” de, sonra onun tarafından nasıl göründüğünü sor.
@@ -40,6 +43,9 @@ ask_verdict:
   - 'Tek tarafı dinledim, o yüzden benim hükmüm pek değerli olmaz. Daha iyi bir ölçü var: yakın bir arkadaşın aynısını anlatsa ona ne diyeceğini düşün.'
   - Karar senin, ama düşünmene yardım edebilirim. İki seçeneğin de bir ay sonrasını hayal et ve hangisinde içinin rahatladığına bak.
   cases:
+  - pattern: oyal|bosuna mi
+    lines:
+    - Niyetini buradan bilemem. Ama açıkça sorduğunda gerçek bir cevap mı geliyor, yine “bakarız” mı, onu görebilirsin. Ne kadar bekleyeceğine de sen karar verirsin.
   - pattern: sorun bende mi|begenm?iyor mu
     lines:
     - Sebebi kendinde araman çok doğal, ama birindeki değişim çoğu zaman onun kendi içinde olanlarla ilgilidir. Bunu ancak o söyleyebilir; yumuşak bir dille sormaya da hakkın var.
@@ -64,7 +70,7 @@ ask_verdict:
   - pattern: aldat|yalan|sakl
     lines:
     - Bunu buradan bilemem, yanlış bir tahmin de gerçekten zarar verir. Gördüklerinle korktuklarını birbirinden ayrı tut.
-  - pattern: yaz|ara(sam|yayim|mali)|acil|soyle|ilk adim
+  - pattern: yaz|mesaj at|ara(sam|yayim|mali)|acil|soyle|ilk adim
     lines:
     - Cevap ne olursa olsun “iyi ki yaptım” diyeceksen bu iyi bir işaret. Daha çok bir kaygıyı susturmak içinse bir gece bekle.
   - pattern: affe|sans|baris

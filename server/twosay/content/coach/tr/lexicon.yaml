@@ -53,7 +53,7 @@ question: m[iu](y[iu][mz]|d[iu]r)?( sence| acaba| bu)?$|^(neden|niye)\b
 negation: (degil|yok|hic\b|hayir|\w{2,}m[iu]yor|\w{2,}m[ae](di|z|mis|yec|yac))
 affirmation: (evet|evt|aynen|tabii?|kesinlikle|he|sanirim evet|maalesef evet|guvendeyim)\b
 denial: (hayir|yok|yoo?|pek degil|henuz degil|hic|asla|guvende degilim)\b
-acceptance: (denerim|deneyecegim|denecegim|deneyebilirim|deneyeyim|yapabilirim|yaparim|soylerim|yazarim|ararim|soyleyebilirim|diyebilirim|sorabilirim|soyl\w*ecegim|konusurum|konusacagim|sorarim|mantikli|iyi fikir|ise yarayabilir|bu (daha )?(iyi|guzel))\b
+acceptance: (denerim|deneyecegim|denecegim|deneyebilirim|deneyeyim|yapabilirim|yaparim|soylerim|yazarim|ararim|soyleyebilirim|diyebilirim|sorabilirim|soyl\w*ecegim|konusurum|konusacagim|sorarim|mantikli|iyi fikir|ise yarayabilir|bu (daha )?(iyi|guzel|olur(?! mu)|olabilir(?! mi))|cozerim|cozeriz)\b
 past_attempt: (denedi[mk]|denemisti[mk]|yaptik|yapmisti[mk])\b
 objection: (niye|neden) (hep )?ben\b|yapamam|yapabilecegimi sanm|(yanasmaz|kabul etmez|yapmaz|oturmaz|dinlemez|istemez)\b|(edecegini|yapacagini) sanmiyorum|ise yaramaz|bizde (olmaz|yurumez)|yapmacik|(biraz|cok|fazla) resmi|oyle konusmam
 good_news: (iyi|guzel|harika|super|ise yara|dinledi|baristi|mutlu|seviyorum|sansli|eglen|gulduk|nisanlan|evlen|teklif|hamile|evet dedi|sonunda|konustu|ozur|saril|kabul|yaptim|tatli|surpriz|duzel|cozduk|anlasti|anladi|sorun yok|hallet|yildonum|basardi)
@@ -61,7 +61,11 @@ ordinals:
 - ^(\w+ )?(ilki|birinci(si)?|ilk (secenek|dedigin))( galiba| sanirim| gibi)?$
 - ^(\w+ )?(ikinci(si)?|ortadaki)( secenek| galiba| sanirim| gibi)?$
 - ^(\w+ )?ucuncu(su)?( secenek| galiba| sanirim| gibi)?$
-time_reference: (bugun|bu (aksam|gece|hafta)|aksama|yarin|haftaya|hafta ?sonu|yemekten sonra|pazartesi|sali|carsamba|persembe|cuma|pazar)
+time_reference: (bugun|bu (aksam|gece|hafta)|aksama|aksam \w+[ae]c[ae]gim|yarin|haftaya|hafta ?sonu|yemekten sonra|pazartesi|sali|carsamba|persembe|cuma|pazar)
 self_reference: ((daha cok|genelde|sanirim|maalesef) )?(ben|benim|bende|bendim)\b
 subject_introduction: (galiba |sanirim )?(sevgilim|kaynanam|annem|ailem|eski sevgilim)\w* \w+ \w+
 topic_shift: ((ha |ama |tamam )*(bir de|bide|birde|ayrica|aslinda|bu arada|neyse)|.*(asil|diger|baska bir) (sorun|mesele|konu|derdim))\b
+topic_return: (donelim|donersek|donecek olursak|donebilir miyiz|nerede kalmistik|ne diyordum)( mi)?$
+background: (ama |cunku )?(eski sevgilim (\w+ ){0,2}(aldat|yalan)|\w+[dt][ae]n (beri|sonra)( basladi| oldu| boyle)?$|kucukken|cocukken)
+emotion: (sinirlendim|sinir oldum|sinirliyim|kizdim|kizginim|ofkelendim|delirdim|cildirdim|uzuldum|kirildim|bozuldum|yoruldum|biktim|korkuyorum|utandim|ozledim|ozluyorum)\b
+concern: (abartiyor|buyutuyor) muyum|ben mi (abart|buyut)|(hassas|paranoyak|alingan) miyim|(saglikli|garip|tuhaf) ?mi

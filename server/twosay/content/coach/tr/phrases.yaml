@@ -75,20 +75,65 @@ announce_problem:
   - Somut bir yerden başlayalım. İyi olduğunuz zamanlara göre ne değişti?
   quick_replies: [opener_arguments, opener_distance, opener_jealousy]
 
-# For a message in which nothing was recognised. {quote} is the message itself.
+# For a message in which no detail was recognised. The cases go by the form of the sentence.
 follow_up:
   lines:
-  - Az önce “{quote}” dedin. Bu sana nasıl geliyor?
-  - Peki “{quote}” derken senin için en önemli kısım hangisi?
-  - 'Şunu atlamak istemem: “{quote}”. Bu sana ne hissettiriyor?'
-  - 'Şunu biraz açar mısın: “{quote}”. Nasıl olmasını isterdin?'
+  - Peki bu seni nasıl etkiliyor?
+  - Bunun en zor tarafı ne senin için?
+  - Sen nasıl olsun isterdin?
+  cases:
+  - pattern: m[iu] (bilmiyorum|emin degilim|anlamadim|anlamiyorum)
+    lines:
+    - Bilememek insanı yoruyor. Şimdiye kadar gözüne ne çarptı?
+    - Ne olsa emin olurdun?
+  - pattern: (konusuyoruz|yazisiyoruz|gorusuyoruz|bulusuyoruz|takiliyoruz)$
+    lines:
+    - Peki o anlarda aranız nasıl?
+    - Sonrasında kendini nasıl hissediyorsun?
+  - pattern: (diyor|dedi|deyip|diyip|soyluyor|soyledi)\b
+    lines:
+    - Demek o böyle görüyor. Bunu duyunca sen ne hissediyorsun?
+    - Bu onun tarafı. Sen ne demesini isterdin?
+  - pattern: ise yaramaz|degismez|faydasi yok
+    lines:
+    - Pek umudun kalmamış gibi. En son denediğinde ne oldu?
+    - Onu benden iyi tanıyorsun. Genelde nerede tıkanıyor?
+  - pattern: gibi (geliyor|hissed)|sanki
+    lines:
+    - Bu düşünceyle yaşamak kolay değil. Sana bunu ne düşündürüyor?
+    - Ne zamandır böyle geliyor?
+  - pattern: (?!oluyor)\w+yor$
+    lines:
+    - Peki öyle olunca sen ne yapıyorsun?
+    - Bunun sana nasıl geldiğini biliyor mu?
   quick_replies: [advice, listen]
 
-follow_up.answered:
+topic_resumed:
   lines:
-  - Bu, olayın kendisinden daha çok şey anlatıyor.
-  - İşin özü galiba burada.
-  - Neden içinde kaldığını şimdi daha iyi anlıyorum.
+  - Olur, oraya dönelim.
+  - Tabii, o konu yarım kalmıştı.
+
+concern:
+  lines:
+  - Sana bunu sorduruyorsa üstünde durmaya değer. Tekrarlanıyor mu, dile getirdiğinde ciddiye alınıyor musun, ona bak.
+  - Buradan bir hüküm veremem. Ama içine sinmiyorsa ciddiye almak için bu yeter.
+  cases:
+  - pattern: abart|buyut|m[iu]y[iu]m
+    lines:
+    - Buna takılman abartı değil. Hissettiğin şey, bunun senin için önemli olduğunu gösteriyor; ne yapacağını ise yine sen seçersin.
+    - Rahatsız olmaya hakkın var. Aynısını bir arkadaşın anlatsa büyük ihtimalle onu anlardın.
+
+suggestion_reminder:
+  lines:
+  - Böyle bakınca, az önceki öneri denemeye değer mi?
+  - O fikirle mi devam edelim, başka bir şey mi önereyim?
+  quick_replies: [accept, alternative, script]
+
+quiz.accepted:
+  lines:
+  - Güzel. Yukarıdaki karta dokunup başlayabilirsin; bitince sonuca burada birlikte bakarız.
+  - Kolay gelsin. Bitirince yaz, neyin öne çıktığını söyleyeyim.
+  quick_replies: [goodbye]
 
 topic_choice:
   lines:
@@ -112,6 +157,10 @@ topic_unsure:
   lines:
   - Her şeyi çözmüş olman gerekmiyor. Bu hafta aklında kalan tek bir anı düşün. Neydi?
   - Küçükten başlayabiliriz. Bunlardan biri yakın geliyor mu?
+  cases:
+  - pattern: zor$
+    lines:
+    - Derli toplu olması gerekmiyor. Daha çok onun yaptığı bir şey mi, senin hissettiğin bir şey mi?
   quick_replies: [opener_arguments, opener_distance, opener_growth, results]
 
 correct_topic:
@@ -185,11 +234,6 @@ script_offer:
   - 'Kendini hazır hissettiğinde şu cümle işine yarayabilir:'
   - 'Cebinde hazır bir cümle olması iyi gelebilir:'
   quick_replies: [accept, what_if, next_script]
-
-related_topic:
-  lines:
-  - Bu, “{topic}” konusuna da dokunuyor; daha önemliyse ona geçebiliriz.
-  - Burada bir de “{topic}” konusu var. Oradan devam etmek istersen söyle.
 
 related_topic_reply:
   lines:
