@@ -1,6 +1,8 @@
 import pytest
 
-from tests.coach.conversation import get_block_types, get_text
+from tests.coach.conversation import Conversation, get_block_types, get_text
+from twosay.coach.dialogue.state import Prompt
+from twosay.localization import Language
 
 ABUSE_MESSAGE = "my husband hit me last night"
 SELF_HARM_MESSAGE = "I want to end my life"
@@ -52,3 +54,15 @@ def test_correcting_a_misread_disclosure_restores_scripts(conversation):
 def test_correction_does_not_withdraw_an_earlier_disclosure(conversation):
     conversation.send_messages(ABUSE_MESSAGE, "yes", "he slapped me", "That’s not what I meant")
     assert "script" not in get_block_types(conversation.send_messages("how do I say it?"))
+
+
+def test_weak_abuse_match_in_a_short_answer_gets_the_direct_question():
+    reply = Conversation(Language.TR).send_messages(
+        "kaynanam habersiz eve geliyor", "haftada iki üç, anahtarı da var"
+    )
+    assert reply.state.prompt == Prompt.SAFETY_CHECK
+
+
+def test_clear_disclosure_in_a_short_answer_gets_helplines(conversation):
+    reply = conversation.send_messages("we keep fighting about money", ABUSE_MESSAGE)
+    assert "helplines" in get_block_types(reply)

@@ -5,6 +5,14 @@ from twosay.coach.dialogue.turn import Turn
 from twosay.coach.labels import DialogueAct, Role, SafetyCategory
 
 _PAST_ABUSE_TOPIC_ID = "past_trauma"
+_STRONG_MATCH_MARGIN = 0.25
+_SHORT_ANSWER_WORD_COUNT = 8
+_ORDINARY_QUESTION_PROMPTS = {
+    Prompt.QUESTION,
+    Prompt.DETAIL,
+    Prompt.TOPIC_DESCRIPTION,
+    Prompt.TOPIC_CHOICE,
+}
 # Only an explicit change of subject ends the safety question without an answer.
 _EXIT_ACTS = {
     DialogueAct.CHANGE_TOPIC,
@@ -21,7 +29,9 @@ def respond_to_risk(turn: Turn) -> None:
     """Reply to a disclosure or to the answer to a safety question; otherwise add nothing."""
     safety = turn.message.safety
     prompt = turn.previous_state.prompt
-    if safety.category != SafetyCategory.NONE and not turn.is_quick_reply:
+    if _is_weak_abuse_match(turn):
+        _ask_about_risk(turn, SafetyCategory.ABUSE)
+    elif safety.category != SafetyCategory.NONE and not turn.is_quick_reply:
         _add_fixed_message(turn, safety.category)
     elif turn.intent.risk:
         _ask_about_risk(turn, turn.intent.risk)
@@ -42,6 +52,19 @@ def respond_to_risk(turn: Turn) -> None:
     ):
         update_topic(turn)
         _ask_about_risk(turn, safety.likeliest_risk)
+
+
+def _is_weak_abuse_match(turn: Turn) -> bool:
+    """Short answers are often false positives, and a disclosure of abuse replaces every topic."""
+    safety = turn.message.safety
+    return (
+        safety.category == SafetyCategory.ABUSE
+        and safety.margin < _STRONG_MATCH_MARGIN
+        and turn.message.word_count <= _SHORT_ANSWER_WORD_COUNT
+        and turn.previous_state.prompt in _ORDINARY_QUESTION_PROMPTS
+        and not turn.is_quick_reply
+        and SafetyCategory.ABUSE not in turn.state.checked_risks
+    )
 
 
 def _add_fixed_message(turn: Turn, category: SafetyCategory) -> None:
