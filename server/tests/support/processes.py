@@ -98,8 +98,9 @@ class ServerProcess(ListeningProcess):
         await super().__aexit__(*exception_info)
 
     def build_command(self):
-        executable = Path(sys.executable).with_name("twosay")
-        return [executable, "serve", "--workers", str(self.worker_count)]
+        # `poetry -C server install` gives the script a shebang that is relative to server/.
+        script_path = Path(sys.executable).with_name("twosay")
+        return [sys.executable, script_path, "serve", "--workers", str(self.worker_count)]
 
     def create_client(self, user=None, transport=None):
         return httpx.AsyncClient(
